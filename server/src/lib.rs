@@ -1,0 +1,43 @@
+//! The Milecairn server: the app's API, the staff console and the background jobs.
+
+// Features
+pub mod auth;
+pub mod bank_accounts;
+pub mod carriers;
+pub mod debtors;
+pub mod documents;
+pub mod fuel_cards;
+pub mod fuel_stations;
+pub mod funding;
+pub mod geo;
+pub mod imports;
+pub mod invoices;
+pub mod ledger;
+pub mod loads;
+pub mod payouts;
+pub mod reports;
+pub mod staff_console;
+pub mod support;
+pub mod trucks;
+pub mod users;
+
+// Rules and formats with no database access
+pub mod banking_calendar;
+pub mod money;
+pub mod typed_values;
+
+// Infrastructure
+pub mod audit;
+pub mod cli;
+pub mod clock;
+pub mod config;
+pub mod database;
+pub mod encryption;
+pub mod error;
+pub mod events;
+pub mod http;
+pub mod jobs;
+pub mod mail;
+pub mod notifications;
+pub mod pagination;
+pub mod state;

@@ -1,0 +1,3 @@
+pub async fn load_support_threads(_demo: &super::Demo<'_>) -> anyhow::Result<()> {
+    Ok(())
+}

@@ -1,0 +1,72 @@
+use actix_web::{HttpResponse, post, put, web};
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use super::onboarding::{
+    CompanyDetails, ContactDetails, correct_company_details, create_carrier, set_contact_details,
+};
+use crate::auth::{Owner, SignedIn};
+use crate::error::ApiResult;
+use crate::state::AppState;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(onboard_carrier)
+        .service(correct_carrier)
+        .service(set_carrier_contact);
+}
+
+/// Creates the user's carrier, in status `pending`.
+#[utoipa::path(tag = "carrier", responses((status = 204, description = "Created")))]
+#[post("/carrier")]
+async fn onboard_carrier(
+    state: web::Data<AppState>,
+    user: SignedIn,
+    body: web::Json<CompanyDetails>,
+) -> ApiResult<HttpResponse> {
+    let mut transaction = state.pool.begin().await?;
+    create_carrier(
+        &mut transaction,
+        state.clock.now(),
+        &state.cipher,
+        user.user_id,
+        &body,
+    )
+    .await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Corrects the company details while the carrier is `pending`.
+#[utoipa::path(tag = "carrier", responses((status = 204, description = "Saved")))]
+#[put("/carrier")]
+async fn correct_carrier(
+    state: web::Data<AppState>,
+    owner: Owner,
+    body: web::Json<CompanyDetails>,
+) -> ApiResult<HttpResponse> {
+    let mut transaction = state.pool.begin().await?;
+    correct_company_details(
+        &mut transaction,
+        state.clock.now(),
+        &state.cipher,
+        owner,
+        &body,
+    )
+    .await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Sets the address and telephone number printed on the carrier's invoices.
+#[utoipa::path(tag = "carrier", responses((status = 204, description = "Saved")))]
+#[put("/carrier/contact")]
+async fn set_carrier_contact(
+    state: web::Data<AppState>,
+    owner: Owner,
+    body: web::Json<ContactDetails>,
+) -> ApiResult<HttpResponse> {
+    let mut transaction = state.pool.begin().await?;
+    set_contact_details(&mut transaction, owner.carrier_id, &body).await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}

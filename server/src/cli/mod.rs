@@ -1,0 +1,53 @@
+//! The commands of the production binary.
+
+mod serve;
+
+use clap::{Parser, Subcommand};
+use tracing_subscriber::EnvFilter;
+
+use crate::config::DatabaseConfig;
+use crate::{database, http};
+
+#[derive(Parser)]
+#[command(name = "milecairn", version, about)]
+pub struct Cli {
+    #[command(subcommand)]
+    command: Command,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Run the API, the staff console and the background jobs
+    Serve(Box<serve::ServeArguments>),
+    /// Apply pending database migrations
+    Migrate(DatabaseConfig),
+    /// Print the OpenAPI description of the API
+    Openapi,
+}
+
+impl Cli {
+    pub async fn run(self) -> anyhow::Result<()> {
+        init_logging("info");
+        match self.command {
+            Command::Serve(arguments) => serve::run_server(*arguments).await,
+            Command::Migrate(config) => {
+                database::run_migrations(&database::connect_pool(&config).await?).await
+            }
+            Command::Openapi => {
+                println!("{}", http::build_openapi().to_pretty_json()?);
+                Ok(())
+            }
+        }
+    }
+}
+
+/// Logs to standard error. `RUST_LOG` overrides `default_filter`.
+pub fn init_logging(default_filter: &str) {
+    let filter =
+        EnvFilter::try_from_default_env().unwrap_or_else(|_| EnvFilter::new(default_filter));
+    tracing_subscriber::fmt()
+        .with_env_filter(filter)
+        .with_ansi(std::io::IsTerminal::is_terminal(&std::io::stderr()))
+        .with_writer(std::io::stderr)
+        .init();
+}

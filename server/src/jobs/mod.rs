@@ -1,0 +1,34 @@
+//! Background jobs. They are stored in PostgreSQL and run at least once, on any server.
+
+mod cleanup;
+mod queue;
+mod runner;
+
+use serde::{Deserialize, Serialize};
+
+pub use queue::{
+    FailedJob, enqueue_job, enqueue_periodic_jobs, list_failed_jobs, retry_failed_job, run_due_jobs,
+};
+pub use runner::JobRunner;
+
+use crate::mail::Mail;
+use crate::state::AppState;
+
+/// Stored as JSON: a variant or field can be added, but not renamed while such jobs may be queued.
+#[derive(Clone, Debug, Serialize, Deserialize)]
+#[serde(tag = "kind", rename_all = "snake_case")]
+pub enum Job {
+    SendMail(Mail),
+    DeleteExpiredRows,
+}
+
+/// Each job with its period in minutes. Periods are counted from 08:00 UTC, so a daily job runs
+/// during the US night.
+const PERIODIC_JOBS: &[(Job, i64)] = &[(Job::DeleteExpiredRows, 60)];
+
+async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
+    match job {
+        Job::SendMail(mail) => state.mailer.send_mail(&mail, None).await,
+        Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
+    }
+}

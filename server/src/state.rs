@@ -1,0 +1,60 @@
+//! What handlers and jobs share.
+
+use std::sync::Arc;
+
+use object_store::ObjectStore;
+use sqlx::PgPool;
+
+use crate::auth::{ClientRateLimiter, CodeHasher, TokenKeys};
+use crate::clock::Clock;
+use crate::config::Settings;
+use crate::encryption::Cipher;
+use crate::events::EventHub;
+use crate::mail::Mailer;
+
+/// What an entry hands in: real services in production, stand-ins in development and tests.
+pub struct Dependencies {
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub file_store: Arc<dyn ObjectStore>,
+}
+
+pub struct AppState {
+    pub pool: PgPool,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub file_store: Arc<dyn ObjectStore>,
+    pub cipher: Cipher,
+    pub token_keys: TokenKeys,
+    pub code_hasher: CodeHasher,
+    pub client_rate_limiter: ClientRateLimiter,
+    pub event_hub: EventHub,
+    pub settings: Settings,
+}
+
+impl AppState {
+    /// Fails when a secret in `settings` is malformed or too short.
+    pub fn new(
+        pool: PgPool,
+        settings: Settings,
+        dependencies: Dependencies,
+    ) -> anyhow::Result<Self> {
+        Ok(Self {
+            pool,
+            clock: dependencies.clock,
+            mailer: dependencies.mailer,
+            file_store: dependencies.file_store,
+            cipher: Cipher::new(&settings.encryption_key)?,
+            token_keys: TokenKeys::new(&settings.session_secret)?,
+            code_hasher: CodeHasher::new(settings.session_secret.clone()),
+            client_rate_limiter: ClientRateLimiter::new(&settings),
+            event_hub: EventHub::default(),
+            settings,
+        })
+    }
+
+    /// Returns the absolute URL of `path`, which starts with a slash.
+    pub fn build_public_url(&self, path: &str) -> String {
+        format!("{}{path}", self.settings.public_url.trim_end_matches('/'))
+    }
+}

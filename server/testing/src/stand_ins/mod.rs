@@ -1,0 +1,9 @@
+//! Replacements for the services that the production entry hands in.
+
+mod fake_clock;
+mod in_memory_mailer;
+mod settings;
+
+pub use fake_clock::FakeClock;
+pub use in_memory_mailer::{InMemoryMailer, SentMail};
+pub use settings::create_settings;

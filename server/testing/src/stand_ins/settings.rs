@@ -1,0 +1,21 @@
+use std::num::NonZeroU32;
+
+use milecairn::config::{FactorSettings, Settings};
+
+/// Settings with public, well-known secrets and an invented factoring company.
+pub fn create_settings(public_url: &str) -> Settings {
+    Settings {
+        public_url: public_url.to_owned(),
+        session_secret: "stand-in session secret, not for production".into(),
+        encryption_key: "c3RhbmQtaW4gZW5jcnlwdGlvbiBrZXkgMzIgYnl0ZXM=".into(),
+        card_webhook_secret: "whsec_c3RhbmQtaW4gY2FyZCB3ZWJob29rIHNlY3JldCAzMmI=".into(),
+        client_ip_header: None,
+        sign_in_requests_per_minute: NonZeroU32::new(10_000).unwrap(),
+        factor: FactorSettings {
+            name: "Milecairn Funding LLC".to_owned(),
+            remit_address: "PO Box 4410, Omaha, NE 68103".to_owned(),
+            billing_email: "billing@milecairn.example".to_owned(),
+            support_phone: "+1 402 555 0100".to_owned(),
+        },
+    }
+}
