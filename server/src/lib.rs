@@ -24,6 +24,7 @@ pub mod users;
 // Rules and formats with no database access
 pub mod banking_calendar;
 pub mod money;
+pub mod pdf;
 pub mod typed_values;
 
 // Infrastructure

@@ -20,6 +20,7 @@ use crate::state::AppState;
 pub enum Job {
     SendMail(Mail),
     DeleteExpiredRows,
+    DeleteDocumentFiles { storage_key: String },
 }
 
 /// Each job with its period in minutes. Periods are counted from 08:00 UTC, so a daily job runs
@@ -30,5 +31,8 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     match job {
         Job::SendMail(mail) => state.mailer.send_mail(&mail, None).await,
         Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
+        Job::DeleteDocumentFiles { storage_key } => {
+            Ok(crate::documents::delete_files(&state.file_store, &storage_key).await?)
+        }
     }
 }

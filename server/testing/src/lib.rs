@@ -2,6 +2,7 @@
 //! crate; the production binary does not.
 
 pub mod fixtures;
+pub mod samples;
 pub mod stand_ins;
 
 mod test_app;

@@ -1,0 +1,162 @@
+//! Finds the broker, among the carrier, the shipper, the consignee and payment processors.
+
+use std::sync::LazyLock;
+
+use regex::Regex;
+
+use super::grid::{Cell, Grid};
+use super::{compile_pattern, find_unanimous};
+
+const LETTERHEAD_LINE_COUNT: usize = 4;
+const MAX_NAME_LENGTH: usize = 80;
+
+static MC_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(r"\bMC\s*(#|no\.?|number)?[\s:#-]*(0*(?<digits>[1-9][0-9]{0,7})\b|$)")
+});
+static BARE_MC_NUMBER: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"^0*(?<digits>[1-9][0-9]{0,7})$"));
+static BROKER_LABEL: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(
+        r"^((freight )?broker(age)?( name| information| info)?|brokered by|issued by|tendered by)\s*(:\s*(?<value>.*))?$",
+    )
+});
+static BILLING_LABEL: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(
+        r"^(bill to|invoice to|(send|submit|mail) (all )?invoices? to)\s*(:\s*(?<value>.*))?$",
+    )
+});
+static BROKER_DEFINITION: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(
+        r#"(^|\b(between|by|and) )(?<value>(?-i:[A-Z][\w&.,'-]* ?|& )+) \((the )?["“]?broker["”]?\)"#,
+    )
+});
+static OTHER_PARTY_LABEL: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(
+        r"^(carrier|shipper|consignee|receiver|customer|pick ?up|delivery|origin|destination|ship (to|from)|to|attn|factor\w*)( (name|information|info|details|[0-9]))?\s*(:.*)?$",
+    )
+});
+/// Words that each start with a capital letter, the last of which marks a business.
+static COMPANY: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(
+        r"^((?-i:[A-Z0-9][\w&.,'-]*|&|and|of) ){1,6}(logistics|freight|brokerage|brokers|transport(ation)?|cargo|shipping|express|lines|solutions|services|group|partners|worldwide|3pl|company|co|corp(oration)?|inc|llc|l\.l\.c|ltd|lp)\b\.?",
+    )
+});
+/// What can follow a name in the same cell: a separator, an MC number or the document's title.
+static NAME_TERMINATOR: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(
+        r"^\s*($|[|•·(,–—-]|MC\b|(carrier |load |rate )+(confirmation|tender|agreement))",
+    )
+});
+static NOT_A_NAME: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(r"\b(confirmation|agreement|tender|powered|c/o|dry van|truckload)\b")
+});
+static LEGAL_SUFFIX: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"\b(llc|l\.l\.c|inc|corp|co|ltd|lp)\b|[^a-z0-9]"));
+
+#[derive(Clone, Debug)]
+pub struct CarrierIdentity {
+    pub legal_name: String,
+    /// Digits, without leading zeros.
+    pub mc_number: Option<String>,
+}
+
+pub fn find_broker_mc_number(grid: Grid, carrier: &CarrierIdentity) -> Option<String> {
+    let numbers = grid
+        .iter_cells()
+        .filter(|cell| !belongs_to_other_party(*cell))
+        .flat_map(read_mc_numbers)
+        .filter(|&number| Some(number) != carrier.mc_number.as_deref());
+    find_unanimous(numbers).map(str::to_owned)
+}
+
+/// Uses the first source that names anyone: a broker label, the letterhead, the billing address.
+pub fn find_broker_name(grid: Grid, carrier: &CarrierIdentity) -> Option<String> {
+    let carrier_key = normalize_name(&carrier.legal_name);
+    let defined_names = grid.iter_cells().filter_map(|cell| {
+        parse_company(
+            BROKER_DEFINITION
+                .captures(cell.text)?
+                .name("value")?
+                .as_str(),
+        )
+    });
+    let sources = [
+        find_labelled_names(grid, &BROKER_LABEL)
+            .chain(defined_names)
+            .collect::<Vec<_>>(),
+        find_letterhead_names(grid).collect(),
+        find_labelled_names(grid, &BILLING_LABEL).collect(),
+    ];
+    let names = sources
+        .into_iter()
+        .map(|names| {
+            names
+                .into_iter()
+                .filter(|name| normalize_name(name) != carrier_key)
+                .collect::<Vec<_>>()
+        })
+        .find(|names| !names.is_empty())?;
+    find_unanimous(names.iter().map(|name| normalize_name(name))).map(|_| names[0].to_owned())
+}
+
+fn read_mc_numbers(cell: Cell<'_>) -> impl Iterator<Item = &str> {
+    MC_NUMBER
+        .captures_iter(cell.text)
+        .filter_map(move |captures| {
+            let find_in_neighbor = || {
+                [cell.find_right(), cell.find_below()]
+                    .into_iter()
+                    .find_map(|neighbor| BARE_MC_NUMBER.captures(neighbor?.text)?.name("digits"))
+            };
+            captures
+                .name("digits")
+                .or_else(find_in_neighbor)
+                .map(|digits| digits.as_str())
+        })
+}
+
+fn find_labelled_names<'a>(grid: Grid<'a>, label: &'static Regex) -> impl Iterator<Item = &'a str> {
+    grid.iter_cells().filter_map(move |cell| {
+        match label
+            .captures(cell.text)?
+            .name("value")
+            .filter(|value| !value.is_empty())
+        {
+            Some(value) => parse_company(value.as_str()),
+            None => [cell.find_right(), cell.find_below()]
+                .into_iter()
+                .find_map(|neighbor| parse_company(neighbor?.text)),
+        }
+    })
+}
+
+fn find_letterhead_names(grid: Grid<'_>) -> impl Iterator<Item = &str> {
+    grid.iter_cells()
+        .take_while(|cell| cell.line_index < LETTERHEAD_LINE_COUNT)
+        .filter(|cell| !belongs_to_other_party(*cell))
+        .filter_map(|cell| parse_company(cell.text))
+}
+
+fn belongs_to_other_party(cell: Cell) -> bool {
+    let label = [Some(cell), cell.iter_left().next()]
+        .into_iter()
+        .flatten()
+        .chain(cell.iter_above(2))
+        .find(|label| OTHER_PARTY_LABEL.is_match(label.text) || BROKER_LABEL.is_match(label.text));
+    let text = cell.text.to_lowercase();
+    text.starts_with("carrier mc")
+        || (!text.starts_with("broker")
+            && label.is_some_and(|label| OTHER_PARTY_LABEL.is_match(label.text)))
+}
+
+fn parse_company(text: &str) -> Option<&str> {
+    let name = COMPANY.find(text)?.as_str();
+    let is_name = name.len() <= MAX_NAME_LENGTH
+        && NAME_TERMINATOR.is_match(&text[name.len()..])
+        && !NOT_A_NAME.is_match(name);
+    is_name.then_some(name)
+}
+
+fn normalize_name(name: &str) -> String {
+    LEGAL_SUFFIX.replace_all(name, "").to_lowercase()
+}

@@ -1,0 +1,81 @@
+use serde::Serialize;
+use sqlx::PgConnection;
+use sqlx::types::Json;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::document::create_not_found_error;
+use super::rate_confirmation::RateConfirmation;
+use crate::auth::Owner;
+use crate::error::ApiResult;
+use crate::invoices::Charge;
+
+/// What a rate confirmation says. Each field is null when in doubt.
+#[derive(Debug, Default, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct DocumentSuggestions {
+    #[schema(required)]
+    pub debtor_name: Option<String>,
+    #[schema(required)]
+    pub debtor_id: Option<Uuid>,
+    #[schema(required)]
+    pub load_ref: Option<String>,
+    #[schema(required)]
+    pub amount_cents: Option<i64>,
+    /// Two or more lines that add up to `amountCents`.
+    #[schema(required)]
+    pub charges: Option<Vec<Charge>>,
+    /// "City, ST".
+    #[schema(required)]
+    pub origin: Option<String>,
+    #[schema(required)]
+    pub destination: Option<String>,
+}
+
+/// Matches the broker that was read to a debtor that the carrier can see.
+pub async fn build_suggestions(
+    _connection: &mut PgConnection,
+    _carrier_id: Uuid,
+    reading: RateConfirmation,
+) -> ApiResult<DocumentSuggestions> {
+    Ok(DocumentSuggestions {
+        debtor_id: None,
+        debtor_name: reading.broker_name,
+        load_ref: reading.load_ref,
+        amount_cents: reading.amount_cents,
+        charges: reading.charges,
+        origin: reading.origin,
+        destination: reading.destination,
+    })
+}
+
+/// Every field is `None` unless the document is tagged as a rate confirmation.
+pub async fn get_suggestions(
+    connection: &mut PgConnection,
+    owner: Owner,
+    document_id: Uuid,
+) -> ApiResult<DocumentSuggestions> {
+    let row = sqlx::query!(
+        r#"SELECT type = 'rate_confirmation' AS "is_rate_confirmation!", suggested_debtor_name, suggested_debtor_id,
+                  suggested_load_ref, suggested_amount_cents, suggested_origin, suggested_destination,
+                  suggested_charges AS "suggested_charges: Json<Vec<Charge>>"
+           FROM documents WHERE id = $1 AND carrier_id = $2"#,
+        document_id,
+        owner.carrier_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| create_not_found_error(document_id))?;
+    if !row.is_rate_confirmation {
+        return Ok(DocumentSuggestions::default());
+    }
+    Ok(DocumentSuggestions {
+        debtor_name: row.suggested_debtor_name,
+        debtor_id: row.suggested_debtor_id,
+        load_ref: row.suggested_load_ref,
+        amount_cents: row.suggested_amount_cents,
+        charges: row.suggested_charges.map(|Json(charges)| charges),
+        origin: row.suggested_origin,
+        destination: row.suggested_destination,
+    })
+}

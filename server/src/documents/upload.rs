@@ -1,0 +1,171 @@
+use std::io::Read;
+
+use jiff::Timestamp;
+use jiff_sqlx::ToSqlx;
+use serde_json::json;
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::changes::{DocumentTags, publish_change};
+use super::document::{Document, DocumentType, get_document};
+use super::files::{delete_files, put_files};
+use super::inspection::{Inspection, inspect_files};
+use super::processing::ProcessingPermit;
+use super::rate_confirmation::{CarrierIdentity, RateConfirmation, read_rate_confirmation};
+use super::suggestions::build_suggestions;
+use crate::auth::Member;
+use crate::carriers::get_carrier;
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
+
+pub struct NewDocument {
+    /// Chosen by the client, so that a repeated upload has one effect.
+    pub id: Uuid,
+    pub uploader: Member,
+    pub tags: DocumentTags,
+}
+
+struct StoredUpload {
+    storage_key: String,
+    file_count: usize,
+    inspection: Inspection,
+    reading: RateConfirmation,
+}
+
+/// Checks and stores `files` (one PDF, or one image per page), and then commits the document's row.
+/// It opens its own transaction, so that no connection is held while files are decoded.
+pub async fn save_document(
+    state: &AppState,
+    now: Timestamp,
+    new_document: NewDocument,
+    files: Vec<impl Read + Send + 'static>,
+) -> ApiResult<Document> {
+    let new_document = NewDocument {
+        tags: new_document.tags.validate()?,
+        ..new_document
+    };
+    let upload = store_upload(state, new_document.uploader.carrier_id, files).await?;
+
+    let mut transaction = state.pool.begin().await?;
+    let is_inserted = insert_document(&mut transaction, now, &new_document, &upload).await?;
+    let document = get_uploaded_document(&mut transaction, &new_document, &upload).await;
+    transaction.commit().await?;
+
+    if !is_inserted && let Err(error) = delete_files(&state.file_store, &upload.storage_key).await {
+        tracing::warn!(%error, upload.storage_key, "cannot delete the files of a repeated upload");
+    }
+    document
+}
+
+async fn store_upload(
+    state: &AppState,
+    carrier_id: Uuid,
+    sources: Vec<impl Read + Send + 'static>,
+) -> ApiResult<StoredUpload> {
+    let carrier = get_carrier(&mut *state.pool.acquire().await?, carrier_id).await?;
+    let identity = CarrierIdentity {
+        legal_name: carrier.legal_name,
+        mc_number: carrier.mc_number,
+    };
+
+    let permit = ProcessingPermit::acquire().await?;
+    let (files, inspection, reading) = permit
+        .run_blocking(move || {
+            let files: Vec<_> = sources
+                .into_iter()
+                .map(read_source)
+                .collect::<ApiResult<_>>()?;
+            let inspection = inspect_files(&files)?;
+            let reading = read_rate_confirmation(&inspection.lines, &identity);
+            Ok((files, inspection, reading))
+        })
+        .await?;
+
+    // Not derived from the client's id, so that an upload can never overwrite another's files.
+    let storage_key = format!("documents/{carrier_id}/{}", Uuid::now_v7());
+    let file_count = files.len();
+    put_files(&state.file_store, &storage_key, files).await?;
+    Ok(StoredUpload {
+        storage_key,
+        file_count,
+        inspection,
+        reading,
+    })
+}
+
+fn read_source(mut source: impl Read) -> ApiResult<Vec<u8>> {
+    let mut bytes = Vec::new();
+    source.read_to_end(&mut bytes).map_err(ApiError::internal)?;
+    Ok(bytes)
+}
+
+/// Returns false when the id is taken.
+async fn insert_document(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    new_document: &NewDocument,
+    upload: &StoredUpload,
+) -> ApiResult<bool> {
+    let NewDocument { id, uploader, tags } = new_document;
+    let suggestions =
+        build_suggestions(connection, uploader.carrier_id, upload.reading.clone()).await?;
+    let read_load_ref = suggestions
+        .load_ref
+        .as_ref()
+        .filter(|_| tags.document_type == DocumentType::RateConfirmation);
+    let result = sqlx::query!(
+        "INSERT INTO documents (
+             id, carrier_id, uploaded_by, type, load_ref, storage_key, media_type, file_count, page_count,
+             byte_count, content_hash, created_at, suggested_debtor_name, suggested_debtor_id, suggested_load_ref,
+             suggested_amount_cents, suggested_charges, suggested_origin, suggested_destination
+         )
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+         ON CONFLICT (id) DO NOTHING",
+        id,
+        uploader.carrier_id,
+        uploader.user_id,
+        tags.document_type as DocumentType,
+        tags.load_ref.as_ref().or(read_load_ref),
+        upload.storage_key,
+        upload.inspection.media_type,
+        upload.file_count as i32,
+        upload.inspection.page_count as i32,
+        upload.inspection.byte_count as i64,
+        upload.inspection.content_hash,
+        now.to_sqlx(),
+        suggestions.debtor_name,
+        suggestions.debtor_id,
+        suggestions.load_ref,
+        suggestions.amount_cents,
+        suggestions.charges.as_ref().map(|charges| json!(charges)),
+        suggestions.origin,
+        suggestions.destination,
+    )
+    .execute(&mut *connection)
+    .await?;
+    let is_inserted = result.rows_affected() == 1;
+    if is_inserted {
+        publish_change(connection, uploader.carrier_id).await?;
+    }
+    Ok(is_inserted)
+}
+
+/// The phone deletes its pages on success, so an id that holds other content must be a conflict.
+async fn get_uploaded_document(
+    connection: &mut PgConnection,
+    new_document: &NewDocument,
+    upload: &StoredUpload,
+) -> ApiResult<Document> {
+    let id = new_document.id;
+    sqlx::query!(
+        "SELECT id FROM documents WHERE id = $1 AND carrier_id = $2 AND uploaded_by = $3 AND content_hash = $4",
+        id,
+        new_document.uploader.carrier_id,
+        new_document.uploader.user_id,
+        upload.inspection.content_hash,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(|| ApiError::conflict("document_id_conflict", format!("id {id} belongs to a different upload")))?;
+    get_document(connection, id).await
+}
