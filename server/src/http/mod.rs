@@ -82,6 +82,8 @@ pub fn create_server(state: web::Data<AppState>, listener: TcpListener) -> std::
 /// Runs `server`, the event listener and the jobs. On SIGINT or SIGTERM it closes the WebSockets,
 /// and lets requests and the running job finish.
 pub async fn run_until_shutdown(state: web::Data<AppState>, server: Server) -> anyhow::Result<()> {
+    // In the background, so that the first route request does not pay for it.
+    std::thread::spawn(crate::geo::preload_data);
     let event_listener = crate::events::start_listener(state.clone()).await?;
     let job_runner = JobRunner::start(state.clone()).await?;
     let server_handle = server.handle();

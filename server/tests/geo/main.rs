@@ -1,0 +1,3 @@
+mod cities;
+mod endpoints;
+mod routing;
