@@ -10,6 +10,7 @@ use crate::clock::Clock;
 use crate::config::Settings;
 use crate::encryption::Cipher;
 use crate::events::EventHub;
+use crate::fuel_stations::StationCache;
 use crate::mail::Mailer;
 
 /// What an entry hands in: real services in production, stand-ins in development and tests.
@@ -29,6 +30,7 @@ pub struct AppState {
     pub code_hasher: CodeHasher,
     pub client_rate_limiter: ClientRateLimiter,
     pub event_hub: EventHub,
+    pub station_cache: StationCache,
     pub settings: Settings,
 }
 
@@ -49,6 +51,7 @@ impl AppState {
             code_hasher: CodeHasher::new(settings.session_secret.clone()),
             client_rate_limiter: ClientRateLimiter::new(&settings),
             event_hub: EventHub::default(),
+            station_cache: StationCache::default(),
             settings,
         })
     }

@@ -1,1 +1,12 @@
-pub fn configure_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+//! Diesel prices near a place or along a route, and the plan of where to buy.
+
+mod index;
+pub mod optimizer;
+mod plan;
+mod routes;
+mod station;
+mod station_response;
+
+pub use index::{NearbyStation, RouteStation, StationCache, StationIndex};
+pub use routes::configure_routes;
+pub use station::{FuelStation, list_stations, save_stations};

@@ -1,0 +1,132 @@
+//! The stations in memory, searchable by place and by route.
+
+use std::sync::Arc;
+
+use jiff::Timestamp;
+use sqlx::PgConnection;
+use tokio::sync::Mutex;
+use uuid::Uuid;
+
+use super::station::{FuelStation, list_stations};
+use crate::{
+    error::ApiResult,
+    geo::{Coordinate, PointIndex, Route},
+    money::multiply_and_round,
+};
+
+const CORRIDOR_RADIUS_MILES: f64 = 5.0;
+/// The second radius is used only where the first finds nothing.
+const NEARBY_RADII_MILES: [f64; 2] = [50.0, 150.0];
+const MAX_NEARBY_COUNT: usize = 200;
+
+pub struct StationIndex {
+    stations: Vec<FuelStation>,
+    points: PointIndex,
+}
+
+pub struct NearbyStation<'a> {
+    pub station: &'a FuelStation,
+    /// In a straight line.
+    pub distance_miles: f64,
+}
+
+pub struct RouteStation<'a> {
+    pub station: &'a FuelStation,
+    pub route_mile: f64,
+    pub off_route_miles: f64,
+}
+
+impl StationIndex {
+    pub fn new(stations: Vec<FuelStation>) -> Self {
+        Self {
+            points: PointIndex::new(stations.iter().map(FuelStation::coordinate)),
+            stations,
+        }
+    }
+
+    /// Nearest first.
+    pub fn find_nearby(&self, center: Coordinate) -> Vec<NearbyStation<'_>> {
+        let points = NEARBY_RADII_MILES
+            .iter()
+            .map(|&radius_miles| self.points.find_within(center, radius_miles))
+            .find(|points| !points.is_empty())
+            .unwrap_or_default();
+        points
+            .iter()
+            .take(MAX_NEARBY_COUNT)
+            .map(|point| NearbyStation {
+                station: &self.stations[point.index],
+                distance_miles: point.distance_miles,
+            })
+            .collect()
+    }
+
+    /// The stations within 5 miles of `route`, in driving order.
+    pub fn find_along_route(&self, route: &Route) -> Vec<RouteStation<'_>> {
+        self.points
+            .find_along(route, CORRIDOR_RADIUS_MILES)
+            .iter()
+            .map(|point| RouteStation {
+                station: &self.stations[point.index],
+                route_mile: point.route_mile,
+                off_route_miles: point.off_route_miles,
+            })
+            .collect()
+    }
+
+    /// The station along `route` with the lowest fresh card price.
+    pub fn find_cheapest_along_route(
+        &self,
+        route: &Route,
+        now: Timestamp,
+    ) -> Option<RouteStation<'_>> {
+        self.find_along_route(route)
+            .into_iter()
+            .filter(|found| found.station.has_fresh_price(now))
+            .min_by_key(|found| found.station.card_diesel_mills)
+    }
+
+    /// The mean of the country's fresh card prices, or `None` when every price is stale.
+    pub fn calculate_average_mills(&self, now: Timestamp) -> Option<i64> {
+        let fresh_stations = self
+            .stations
+            .iter()
+            .filter(|station| station.has_fresh_price(now));
+        calculate_mean_mills(fresh_stations.map(|station| station.card_diesel_mills))
+    }
+}
+
+/// Rounds half up.
+pub(super) fn calculate_mean_mills(prices_mills: impl Iterator<Item = i32>) -> Option<i64> {
+    let (sum, count) = prices_mills.fold((0, 0), |(sum, count), mills| {
+        (sum + i64::from(mills), count + 1)
+    });
+    (count > 0).then(|| multiply_and_round(sum, 1, count))
+}
+
+/// Holds the index of one server.
+#[derive(Default)]
+pub struct StationCache {
+    loaded: Mutex<Option<(Uuid, Arc<StationIndex>)>>,
+}
+
+impl StationCache {
+    /// Returns the current stations. Each call compares revisions with the database, so a change
+    /// made by any server or import shows at once, whether or not its notification arrives.
+    pub async fn get_index(&self, connection: &mut PgConnection) -> ApiResult<Arc<StationIndex>> {
+        // Read before the stations: a change in between then only causes one more reload.
+        let revision = sqlx::query_scalar!("SELECT revision FROM fuel_station_revision")
+            .fetch_one(&mut *connection)
+            .await?;
+        // The lock is held during a reload, so concurrent requests share one.
+        let mut loaded = self.loaded.lock().await;
+        if let Some((loaded_revision, index)) = &*loaded
+            && *loaded_revision == revision
+        {
+            return Ok(Arc::clone(index));
+        }
+        let index = Arc::new(StationIndex::new(list_stations(connection).await?));
+        *loaded = Some((revision, Arc::clone(&index)));
+        Ok(index)
+    }
+}

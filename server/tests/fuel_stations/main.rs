@@ -1,0 +1,4 @@
+mod lane;
+mod optimizer;
+mod plan;
+mod search;
