@@ -16,6 +16,7 @@ pub mod ledger;
 pub mod loads;
 pub mod payouts;
 pub mod reports;
+pub mod staff;
 pub mod staff_console;
 pub mod support;
 pub mod trucks;
@@ -23,8 +24,10 @@ pub mod users;
 
 // Rules and formats with no database access
 pub mod banking_calendar;
+pub mod csv_writer;
 pub mod money;
 pub mod pdf;
+pub mod table_reader;
 pub mod typed_values;
 
 // Infrastructure

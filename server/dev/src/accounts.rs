@@ -1,4 +1,4 @@
-//! The test logins of `dev/accounts.json`.
+//! The test logins of `dev/accounts.json` and `dev/staffAccount.json`.
 
 use anyhow::Context;
 use serde::Deserialize;
@@ -16,4 +16,16 @@ pub fn get_account_email(key: &str) -> anyhow::Result<String> {
     Ok(account
         .with_context(|| format!("dev/accounts.json has no account with key {key}"))?
         .email)
+}
+
+#[derive(Deserialize)]
+pub struct StaffAccount {
+    pub email: String,
+    pub name: String,
+}
+
+pub fn get_staff_account() -> anyhow::Result<StaffAccount> {
+    Ok(serde_json::from_str(include_str!(
+        "../../../dev/staffAccount.json"
+    ))?)
 }

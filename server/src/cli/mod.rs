@@ -6,7 +6,7 @@ use clap::{Parser, Subcommand};
 use tracing_subscriber::EnvFilter;
 
 use crate::config::DatabaseConfig;
-use crate::{database, http};
+use crate::{database, http, imports, staff};
 
 #[derive(Parser)]
 #[command(name = "milecairn", version, about)]
@@ -21,6 +21,10 @@ enum Command {
     Serve(Box<serve::ServeArguments>),
     /// Apply pending database migrations
     Migrate(DatabaseConfig),
+    /// Create a staff account, and print the key for its authenticator app
+    CreateStaffUser(staff::CreateStaffUserArguments),
+    /// Import a file, and print what it added, changed and skipped
+    Import(imports::ImportArguments),
     /// Print the OpenAPI description of the API
     Openapi,
 }
@@ -33,6 +37,10 @@ impl Cli {
             Command::Migrate(config) => {
                 database::run_migrations(&database::connect_pool(&config).await?).await
             }
+            Command::CreateStaffUser(arguments) => {
+                staff::run_create_staff_user_command(arguments).await
+            }
+            Command::Import(arguments) => imports::run_import_command(arguments).await,
             Command::Openapi => {
                 println!("{}", http::build_openapi().to_pretty_json()?);
                 Ok(())

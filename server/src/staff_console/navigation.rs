@@ -1,0 +1,97 @@
+//! The sidebar: its sections and the count of open work in each.
+
+use sqlx::PgConnection;
+
+use crate::error::ApiResult;
+
+/// Counting stops here, so that a backlog does not slow every page.
+pub(super) const MAX_COUNT: i64 = 99;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Section {
+    Review,
+    Support,
+    Carriers,
+    Debtors,
+    Cards,
+    Payouts,
+    AchFiles,
+    Payments,
+    Aging,
+    Reconciliation,
+    Imports,
+    Jobs,
+    Audit,
+    Staff,
+}
+
+pub struct NavigationEntry {
+    pub section: Section,
+    pub label: &'static str,
+    pub path: &'static str,
+    pub icon: &'static str,
+    /// The heading of the group that this entry starts.
+    pub heading: Option<&'static str>,
+}
+
+impl NavigationEntry {
+    const fn new(
+        section: Section,
+        label: &'static str,
+        path: &'static str,
+        icon: &'static str,
+    ) -> Self {
+        Self {
+            section,
+            label,
+            path,
+            icon,
+            heading: None,
+        }
+    }
+
+    const fn with_heading(self, heading: &'static str) -> Self {
+        Self {
+            heading: Some(heading),
+            ..self
+        }
+    }
+}
+
+#[rustfmt::skip]
+pub(super) const NAVIGATION: &[NavigationEntry] = &[
+    NavigationEntry::new(Section::Review, "Review queue", "/staff/review", "file-tray-full"),
+    NavigationEntry::new(Section::Support, "Support", "/staff/support", "chatbubbles"),
+    NavigationEntry::new(Section::Carriers, "Carriers", "/staff/carriers", "bus").with_heading("Accounts"),
+    NavigationEntry::new(Section::Debtors, "Debtors", "/staff/debtors", "business"),
+    NavigationEntry::new(Section::Cards, "Fuel cards", "/staff/cards", "card"),
+    NavigationEntry::new(Section::Payouts, "Payouts", "/staff/payouts", "wallet").with_heading("Money"),
+    NavigationEntry::new(Section::AchFiles, "ACH files", "/staff/ach-files", "document-text"),
+    NavigationEntry::new(Section::Payments, "Debtor payments", "/staff/payments", "cash"),
+    NavigationEntry::new(Section::Aging, "Aging", "/staff/aging", "hourglass"),
+    NavigationEntry::new(Section::Reconciliation, "Reconciliation", "/staff/reconciliation", "checkmark-done"),
+    NavigationEntry::new(Section::Imports, "Imports", "/staff/imports", "cloud-upload").with_heading("System"),
+    NavigationEntry::new(Section::Jobs, "Failed jobs", "/staff/jobs", "warning"),
+    NavigationEntry::new(Section::Audit, "Audit log", "/staff/audit", "list"),
+    NavigationEntry::new(Section::Staff, "Staff", "/staff/users", "people"),
+];
+
+pub(super) async fn count_open_work(
+    connection: &mut PgConnection,
+) -> ApiResult<Vec<(Section, i64)>> {
+    let counts = sqlx::query!(
+        r#"SELECT
+            (SELECT count(*) FROM (SELECT FROM support_threads WHERE waiting_since IS NOT NULL LIMIT $1) t)
+                AS "support!",
+            (SELECT count(*) FROM (SELECT FROM carriers WHERE status = 'pending' LIMIT $1) c) AS "carriers!",
+            (SELECT count(*) FROM (SELECT FROM jobs WHERE status = 'failed' LIMIT $1) j) AS "jobs!""#,
+        MAX_COUNT + 1
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok(vec![
+        (Section::Support, counts.support),
+        (Section::Carriers, counts.carriers),
+        (Section::Jobs, counts.jobs),
+    ])
+}
