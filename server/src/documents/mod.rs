@@ -21,4 +21,5 @@ pub use files::{PageSize, build_packet, delete_files, get_document_file, get_pag
 pub use images::encode_jpeg;
 pub use rate_confirmation::{CarrierIdentity, RateConfirmation, read_rate_confirmation};
 pub use routes::{build_file_response, build_page_response, configure_routes};
+pub use suggestions::{DocumentSuggestions, find_suggestions};
 pub use upload::{NewDocument, save_document};

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use serde::Serialize;
 use sqlx::PgConnection;
 use sqlx::types::Json;
@@ -49,33 +51,45 @@ pub async fn build_suggestions(
     })
 }
 
-/// Every field is `None` unless the document is tagged as a rate confirmation.
 pub async fn get_suggestions(
     connection: &mut PgConnection,
     owner: Owner,
     document_id: Uuid,
 ) -> ApiResult<DocumentSuggestions> {
-    let row = sqlx::query!(
-        r#"SELECT type = 'rate_confirmation' AS "is_rate_confirmation!", suggested_debtor_name, suggested_debtor_id,
-                  suggested_load_ref, suggested_amount_cents, suggested_origin, suggested_destination,
-                  suggested_charges AS "suggested_charges: Json<Vec<Charge>>"
-           FROM documents WHERE id = $1 AND carrier_id = $2"#,
-        document_id,
-        owner.carrier_id,
+    find_suggestions(connection, owner.carrier_id, &[document_id])
+        .await?
+        .remove(&document_id)
+        .ok_or_else(|| create_not_found_error(document_id))
+}
+
+/// Returns an entry for each of the carrier's documents in `document_ids`. Every field is `None`
+/// unless the document is tagged as a rate confirmation.
+pub async fn find_suggestions(
+    connection: &mut PgConnection,
+    carrier_id: Uuid,
+    document_ids: &[Uuid],
+) -> ApiResult<HashMap<Uuid, DocumentSuggestions>> {
+    let rows = sqlx::query!(
+        r#"SELECT id, type = 'rate_confirmation' AS "is_rate_confirmation!", suggested_debtor_name,
+                  suggested_debtor_id, suggested_load_ref, suggested_amount_cents, suggested_origin,
+                  suggested_destination, suggested_charges AS "suggested_charges: Json<Vec<Charge>>"
+           FROM documents WHERE id = ANY($1) AND carrier_id = $2"#,
+        document_ids,
+        carrier_id,
     )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| create_not_found_error(document_id))?;
-    if !row.is_rate_confirmation {
-        return Ok(DocumentSuggestions::default());
-    }
-    Ok(DocumentSuggestions {
-        debtor_name: row.suggested_debtor_name,
-        debtor_id: row.suggested_debtor_id,
-        load_ref: row.suggested_load_ref,
-        amount_cents: row.suggested_amount_cents,
-        charges: row.suggested_charges.map(|Json(charges)| charges),
-        origin: row.suggested_origin,
-        destination: row.suggested_destination,
-    })
+    .fetch_all(connection)
+    .await?;
+    let entries = rows.into_iter().map(|row| {
+        let suggestions = row.is_rate_confirmation.then(|| DocumentSuggestions {
+            debtor_name: row.suggested_debtor_name,
+            debtor_id: row.suggested_debtor_id,
+            load_ref: row.suggested_load_ref,
+            amount_cents: row.suggested_amount_cents,
+            charges: row.suggested_charges.map(|Json(charges)| charges),
+            origin: row.suggested_origin,
+            destination: row.suggested_destination,
+        });
+        (row.id, suggestions.unwrap_or_default())
+    });
+    Ok(entries.collect())
 }

@@ -1,5 +1,58 @@
+//! Invoices: drafts, submission, review and the packet.
+//!
+//! ```text
+//! draft -> submitted -> in_review -> approved <-> funded <-> paid_by_debtor
+//!   ^          |            |
+//!   +---- withdrawn     rejected
+//!   +-----------------------+
+//! ```
+
+mod action_routes;
+mod blockers;
 mod charges;
+mod debtor_merge;
+mod drafts;
+mod driver_responses;
+mod list;
+mod locking;
+mod numbering;
+mod owner_mail;
+mod packet;
+mod record;
+mod requests;
+mod responses;
+mod review;
+mod review_flags;
+mod routes;
+mod self_billing;
+mod settlement;
+mod submission;
+mod timeline;
+mod types;
+mod validation;
 
+pub use blockers::MAX_INVOICE_AGE_DAYS;
 pub use charges::{Charge, ChargeKind, sum_charges};
-
-pub fn configure_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+pub use debtor_merge::reassign_debtor;
+pub use drafts::create_draft;
+pub use driver_responses::DriverInvoice;
+pub use numbering::{calculate_next_number, suggest_number};
+pub use packet::{mail_packet, record_packet_mailed};
+pub use record::{
+    FeeBreakdown, InvoiceDebtor, InvoiceRecord, fetch_invoice_record, fetch_invoice_records,
+};
+pub use requests::{BillingAction, DraftFields, InvoiceListQuery, SubmitRequest};
+pub use responses::Invoice;
+pub use review::{
+    Rejection, approve_invoice, confirm_remit_to, list_approval_blockers, reject_invoice,
+    start_review,
+};
+pub use review_flags::{
+    ReviewFlag, ReviewFlagKind, Submission, list_review_flags, list_submissions,
+};
+pub use routes::configure_routes;
+pub use self_billing::apply_billing_action;
+pub use settlement::{mark_funded, mark_paid_by_debtor, reverse_debtor_payment, revert_funding};
+pub use submission::{reopen_invoice, submit_invoice, withdraw_invoice};
+pub use timeline::{TimelineEvent, list_timeline};
+pub use types::{BillingState, InvoiceEventKind, InvoiceStatus, RejectReason};

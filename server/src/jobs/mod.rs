@@ -19,6 +19,7 @@ use crate::state::AppState;
 #[serde(tag = "kind", rename_all = "snake_case")]
 pub enum Job {
     SendMail(Mail),
+    MailInvoicePacket { invoice_id: uuid::Uuid },
     DeleteExpiredRows,
     DeleteDocumentFiles { storage_key: String },
 }
@@ -30,6 +31,9 @@ const PERIODIC_JOBS: &[(Job, i64)] = &[(Job::DeleteExpiredRows, 60)];
 async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     match job {
         Job::SendMail(mail) => state.mailer.send_mail(&mail, None).await,
+        Job::MailInvoicePacket { invoice_id } => {
+            crate::invoices::mail_packet(state, invoice_id).await
+        }
         Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
         Job::DeleteDocumentFiles { storage_key } => {
             Ok(crate::documents::delete_files(&state.file_store, &storage_key).await?)
