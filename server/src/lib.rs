@@ -19,6 +19,7 @@ pub mod reports;
 pub mod staff;
 pub mod staff_console;
 pub mod support;
+pub mod team;
 pub mod trucks;
 pub mod users;
 

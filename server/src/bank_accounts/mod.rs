@@ -1,6 +1,7 @@
 //! The bank account that receives a carrier's payouts. It is entered only in the hosted form.
 
 mod form;
+mod form_text;
 mod links;
 mod routes;
 mod store;

@@ -40,6 +40,7 @@ fn configure_api_routes(config: &mut ServiceConfig) {
         .configure(crate::payouts::configure_routes)
         .configure(crate::reports::configure_routes)
         .configure(crate::support::configure_routes)
+        .configure(crate::team::configure_routes)
         .configure(crate::trucks::configure_routes)
         .configure(crate::users::configure_routes);
 }

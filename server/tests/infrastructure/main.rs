@@ -1,0 +1,6 @@
+//! Errors, jobs, mail and live updates.
+
+mod errors;
+mod events;
+mod jobs;
+mod smtp;
