@@ -56,7 +56,6 @@ CREATE INDEX debtors_private_carrier_index ON debtors (private_carrier_id, creat
     WHERE private_carrier_id IS NOT NULL;
 CREATE INDEX debtors_awaiting_review_index ON debtors (created_at, id)
     WHERE private_carrier_id IS NOT NULL AND merged_into_id IS NULL;
-CREATE INDEX debtors_merged_into_index ON debtors (merged_into_id) WHERE merged_into_id IS NOT NULL;
 
 -- One row per check, cached or not, with the result as the carrier saw it.
 CREATE TABLE credit_checks (

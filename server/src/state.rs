@@ -8,6 +8,7 @@ use sqlx::PgPool;
 use crate::auth::{ClientRateLimiter, CodeHasher, TokenKeys};
 use crate::clock::Clock;
 use crate::config::Settings;
+use crate::debtors::CreditSource;
 use crate::encryption::Cipher;
 use crate::events::EventHub;
 use crate::fuel_stations::StationCache;
@@ -18,6 +19,7 @@ pub struct Dependencies {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub file_store: Arc<dyn ObjectStore>,
+    pub credit_source: Arc<dyn CreditSource>,
 }
 
 pub struct AppState {
@@ -25,6 +27,7 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub file_store: Arc<dyn ObjectStore>,
+    pub credit_source: Arc<dyn CreditSource>,
     pub cipher: Cipher,
     pub token_keys: TokenKeys,
     pub code_hasher: CodeHasher,
@@ -46,6 +49,7 @@ impl AppState {
             clock: dependencies.clock,
             mailer: dependencies.mailer,
             file_store: dependencies.file_store,
+            credit_source: dependencies.credit_source,
             cipher: Cipher::new(&settings.encryption_key)?,
             token_keys: TokenKeys::new(&settings.session_secret)?,
             code_hasher: CodeHasher::new(settings.session_secret.clone()),

@@ -16,7 +16,7 @@ use clap::Parser;
 use milecairn::config::open_directory_store;
 use milecairn::state::{AppState, Dependencies};
 use milecairn::{cli, http};
-use milecairn_testing::stand_ins::{FakeClock, InMemoryMailer, create_settings};
+use milecairn_testing::stand_ins::{FakeClock, FakeCreditSource, InMemoryMailer, create_settings};
 
 #[derive(Parser)]
 struct Arguments {
@@ -40,6 +40,7 @@ struct Arguments {
 pub struct StandIns {
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<InMemoryMailer>,
+    pub credit_source: Arc<FakeCreditSource>,
 }
 
 #[tokio::main]
@@ -47,19 +48,21 @@ async fn main() -> anyhow::Result<()> {
     let arguments = Arguments::parse();
     cli::init_logging("warn,milecairn_dev=info");
 
+    let pool = dev_database::prepare_database(arguments.reset).await?;
     let stand_ins = web::Data::new(StandIns {
         clock: Arc::default(),
         mailer: Arc::new(InMemoryMailer::new_printing()),
+        credit_source: Arc::new(FakeCreditSource::new(pool.clone())),
     });
     let dependencies = Dependencies {
         clock: stand_ins.clock.clone(),
         mailer: stand_ins.mailer.clone(),
         file_store: open_directory_store(&arguments.data_directory)?,
+        credit_source: stand_ins.credit_source.clone(),
     };
     let public_url = arguments
         .public_url
         .unwrap_or_else(|| format!("http://localhost:{}", arguments.port));
-    let pool = dev_database::prepare_database(arguments.reset).await?;
     let state = web::Data::new(AppState::new(
         pool,
         create_settings(&public_url),

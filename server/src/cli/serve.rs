@@ -8,6 +8,7 @@ use anyhow::Context;
 
 use crate::clock::SystemClock;
 use crate::config::{DatabaseConfig, FileStoreConfig, Settings, SmtpConfig};
+use crate::debtors::DatabaseCreditSource;
 use crate::mail::SmtpMailer;
 use crate::state::{AppState, Dependencies};
 use crate::{database, http};
@@ -37,6 +38,7 @@ pub async fn run_server(arguments: ServeArguments) -> anyhow::Result<()> {
         clock: Arc::new(SystemClock),
         mailer: Arc::new(SmtpMailer::new(&arguments.smtp)?),
         file_store: arguments.file_store.open_store()?,
+        credit_source: Arc::new(DatabaseCreditSource::new(pool.clone())),
     };
     let state = web::Data::new(AppState::new(pool, arguments.settings, dependencies)?);
     let address = (arguments.bind_address, arguments.port);

@@ -1,21 +1,30 @@
-pub fn configure_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
-#[derive(Clone, Copy, Debug, PartialEq, Eq, serde::Serialize, utoipa::ToSchema, sqlx::Type)]
-#[sqlx(type_name = "credit_grade")]
-pub enum CreditGrade {
-    A,
-    B,
-    C,
-    D,
-    #[sqlx(rename = "unknown")]
-    Unknown,
-}
-pub struct Debtor {
-    pub id: uuid::Uuid,
-}
-pub async fn get_visible_debtor(
-    _c: &mut sqlx::PgConnection,
-    _a: uuid::Uuid,
-    id: uuid::Uuid,
-) -> crate::error::ApiResult<Debtor> {
-    Ok(Debtor { id })
-}
+//! Debtors, the brokers and shippers that owe on invoices, and their credit.
+
+mod creation;
+mod credit_checks;
+mod credit_source;
+mod identity;
+mod lookup;
+mod merge;
+mod names;
+mod rating;
+mod record;
+mod routes;
+mod search;
+mod staff_actions;
+
+pub use creation::{NewDebtor, create_private_debtor, create_shared_debtor};
+pub use credit_checks::{CreditCheck, run_credit_check};
+pub use credit_source::{CreditSource, DatabaseCreditSource};
+pub use identity::DebtorIdentity;
+pub use lookup::{find_matching_debtor, find_shared_debtor_by_mc_number, get_visible_debtor};
+pub use merge::merge_debtors;
+pub use names::normalize_name;
+pub use rating::{CreditGrade, CreditReport, GradeBasis, Rating, calculate_rating};
+pub use record::{Debtor, DebtorRecord, get_debtor_record};
+pub use routes::configure_routes;
+pub use search::{list_debtors_awaiting_review, search_debtor_records};
+pub use staff_actions::{
+    BillingAddress, review_debtor, set_billing_address, set_debtor_approval, set_debtor_grade,
+    update_debtor_identity, verify_billing_address,
+};

@@ -22,7 +22,7 @@ use tempfile::TempDir;
 use uuid::Uuid;
 
 use crate::fixtures::carriers::{self, CarrierFixture, generate_email};
-use crate::stand_ins::{FakeClock, InMemoryMailer, create_settings};
+use crate::stand_ins::{FakeClock, FakeCreditSource, InMemoryMailer, create_settings};
 use crate::{TestDatabase, TestResponse, TestSocket};
 
 /// A Tuesday, 10 am in Chicago.
@@ -63,6 +63,7 @@ pub struct TestApp {
     pub state: web::Data<AppState>,
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<InMemoryMailer>,
+    pub credit_source: Arc<FakeCreditSource>,
     pub base_url: String,
     pub client: reqwest::Client,
     pub file_directory: Arc<TempDir>,
@@ -117,7 +118,9 @@ impl TestApp {
             database_pool_size: POOL_SIZE,
         };
         let pool = database::connect_pool(&database_config).await.unwrap();
+        let credit_source = Arc::new(FakeCreditSource::new(pool.clone()));
         let dependencies = Dependencies {
+            credit_source: credit_source.clone(),
             clock: clock.clone(),
             mailer: mailer.clone(),
             file_store: Arc::new(LocalFileSystem::new_with_prefix(file_directory.path()).unwrap()),
@@ -139,6 +142,7 @@ impl TestApp {
             state,
             clock,
             mailer,
+            credit_source,
             base_url,
             client,
             file_directory,

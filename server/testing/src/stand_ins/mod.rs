@@ -1,9 +1,11 @@
 //! Replacements for the services that the production entry hands in.
 
 mod fake_clock;
+mod fake_credit_source;
 mod in_memory_mailer;
 mod settings;
 
 pub use fake_clock::FakeClock;
+pub use fake_credit_source::{CreditSourceMode, FakeCreditSource};
 pub use in_memory_mailer::{InMemoryMailer, SentMail};
 pub use settings::create_settings;
