@@ -1,0 +1,10 @@
+import { StatusBar } from 'expo-status-bar';
+
+import { connectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { haptics } from './haptics';
+import { linking } from './linking';
+import { secureStorage } from './secureStorage';
+import { webBrowser } from './webBrowser';
+
+export const coreAdapters = { connectivity, DatePicker, haptics, linking, secureStorage, StatusBar, webBrowser };

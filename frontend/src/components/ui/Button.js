@@ -1,0 +1,104 @@
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+
+import { radius, sizes, spacing, TONES, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function getColorNames(variant, tone, isDisabled) {
+  const isFlat = variant === 'text';
+  if (isDisabled) return { content: 'textTertiary', container: isFlat ? undefined : 'surfaceVariant' };
+
+  const toneColor = tone === 'info' ? 'primary' : TONES[tone].text;
+  return {
+    primary: { content: 'onPrimary', container: toneColor },
+    secondary: { content: toneColor, container: 'surface', border: 'outline' },
+    tonal: { content: TONES[tone].text, container: TONES[tone].container },
+    text: { content: toneColor },
+  }[variant];
+}
+
+/**
+ * @param {'primary' | 'secondary' | 'tonal' | 'text'} [props.variant]
+ * @param {'info' | 'error' | 'success' | 'warning' | 'neutral'} [props.tone]
+ * @param {'large' | 'small' | 'pill'} [props.size] `small` suits rows, `pill` suits headers.
+ * @param {boolean} [props.loading] Shows a spinner and ignores presses.
+ * @param {boolean} [props.fill] Shares the width of a `Row` with its siblings.
+ */
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  tone = 'info',
+  size = 'large',
+  loading = false,
+  disabled = false,
+  fill = false,
+  style,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const { content, container, border } = getColorNames(variant, tone, disabled);
+  const isLarge = size === 'large';
+
+  return (
+    <Touchable
+      disabled={disabled || loading}
+      aria-busy={loading}
+      style={[
+        styles.button,
+        styles[size],
+        fill && styles.fill,
+        { backgroundColor: colors[container] },
+        border && { borderWidth: 1, borderColor: colors[border] },
+        style,
+      ]}
+      {...props}
+    >
+      {loading ? <ActivityIndicator size="small" color={colors[content]} aria-hidden /> : null}
+      {icon && !loading ? <Icon name={icon} size={isLarge ? 22 : 18} color={content} /> : null}
+      <Text variant={isLarge ? 'button' : 'secondaryStrong'} color={content} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** An inline action such as "See all". Its 48 target overlaps its neighbours, so it adds no height. */
+export function LinkButton({ label, icon, color = 'primary', style, ...props }) {
+  return (
+    <Pressable role="button" style={({ pressed }) => [styles.link, pressed && styles.linkPressed, style]} {...props}>
+      {icon ? <Icon name={icon} size={20} color={color} /> : null}
+      <View style={styles.label}>
+        <Text variant="secondaryStrong" color={color}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  large: { minHeight: sizes.control, borderRadius: radius.card, paddingHorizontal: spacing.md },
+  small: { minHeight: sizes.target, borderRadius: radius.field },
+  pill: { minHeight: sizes.target, borderRadius: radius.pill },
+  fill: { flex: 1, alignSelf: 'stretch' },
+  label: { flexShrink: 1 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    marginVertical: -14,
+  },
+  linkPressed: { opacity: 0.6 },
+});

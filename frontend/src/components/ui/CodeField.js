@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { createStyles, radius, spacing } from '../../theme';
+import { FieldMessage } from './FieldFrame';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+const DIGIT_COUNT = 6;
+
+/** A one-time code. One transparent input covers the boxes, so paste and autofill work. */
+export function CodeField({ label, value, onChangeText, onComplete, error }) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = isFocused ? Math.min(value.length, DIGIT_COUNT - 1) : -1;
+
+  function handleChangeText(text) {
+    const digits = text.replace(/\D/g, '').slice(0, DIGIT_COUNT);
+    onChangeText(digits);
+    if (digits.length === DIGIT_COUNT && digits !== value) onComplete?.(digits);
+  }
+
+  return (
+    <Column gap="sm">
+      <View>
+        <Row gap="sm" aria-hidden>
+          {Array.from({ length: DIGIT_COUNT }, (_, index) => (
+            <View key={index} style={[styles.box, error && styles.invalid, index === activeIndex && styles.active]}>
+              <Text variant="total">{value[index]}</Text>
+            </View>
+          ))}
+        </Row>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={value}
+          onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+      <FieldMessage error={error} />
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  box: {
+    flex: 1,
+    minHeight: 60,
+    paddingVertical: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  active: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.focusRing}` },
+  invalid: { borderColor: colors.errorDot },
+  // iOS sends no touches to a view whose opacity is below 0.01.
+  input: { opacity: 0.02, color: 'transparent' },
+}));

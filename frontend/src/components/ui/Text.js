@@ -1,0 +1,26 @@
+import { StyleSheet, Text as NativeText } from 'react-native';
+
+import { typography, useTheme } from '../../theme';
+
+const SECONDARY_VARIANTS = ['secondary', 'mono', 'caption', 'label'];
+const UNSCALED_VARIANTS = ['hero', 'display'];
+
+/**
+ * @param {keyof typeof typography} [props.variant]
+ * @param {string} [props.color] Name of a colour token. Small variants default to `textSecondary`.
+ * @param {'left' | 'center' | 'right'} [props.align]
+ */
+export function Text({ variant = 'body', color, align, style, ...props }) {
+  const { colors } = useTheme();
+  const defaultColor = SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'text';
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={UNSCALED_VARIANTS.includes(variant) ? 1 : 2}
+      style={[styles[variant], { color: colors[color ?? defaultColor], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create(typography);

@@ -1,0 +1,58 @@
+/** The name of every screen, with the params that other areas pass to it. */
+export const ROUTES = {
+  // Tabs
+  Tabs: 'Tabs',
+  Funding: 'Funding',
+  Fuel: 'Fuel',
+  Documents: 'Documents',
+  Loads: 'Loads',
+  More: 'More',
+
+  // Sign-in
+  SignIn: 'SignIn',
+  CodeEntry: 'CodeEntry', // { email }
+
+  // Onboarding
+  Onboarding: 'Onboarding',
+  Verification: 'Verification',
+
+  // Invoices
+  Invoices: 'Invoices', // { status? }
+  InvoiceDetail: 'InvoiceDetail', // { invoiceId }
+
+  // Invoice form
+  InvoiceForm: 'InvoiceForm', // { invoiceId? | readyLoad? | prefill?: { debtorId, loadRef, amountCents } }
+  InvoiceChoice: 'InvoiceChoice', // { invoiceId }
+  BatchSubmit: 'BatchSubmit',
+
+  // Payouts
+  Payouts: 'Payouts',
+  PayoutDetail: 'PayoutDetail', // { payoutId }
+
+  // Debtors
+  CreditCheck: 'CreditCheck', // { debtorId? }
+
+  // Documents
+  DocumentViewer: 'DocumentViewer', // { documentId, pageNumber? }
+
+  // Fuel
+  FuelPlan: 'FuelPlan',
+
+  // Fuel card
+  FuelCard: 'FuelCard',
+
+  // Loads
+  LoadDetail: 'LoadDetail', // { loadId }
+
+  // Reports
+  Reports: 'Reports',
+
+  // Support
+  Support: 'Support', // { invoiceId? }
+
+  // Settings
+  Profile: 'Profile',
+  Team: 'Team',
+  Company: 'Company',
+  Notifications: 'Notifications',
+};

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ListSkeleton, Logo, QueryFallback, Screen, TabHeader } from '../components/ui';
+import { useAccountQuery } from '../hooks/useAccount';
+import { useSignOut } from '../hooks/useAuth';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { AppNavigator } from './AppNavigator';
+
+/** Work that runs for as long as a user is signed in, whichever screen is open. */
+function SessionTasks() {
+  useLiveUpdates();
+  return null;
+}
+
+function AccountFallback({ query }) {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+
+  return (
+    <Screen header={<TabHeader leading={<Logo />} title={t('common.appName')} />}>
+      <QueryFallback query={query} skeleton={<ListSkeleton showHero />} />
+      {query.isError ? <Button label={t('common.signOut')} variant="text" onPress={() => signOut.mutate()} /> : null}
+    </Screen>
+  );
+}
+
+/** Shows the signed-in screens once the account is known, from the cache or the server. */
+export function SignedInRoot() {
+  const accountQuery = useAccountQuery();
+  if (!accountQuery.data) return <AccountFallback query={accountQuery} />;
+
+  return (
+    <View style={styles.root}>
+      <SessionTasks />
+      <AppNavigator account={accountQuery.data} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

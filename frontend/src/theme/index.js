@@ -1,0 +1,6 @@
+export { useTheme } from 'react-native-paper';
+
+export { TONES } from './colors';
+export { createStyles } from './createStyles';
+export { radius, sizes, spacing } from './metrics';
+export { fonts, typography } from './typography';
