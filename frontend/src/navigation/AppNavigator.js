@@ -15,7 +15,11 @@ function Tabs({ routes }) {
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} component={routes.find((route) => route.name === name)?.component ?? Blank} />
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={routes.find((route) => route.name === name)?.component ?? Blank}
+        />
       ))}
     </Tab.Navigator>
   );

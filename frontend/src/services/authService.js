@@ -1,14 +1,15 @@
+import { i18n } from '../i18n';
 import { client } from './client';
 
 /** @typedef {import('./api').components['schemas']} Schemas */
 
 export async function requestCode(email) {
-  await client.post('/auth/code', { email });
+  await client.post('/auth/code', { email, language: i18n.language });
 }
 
-/** @returns {Promise<Schemas['SessionResponse']>} */
+/** @returns {Promise<Schemas['SignInResponse']>} */
 export async function verifyCode({ email, code }) {
-  const { data } = await client.post('/auth/verify', { email, code });
+  const { data } = await client.post('/auth/verify', { email, code, language: i18n.language });
   return data;
 }
 

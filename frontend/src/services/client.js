@@ -31,7 +31,12 @@ function convertToApiError({ response, message }) {
 
   const { status, data } = response;
   const fallbackCode = status >= 500 ? 'internal_error' : 'request_failed';
-  return new ApiError({ status, code: data?.code ?? fallbackCode, message: data?.message ?? message, details: data?.details });
+  return new ApiError({
+    status,
+    code: data?.code ?? fallbackCode,
+    message: data?.message ?? message,
+    details: data?.details,
+  });
 }
 
 client.interceptors.request.use((config) => {

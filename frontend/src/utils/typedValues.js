@@ -6,7 +6,7 @@ const MAX_DOLLAR_DIGITS = 9;
 const MC_NUMBER_PATTERN = /^(?:MC)?[\s#:.-]*(\d+)$/i;
 const DOT_NUMBER_PATTERN = /^(?:(?:U\.?S\.?)?\s*DOT)?[\s#:.-]*(\d+)$/i;
 const MAX_REGISTRATION_DIGITS = 8;
-const EIN_PATTERN = /^(\d{2})-?(\d{7})$/;
+const EIN_PATTERN = /^(\d{2})[ -]?(\d{7})$/;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(?:\.[^\s@.]+)+$/;
 
 /** "$3,212.00" gives 321200 cents. */

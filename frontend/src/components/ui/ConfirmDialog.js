@@ -55,7 +55,11 @@ export function ConfirmDialogHost() {
               tone={request.destructive ? 'error' : 'info'}
               onPress={() => closeDialog(true)}
             />
-            <Button label={request.cancelLabel ?? t('common.cancel')} variant="text" onPress={() => closeDialog(false)} />
+            <Button
+              label={request.cancelLabel ?? t('common.cancel')}
+              variant="text"
+              onPress={() => closeDialog(false)}
+            />
           </Column>
         </ScrollView>
       </Modal>

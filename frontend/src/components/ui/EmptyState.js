@@ -48,7 +48,13 @@ export function ErrorState({ error, onRetry, isRetrying = false }) {
       tone={isOffline ? 'warning' : 'error'}
       title={t(isOffline ? 'common.notSavedTitle' : 'common.loadFailedTitle')}
       message={isOffline ? t('common.notSavedMessage') : getErrorMessage(error)}
-      action={{ label: t('common.retry'), icon: 'refresh', variant: 'secondary', loading: isRetrying, onPress: onRetry }}
+      action={{
+        label: t('common.retry'),
+        icon: 'refresh',
+        variant: 'secondary',
+        loading: isRetrying,
+        onPress: onRetry,
+      }}
     />
   );
 }

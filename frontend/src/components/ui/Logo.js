@@ -26,7 +26,10 @@ export function Logo({ size = 44, bare = false }) {
       {bare ? (
         cairn
       ) : (
-        <LinearGradient colors={[lightColors.gradientStart, lightColors.gradientEnd]} style={{ borderRadius: size / 4 }}>
+        <LinearGradient
+          colors={[lightColors.gradientStart, lightColors.gradientEnd]}
+          style={{ borderRadius: size / 4 }}
+        >
           {cairn}
         </LinearGradient>
       )}

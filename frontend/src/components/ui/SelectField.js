@@ -8,9 +8,21 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 /** A field that opens something when pressed. `children` add lines under `text`. */
-export function PickerField({ text, placeholder, textVariant, trailingIcon = 'chevron-down', onPress, children, ...props }) {
+export function PickerField({
+  text,
+  placeholder,
+  textVariant,
+  trailingIcon = 'chevron-down',
+  onPress,
+  children,
+  ...props
+}) {
   return (
-    <FieldFrame trailing={<Icon name={trailingIcon} size={20} />} pressableProps={{ role: 'button', onPress }} {...props}>
+    <FieldFrame
+      trailing={<Icon name={trailingIcon} size={20} />}
+      pressableProps={{ role: 'button', onPress }}
+      {...props}
+    >
       <Text variant={text ? textVariant : 'body'} color={text ? 'text' : 'textTertiary'}>
         {text || placeholder}
       </Text>

@@ -19,7 +19,9 @@ export function Skeleton({ width = '100%', height = 16, borderRadius = spacing.s
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Animated.View style={[{ width, height, borderRadius, backgroundColor: colors.divider }, !isMotionReduced && PULSE]} />
+    <Animated.View
+      style={[{ width, height, borderRadius, backgroundColor: colors.divider }, !isMotionReduced && PULSE]}
+    />
   );
 }
 

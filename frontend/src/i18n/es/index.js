@@ -15,4 +15,21 @@ import reports from './reports.json';
 import settings from './settings.json';
 import support from './support.json';
 
-export const es = { common, dates, auth, onboarding, funding, invoices, invoiceForm, debtors, documents, fuel, fuelCard, loads, payouts, reports, support, settings };
+export const es = {
+  common,
+  dates,
+  auth,
+  onboarding,
+  funding,
+  invoices,
+  invoiceForm,
+  debtors,
+  documents,
+  fuel,
+  fuelCard,
+  loads,
+  payouts,
+  reports,
+  support,
+  settings,
+};

@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 
-const MOUNTAINS_PATH = "M0 66l44-24 34 16 52-36 58 44 30-10 50 26 50-12 38-24 34 18v166H0z";
+const MOUNTAINS_PATH = 'M0 66l44-24 34 16 52-36 58 44 30-10 50 26 50-12 38-24 34 18v166H0z';
 
 /** A road that winds through hills toward the sun. It fills the foot of its parent. */
 export function RoadIllustration() {
@@ -15,11 +15,7 @@ export function RoadIllustration() {
         <Circle cx={284} cy={62} r={56} fill={colors.onGradient} fillOpacity={0.09} />
         <Circle cx={284} cy={62} r={34} fill={colors.highlight} />
         <Path d={MOUNTAINS_PATH} fill={colors.gradientEnd} />
-        <Path
-          d={MOUNTAINS_PATH}
-          fill={colors.gradientStart}
-          fillOpacity={0.7}
-        />
+        <Path d={MOUNTAINS_PATH} fill={colors.gradientStart} fillOpacity={0.7} />
         <Path d="M0 96c70-20 130-16 190-4s130 6 200-14v152H0z" fill={colors.gradientStart} />
         <Path d="M0 136c80-22 150-14 220-14s120-4 170 12v96H0z" fill={colors.gradientChip} />
         <Path

@@ -1,0 +1,3 @@
+export function FuelCardSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InvoicesSection() {
+  return null;
+}

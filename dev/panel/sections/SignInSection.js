@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { requestCode, verifyCode } from '../../../frontend/src/services/authService';
+import { startSession } from '../../../frontend/src/stores/sessionStore';
+import accounts from '../../accounts.json';
+import { callDevServer } from '../../devApi';
+import { PanelButton, PanelInput, PanelNote, PanelSection, usePolledData } from '../controls';
+
+const CODE_PATTERN = /\b\d{6}\b/;
+const MAILBOX_LENGTH = 3;
+
+const getMailboxPath = (email) => `/dev/mail?to=${encodeURIComponent(email)}`;
+
+/** The real sign-in, with the code read from the dev mailbox. */
+async function signIn(email) {
+  await requestCode(email);
+  const messages = await callDevServer('GET', getMailboxPath(email));
+  const code = messages.map(({ subject }) => CODE_PATTERN.exec(subject)?.[0]).find(Boolean);
+  await startSession(await verifyCode({ email, code }));
+}
+
+function Mailbox() {
+  const [email, setEmail] = useState('');
+  const [messages] = usePolledData(email.includes('@') ? getMailboxPath(email.trim().toLowerCase()) : null);
+
+  return (
+    <PanelSection title="Mailbox">
+      <PanelNote>To start as a new user, type any address in the app, and read its code here.</PanelNote>
+      <PanelInput label="Mail sent to" type="email" value={email} onChange={setEmail} />
+      {messages?.slice(0, MAILBOX_LENGTH).map(({ subject }, index) => (
+        <strong key={index}>{subject}</strong>
+      ))}
+    </PanelSection>
+  );
+}
+
+export function SignInSection({ onSignedIn }) {
+  return (
+    <>
+      <PanelSection title="Test logins">
+        {accounts.map(({ email, description }) => (
+          <PanelButton
+            key={email}
+            label={description}
+            description={email}
+            onClick={() => signIn(email).then(onSignedIn)}
+          />
+        ))}
+      </PanelSection>
+      <Mailbox />
+    </>
+  );
+}

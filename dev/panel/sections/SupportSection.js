@@ -1,0 +1,3 @@
+export function SupportSection() {
+  return null;
+}

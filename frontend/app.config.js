@@ -1,0 +1,79 @@
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'com.milecairn.app';
+const BRAND_COLOR = '#213EA7';
+const CAMERA_PERMISSION = 'Milecairn uses the camera to scan bills of lading, rate confirmations and receipts.';
+const PHOTOS_PERMISSION = 'Milecairn imports the photos of paperwork that you choose.';
+const LOCATION_PERMISSION = 'Milecairn uses your location to show diesel prices and loads near you.';
+
+module.exports = {
+  name: 'Milecairn',
+  slug: 'milecairn',
+  scheme: 'milecairn',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
+  locales: { es: './assets/locales/es.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: ['android.permission.CAMERA'],
+    // The system's photo and file pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  extra: { hasIosGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_KEY) },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-font',
+    'expo-image',
+    'expo-web-browser',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: '#0C1020' },
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: PHOTOS_PERMISSION, cameraPermission: CAMERA_PERMISSION, microphonePermission: false },
+    ],
+    ['react-native-document-scanner-plugin', { cameraPermission: CAMERA_PERMISSION }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PERMISSION,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+  ],
+};
