@@ -9,6 +9,8 @@ use object_store::aws::AmazonS3Builder;
 use object_store::local::LocalFileSystem;
 use secrecy::SecretString;
 
+use crate::ach::AchSettings;
+
 #[derive(clap::Args)]
 pub struct DatabaseConfig {
     /// PostgreSQL connection URL
@@ -89,6 +91,8 @@ pub struct Settings {
     pub sign_in_requests_per_minute: std::num::NonZeroU32,
     #[command(flatten)]
     pub factor: FactorSettings,
+    #[command(flatten)]
+    pub ach: AchSettings,
 }
 
 /// The factoring company that operates this server.

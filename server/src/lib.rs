@@ -1,9 +1,11 @@
 //! The Milecairn server: the app's API, the staff console and the background jobs.
 
 // Features
+pub mod ach;
 pub mod auth;
 pub mod bank_accounts;
 pub mod carriers;
+pub mod debtor_payments;
 pub mod debtors;
 pub mod documents;
 pub mod fuel_cards;
@@ -15,6 +17,7 @@ pub mod invoices;
 pub mod ledger;
 pub mod loads;
 pub mod payouts;
+pub mod reconcile;
 pub mod reports;
 pub mod staff;
 pub mod staff_console;
@@ -27,6 +30,7 @@ pub mod users;
 pub mod banking_calendar;
 pub mod csv_writer;
 pub mod money;
+pub mod nacha;
 pub mod pdf;
 pub mod table_reader;
 pub mod typed_values;

@@ -14,6 +14,7 @@ use crate::encryption::Cipher;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{Audience, Topic, publish_event};
 use crate::notifications::{MailText, NotificationKind, notify_owner};
+use crate::payouts::replace_returned_payouts;
 use crate::users::Language;
 
 /// Validated digits.
@@ -147,6 +148,7 @@ pub async fn verify_bank_account(
             format!("bank account {bank_account_id} is not current and unverified"),
         )
     })?;
+    replace_returned_payouts(connection, now, actor, account.carrier_id).await?;
     record_change(connection, now, actor, "bank_account.verified", &account).await
 }
 

@@ -25,6 +25,8 @@ enum Command {
     CreateStaffUser(staff::CreateStaffUserArguments),
     /// Import a file, and print what it added, changed and skipped
     Import(imports::ImportArguments),
+    /// Check that the ledger, invoices, payouts and cards agree; exits with 1 if not
+    Reconcile(DatabaseConfig),
     /// Print the OpenAPI description of the API
     Openapi,
 }
@@ -41,6 +43,7 @@ impl Cli {
                 staff::run_create_staff_user_command(arguments).await
             }
             Command::Import(arguments) => imports::run_import_command(arguments).await,
+            Command::Reconcile(config) => crate::reconcile::run_reconcile_command(&config).await,
             Command::Openapi => {
                 println!("{}", http::build_openapi().to_pretty_json()?);
                 Ok(())

@@ -90,6 +90,6 @@ async fn call_importer(
 
         ImportKind::CardTransactions => unavailable(),
 
-        ImportKind::AchReturns => unavailable(),
+        ImportKind::AchReturns => crate::ach::import_returns(connection, run).await,
     }
 }

@@ -21,12 +21,13 @@ pub enum Job {
     SendMail(Mail),
     MailInvoicePacket { invoice_id: uuid::Uuid },
     DeleteExpiredRows,
+    Reconcile,
     DeleteDocumentFiles { storage_key: String },
 }
 
 /// Each job with its period in minutes. Periods are counted from 08:00 UTC, so a daily job runs
 /// during the US night.
-const PERIODIC_JOBS: &[(Job, i64)] = &[(Job::DeleteExpiredRows, 60)];
+const PERIODIC_JOBS: &[(Job, i64)] = &[(Job::DeleteExpiredRows, 60), (Job::Reconcile, 24 * 60)];
 
 async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     match job {
@@ -35,6 +36,10 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
             crate::invoices::mail_packet(state, invoice_id).await
         }
         Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
+        Job::Reconcile => {
+            crate::reconcile::run_reconciliation(&state.pool, state.clock.now()).await?;
+            Ok(())
+        }
         Job::DeleteDocumentFiles { storage_key } => {
             Ok(crate::documents::delete_files(&state.file_store, &storage_key).await?)
         }

@@ -1,38 +1,36 @@
-pub fn configure_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
-use crate::error::ApiResult;
-use sqlx::PgConnection;
-use uuid::Uuid;
-#[derive(Debug, PartialEq, serde::Serialize, utoipa::ToSchema)]
-pub enum PayoutKind {
-    Advance,
-}
-#[derive(Debug, PartialEq, serde::Serialize, utoipa::ToSchema)]
-pub enum PayoutStatus {
-    Failed,
-}
-#[derive(Debug, serde::Serialize, utoipa::ToSchema)]
-pub struct Payout {
-    pub kind: PayoutKind,
-    pub status: PayoutStatus,
-    pub amount_cents: i64,
-}
-#[derive(Debug, serde::Serialize, utoipa::ToSchema)]
-pub struct PayoutSummary {}
-pub async fn list_invoice_payouts(_c: &mut PgConnection, _i: Uuid) -> ApiResult<Vec<Payout>> {
-    Ok(vec![])
-}
-pub async fn get_payout_summary(
-    _c: &mut PgConnection,
-    _i: Uuid,
-    _d: jiff::civil::Date,
-) -> ApiResult<PayoutSummary> {
-    Ok(PayoutSummary {})
-}
-pub async fn create_advance(
-    _c: &mut PgConnection,
-    _n: jiff::Timestamp,
-    _a: crate::audit::Actor,
-    _i: Uuid,
-) -> ApiResult<()> {
-    Ok(())
-}
+//! Money owed to carriers: advances, reserve releases, their deductions and their returns.
+//!
+//! Lock order: an ACH file or debtor payment, then carriers by id, then their invoices and payouts.
+//! Every change to a payout, receivable or charge holds its carrier's lock.
+
+mod advance;
+mod charges;
+mod creation;
+mod locks;
+mod mail;
+mod queries;
+mod release;
+mod returns;
+mod routes;
+mod staff_queries;
+mod statement;
+mod summary;
+mod transfer;
+mod types;
+
+pub use advance::{Deductions, calculate_deductions, create_advance, get_active_advance_id};
+pub use charges::{ChargeReason, OpenCharge, list_open_charges, record_charge_repayment};
+pub use queries::{get_payout, list_invoice_payouts};
+pub use returns::{RETURN_REASONS, replace_returned_payouts, resend_payout, return_payout};
+pub use routes::configure_routes;
+pub use staff_queries::{PayoutFilter, PayoutTotals, get_payout_totals, list_staff_payouts};
+pub use statement::{PayoutStatement, StatementLine, StatementLineKind, get_statement};
+pub use summary::{PayoutSummary, get_payout_summary};
+pub use transfer::{TransferMethod, record_transfer};
+pub use types::{HoldReason, Payout, PayoutKind, PayoutMethod, PayoutStatus};
+
+pub(crate) use charges::{NewCharge, insert_charge};
+pub(crate) use locks::lock_carriers;
+pub(crate) use queries::load_payouts;
+pub(crate) use release::{InvoiceOwner, create_credit, create_release, recall_releases};
+pub(crate) use transfer::{complete_payout, publish_payout_change};

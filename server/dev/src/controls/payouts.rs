@@ -1,1 +1,104 @@
-pub fn configure_routes(_config: &mut actix_web::web::ServiceConfig) {}
+//! The bank's and the debtor's part: paying or returning a payout, and paying an invoice.
+
+use actix_web::{HttpResponse, get, post, web};
+use milecairn::audit::Actor;
+use milecairn::debtor_payments::{self, ShortfallDisposition};
+use milecairn::error::ApiResult;
+use milecairn::payouts;
+use milecairn::state::AppState;
+use milecairn_testing::fixtures::payouts::{pay_invoice, pay_payout};
+use serde::Deserialize;
+use uuid::Uuid;
+
+pub fn configure_routes(config: &mut web::ServiceConfig) {
+    config
+        .service(list_invoice_payouts)
+        .service(mark_payout_paid)
+        .service(return_payout)
+        .service(record_debtor_payment);
+}
+
+#[derive(Deserialize)]
+struct ReturnRequest {
+    code: Option<String>,
+}
+
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct DebtorPaymentRequest {
+    /// What the debtor leaves unpaid. The part that the reserve does not cover becomes a charge.
+    #[serde(default)]
+    shortfall_cents: u32,
+}
+
+#[get("/invoices/{id}/payouts")]
+async fn list_invoice_payouts(
+    state: web::Data<AppState>,
+    invoice_id: web::Path<Uuid>,
+) -> ApiResult<HttpResponse> {
+    let mut connection = state.pool.acquire().await?;
+    Ok(HttpResponse::Ok().json(payouts::list_invoice_payouts(&mut connection, *invoice_id).await?))
+}
+
+#[post("/payouts/{id}/pay")]
+async fn mark_payout_paid(
+    state: web::Data<AppState>,
+    payout_id: web::Path<Uuid>,
+) -> ApiResult<HttpResponse> {
+    let mut transaction = state.pool.begin().await?;
+    pay_payout(&mut transaction, state.clock.now(), *payout_id).await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+#[post("/payouts/{id}/return")]
+async fn return_payout(
+    state: web::Data<AppState>,
+    payout_id: web::Path<Uuid>,
+    body: web::Json<ReturnRequest>,
+) -> ApiResult<HttpResponse> {
+    let code = body.code.as_deref().unwrap_or("R02");
+    let mut transaction = state.pool.begin().await?;
+    payouts::return_payout(
+        &mut transaction,
+        state.clock.now(),
+        Actor::System,
+        *payout_id,
+        code,
+    )
+    .await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+#[post("/invoices/{id}/debtor-payment")]
+async fn record_debtor_payment(
+    state: web::Data<AppState>,
+    invoice_id: web::Path<Uuid>,
+    body: web::Json<DebtorPaymentRequest>,
+) -> ApiResult<HttpResponse> {
+    let (now, shortfall_cents) = (state.clock.now(), i64::from(body.shortfall_cents));
+    let mut transaction = state.pool.begin().await?;
+    let receivable = debtor_payments::get_receivable(&mut transaction, *invoice_id).await?;
+    pay_invoice(
+        &mut transaction,
+        now,
+        *invoice_id,
+        receivable.outstanding_cents - shortfall_cents,
+    )
+    .await?;
+    if shortfall_cents > 0 {
+        let disposition = ShortfallDisposition::ChargeCarrier;
+        debtor_payments::close_invoice_short(
+            &mut transaction,
+            now,
+            Actor::System,
+            *invoice_id,
+            shortfall_cents,
+            disposition,
+        )
+        .await?;
+    }
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}

@@ -1,5 +1,6 @@
 use std::num::NonZeroU32;
 
+use milecairn::ach::AchSettings;
 use milecairn::config::{FactorSettings, Settings};
 
 /// Settings with public, well-known secrets and an invented factoring company.
@@ -11,6 +12,13 @@ pub fn create_settings(public_url: &str) -> Settings {
         card_webhook_secret: "whsec_c3RhbmQtaW4gY2FyZCB3ZWJob29rIHNlY3JldCAzMmI=".into(),
         client_ip_header: None,
         sign_in_requests_per_minute: NonZeroU32::new(10_000).unwrap(),
+        ach: AchSettings {
+            bank_routing_number: "123456780".to_owned(),
+            bank_name: "Platte Ledge Bank".to_owned(),
+            origin_id: "1840000001".to_owned(),
+            company_id: "1840000001".to_owned(),
+            same_day_deadline: jiff::civil::time(16, 45, 0, 0),
+        },
         factor: FactorSettings {
             name: "Milecairn Funding LLC".to_owned(),
             remit_address: "PO Box 4410, Omaha, NE 68103".to_owned(),

@@ -1,0 +1,21 @@
+//! Money owed by debtors: receivables, payments and their allocation, short closures and aging.
+//!
+//! The lock order is that of [`crate::payouts`].
+
+mod aging;
+mod allocation;
+mod closure;
+mod payment;
+mod queries;
+mod receivable;
+mod reversal;
+
+pub use aging::{AgingBuckets, DebtorAging, get_aging_totals, list_debtor_aging};
+pub use allocation::{Allocation, AllocationKind, allocate_payment, record_payment_in_full};
+pub use closure::{ShortfallDisposition, close_invoice_short};
+pub use payment::{NewPayment, PaymentMethod, reassign_debtor, record_payment};
+pub use queries::{
+    AllocationRecord, Payment, get_payment, get_unapplied_cents, list_allocations, list_payments,
+};
+pub use receivable::{Receivable, get_receivable, list_open_receivables, search_receivables};
+pub use reversal::reverse_payment;
