@@ -14,6 +14,7 @@ const VARIANTS = {
   spanish: { language: 'es' },
 };
 const SETTLE_DELAY_MS = 400;
+const DIALOG_SELECTOR = '[role="dialog"], [role="alertdialog"]';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 // A phone scrolls by touch, so a scrolling region needs no keyboard focus.
 const INAPPLICABLE_RULES = ['scrollable-region-focusable'];
@@ -57,8 +58,10 @@ async function applyVariant(page, app, { width, height, colorScheme, language, t
 }
 
 async function checkAccessibility(page, label) {
+  // What is dimmed behind a sheet or a dialog is not in use.
+  const hasDialog = (await page.locator(DIALOG_SELECTOR).count()) > 0;
   const { violations } = await new AxeBuilder({ page })
-    .include('.phone')
+    .include(hasDialog ? DIALOG_SELECTOR : '.phone')
     .withTags(WCAG_TAGS)
     .disableRules(INAPPLICABLE_RULES)
     .setLegacyMode()
@@ -72,6 +75,8 @@ async function checkAccessibility(page, label) {
  * `screenshots/<variant>/<name>.png`. A taller `height` shows more of a screen that scrolls.
  */
 export async function captureScreen(page, app, name, { height } = {}) {
+  // A pointer left over a control would draw its hover state.
+  await page.mouse.move(0, 0);
   for (const variantName of getVariantNames()) {
     const variant = { ...DEFAULTS, ...VARIANTS[variantName], ...(height && { height }) };
     await applyVariant(page, app, variant);

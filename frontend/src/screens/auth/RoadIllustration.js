@@ -11,7 +11,7 @@ export function RoadIllustration() {
 
   return (
     <View style={styles.frame} aria-hidden>
-      <Svg width="100%" height="100%" viewBox="0 0 390 230" preserveAspectRatio="xMidYMax slice" fill="none">
+      <Svg width="100%" height="100%" viewBox="0 0 390 230" preserveAspectRatio="xMidYMin slice" fill="none">
         <Circle cx={284} cy={62} r={56} fill={colors.onGradient} fillOpacity={0.09} />
         <Circle cx={284} cy={62} r={34} fill={colors.highlight} />
         <Path d={MOUNTAINS_PATH} fill={colors.gradientEnd} />
@@ -38,5 +38,5 @@ export function RoadIllustration() {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 230 },
+  frame: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '100%', maxHeight: 230 },
 });

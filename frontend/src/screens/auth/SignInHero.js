@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Icon, Logo, Row, Text } from '../../components/ui';
@@ -23,7 +23,6 @@ export function SignInHero({ windowHeight }) {
       locations={[0, 0.7]}
       style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}
     >
-      <RoadIllustration />
       <Row gap="sm">
         <Logo bare size={42} />
         <Text variant="headline" color="onGradient">
@@ -45,11 +44,15 @@ export function SignInHero({ windowHeight }) {
           ))}
         </Column>
       ) : null}
+      <View style={styles.illustration}>
+        <RoadIllustration />
+      </View>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: 204 },
+  hero: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.xl },
+  illustration: { flexGrow: 1, minHeight: 132, marginTop: -spacing.md, marginHorizontal: -spacing.xl },
   tagline: { marginTop: spacing.sm },
 });

@@ -59,6 +59,7 @@ export function SignInScreen({ navigation }) {
           name="email"
           rules={emailRule}
           label={t('auth.email')}
+          placeholder={t('auth.emailPlaceholder')}
           icon="mail-outline"
           inputMode="email"
           autoComplete="email"
