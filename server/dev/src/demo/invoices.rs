@@ -1,3 +1,0 @@
-pub async fn load_invoices(_demo: &super::Demo<'_>) -> anyhow::Result<()> {
-    Ok(())
-}

@@ -1,0 +1,14 @@
+mod drafts;
+mod driver;
+mod duplicates;
+mod funding;
+mod list;
+mod numbering;
+mod packet;
+mod races;
+mod resubmission;
+mod review;
+mod scenario;
+mod self_billing;
+mod settlement;
+mod submission;
