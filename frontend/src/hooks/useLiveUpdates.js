@@ -5,6 +5,14 @@ import { openEventSocket } from '../services/eventSocket';
 import { revokeSession, useSessionStore } from '../stores/sessionStore';
 import { useIsOnline } from './useIsOnline';
 
+/** Invoices and the funding summary embed papers, payouts, debtors and the carrier's status and terms. */
+const TOPICS_EMBEDDED_IN_INVOICES = ['account', 'debtors', 'documents', 'payouts'];
+
+function invalidateTopic(queryClient, topic) {
+  queryClient.invalidateQueries({ queryKey: [topic] });
+  if (TOPICS_EMBEDDED_IN_INVOICES.includes(topic)) queryClient.invalidateQueries({ queryKey: ['invoices'] });
+}
+
 const subscribeToFocus = (onChange) => focusManager.subscribe(onChange);
 const getIsForeground = () => focusManager.isFocused();
 
@@ -21,7 +29,7 @@ export function useLiveUpdates() {
     return openEventSocket({
       token,
       onReady: () => queryClient.invalidateQueries(),
-      onEvent: (topic) => queryClient.invalidateQueries({ queryKey: [topic] }),
+      onEvent: (topic) => invalidateTopic(queryClient, topic),
       onSessionEnded: () => revokeSession(token),
     });
   }, [queryClient, token, isOnline, isForeground]);

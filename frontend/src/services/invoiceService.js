@@ -1,0 +1,92 @@
+import { client } from './client';
+
+/** @typedef {import('./api').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['FundingResponse']>} */
+export async function getFunding() {
+  const { data } = await client.get('/funding');
+  return data;
+}
+
+/** @returns {Promise<Schemas['Page_InvoiceListItem']>} */
+export async function listInvoices({ status, searchText, cursor }) {
+  const { data } = await client.get('/invoices', { params: { status, q: searchText || undefined, cursor } });
+  return data;
+}
+
+/** @returns {Promise<Schemas['InvoiceResponse']>} */
+export async function getInvoice(id) {
+  const { data } = await client.get(`/invoices/${id}`);
+  return data;
+}
+
+export function getPacketPath(id) {
+  return `/invoices/${id}/packet`;
+}
+
+/** @returns {Promise<string>} */
+export async function getNextNumber() {
+  const { data } = await client.get('/invoices/next-number');
+  return data.number;
+}
+
+/**
+ * @param {Schemas['CreateInvoiceRequest']} draft
+ * @returns {Promise<Schemas['InvoiceDetail']>} The stored invoice, unchanged, if `draft.id` already exists.
+ */
+export async function createDraft(draft) {
+  const { data } = await client.post('/invoices', draft);
+  return data;
+}
+
+/**
+ * @param {Schemas['UpdateInvoiceRequest']} draft
+ * @returns {Promise<Schemas['InvoiceDetail']>}
+ */
+export async function updateDraft(id, draft) {
+  const { data } = await client.put(`/invoices/${id}`, draft);
+  return data;
+}
+
+export async function deleteDraft(id) {
+  await client.delete(`/invoices/${id}`);
+}
+
+/**
+ * @param {Schemas['SubmitRequest']} request
+ * @returns {Promise<Schemas['Invoice']>}
+ */
+export async function submitInvoice(id, request) {
+  const { data } = await client.post(`/invoices/${id}/submit`, request);
+  return data;
+}
+
+/**
+ * @param {Schemas['SubmitBatchRequest']} request
+ * @returns {Promise<Schemas['SubmitResult'][]>}
+ */
+export async function submitBatch(request) {
+  const { data } = await client.post('/invoices/submit-batch', request);
+  return data.results;
+}
+
+/** @returns {Promise<Schemas['InvoiceDetail']>} */
+export async function withdrawInvoice(id) {
+  const { data } = await client.post(`/invoices/${id}/withdraw`);
+  return data;
+}
+
+/** @returns {Promise<Schemas['InvoiceDetail']>} */
+export async function reopenInvoice(id) {
+  const { data } = await client.post(`/invoices/${id}/reopen`);
+  return data;
+}
+
+/**
+ * @param {Schemas['BillingAction']} action
+ * @returns {Promise<Schemas['InvoiceDetail']>}
+ */
+export async function recordBilling(id, action) {
+  const { data } = await client.post(`/invoices/${id}/billing`, { action });
+  return data;
+}
