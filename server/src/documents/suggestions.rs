@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::document::create_not_found_error;
 use super::rate_confirmation::RateConfirmation;
 use crate::auth::Owner;
+use crate::debtors::find_matching_debtor;
 use crate::error::ApiResult;
 use crate::invoices::Charge;
 
@@ -36,13 +37,18 @@ pub struct DocumentSuggestions {
 
 /// Matches the broker that was read to a debtor that the carrier can see.
 pub async fn build_suggestions(
-    _connection: &mut PgConnection,
-    _carrier_id: Uuid,
+    connection: &mut PgConnection,
+    carrier_id: Uuid,
     reading: RateConfirmation,
 ) -> ApiResult<DocumentSuggestions> {
+    let (mc_number, name) = (
+        reading.broker_mc_number.as_deref(),
+        reading.broker_name.as_deref(),
+    );
+    let debtor = find_matching_debtor(connection, carrier_id, mc_number, name).await?;
     Ok(DocumentSuggestions {
-        debtor_id: None,
-        debtor_name: reading.broker_name,
+        debtor_id: debtor.as_ref().map(|debtor| debtor.id),
+        debtor_name: debtor.map(|debtor| debtor.name).or(reading.broker_name),
         load_ref: reading.load_ref,
         amount_cents: reading.amount_cents,
         charges: reading.charges,

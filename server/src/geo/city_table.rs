@@ -23,6 +23,13 @@ pub struct City {
     zip_codes: &'static str,
 }
 
+impl City {
+    /// Returns "Omaha, NE".
+    pub fn format_name(&self) -> String {
+        format!("{}, {}", self.name, self.state)
+    }
+}
+
 /// Ordered by name key.
 static CITIES: LazyLock<Vec<City>> = LazyLock::new(|| {
     let mut cities: Vec<City> = include_str!("../../data/cities.tsv")

@@ -5,6 +5,7 @@ mod amounts;
 mod broker;
 mod grid;
 mod labels;
+mod lane;
 mod load_ref;
 mod total;
 
@@ -31,7 +32,7 @@ pub struct RateConfirmation {
 pub fn read_rate_confirmation(lines: &[TextLine], carrier: &CarrierIdentity) -> RateConfirmation {
     let grid = Grid::new(lines);
     let (amount_cents, charges) = total::find_total(&amounts::find_amounts(grid)).unzip();
-    let (origin, destination) = (None, None);
+    let (origin, destination) = lane::find_lane(grid);
     RateConfirmation {
         broker_name: broker::find_broker_name(grid, carrier),
         broker_mc_number: broker::find_broker_mc_number(grid, carrier),

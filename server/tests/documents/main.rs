@@ -1,0 +1,10 @@
+mod access;
+mod changes;
+mod helpers;
+mod listing;
+mod packet;
+mod rate_confirmation;
+mod rendering;
+mod sample_files;
+mod suggestions;
+mod upload;
