@@ -49,4 +49,5 @@ pub mod jobs;
 pub mod mail;
 pub mod notifications;
 pub mod pagination;
+pub mod revision_cache;
 pub mod state;

@@ -12,6 +12,7 @@ use crate::debtors::CreditSource;
 use crate::encryption::Cipher;
 use crate::events::EventHub;
 use crate::fuel_stations::StationCache;
+use crate::loads::LoadCache;
 use crate::mail::Mailer;
 
 /// What an entry hands in: real services in production, stand-ins in development and tests.
@@ -34,6 +35,7 @@ pub struct AppState {
     pub client_rate_limiter: ClientRateLimiter,
     pub event_hub: EventHub,
     pub station_cache: StationCache,
+    pub load_cache: LoadCache,
     pub settings: Settings,
 }
 
@@ -56,6 +58,7 @@ impl AppState {
             client_rate_limiter: ClientRateLimiter::new(&settings),
             event_hub: EventHub::default(),
             station_cache: StationCache::default(),
+            load_cache: LoadCache::default(),
             settings,
         })
     }

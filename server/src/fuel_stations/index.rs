@@ -4,14 +4,13 @@ use std::sync::Arc;
 
 use jiff::Timestamp;
 use sqlx::PgConnection;
-use tokio::sync::Mutex;
-use uuid::Uuid;
 
 use super::station::{FuelStation, list_stations};
 use crate::{
     error::ApiResult,
     geo::{Coordinate, PointIndex, Route},
     money::multiply_and_round,
+    revision_cache::RevisionCache,
 };
 
 const CORRIDOR_RADIUS_MILES: f64 = 5.0;
@@ -106,27 +105,16 @@ pub(super) fn calculate_mean_mills(prices_mills: impl Iterator<Item = i32>) -> O
 
 /// Holds the index of one server.
 #[derive(Default)]
-pub struct StationCache {
-    loaded: Mutex<Option<(Uuid, Arc<StationIndex>)>>,
-}
+pub struct StationCache(RevisionCache<StationIndex>);
 
 impl StationCache {
     /// Returns the current stations. Each call compares revisions with the database, so a change
     /// made by any server or import shows at once, whether or not its notification arrives.
     pub async fn get_index(&self, connection: &mut PgConnection) -> ApiResult<Arc<StationIndex>> {
-        // Read before the stations: a change in between then only causes one more reload.
         let revision = sqlx::query_scalar!("SELECT revision FROM fuel_station_revision")
             .fetch_one(&mut *connection)
             .await?;
-        // The lock is held during a reload, so concurrent requests share one.
-        let mut loaded = self.loaded.lock().await;
-        if let Some((loaded_revision, index)) = &*loaded
-            && *loaded_revision == revision
-        {
-            return Ok(Arc::clone(index));
-        }
-        let index = Arc::new(StationIndex::new(list_stations(connection).await?));
-        *loaded = Some((revision, Arc::clone(&index)));
-        Ok(index)
+        let reload = async { Ok(StationIndex::new(list_stations(connection).await?)) };
+        self.0.get_or_reload(revision, reload).await
     }
 }

@@ -86,7 +86,7 @@ async fn call_importer(
 
         ImportKind::Debtors => unavailable(),
 
-        ImportKind::Loads => unavailable(),
+        ImportKind::Loads => crate::loads::import_loads(connection, run).await,
 
         ImportKind::CardTransactions => unavailable(),
 

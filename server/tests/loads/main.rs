@@ -1,0 +1,5 @@
+mod actions;
+mod filters;
+mod helpers;
+mod import;
+mod profit;
