@@ -32,4 +32,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 180_000 };

@@ -13,6 +13,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+// The real icon loads its font and then updates, after a test has ended.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('sonner-native', () => ({ toast: { success: jest.fn(), error: jest.fn() }, Toaster: () => null }));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 
