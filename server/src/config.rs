@@ -83,6 +83,9 @@ pub struct Settings {
     /// Standard Webhooks secret shared with the card processor (whsec_ and base64)
     #[arg(long, env = "CARD_WEBHOOK_SECRET", hide_env_values = true)]
     pub card_webhook_secret: SecretString,
+    /// Time after which a card authorization is declined; keep it below the processor's own timeout
+    #[arg(long, env = "CARD_AUTHORIZATION_TIMEOUT_MS", default_value_t = 1800)]
+    pub card_authorization_timeout_ms: u64,
     /// Header in which the reverse proxy passes the client's IP address, such as X-Forwarded-For
     #[arg(long, env = "CLIENT_IP_HEADER")]
     pub client_ip_header: Option<String>,

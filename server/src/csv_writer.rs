@@ -1,5 +1,8 @@
 //! Writes CSV files in which a spreadsheet never evaluates text as a formula.
 
+use actix_web::HttpResponse;
+use actix_web::http::header::ContentDisposition;
+
 /// Tells Excel that the file is UTF-8.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
 const FORMULA_PREFIXES: [char; 4] = ['=', '+', '-', '@'];
@@ -61,4 +64,11 @@ impl CsvWriter {
     pub fn into_bytes(self) -> Vec<u8> {
         self.0.into_inner().expect("flushing to a Vec cannot fail")
     }
+}
+
+pub fn create_csv_response(file_name: &str, content: Vec<u8>) -> HttpResponse {
+    HttpResponse::Ok()
+        .content_type("text/csv; charset=utf-8")
+        .insert_header(ContentDisposition::attachment(file_name))
+        .body(content)
 }

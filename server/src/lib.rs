@@ -29,6 +29,7 @@ pub mod users;
 // Rules and formats with no database access
 pub mod banking_calendar;
 pub mod csv_writer;
+pub mod local_period;
 pub mod money;
 pub mod nacha;
 pub mod pdf;

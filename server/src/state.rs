@@ -3,6 +3,7 @@
 use std::sync::Arc;
 
 use object_store::ObjectStore;
+use secrecy::ExposeSecret;
 use sqlx::PgPool;
 
 use crate::auth::{ClientRateLimiter, CodeHasher, TokenKeys};
@@ -11,6 +12,7 @@ use crate::config::Settings;
 use crate::debtors::CreditSource;
 use crate::encryption::Cipher;
 use crate::events::EventHub;
+use crate::fuel_cards::WebhookSecret;
 use crate::fuel_stations::StationCache;
 use crate::loads::LoadCache;
 use crate::mail::Mailer;
@@ -31,6 +33,7 @@ pub struct AppState {
     pub credit_source: Arc<dyn CreditSource>,
     pub cipher: Cipher,
     pub token_keys: TokenKeys,
+    pub card_webhook_secret: WebhookSecret,
     pub code_hasher: CodeHasher,
     pub client_rate_limiter: ClientRateLimiter,
     pub event_hub: EventHub,
@@ -54,6 +57,7 @@ impl AppState {
             credit_source: dependencies.credit_source,
             cipher: Cipher::new(&settings.encryption_key)?,
             token_keys: TokenKeys::new(&settings.session_secret)?,
+            card_webhook_secret: settings.card_webhook_secret.expose_secret().parse()?,
             code_hasher: CodeHasher::new(settings.session_secret.clone()),
             client_rate_limiter: ClientRateLimiter::new(&settings),
             event_hub: EventHub::default(),

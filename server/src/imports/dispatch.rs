@@ -88,7 +88,9 @@ async fn call_importer(
 
         ImportKind::Loads => crate::loads::import_loads(connection, run).await,
 
-        ImportKind::CardTransactions => unavailable(),
+        ImportKind::CardTransactions => {
+            crate::fuel_cards::import_card_transactions(connection, run).await
+        }
 
         ImportKind::AchReturns => crate::ach::import_returns(connection, run).await,
     }

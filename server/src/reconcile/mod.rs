@@ -42,6 +42,7 @@ pub async fn find_discrepancies(connection: &mut PgConnection) -> ApiResult<Vec<
         sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/ach.sql")
             .fetch_all(&mut *connection)
             .await?,
+        crate::fuel_cards::find_discrepancies(connection).await?,
     ];
     Ok(groups.into_iter().flatten().collect())
 }

@@ -100,6 +100,11 @@ fn describe_field_error(code: &str) -> String {
     let message = match code {
         "required" => "Fill this in.",
         "invalid" => "This is not a valid value.",
+        "last4_invalid" => "Enter only the last four digits.",
+        "processor_card_id_taken" => "Another card already has this processor id.",
+        "credit_limit_out_of_range" => "Enter at most $1,000,000.00.",
+        "repayment_out_of_range" => "Enter an amount from $0.01 up to the balance.",
+        "repayment_reference_taken" => "A repayment with this reference is already recorded.",
         "too_long" => "This is too long.",
         "amount_invalid" => "Enter dollars and cents, such as 1,250.00.",
         "email_invalid" => "Enter an e-mail address, such as name@example.com.",

@@ -15,6 +15,7 @@ mod session;
 mod shell;
 mod sign_in;
 
+mod fuel_cards;
 mod imports;
 mod jobs;
 mod staff_users;
@@ -42,6 +43,7 @@ fn configure_areas(config: &mut web::ServiceConfig) {
     // Money
 
     // Fuel cards
+    config.configure(fuel_cards::configure_routes);
 }
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {

@@ -84,6 +84,8 @@ pub(super) async fn count_open_work(
             (SELECT count(*) FROM (SELECT FROM support_threads WHERE waiting_since IS NOT NULL LIMIT $1) t)
                 AS "support!",
             (SELECT count(*) FROM (SELECT FROM carriers WHERE status = 'pending' LIMIT $1) c) AS "carriers!",
+            (SELECT count(*) FROM (SELECT FROM fuel_cards WHERE status = 'requested'
+                UNION ALL SELECT FROM card_statement_entries WHERE resolved_at IS NULL LIMIT $1) f) AS "cards!",
             (SELECT count(*) FROM (SELECT FROM jobs WHERE status = 'failed' LIMIT $1) j) AS "jobs!""#,
         MAX_COUNT + 1
     )
@@ -92,6 +94,7 @@ pub(super) async fn count_open_work(
     Ok(vec![
         (Section::Support, counts.support),
         (Section::Carriers, counts.carriers),
+        (Section::Cards, counts.cards),
         (Section::Jobs, counts.jobs),
     ])
 }

@@ -27,7 +27,7 @@ const MAX_QUOTED_CHARACTERS: usize = 60;
 pub struct CellError(String);
 
 impl CellError {
-    pub(super) fn new(column_name: &str, value: Option<&str>, problem: &str) -> Self {
+    pub fn new(column_name: &str, value: Option<&str>, problem: &str) -> Self {
         Self(match value {
             Some(value) => {
                 let excerpt: String = value.chars().take(MAX_QUOTED_CHARACTERS).collect();

@@ -89,7 +89,7 @@ pub async fn detach_user(
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| ApiError::not_found("member_not_found", format!("user {user_id} is not on this team")))?;
-    // LOCK_CARDS
+    crate::fuel_cards::release_user_card(connection, now, actor, carrier_id, user_id).await?;
     delete_user_sessions(connection, user_id).await?;
     record_audit(
         connection,

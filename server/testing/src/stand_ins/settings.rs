@@ -10,6 +10,7 @@ pub fn create_settings(public_url: &str) -> Settings {
         session_secret: "stand-in session secret, not for production".into(),
         encryption_key: "c3RhbmQtaW4gZW5jcnlwdGlvbiBrZXkgMzIgYnl0ZXM=".into(),
         card_webhook_secret: "whsec_c3RhbmQtaW4gY2FyZCB3ZWJob29rIHNlY3JldCAzMmI=".into(),
+        card_authorization_timeout_ms: 60_000,
         client_ip_header: None,
         sign_in_requests_per_minute: NonZeroU32::new(10_000).unwrap(),
         ach: AchSettings {

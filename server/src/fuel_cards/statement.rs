@@ -1,0 +1,209 @@
+//! Purchases from a card program's statement, and the staff queue of those that fit no single card.
+
+use jiff::Timestamp;
+use jiff::civil::DateTime;
+use jiff_sqlx::ToSqlx;
+use serde::{Deserialize, Serialize};
+use serde_json::json;
+use sqlx::PgConnection;
+use sqlx::types::Json;
+use uuid::Uuid;
+
+use super::card::get_card_for_update;
+use super::purchase::MAX_TEXT_LENGTH;
+use super::settlement::{ChargedCard, record_statement_purchase};
+use super::{Merchant, ProductLine, Purchase, VendorInvoice};
+use crate::audit::{Actor, record_audit};
+use crate::carriers::lock_carrier;
+use crate::error::{ApiError, ApiResult};
+use crate::typed_values::parse_line;
+
+/// The rows of a statement that share a card, a date and an invoice number.
+#[derive(Debug, Clone, Serialize, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct StatementEntry {
+    pub last4: String,
+    /// Read in the carrier's time zone.
+    pub local_time: DateTime,
+    pub invoice: VendorInvoice,
+    pub merchant: Merchant,
+    pub truck_unit: Option<String>,
+    pub driver_name: Option<String>,
+    /// Negative for a credit.
+    pub total_cents: i64,
+    pub lines: Vec<ProductLine>,
+}
+
+pub(super) enum EntryOutcome {
+    Added,
+    /// The purchase was imported before, or arrived as an event, with this total.
+    Known {
+        total_cents: i64,
+    },
+    /// The entry waits for staff, because this many cards have its last four digits.
+    Queued {
+        card_count: usize,
+    },
+}
+
+/// Records the entry on the one card that has its last four digits, or else queues it.
+pub(super) async fn record_entry(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    file_name: &str,
+    entry: StatementEntry,
+) -> ApiResult<EntryOutcome> {
+    let cards = sqlx::query_as!(
+        ChargedCard,
+        "SELECT id, carrier_id FROM fuel_cards WHERE last4 = $1",
+        entry.last4
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let card = cards.first().copied().filter(|_| cards.len() == 1);
+    let entry_id = Uuid::now_v7();
+    // The update changes nothing; it makes RETURNING give an existing row.
+    let stored = sqlx::query!(
+        "INSERT INTO card_statement_entries AS stored
+             (id, last4, invoice_date, invoice_number, total_cents, entry, file_name, imported_at, resolved_at, card_id)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+         ON CONFLICT (last4, invoice_date, invoice_number, (total_cents < 0)) DO UPDATE SET file_name = stored.file_name
+         RETURNING id, total_cents",
+        entry_id,
+        entry.last4,
+        entry.invoice.date.to_sqlx(),
+        entry.invoice.normalize_number(),
+        entry.total_cents,
+        json!(entry),
+        file_name,
+        now.to_sqlx(),
+        card.map(|_| now.to_sqlx()),
+        card.map(|card| card.id),
+    )
+    .fetch_one(&mut *connection)
+    .await?;
+    if stored.id != entry_id {
+        return Ok(EntryOutcome::Known {
+            total_cents: stored.total_cents,
+        });
+    }
+    match card {
+        Some(card) => charge_card(connection, now, card, entry).await,
+        None => Ok(EntryOutcome::Queued {
+            card_count: cards.len(),
+        }),
+    }
+}
+
+async fn charge_card(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    card: ChargedCard,
+    entry: StatementEntry,
+) -> ApiResult<EntryOutcome> {
+    let time_zone = lock_carrier(connection, card.carrier_id).await?.time_zone;
+    let purchase = Purchase {
+        occurred_at: time_zone
+            .to_timestamp(entry.local_time)
+            .map_err(ApiError::internal)?
+            .min(now),
+        merchant: entry.merchant,
+        invoice: entry.invoice,
+        total_cents: entry.total_cents,
+        lines: entry.lines,
+    };
+    let known_total_cents = record_statement_purchase(connection, now, card, purchase).await?;
+    Ok(
+        known_total_cents.map_or(EntryOutcome::Added, |total_cents| EntryOutcome::Known {
+            total_cents,
+        }),
+    )
+}
+
+/// Puts a queued entry on the card that staff chose, which must have the entry's last four digits.
+/// Returns false when the card already had the purchase, so that nothing was billed.
+pub async fn assign_statement_entry(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    entry_id: Uuid,
+    card_id: Uuid,
+) -> ApiResult<bool> {
+    let entry = resolve_entry(connection, now, entry_id).await?;
+    let card = get_card_for_update(connection, None, card_id).await?;
+    if card.last4.as_ref() != Some(&entry.last4) {
+        let message = format!("card {card_id} does not end in {}", entry.last4);
+        return Err(ApiError::unprocessable("card_last4_mismatch", message));
+    }
+    sqlx::query!(
+        "UPDATE card_statement_entries SET card_id = $2 WHERE id = $1",
+        entry_id,
+        card_id
+    )
+    .execute(&mut *connection)
+    .await?;
+    record_audit(
+        connection,
+        now,
+        actor,
+        "statement_entry.assigned",
+        entry_id,
+        json!({ "cardId": card_id }),
+    )
+    .await?;
+    let outcome = charge_card(
+        connection,
+        now,
+        ChargedCard {
+            id: card.id,
+            carrier_id: card.carrier_id,
+        },
+        entry,
+    )
+    .await?;
+    Ok(matches!(outcome, EntryOutcome::Added))
+}
+
+/// Takes an entry out of the queue without billing anyone.
+pub async fn dismiss_statement_entry(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    entry_id: Uuid,
+    reason: &str,
+) -> ApiResult<()> {
+    let reason = parse_line(reason, MAX_TEXT_LENGTH)
+        .map_err(|code| ApiError::invalid_field("reason", code))?;
+    resolve_entry(connection, now, entry_id).await?;
+    record_audit(
+        connection,
+        now,
+        actor,
+        "statement_entry.dismissed",
+        entry_id,
+        json!({ "reason": reason }),
+    )
+    .await
+}
+
+async fn resolve_entry(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    entry_id: Uuid,
+) -> ApiResult<StatementEntry> {
+    sqlx::query_scalar!(
+        r#"UPDATE card_statement_entries SET resolved_at = $2 WHERE id = $1 AND resolved_at IS NULL
+           RETURNING entry AS "entry: Json<StatementEntry>""#,
+        entry_id,
+        now.to_sqlx(),
+    )
+    .fetch_optional(connection)
+    .await?
+    .map(|entry| entry.0)
+    .ok_or_else(|| {
+        ApiError::conflict(
+            "entry_not_queued",
+            format!("statement entry {entry_id} is not in the queue"),
+        )
+    })
+}

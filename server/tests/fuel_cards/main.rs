@@ -1,0 +1,10 @@
+mod authorization;
+mod console;
+mod controls;
+mod decision;
+mod import;
+mod records;
+mod roles;
+mod settlement;
+mod support;
+mod webhook;
