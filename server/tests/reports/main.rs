@@ -1,0 +1,3 @@
+mod date_ranges;
+mod figures;
+mod history;
