@@ -82,7 +82,7 @@ async fn call_importer(
         ))
     };
     match kind {
-        ImportKind::Stations => unavailable(),
+        ImportKind::Stations => crate::fuel_stations::import_stations(connection, run).await,
 
         ImportKind::Debtors => unavailable(),
 

@@ -1,3 +1,4 @@
+mod import;
 mod lane;
 mod optimizer;
 mod plan;
