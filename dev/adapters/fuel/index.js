@@ -1,3 +1,6 @@
+import { createFakeLocation } from './fakeLocation';
+import { FakeLine, FakeMapView, FakeMarker } from './FakeMap';
+
 export function createFakeFuelAdapters() {
-  return {};
+  return { location: createFakeLocation(), map: { MapView: FakeMapView, Marker: FakeMarker, Line: FakeLine } };
 }

@@ -36,6 +36,7 @@ export const ROUTES = {
   DocumentViewer: 'DocumentViewer', // { documentId, pageNumber? }
 
   // Fuel
+  FuelRoute: 'FuelRoute',
   FuelPlan: 'FuelPlan',
 
   // Fuel card

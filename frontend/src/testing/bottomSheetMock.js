@@ -15,4 +15,9 @@ function BottomSheetModal({ ref, onDismiss, children }) {
   return isPresented ? children : null;
 }
 
-module.exports = { ...require('@gorhom/bottom-sheet/mock'), __esModule: true, BottomSheetModal };
+module.exports = {
+  ...require('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+  BottomSheetModal,
+  useBottomSheetScrollableCreator: () => undefined,
+};

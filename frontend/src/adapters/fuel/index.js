@@ -1,1 +1,4 @@
-export const fuelAdapters = {};
+import { location } from './location';
+import { map } from './map';
+
+export const fuelAdapters = { location, map };

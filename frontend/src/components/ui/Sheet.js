@@ -35,13 +35,18 @@ function SheetBackdrop(props) {
   );
 }
 
+function ClearSheetBackdrop(props) {
+  return <SheetBackdrop {...props} opacity={0} />;
+}
+
 /**
  * A modal bottom sheet, as tall as its content, that scrolls and stays above the keyboard.
  * Its children render at the app's root, outside the screen's own context providers.
  *
  * @param {boolean} [props.fullHeight] For content whose height changes, such as search results.
+ * @param {boolean} [props.dimmed] False when what is behind the sheet belongs to it, such as a map.
  */
-export function Sheet({ visible, onClose, title, subtitle, fullHeight = false, children }) {
+export function Sheet({ visible, onClose, title, subtitle, fullHeight = false, dimmed = true, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -83,7 +88,7 @@ export function Sheet({ visible, onClose, title, subtitle, fullHeight = false, c
       topInset={insets.top + spacing.sm}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
-      backdropComponent={SheetBackdrop}
+      backdropComponent={dimmed ? SheetBackdrop : ClearSheetBackdrop}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

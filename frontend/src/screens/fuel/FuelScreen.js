@@ -1,0 +1,86 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { ScreenStatusBar } from '../../components/ui';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useFuelSearch, useRatedStations } from '../../hooks/useFuelStations';
+import { setTripCity, useFuelTripStore } from '../../stores/fuelTripStore';
+import { createStyles } from '../../theme';
+import { CityPrompt } from './components/CityPrompt';
+import { MapControls } from './components/MapControls';
+import { StationListSheet } from './components/StationListSheet';
+import { StationMap } from './components/StationMap';
+import { StationSheet } from './components/StationSheet';
+import { TripBar } from './components/TripBar';
+import { useMapLayout } from './useMapLayout';
+
+export function FuelScreen() {
+  const styles = useStyles();
+  const mapRef = useRef(null);
+  const { layout, handleScreenLayout, handleTripBarLayout } = useMapLayout();
+  const sheetPosition = useSharedValue(0);
+  const [selection, setSelection] = useState({ stationId: null, isOpen: false });
+
+  const location = useDeviceLocation();
+  const originCity = useFuelTripStore((state) => state.originCity);
+  const needsCity = !originCity && ['denied', 'unavailable'].includes(location.status);
+  const searchQuery = useFuelSearch(location.position);
+  const search = needsCity ? undefined : searchQuery.data;
+  const { stations, scale, nowMs } = useRatedStations(searchQuery.isPlaceholderData ? undefined : search?.stations);
+  const selectedStation = stations.find((station) => station.id === selection.stationId);
+
+  function openStation(station) {
+    setSelection({ stationId: station.id, isOpen: true });
+    mapRef.current.focusStation(station);
+  }
+
+  function closeStation() {
+    setSelection({ ...selection, isOpen: false });
+    mapRef.current.restoreView();
+  }
+
+  function showMyLocation() {
+    if (originCity) setTripCity('originCity', null);
+    else mapRef.current.showOverview();
+  }
+
+  return (
+    <View style={styles.screen} onLayout={handleScreenLayout}>
+      <ScreenStatusBar />
+      <StationMap
+        ref={mapRef}
+        layout={layout}
+        search={search}
+        position={location.position}
+        stations={stations}
+        selectedId={selection.isOpen ? selection.stationId : null}
+        nowMs={nowMs}
+        onSelectStation={openStation}
+      />
+      {needsCity ? (
+        <CityPrompt location={location} />
+      ) : (
+        <>
+          <TripBar routes={search?.routes} onLayout={handleTripBarLayout} />
+          <MapControls layout={layout} sheetPosition={sheetPosition} scale={scale} onLocate={showMyLocation} />
+          <StationListSheet
+            layout={layout}
+            position={sheetPosition}
+            query={searchQuery}
+            stations={stations}
+            nowMs={nowMs}
+            onSelectStation={openStation}
+          />
+        </>
+      )}
+      {selectedStation ? (
+        <StationSheet station={selectedStation} nowMs={nowMs} visible={selection.isOpen} onClose={closeStation} />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+}));
