@@ -7,10 +7,10 @@ import { useFakeLocationStore } from './fakeLocation';
 
 const REST_DELAY_MS = 120;
 const WHEEL_PIXELS_PER_ZOOM = 300;
-const LOWER_48_CAMERA = { x: 36, y: 54, zoom: 3.1 };
+const INITIAL_CAMERA = { x: 52, y: 84, zoom: 5 };
 const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' };
 
-const CameraContext = createContext(LOWER_48_CAMERA);
+const CameraContext = createContext(INITIAL_CAMERA);
 
 /** Null until the element has been laid out. */
 function useElementSize(elementRef) {
@@ -51,7 +51,7 @@ export function FakeMapView({ ref, label, isDark, padding, onReady, onBoundsChan
   const elementRef = useRef(null);
   const pointerRef = useRef(null);
   const size = useElementSize(elementRef);
-  const [camera, setCamera] = useState(LOWER_48_CAMERA);
+  const [camera, setCamera] = useState(INITIAL_CAMERA);
 
   const getArea = ({ left = 0, top = 0, right = 0, bottom = 0 } = {}) => ({
     left,

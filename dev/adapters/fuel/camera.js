@@ -1,4 +1,4 @@
-import { projectCoordinate, TILE_SIZE } from '../../../frontend/src/utils/mapGeometry';
+import { projectCoordinate, unprojectPoint } from '../../../frontend/src/utils/mapGeometry';
 
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 15;
@@ -51,14 +51,7 @@ export function fitCamera(coordinates, { left, top, right, bottom }) {
 
 /** The latitudes and longitudes at the edges of `area`. */
 export function calculateBounds(camera, { left, top, right, bottom }) {
-  const topLeft = convertPixelToWorld(camera, { x: left, y: top });
-  const bottomRight = convertPixelToWorld(camera, { x: right, y: bottom });
-  const getLng = (x) => (x / TILE_SIZE - 0.5) * 360;
-  const getLat = (y) => (Math.atan(Math.sinh((0.5 - y / TILE_SIZE) * 2 * Math.PI)) * 180) / Math.PI;
-  return {
-    north: getLat(topLeft.y),
-    south: getLat(bottomRight.y),
-    west: getLng(topLeft.x),
-    east: getLng(bottomRight.x),
-  };
+  const { lat: north, lng: west } = unprojectPoint(convertPixelToWorld(camera, { x: left, y: top }), 0);
+  const { lat: south, lng: east } = unprojectPoint(convertPixelToWorld(camera, { x: right, y: bottom }), 0);
+  return { north, south, east, west };
 }

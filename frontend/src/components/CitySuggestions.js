@@ -22,12 +22,13 @@ function CityRows({ cities, icon, onSelect }) {
 }
 
 /** The cities that match `text`, or `recentCities` while it is empty. Its rows reach the edges of a card. */
-export function CitySuggestions({ text, recentCities = [], onSelect }) {
+export function CitySuggestions({ text, recentCities = [], maxCount, onSelect }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const query = useCitySearch(text);
 
-  if (text.trim() === '') return <CityRows cities={recentCities} icon="time-outline" onSelect={onSelect} />;
+  if (text.trim() === '')
+    return <CityRows cities={recentCities.slice(0, maxCount)} icon="time-outline" onSelect={onSelect} />;
   if (query.isError) {
     const action = { label: t('common.retry'), onPress: () => query.refetch() };
     return <ErrorBanner error={query.error} action={action} style={styles.message} />;
@@ -42,7 +43,7 @@ export function CitySuggestions({ text, recentCities = [], onSelect }) {
       </Text>
     );
   }
-  return <CityRows cities={query.data} icon="location-outline" onSelect={onSelect} />;
+  return <CityRows cities={query.data.slice(0, maxCount)} icon="location-outline" onSelect={onSelect} />;
 }
 
 const styles = StyleSheet.create({

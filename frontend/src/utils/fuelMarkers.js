@@ -1,12 +1,14 @@
 import Supercluster from 'supercluster';
 
 import { compareByPrice } from './fuelPrices';
-import { projectCoordinate, TILE_SIZE } from './mapGeometry';
+import { projectCoordinate, TILE_SIZE, unprojectPoint } from './mapGeometry';
 
 /** Two price labels are at least this far apart on one axis, in points. */
-const LABEL_SPACING = { x: 76, y: 52 };
+const LABEL_SPACING = { x: 80, y: 64 };
 /** A stale label also holds the age, and is about twice as wide. */
 const STALE_LABEL_EXTRA_X = 36;
+/** Half a label's width plus a cluster's radius; and how far above and below a label's tip they touch. */
+const LABEL_COVER = { x: 50, above: 52, below: 17 };
 const CLUSTER_RADIUS = 44;
 const MAX_CLUSTER_ZOOM = 13;
 /** Markers are kept this many viewports beyond each edge, so that a short pan shows no gap. */
@@ -25,12 +27,15 @@ export function arrangeMarkers(stations, viewport, selectedId) {
   const isVisible = ({ lat, lng }) => lat <= north && lat >= south && lng <= east && lng >= west;
 
   // Every station takes part, and the zoom is stepped, so that panning changes no marker.
-  const { labelled, unlabelled } = assignLabels(stations, Math.floor(viewport.zoom * 2) / 2, selectedId);
-  const groups = clusterStations(unlabelled, Math.round(viewport.zoom)).filter((group) => isVisible(group.coordinate));
+  const zoom = Math.floor(viewport.zoom * 4) / 4;
+  const { labels, unlabelled } = assignLabels(stations, zoom, selectedId);
+  const groups = clusterStations(unlabelled, Math.round(zoom)).filter((group) => isVisible(group.coordinate));
   return {
-    labelled: labelled.filter(isVisible),
+    labelled: labels.map((label) => label.station).filter(isVisible),
     dotted: groups.filter((group) => group.stations.length === 1).map((group) => group.stations[0]),
-    clusters: groups.filter((group) => group.stations.length > 1),
+    clusters: groups
+      .filter((group) => group.stations.length > 1)
+      .map((group) => ({ ...group, coordinate: moveClearOfLabels(group.coordinate, labels, zoom) })),
   };
 }
 
@@ -44,7 +49,6 @@ function assignLabels(stations, zoom, selectedId) {
   const candidates = [...stations].sort(
     (left, right) => Number(right.id === selectedId) - Number(left.id === selectedId) || compareByPrice(left, right),
   );
-  const labelled = [];
   const unlabelled = [];
   const labels = [];
   for (const station of candidates) {
@@ -52,11 +56,10 @@ function assignLabels(stations, zoom, selectedId) {
     if (labels.some((other) => doLabelsOverlap(label, other))) {
       unlabelled.push(station);
     } else {
-      labels.push(label);
-      labelled.push(station);
+      labels.push({ ...label, station });
     }
   }
-  return { labelled, unlabelled };
+  return { labels, unlabelled };
 }
 
 function doLabelsOverlap(left, right) {
@@ -64,6 +67,18 @@ function doLabelsOverlap(left, right) {
     Math.abs(left.x - right.x) < LABEL_SPACING.x + left.extraX + right.extraX &&
     Math.abs(left.y - right.y) < LABEL_SPACING.y
   );
+}
+
+/** A cluster has no exact place, so one that a label would cover is moved to just below it. */
+function moveClearOfLabels(coordinate, labels, zoom) {
+  const { x, y } = projectCoordinate(coordinate, zoom);
+  const coveringLabel = labels.find(
+    (label) =>
+      Math.abs(label.x - x) < LABEL_COVER.x + label.extraX &&
+      y > label.y - LABEL_COVER.above &&
+      y < label.y + LABEL_COVER.below,
+  );
+  return coveringLabel ? unprojectPoint({ x, y: coveringLabel.y + LABEL_COVER.below }, zoom) : coordinate;
 }
 
 function clusterStations(stations, zoom) {

@@ -16,6 +16,15 @@ export function projectCoordinate({ lat, lng }, zoom) {
   };
 }
 
+/** The inverse of `projectCoordinate`. */
+export function unprojectPoint({ x, y }, zoom) {
+  const worldSize = TILE_SIZE * 2 ** zoom;
+  return {
+    lat: Math.atan(Math.sinh((0.5 - y / worldSize) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+    lng: (x / worldSize - 0.5) * 360,
+  };
+}
+
 /** The zoom of a map that is `width` points wide and shows `bounds`. */
 export function calculateZoom(bounds, width) {
   return Math.log2((360 * width) / (TILE_SIZE * (bounds.east - bounds.west)));

@@ -18,7 +18,7 @@ import { useMapLayout } from './useMapLayout';
 export function FuelScreen() {
   const styles = useStyles();
   const mapRef = useRef(null);
-  const { layout, handleScreenLayout, handleTripBarLayout } = useMapLayout();
+  const { layout, hasSize, handleScreenLayout, handleTripBarLayout } = useMapLayout();
   const sheetPosition = useSharedValue(0);
   const [selection, setSelection] = useState({ stationId: null, isOpen: false });
 
@@ -41,8 +41,12 @@ export function FuelScreen() {
   }
 
   function showMyLocation() {
-    if (originCity) setTripCity('originCity', null);
-    else mapRef.current.showOverview();
+    if (originCity) {
+      setTripCity('originCity', null);
+    } else {
+      mapRef.current.showOverview();
+      if (location.position) searchQuery.refetch();
+    }
   }
 
   return (
@@ -64,14 +68,17 @@ export function FuelScreen() {
         <>
           <TripBar routes={search?.routes} onLayout={handleTripBarLayout} />
           <MapControls layout={layout} sheetPosition={sheetPosition} scale={scale} onLocate={showMyLocation} />
-          <StationListSheet
-            layout={layout}
-            position={sheetPosition}
-            query={searchQuery}
-            stations={stations}
-            nowMs={nowMs}
-            onSelectStation={openStation}
-          />
+          {/* A sheet that is laid out in no space loses its snap point. */}
+          {hasSize ? (
+            <StationListSheet
+              layout={layout}
+              position={sheetPosition}
+              query={searchQuery}
+              stations={stations}
+              nowMs={nowMs}
+              onSelectStation={openStation}
+            />
+          ) : null}
         </>
       )}
       {selectedStation ? (

@@ -21,6 +21,7 @@ export function useMapLayout() {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const [size, setSize] = useState({ width: frame.width, height: frame.height - sizes.tabBar - insets.bottom });
+  const [hasSize, setHasSize] = useState(true);
   const [tripBarHeight, setTripBarHeight] = useState(insets.top + sizes.control + spacing.sm);
 
   const layout = useMemo(() => {
@@ -28,14 +29,16 @@ export function useMapLayout() {
     return { ...size, sheetHeight, padding: { top: tripBarHeight, bottom: sheetHeight + MAP_CONTROLS_HEIGHT } };
   }, [size, tripBarHeight]);
 
-  // A screen that is hidden behind another can report a size of zero.
+  // A screen that is hidden behind another can report a size of zero. `layout` keeps the last real one.
   return {
     layout,
+    hasSize,
     handleScreenLayout({
       nativeEvent: {
         layout: { width, height },
       },
     }) {
+      setHasSize(height > 0);
       if (height > 0) setSize({ width, height });
     },
     handleTripBarLayout({

@@ -27,6 +27,9 @@ import { sizes, spacing } from '../../../theme';
 /** Keeps the field far enough above the keyboard for the first suggestions to show. */
 const SUGGESTION_CLEARANCE = 3 * sizes.control;
 
+/** More would push the way to Settings off the screen. */
+const MAX_SUGGESTION_COUNT = 4;
+
 const selectCity = (city) => setTripCity('originCity', city);
 
 /** Asks for a city when the phone gives no position. `location` is the result of `useDeviceLocation`. */
@@ -85,7 +88,12 @@ export function CityPrompt({ location }) {
               onSubmitEditing={submitText}
             />
           </Column>
-          <CitySuggestions text={text} recentCities={recentCities} onSelect={selectCity} />
+          <CitySuggestions
+            text={text}
+            recentCities={recentCities}
+            maxCount={MAX_SUGGESTION_COUNT}
+            onSelect={selectCity}
+          />
         </Card>
         <ListCard>
           <ListRow

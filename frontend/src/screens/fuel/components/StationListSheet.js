@@ -8,8 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Banner,
   Divider,
+  ErrorBanner,
+  ListSkeleton,
   OfflineBanner,
-  QueryFallback,
   SheetBackground,
   SheetHandle,
   StaleBanner,
@@ -28,6 +29,15 @@ const EXPANDED_INDEX = 2;
 const DRAG_THRESHOLDS = { activeOffsetY: [-8, 8], failOffsetX: [-16, 16] };
 
 const RowDivider = () => <Divider inset={spacing.lg + sizes.tile + spacing.md} />;
+
+/** The kit's full-size error state would put Retry below the resting sheet's edge. */
+function PendingStations({ query }) {
+  const { t } = useTranslation();
+
+  if (query.isPaused) return null;
+  if (!query.isError) return <ListSkeleton />;
+  return <ErrorBanner error={query.error} action={{ label: t('common.retry'), onPress: () => query.refetch() }} />;
+}
 
 function NoStations({ search }) {
   const { t } = useTranslation();
@@ -67,7 +77,7 @@ export function StationListSheet({ layout, position, query, stations, nowMs, onS
 
   const notices = (
     <>
-      <OfflineBanner style={styles.notice} />
+      <OfflineBanner message={search ? undefined : t('common.notSavedMessage')} style={styles.notice} />
       <StaleBanner query={query} style={styles.notice} />
       {destination && search?.routes.length === 0 ? (
         <Banner tone="warning" style={styles.notice}>
@@ -116,7 +126,9 @@ export function StationListSheet({ layout, position, query, stations, nowMs, onS
         ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={notices}
         ListEmptyComponent={
-          <View style={styles.notice}>{search ? <NoStations search={search} /> : <QueryFallback query={query} />}</View>
+          <View style={styles.notice}>
+            {search ? <NoStations search={search} /> : <PendingStations query={query} />}
+          </View>
         }
         contentContainerStyle={{ paddingBottom: bottomPadding }}
       />
