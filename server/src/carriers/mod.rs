@@ -1,5 +1,6 @@
 //! Carriers: onboarding, status and terms.
 
+mod closure;
 mod onboarding;
 mod routes;
 mod staff_actions;
@@ -11,6 +12,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+pub use closure::close_carrier;
 pub use onboarding::{CompanyDetails, ContactDetails, create_carrier, set_contact_details};
 pub use routes::configure_routes;
 pub use staff_actions::{

@@ -1,6 +1,7 @@
-use actix_web::{HttpResponse, post, put, web};
+use actix_web::{HttpResponse, delete, post, put, web};
 use utoipa_actix_web::service_config::ServiceConfig;
 
+use super::closure;
 use super::onboarding::{
     CompanyDetails, ContactDetails, correct_company_details, create_carrier, set_contact_details,
 };
@@ -12,7 +13,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(onboard_carrier)
         .service(correct_carrier)
-        .service(set_carrier_contact);
+        .service(set_carrier_contact).service(request_closure).service(cancel_closure_request);
 }
 
 /// Creates the user's carrier, in status `pending`.
@@ -67,6 +68,26 @@ async fn set_carrier_contact(
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     set_contact_details(&mut transaction, owner.carrier_id, &body).await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Asks staff to close the account, and locks every fuel card.
+#[utoipa::path(tag = "carrier", responses((status = 204, description = "Requested")))]
+#[post("/carrier/closure-request")]
+async fn request_closure(state: web::Data<AppState>, owner: Owner) -> ApiResult<HttpResponse> {
+    let mut transaction = state.pool.begin().await?;
+    closure::request_closure(&mut transaction, state.clock.now(), owner).await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Withdraws the request to close the account.
+#[utoipa::path(tag = "carrier", responses((status = 204, description = "Withdrawn")))]
+#[delete("/carrier/closure-request")]
+async fn cancel_closure_request(state: web::Data<AppState>, owner: Owner) -> ApiResult<HttpResponse> {
+    let mut transaction = state.pool.begin().await?;
+    closure::cancel_closure_request(&mut transaction, state.clock.now(), owner).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
