@@ -5,15 +5,17 @@ pub mod fixtures;
 pub mod samples;
 pub mod stand_ins;
 
+mod server_process;
 mod test_app;
 mod test_console;
 mod test_database;
 mod test_response;
 mod test_socket;
 
+pub use server_process::{Installation, ServerProcess};
 pub use test_app::{TestApp, TestCarrier, TestUser};
 pub use test_console::{ConsoleResponse, TestConsole};
-pub use test_database::{TestDatabase, get_database_url};
+pub use test_database::{TestDatabase, connect_database, get_database_url};
 pub use test_response::TestResponse;
 pub use test_socket::TestSocket;
 

@@ -23,8 +23,12 @@ pub struct TestDatabase {
 
 impl TestDatabase {
     pub async fn create() -> Self {
+        let template_name = prepare_template(&mut connect_database("postgres").await).await;
+        Self::copy_template(&template_name).await
+    }
+
+    pub async fn copy_template(template_name: &str) -> Self {
         let mut connection = connect_database("postgres").await;
-        let template_name = prepare_template(&mut connection).await;
         let name = format!("milecairn_test_{}", Uuid::new_v4().simple());
         execute_statement(
             &mut connection,
@@ -118,7 +122,8 @@ fn build_database_url(database_name: &str) -> String {
     url.into()
 }
 
-async fn connect_database(database_name: &str) -> PgConnection {
+/// Connects to another database on the server that `DATABASE_URL` names.
+pub async fn connect_database(database_name: &str) -> PgConnection {
     PgConnection::connect(&build_database_url(database_name))
         .await
         .expect("cannot reach PostgreSQL; set DATABASE_URL to a server on which you can create databases")
