@@ -1,6 +1,7 @@
 //! Sign-in, onboarding, the bank form, settings and the team.
 
 mod bank_form;
+mod closure;
 mod onboarding;
 mod settings;
 mod sign_in;
