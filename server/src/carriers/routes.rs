@@ -13,7 +13,9 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(onboard_carrier)
         .service(correct_carrier)
-        .service(set_carrier_contact).service(request_closure).service(cancel_closure_request);
+        .service(set_carrier_contact)
+        .service(request_closure)
+        .service(cancel_closure_request);
 }
 
 /// Creates the user's carrier, in status `pending`.
@@ -85,7 +87,10 @@ async fn request_closure(state: web::Data<AppState>, owner: Owner) -> ApiResult<
 /// Withdraws the request to close the account.
 #[utoipa::path(tag = "carrier", responses((status = 204, description = "Withdrawn")))]
 #[delete("/carrier/closure-request")]
-async fn cancel_closure_request(state: web::Data<AppState>, owner: Owner) -> ApiResult<HttpResponse> {
+async fn cancel_closure_request(
+    state: web::Data<AppState>,
+    owner: Owner,
+) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     closure::cancel_closure_request(&mut transaction, state.clock.now(), owner).await?;
     transaction.commit().await?;
