@@ -19,3 +19,5 @@ pub use queries::{
 };
 pub use receivable::{Receivable, get_receivable, list_open_receivables, search_receivables};
 pub use reversal::reverse_payment;
+
+pub(crate) use receivable::load_receivables;

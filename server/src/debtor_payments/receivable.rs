@@ -94,7 +94,7 @@ impl Receivable {
 }
 
 /// Oldest invoice first.
-async fn load_receivables(
+pub(crate) async fn load_receivables(
     connection: &mut PgConnection,
     invoice_ids: &[Uuid],
 ) -> ApiResult<Vec<Receivable>> {

@@ -109,6 +109,8 @@ fn describe_field_error(code: &str) -> String {
         "amount_invalid" => "Enter dollars and cents, such as 1,250.00.",
         "email_invalid" => "Enter an e-mail address, such as name@example.com.",
         "mc_number_invalid" | "dot_number_invalid" => "Enter 1 to 8 digits.",
+        "payment_amount_out_of_range" => "Enter an amount from $0.01 to $10,000,000.00.",
+        "payment_date_out_of_range" => "Enter today or a date in the past year.",
         "rate_invalid" => "Enter a percentage with at most two decimals, such as 2.5.",
         _ => return to_sentence(&to_words(code)),
     };

@@ -18,6 +18,7 @@ mod sign_in;
 mod fuel_cards;
 mod imports;
 mod jobs;
+mod money;
 mod staff_users;
 
 use actix_web::middleware::from_fn;
@@ -41,6 +42,7 @@ fn configure_areas(config: &mut web::ServiceConfig) {
     config.configure(staff_users::configure_routes);
 
     // Money
+    config.configure(money::configure_routes);
 
     // Fuel cards
     config.configure(fuel_cards::configure_routes);

@@ -16,6 +16,7 @@ pub enum Section {
     Cards,
     Payouts,
     AchFiles,
+    Returns,
     Payments,
     Aging,
     Reconciliation,
@@ -67,6 +68,7 @@ pub(super) const NAVIGATION: &[NavigationEntry] = &[
     NavigationEntry::new(Section::Cards, "Fuel cards", "/staff/cards", "card"),
     NavigationEntry::new(Section::Payouts, "Payouts", "/staff/payouts", "wallet").with_heading("Money"),
     NavigationEntry::new(Section::AchFiles, "ACH files", "/staff/ach-files", "document-text"),
+    NavigationEntry::new(Section::Returns, "Returns", "/staff/returns", "swap-horizontal"),
     NavigationEntry::new(Section::Payments, "Debtor payments", "/staff/payments", "cash"),
     NavigationEntry::new(Section::Aging, "Aging", "/staff/aging", "hourglass"),
     NavigationEntry::new(Section::Reconciliation, "Reconciliation", "/staff/reconciliation", "checkmark-done"),
@@ -86,6 +88,12 @@ pub(super) async fn count_open_work(
             (SELECT count(*) FROM (SELECT FROM carriers WHERE status = 'pending' LIMIT $1) c) AS "carriers!",
             (SELECT count(*) FROM (SELECT FROM fuel_cards WHERE status = 'requested'
                 UNION ALL SELECT FROM card_statement_entries WHERE resolved_at IS NULL LIMIT $1) f) AS "cards!",
+            (SELECT count(*) FROM (SELECT FROM payouts WHERE status = 'pending' LIMIT $1) p) AS "payouts!",
+            (SELECT count(*) FROM (SELECT FROM ach_files WHERE status = 'exported' LIMIT $1) f) AS "ach_files!",
+            (SELECT count(*) FROM (SELECT FROM ach_notices WHERE NOT is_resolved LIMIT $1) n) AS "returns!",
+            (SELECT count(*) FROM (SELECT FROM debtor_payments WHERE unapplied_cents > 0 LIMIT $1) p) AS "payments!",
+            coalesce((SELECT discrepancy_count FROM reconciliation_runs ORDER BY created_at DESC, id DESC LIMIT 1), 0)::bigint
+                AS "discrepancies!",
             (SELECT count(*) FROM (SELECT FROM jobs WHERE status = 'failed' LIMIT $1) j) AS "jobs!""#,
         MAX_COUNT + 1
     )
@@ -95,6 +103,11 @@ pub(super) async fn count_open_work(
         (Section::Support, counts.support),
         (Section::Carriers, counts.carriers),
         (Section::Cards, counts.cards),
+        (Section::Payouts, counts.payouts),
+        (Section::AchFiles, counts.ach_files),
+        (Section::Returns, counts.returns),
+        (Section::Payments, counts.payments),
+        (Section::Reconciliation, counts.discrepancies),
         (Section::Jobs, counts.jobs),
     ])
 }

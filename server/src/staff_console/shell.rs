@@ -65,6 +65,10 @@ impl Shell {
         })
     }
 
+    pub fn has_failed_reconciliation(&self) -> bool {
+        self.counts.iter().any(|(section, count)| *section == Section::Reconciliation && *count > 0)
+    }
+
     /// Returns the state of the form that posts to `action`.
     pub fn get_form(&self, action: impl Display) -> FormState {
         self.flash

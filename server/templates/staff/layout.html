@@ -37,6 +37,11 @@
       </div>
       <div class="row">{% block actions %}{% endblock %}</div>
     </header>
+    {% if shell.has_failed_reconciliation() %}
+      {% call ui::banner("error") %}
+        <strong>The last reconciliation failed.</strong> <a href="/staff/reconciliation">See what does not add up</a>
+      {% endcall %}
+    {% endif %}
     {% if let Some(notice) = shell.flash.notice %}
       <div role="status">{% call ui::banner("success") %}{{ notice }}{% endcall %}</div>
     {% endif %}

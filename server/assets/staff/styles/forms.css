@@ -18,6 +18,7 @@
 fieldset { min-width: 0; margin: 0; padding: 0; border: 0; }
 
 input, select, textarea { width: 100%; min-height: 40px; padding: 8px 12px; border: 1px solid var(--outline); border-radius: 12px; background: var(--surface); color: inherit; font: inherit; }
+input.amount { width: 130px; text-align: right; }
 textarea { resize: vertical; }
 ::placeholder { color: var(--text-tertiary); }
 :is(input, select, textarea):focus-visible { outline-offset: -1px; }

@@ -1,5 +1,6 @@
 {% extends "staff/layout.html" %}
 {% import "staff/ui.html" as ui %}
+{% import "staff/imports/parts.html" as parts %}
 
 {% block subtitle %}CSV or Excel, up to 100 MB. A bad row is skipped and named, and importing a file twice changes nothing.{% endblock %}
 
@@ -11,18 +12,7 @@
     <span class="tile info">{{ ui::icon(icon_name) }}</span>
     <div><h2>{{ kind.get_label() }}</h2><p class="muted">{{ description }}</p></div>
     <button type="button" class="button" data-opens="upload-{{ kind }}" aria-label="Import {{ kind.get_label() }}">Import</button>
-    <dialog id="upload-{{ kind }}" aria-label="{{ kind.get_label() }}">
-      <form class="form" method="post" action="/staff/imports/{{ kind }}" enctype="multipart/form-data">
-        <h2>{{ kind.get_label() }}</h2>
-        <p class="muted">{{ description }}</p>
-        <label class="field"><span>File</span><input type="file" name="file" data-max-megabytes="100" required></label>
-        <label class="progress"><progress></progress>Importing. Keep this page open until the report shows.</label>
-        <div class="row end">
-          <button type="button" class="button quiet" data-closes>Cancel</button>
-          <button class="button primary">Import file</button>
-        </div>
-      </form>
-    </dialog>
+    {{ parts::upload_dialog(kind, description) }}
   </section>
   {% endfor %}
 </div>

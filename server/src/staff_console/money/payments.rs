@@ -1,0 +1,137 @@
+//! The pages of debtor payments. Their forms post to `payment_actions`.
+
+use actix_web::{HttpResponse, get, web};
+use askama::Template;
+use jiff::civil::Date;
+use serde::Deserialize;
+use uuid::Uuid;
+
+use crate::ach::get_eastern_date;
+use crate::debtor_payments::{self, AllocationKind, AllocationRecord, Payment, Receivable};
+use crate::debtors::{self, DebtorRecord};
+use crate::error::ApiResult;
+use crate::pagination::{Page, PageQuery};
+use crate::staff_console::{Section, Shell, Staff, filters, render_page};
+use crate::state::AppState;
+
+/// One check can cover many invoices, and one form applies only those on its page.
+const RECEIVABLE_PAGE_SIZE: u16 = 100;
+
+pub fn configure_routes(config: &mut web::ServiceConfig) {
+    config.service(show_payments).service(show_payment_form).service(show_payment);
+}
+
+#[derive(Default, Deserialize)]
+#[serde(default)]
+struct PaymentsQuery {
+    unapplied: bool,
+    q: String,
+    debtor: Option<Uuid>,
+}
+
+#[derive(Template)]
+#[template(path = "staff/money/payments.html")]
+struct PaymentsPage {
+    shell: Shell,
+    is_unapplied_only: bool,
+    unapplied_cents: i64,
+    payments: Page<Payment>,
+}
+
+#[derive(Template)]
+#[template(path = "staff/money/payment_form.html")]
+struct PaymentFormPage {
+    shell: Shell,
+    today: Date,
+    query: String,
+    matches: Vec<DebtorRecord>,
+    debtor: Option<DebtorRecord>,
+}
+
+#[derive(Template)]
+#[template(path = "staff/money/payment.html")]
+struct PaymentPage {
+    shell: Shell,
+    payment: Payment,
+    allocations: Vec<AllocationRecord>,
+    query: String,
+    receivables: Page<Receivable>,
+    /// The closed invoices whose carrier can be credited: those that this payment or the search names.
+    credit_options: Vec<(Uuid, String)>,
+}
+
+#[get("/payments")]
+async fn show_payments(
+    state: web::Data<AppState>,
+    staff: Staff,
+    query: web::Query<PaymentsQuery>,
+    page: web::Query<PageQuery>,
+) -> ApiResult<HttpResponse> {
+    let mut connection = state.pool.acquire().await?;
+    render_page(&PaymentsPage {
+        is_unapplied_only: query.unapplied,
+        unapplied_cents: debtor_payments::get_unapplied_cents(&mut connection).await?,
+        payments: debtor_payments::list_payments(&mut connection, query.unapplied, &page).await?,
+        shell: Shell::load(&mut connection, &staff, Section::Payments).await?,
+    })
+}
+
+#[get("/payments/new")]
+async fn show_payment_form(
+    state: web::Data<AppState>,
+    staff: Staff,
+    query: web::Query<PaymentsQuery>,
+) -> ApiResult<HttpResponse> {
+    let mut connection = state.pool.acquire().await?;
+    let (debtor, matches) = match query.debtor {
+        Some(debtor_id) => (Some(debtors::get_debtor_record(&mut connection, debtor_id).await?), Vec::new()),
+        None if query.q.is_empty() => (None, Vec::new()),
+        None => (None, debtors::search_debtor_records(&mut connection, &query.q).await?),
+    };
+    render_page(&PaymentFormPage {
+        shell: Shell::load(&mut connection, &staff, Section::Payments).await?.with_title("Record a payment"),
+        today: get_eastern_date(state.clock.now()),
+        query: query.into_inner().q,
+        matches,
+        debtor,
+    })
+}
+
+#[get("/payments/{id}")]
+async fn show_payment(
+    state: web::Data<AppState>,
+    staff: Staff,
+    id: web::Path<Uuid>,
+    query: web::Query<PaymentsQuery>,
+    page: web::Query<PageQuery>,
+) -> ApiResult<HttpResponse> {
+    let mut connection = state.pool.acquire().await?;
+    let payment = debtor_payments::get_payment(&mut connection, *id).await?;
+    let allocations = debtor_payments::list_allocations(&mut connection, *id).await?;
+    let receivables = if query.q.is_empty() {
+        let page = PageQuery { limit: Some(RECEIVABLE_PAGE_SIZE), ..page.into_inner() };
+        debtor_payments::list_open_receivables(&mut connection, payment.debtor_id, &page).await?
+    } else {
+        let items = debtor_payments::search_receivables(&mut connection, payment.debtor_id, &query.q).await?;
+        Page { items, next_cursor: None }
+    };
+
+    let allocated_ids = allocations.iter().filter_map(|allocation| allocation.invoice_id);
+    let invoice_ids: Vec<Uuid> = allocated_ids.chain(receivables.items.iter().map(|item| item.invoice_id)).collect();
+    let credit_options = debtor_payments::load_receivables(&mut connection, &invoice_ids)
+        .await?
+        .into_iter()
+        .filter(|receivable| receivable.outstanding_cents == 0)
+        .map(|closed| (closed.invoice_id, format!("{} · {}", closed.carrier_name, closed.invoice_number)))
+        .collect();
+
+    let title = format!("{} {}", payment.method.get_label(), payment.reference);
+    render_page(&PaymentPage {
+        shell: Shell::load(&mut connection, &staff, Section::Payments).await?.with_title(title),
+        payment,
+        allocations,
+        query: query.into_inner().q,
+        receivables,
+        credit_options,
+    })
+}

@@ -1,0 +1,44 @@
+{# Shared by the money pages. #}
+{% import "staff/ui.html" as ui %}
+
+{% macro status_badge(badge) %}{{ ui::badge(badge.0, badge.1) }}{% endmacro %}
+
+{% macro payout_table(label, payouts, window) %}
+{% call ui::table(label) %}
+  <thead>
+    <tr><th>Carrier</th><th>Invoice</th><th>Promised</th><th>Status</th><th class="number">Amount</th></tr>
+  </thead>
+  <tbody>
+    {% for payout in payouts %}
+    <tr>
+      <td>
+        <a class="row-link" href="/staff/payouts/{{ payout.id }}">{{ payout.carrier_name }}</a>
+        {% if let Some(last4) = payout.account_last4 %}<small>Account ••{{ last4 }}</small>{% endif %}
+      </td>
+      <td><span class="mono">{{ payout.invoice_number }}</span><small>{{ payout.get_kind_label() }}</small></td>
+      <td class="nowrap">{{ payout.payment_date|date }}</td>
+      <td>
+        {% let (tone, status) = payout.get_advice_badge(window) %}
+        {{ ui::badge(tone, status) }}
+        <small>{{ payout.describe_status() }}</small>
+      </td>
+      <td class="number"><strong>{{ payout.amount_cents|dollars }}</strong></td>
+    </tr>
+    {% endfor %}
+  </tbody>
+{% endcall %}
+{% endmacro %}
+
+{% macro aging_stats(totals) %}
+<div class="grid">
+  {{ ui::stat("Outstanding", totals.get_total_cents()|dollars, "", "hero") }}
+  {% for (label, amount_cents) in self::AGING_BUCKET_LABELS.iter().zip(totals.0.iter()) %}
+    {{ ui::stat(label, amount_cents|dollars) }}
+  {% endfor %}
+</div>
+{% endmacro %}
+
+{# A table cell in which zero is a dash, so that the amounts stand out. #}
+{% macro amount_cell(amount_cents) %}
+<td class="number">{% if amount_cents.is_positive() %}{{ amount_cents|dollars }}{% else %}<span class="muted">–</span>{% endif %}</td>
+{% endmacro %}

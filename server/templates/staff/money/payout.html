@@ -1,0 +1,75 @@
+{% extends "staff/layout.html" %}
+{% import "staff/ui.html" as ui %}
+{% import "staff/money/parts.html" as parts %}
+
+{% block back %}{{ ui::back_link("/staff/payouts", "Payouts") }}{% endblock %}
+{% block status %}{{ parts::status_badge(statement.payout.get_advice_badge(window)) }}{% endblock %}
+{% block subtitle %}{{ statement.payout.carrier_name }} · {{ statement.payout.debtor_name }}{% endblock %}
+
+{% block actions %}
+{% let payout = &statement.payout %}
+{% if payout.is_sendable() %}
+  {% call(form) ui::dialog("/staff/payouts/{}/transfer"|format(payout.id), "Record wire or instant payment", "Record a payment you sent", "Mark as paid", "primary") %}
+    <p>Do this after the bank has sent <strong>{{ payout.amount_cents|dollars }}</strong> to the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }}. The full numbers are on the <a href="/staff/carriers/{{ payout.carrier_id }}">carrier's page</a>.</p>
+    {{ ui::select(form, "method", "Method", [("wire", "Wire"), ("instant", "Instant payment")]) }}
+    {{ ui::field(form, "reference", "Bank's reference") }}
+  {% endcall %}
+{% else if payout.is_returnable() %}
+  {% call(form) ui::dialog("/staff/payouts/{}/return"|format(payout.id), "Record a return", "Record a return", "Record return", "danger") %}
+    <p>Use this when the bank reports a return outside a return file. The payout fails and the owner is told. R02, R03 and R04 also disable the account.</p>
+    {{ ui::select(form, "code", "Reason", return_options) }}
+  {% endcall %}
+{% else if payout.is_awaiting_replacement && payout.hold_reason.is_none() %}
+  {% call(_form) ui::dialog("/staff/payouts/{}/resend"|format(payout.id), "Send again", "Send to the same account again?", "Create replacement", "primary") %}
+    <p>Continue only if you have verified with the owner that the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }} can take <strong>{{ payout.amount_cents|dollars }}</strong> now.</p>
+  {% endcall %}
+{% endif %}
+{% endblock %}
+
+{% block content %}
+{% let payout = &statement.payout %}
+{% if let Some(reason) = payout.hold_reason %}
+  {% call ui::banner("warning") %}
+    <strong>{{ reason.get_label() }}.</strong>
+    {% if payout.is_awaiting_replacement %}The replacement needs a verified carrier and account.
+    {% else %}This payout leaves once the carrier and its account are both verified.{% endif %}
+    <a href="/staff/carriers/{{ payout.carrier_id }}">Open the carrier</a>
+  {% endcall %}
+{% endif %}
+{% if let Some(replacement_id) = payout.replacement_payout_id %}
+  {% call ui::banner("info") %}This payout was returned. <a href="/staff/payouts/{{ replacement_id }}">Open its replacement</a>{% endcall %}
+{% endif %}
+{% if let Some(replaced_id) = payout.replaces_payout_id %}
+  {% call ui::banner("info") %}This replaces <a href="/staff/payouts/{{ replaced_id }}">a returned payout</a>. Nothing is deducted twice.{% endcall %}
+{% endif %}
+
+<div class="columns">
+  <div class="stack">
+    {{ ui::stat("Payout", payout.amount_cents|dollars, "Promised for {}"|format(payout.payment_date|date), "hero") }}
+    {% call ui::card("Statement") %}
+      <dl class="facts">
+        {% for line in statement.lines %}{{ ui::fact(line.format_label(), line.amount_cents|dollars) }}{% endfor %}
+        {{ ui::fact("To the carrier", payout.amount_cents|dollars, "total") }}
+      </dl>
+    {% endcall %}
+  </div>
+  {% call ui::card("Details") %}
+    <dl class="facts">
+      <div><dt>Carrier</dt><dd><a href="/staff/carriers/{{ payout.carrier_id }}">{{ payout.carrier_name }}</a></dd></div>
+      <div><dt>Invoice</dt><dd><a class="mono" href="/staff/invoices/{{ payout.invoice_id }}">{{ payout.invoice_number }}</a></dd></div>
+      {% if let Some(last4) = payout.account_last4 %}{{ ui::fact("Account", "••{}"|format(last4)) }}{% endif %}
+      {% if let Some(file_id) = ach_file_id %}
+        <div><dt>Method</dt><dd><a href="/staff/ach-files/{{ file_id }}">ACH file</a></dd></div>
+      {% else if let Some(method) = payout.method %}{{ ui::fact("Method", method.get_label()) }}{% endif %}
+      {% if let Some(reference) = payout.provider_ref %}<div><dt>Reference</dt><dd class="mono">{{ reference }}</dd></div>{% endif %}
+      {{ ui::fact("Created", payout.created_at|time) }}
+      {% if let Some(paid_at) = payout.paid_at %}{{ ui::fact("Paid", paid_at|time) }}{% endif %}
+      {% if let Some(failed_at) = payout.failed_at %}
+        {{ ui::fact("Failed", failed_at|time) }}
+        {% if payout.return_code.is_some() %}{{ ui::fact("Reason", payout.describe_status()) }}
+        {% else %}{{ ui::fact("Reason", "The debtor's payment bounced") }}{% endif %}
+      {% endif %}
+    </dl>
+  {% endcall %}
+</div>
+{% endblock %}

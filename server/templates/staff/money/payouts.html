@@ -1,0 +1,57 @@
+{% extends "staff/layout.html" %}
+{% import "staff/ui.html" as ui %}
+{% import "staff/money/parts.html" as parts %}
+
+{% block subtitle %}
+  {% if window.is_same_day() %}Same-day ACH is open until {{ same_day_deadline.strftime("%-I:%M %P") }} ET.
+  {% else %}Same-day ACH is closed. A file made now settles on {{ window.effective_date|date }}.{% endif %}
+{% endblock %}
+
+{% block actions %}
+{% if totals.due_count > 0 %}
+  {% call(form) ui::dialog("/staff/ach-files", "Create ACH file", "Create an ACH file", "Create file", "primary") %}
+    <p>The file takes the payouts that are due by its effective date, <strong>{{ window.effective_date|date }}</strong>, and not held. After that they can leave no other way, unless you void the file.</p>
+    {% if !window.is_same_day() && totals.late_count > 0 %}
+      {{ ui::checkbox(form, "includesWirePayouts", "Include the payouts marked for wire or instant payment. They will miss their promised date.") }}
+    {% endif %}
+  {% endcall %}
+{% endif %}
+{% endblock %}
+
+{% block content %}
+{% if totals.late_count > 0 %}
+  {% call ui::banner("warning") %}
+    <strong>ACH is too late for {{ totals.late_count|thousands }} payout{{ totals.late_count|pluralize }}.</strong>
+    Send each by wire or instant payment, then open it and record the reference.
+  {% endcall %}
+{% endif %}
+
+<div class="grid">
+  {{ ui::stat("Ready to send", totals.due_cents|dollars, "{} payout{}"|format(totals.due_count, totals.due_count|pluralize), "hero") }}
+  {{ ui::stat("Held", totals.held_cents|dollars, "{} waiting for verification"|format(totals.held_count)) }}
+  {{ ui::stat("Returned", totals.returned_cents|dollars, "{} waiting for a replacement"|format(totals.returned_count)) }}
+</div>
+
+<nav class="tabs" aria-label="Filter">
+  {{ ui::tab("/staff/payouts", "Due", filter == PayoutFilter::Due) }}
+  {{ ui::tab("/staff/payouts?filter=held", "Held", filter == PayoutFilter::Held) }}
+  {{ ui::tab("/staff/payouts?filter=returned", "Returned", filter == PayoutFilter::Returned) }}
+  {{ ui::tab("/staff/payouts?filter=all", "All", filter == PayoutFilter::All) }}
+</nav>
+
+{% call ui::card() %}
+{% if payouts.items.is_empty() %}
+  {% match filter %}
+    {% when PayoutFilter::Held %}
+      {{ ui::empty_state("shield-checkmark", "Nothing is held", "A payout is held while its carrier is suspended or its bank account is not verified.") }}
+    {% when PayoutFilter::Returned %}
+      {{ ui::empty_state("checkmark-circle", "No returned payouts", "A payout that the bank sends back stays here until it is replaced.") }}
+    {% when _ %}
+      {{ ui::empty_state("wallet", "No payouts to send", "Approving an invoice creates its advance, and a debtor's payment releases the reserve.") }}
+  {% endmatch %}
+{% else %}
+  {{ parts::payout_table("Payouts", payouts.items, window) }}
+{% endif %}
+{% endcall %}
+{{ ui::pagination(payouts.next_cursor) }}
+{% endblock %}
