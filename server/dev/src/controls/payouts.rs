@@ -3,10 +3,10 @@
 use actix_web::{HttpResponse, get, post, web};
 use milecairn::audit::Actor;
 use milecairn::debtor_payments::{self, ShortfallDisposition};
-use milecairn::error::ApiResult;
-use milecairn::payouts;
+use milecairn::error::{ApiError, ApiResult};
+use milecairn::payouts::{self, PayoutMethod};
 use milecairn::state::AppState;
-use milecairn_testing::fixtures::payouts::{pay_invoice, pay_payout};
+use milecairn_testing::fixtures::payouts::{ReturnEntry, pay_invoice, pay_payout, write_return_file};
 use serde::Deserialize;
 use uuid::Uuid;
 
@@ -15,12 +15,19 @@ pub fn configure_routes(config: &mut web::ServiceConfig) {
         .service(list_invoice_payouts)
         .service(mark_payout_paid)
         .service(return_payout)
+        .service(get_return_file)
         .service(record_debtor_payment);
 }
 
 #[derive(Deserialize)]
 struct ReturnRequest {
     code: Option<String>,
+}
+
+impl ReturnRequest {
+    fn get_code(&self) -> &str {
+        self.code.as_deref().unwrap_or("R02")
+    }
 }
 
 #[derive(Deserialize)]
@@ -57,7 +64,7 @@ async fn return_payout(
     payout_id: web::Path<Uuid>,
     body: web::Json<ReturnRequest>,
 ) -> ApiResult<HttpResponse> {
-    let code = body.code.as_deref().unwrap_or("R02");
+    let code = body.get_code();
     let mut transaction = state.pool.begin().await?;
     payouts::return_payout(
         &mut transaction,
@@ -69,6 +76,27 @@ async fn return_payout(
     .await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
+}
+
+/// The file with which a bank returns, or asks to correct, a payout that left by ACH.
+#[get("/payouts/{id}/return-file")]
+async fn get_return_file(
+    state: web::Data<AppState>,
+    payout_id: web::Path<Uuid>,
+    query: web::Query<ReturnRequest>,
+) -> ApiResult<String> {
+    let payout = payouts::get_payout(&mut *state.pool.acquire().await?, *payout_id).await?;
+    let (Some(PayoutMethod::Ach), Some(trace_number)) = (payout.method, &payout.provider_ref) else {
+        return Err(ApiError::conflict("payout_not_sent", format!("payout {payout_id} is in no ACH file")));
+    };
+    let is_change = query.get_code().starts_with('C');
+    Ok(write_return_file(&[ReturnEntry {
+        code: query.get_code(),
+        original_trace_number: trace_number,
+        amount_cents: if is_change { 0 } else { payout.amount_cents },
+        receiver_name: &payout.carrier_name,
+        corrected_data: if is_change { "550019280093" } else { "" },
+    }]))
 }
 
 #[post("/invoices/{id}/debtor-payment")]

@@ -1,0 +1,14 @@
+mod ach_files;
+mod advances;
+mod aging;
+mod bounces;
+mod console;
+mod debtor_payments;
+mod ledger;
+mod model;
+mod races;
+mod reconcile;
+mod returns;
+mod scenario;
+mod short_pays;
+mod summary;
