@@ -108,7 +108,7 @@ pub(super) async fn notify_charge(
         Language::Es => MailText::new(
             format!("Un cargo de {amount} por la factura {invoice_number}"),
             format!(
-                "{cause_es} la factura {invoice_number}. Descontaremos {amount} de tu próximo adelanto. \
+                "{cause_es} la factura {invoice_number}. Descontaremos {amount} de tu próximo anticipo. \
                  Si crees que es un error, escríbenos en la app."
             ),
         ),

@@ -246,7 +246,7 @@ impl Scenario {
 
     pub async fn list_owner_mail_subjects(&self) -> Vec<String> {
         self.app.run_jobs().await;
-        self.app.mailer.list_messages(&self.carrier.owner.email).into_iter().map(|sent| sent.mail.subject).collect()
+        self.app.mailer.list_messages(&self.carrier.owner.email).into_iter().map(|sent| sent.subject).collect()
     }
 
     pub async fn assert_reconciled(&self) {

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { PAYOUT_STATES } from '../constants/payouts';
+import { ROUTES } from '../constants/routes';
+import { useDates } from '../hooks/useDates';
+import { formatCents } from '../utils/money';
+import { getPayoutDate, getPayoutKind, getPayoutState } from '../utils/payouts';
+import { PayoutStatusBadge } from './PayoutStatusBadge';
+import { ListRow, RichText } from './ui';
+
+/** A payout in a list, which opens its statement. `showsInvoice` names its invoice beside the date. */
+export function PayoutRow({ payout, showsInvoice = false }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const date = useDates().formatDate(getPayoutDate(payout));
+  const values = { reference: payout.invoiceNumber, date };
+
+  return (
+    <ListRow
+      {...PAYOUT_STATES[getPayoutState(payout)]}
+      title={t(`payouts.kind.${getPayoutKind(payout)}`)}
+      subtitle={showsInvoice ? <RichText i18nKey="invoices.referenceAndDate" values={values} /> : date}
+      value={formatCents(payout.amountCents)}
+      trailing={<PayoutStatusBadge payout={payout} />}
+      onPress={() => navigation.navigate(ROUTES.PayoutDetail, { payoutId: payout.id })}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+/** Refines a payout's status into a key of `PAYOUT_STATES`. */
+export function getPayoutState(payout) {
+  switch (payout.status) {
+    case 'pending':
+      return payout.holdReason ? 'held' : 'pending';
+    case 'in_transit':
+      return 'inTransit';
+    case 'paid':
+      return payout.amountCents === 0 ? 'offset' : 'paid';
+    default:
+      if (payout.isAwaitingReplacement) return 'returned';
+      return payout.replacementPayoutId ? 'replaced' : 'cancelled';
+  }
+}
+
+export function getPayoutKind({ kind, isCredit }) {
+  return isCredit ? 'credit' : kind;
+}
+
+/** When the payout failed or was paid, or else when it is due. */
+export function getPayoutDate({ failedAt, paidAt, paymentDate }) {
+  return failedAt ?? paidAt ?? paymentDate;
+}
+
+/** The hold reason, `bank_refused` for a return from an account that is still verified, or null. */
+export function getPayoutBlocker({ holdReason, isAwaitingReplacement }) {
+  return holdReason ?? (isAwaitingReplacement ? 'bank_refused' : null);
+}
+
+/**
+ * Turns payouts into list items: a header for each month, then its rows.
+ *
+ * @param {(value: string) => string} toDate Gives the calendar date of a timestamp.
+ */
+export function buildPayoutListItems(payouts, toDate) {
+  const groups = new Map();
+  for (const payout of payouts) {
+    const month = toDate(getPayoutDate(payout)).slice(0, 7);
+    if (!groups.has(month)) groups.set(month, []);
+    groups.get(month).push(payout);
+  }
+
+  return [...groups]
+    .sort(([firstMonth], [secondMonth]) => secondMonth.localeCompare(firstMonth))
+    .flatMap(([month, members]) => [
+      { type: 'header', id: month, date: `${month}-01` },
+      ...members.map((payout, index) => ({
+        type: 'payout',
+        id: payout.id,
+        payout,
+        isFirst: index === 0,
+        isLast: index === members.length - 1,
+      })),
+    ]);
+}
