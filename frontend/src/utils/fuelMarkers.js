@@ -69,7 +69,7 @@ function doLabelsOverlap(left, right) {
   );
 }
 
-/** A cluster has no exact place, so one that a label would cover is moved to just below it. */
+/** A cluster has no exact place, so one that a label would cover is moved below or beside it, whichever is nearer. */
 function moveClearOfLabels(coordinate, labels, zoom) {
   const { x, y } = projectCoordinate(coordinate, zoom);
   const coveringLabel = labels.find(
@@ -78,7 +78,11 @@ function moveClearOfLabels(coordinate, labels, zoom) {
       y > label.y - LABEL_COVER.above &&
       y < label.y + LABEL_COVER.below,
   );
-  return coveringLabel ? unprojectPoint({ x, y: coveringLabel.y + LABEL_COVER.below }, zoom) : coordinate;
+  if (!coveringLabel) return coordinate;
+
+  const below = { x, y: coveringLabel.y + LABEL_COVER.below };
+  const beside = { x: coveringLabel.x + (x < coveringLabel.x ? -1 : 1) * (LABEL_COVER.x + coveringLabel.extraX), y };
+  return unprojectPoint(Math.abs(beside.x - x) < below.y - y ? beside : below, zoom);
 }
 
 function clusterStations(stations, zoom) {
