@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::document::create_not_found_error;
 use super::rate_confirmation::RateConfirmation;
 use crate::auth::Owner;
-use crate::debtors::find_matching_debtor;
+use crate::debtors::{Debtor, find_matching_debtor};
 use crate::error::ApiResult;
 use crate::invoices::Charge;
 
@@ -41,11 +41,7 @@ pub async fn build_suggestions(
     carrier_id: Uuid,
     reading: RateConfirmation,
 ) -> ApiResult<DocumentSuggestions> {
-    let (mc_number, name) = (
-        reading.broker_mc_number.as_deref(),
-        reading.broker_name.as_deref(),
-    );
-    let debtor = find_matching_debtor(connection, carrier_id, mc_number, name).await?;
+    let debtor = match_debtor(connection, carrier_id, &reading).await?;
     Ok(DocumentSuggestions {
         debtor_id: debtor.as_ref().map(|debtor| debtor.id),
         debtor_name: debtor.map(|debtor| debtor.name).or(reading.broker_name),
@@ -55,6 +51,25 @@ pub async fn build_suggestions(
         origin: reading.origin,
         destination: reading.destination,
     })
+}
+
+async fn match_debtor(
+    connection: &mut PgConnection,
+    carrier_id: Uuid,
+    reading: &RateConfirmation,
+) -> ApiResult<Option<Debtor>> {
+    let (mc_number, name) = (
+        reading.broker_mc_number.as_deref(),
+        reading.broker_name.as_deref(),
+    );
+    if mc_number.is_some() || name.is_some() {
+        return find_matching_debtor(connection, carrier_id, mc_number, name).await;
+    }
+    let mut debtors = Vec::new();
+    for name in &reading.possible_broker_names {
+        debtors.extend(find_matching_debtor(connection, carrier_id, None, Some(name)).await?);
+    }
+    Ok(debtors.pop().filter(|_| debtors.is_empty()))
 }
 
 pub async fn get_suggestions(

@@ -16,6 +16,8 @@ const BASELINE_TOLERANCE: f64 = 0.45;
 const OVERPRINT_TOLERANCE: f64 = 0.1;
 const MIN_WORD_GAP: f64 = 0.16;
 const MIN_CELL_GAP: f64 = 0.9;
+/// On a page that draws its spaces, a narrower gap with no space in it already ends a cell.
+const MIN_UNSPACED_CELL_GAP: f64 = 0.5;
 
 /// Text with no gap wider than about one em. Coordinates are points from the left edge.
 #[derive(Clone, Debug)]
@@ -35,11 +37,13 @@ pub struct TextLine {
 struct PlacedGlyph {
     cell: TextCell,
     baseline: f64,
+    follows_space: bool,
 }
 
 #[derive(Default)]
 pub(super) struct TextCollector {
     glyphs: Vec<PlacedGlyph>,
+    is_after_space: bool,
 }
 
 impl TextCollector {
@@ -59,6 +63,7 @@ impl TextCollector {
     pub fn into_lines(mut self) -> Vec<TextLine> {
         self.glyphs
             .sort_by(|first, second| first.baseline.total_cmp(&second.baseline));
+        let draws_spaces = self.glyphs.iter().any(|glyph| glyph.follows_space);
         let mut rows: Vec<Vec<PlacedGlyph>> = Vec::new();
         for glyph in self.glyphs {
             match rows.last_mut() {
@@ -66,7 +71,9 @@ impl TextCollector {
                 _ => rows.push(vec![glyph]),
             }
         }
-        rows.into_iter().map(build_line).collect()
+        rows.into_iter()
+            .map(|row| build_line(row, draws_spaces))
+            .collect()
     }
 }
 
@@ -75,19 +82,30 @@ fn shares_baseline(first: &PlacedGlyph, second: &PlacedGlyph) -> bool {
     second.baseline - first.baseline <= BASELINE_TOLERANCE * font_size
 }
 
-fn build_line(row: Vec<PlacedGlyph>) -> TextLine {
-    let mut glyphs: Vec<TextCell> = row.into_iter().map(|glyph| glyph.cell).collect();
-    glyphs.sort_by(|first, second| first.left.total_cmp(&second.left));
+fn build_line(mut row: Vec<PlacedGlyph>, draws_spaces: bool) -> TextLine {
+    row.sort_by(|first, second| first.cell.left.total_cmp(&second.cell.left));
     // Some producers simulate bold by drawing each glyph twice.
-    glyphs.dedup_by(|glyph, previous| {
-        glyph.text == previous.text
-            && glyph.left - previous.left < OVERPRINT_TOLERANCE * glyph.font_size
-    });
+    row.dedup_by(
+        |PlacedGlyph { cell, .. }, PlacedGlyph { cell: previous, .. }| {
+            cell.text == previous.text
+                && cell.left - previous.left < OVERPRINT_TOLERANCE * cell.font_size
+        },
+    );
 
     let mut cells: Vec<TextCell> = Vec::new();
-    for glyph in glyphs {
+    for PlacedGlyph {
+        cell: glyph,
+        follows_space,
+        ..
+    } in row
+    {
+        let min_cell_gap = if draws_spaces && !follows_space {
+            MIN_UNSPACED_CELL_GAP
+        } else {
+            MIN_CELL_GAP
+        };
         match cells.last_mut() {
-            Some(cell) if glyph.left - cell.right < MIN_CELL_GAP * glyph.font_size => {
+            Some(cell) if glyph.left - cell.right < min_cell_gap * glyph.font_size => {
                 if glyph.left - cell.right >= MIN_WORD_GAP * glyph.font_size {
                     cell.text.push(' ');
                 }
@@ -100,23 +118,25 @@ fn build_line(row: Vec<PlacedGlyph>) -> TextLine {
     TextLine { cells }
 }
 
-/// Returns `None` for spaces, fill-in underscores and text that is not upright, such as a watermark.
-fn place_glyph(glyph: &PositionedGlyph, page_transform: Affine) -> Option<PlacedGlyph> {
-    let [x_scale, y_shear, _, y_scale, left, baseline] =
-        (page_transform * glyph.transform()).as_coeffs();
-    let is_upright = x_scale > 0.0 && y_shear.abs() < 0.05 * x_scale;
-    let text = match glyph.as_unicode() {
+fn read_glyph_text(glyph: &Glyph) -> String {
+    match glyph.as_unicode() {
         Some(BfString::Char(character)) => character.to_string(),
         Some(BfString::String(string)) => string,
         // A placeholder keeps the neighbors of an unmapped digit from reading as another number.
         None => char::REPLACEMENT_CHARACTER.to_string(),
-    };
-    let is_blank = text
-        .chars()
-        .all(|character| character.is_whitespace() || character == '_');
-    if !is_upright || is_blank {
-        return None;
     }
+}
+
+/// Returns `None` for text that is not upright, such as a watermark.
+fn place_glyph(
+    glyph: &PositionedGlyph,
+    text: &str,
+    page_transform: Affine,
+    follows_space: bool,
+) -> Option<PlacedGlyph> {
+    let [x_scale, y_shear, _, y_scale, left, baseline] =
+        (page_transform * glyph.transform()).as_coeffs();
+    let is_upright = x_scale > 0.0 && y_shear.abs() < 0.05 * x_scale;
     let advance = match &**glyph {
         Glyph::Outline(outline) => outline.advance_width(),
         Glyph::Type3(type3) => type3.advance_width(),
@@ -127,7 +147,11 @@ fn place_glyph(glyph: &PositionedGlyph, page_transform: Affine) -> Option<Placed
         right: left + x_scale * advance.map_or(GLYPH_UNITS_PER_EM / 2.0, f64::from),
         font_size: y_scale.abs() * GLYPH_UNITS_PER_EM,
     };
-    Some(PlacedGlyph { cell, baseline })
+    is_upright.then_some(PlacedGlyph {
+        cell,
+        baseline,
+        follows_space,
+    })
 }
 
 impl<'a> Device<'a> for TextCollector {
@@ -136,11 +160,22 @@ impl<'a> Device<'a> for TextCollector {
         if matches!(mode, DrawMode::Invisible) || self.glyphs.len() >= MAX_GLYPHS_PER_PAGE {
             return;
         }
-        self.glyphs.extend(
-            run.glyphs()
-                .iter()
-                .filter_map(|glyph| place_glyph(glyph, props.transform)),
-        );
+        for glyph in run.glyphs() {
+            let text = read_glyph_text(glyph);
+            // Underscores are the rule of a fill-in field.
+            let is_space = text
+                .chars()
+                .all(|character| character.is_whitespace() || character == '_');
+            if !is_space {
+                self.glyphs.extend(place_glyph(
+                    glyph,
+                    &text,
+                    props.transform,
+                    self.is_after_space,
+                ));
+            }
+            self.is_after_space = is_space;
+        }
     }
 
     fn draw_path(&mut self, _: &BezPath, _: DrawProps<'a>, _: &DrawMode) {}

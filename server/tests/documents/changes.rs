@@ -1,4 +1,5 @@
 use milecairn::documents::delete_document;
+use milecairn_testing::fixtures::debtors::create_approved_debtor;
 use milecairn_testing::{TestApp, TestCarrier, TestResponse};
 use serde_json::json;
 use uuid::Uuid;
@@ -93,6 +94,35 @@ async fn delete_returns_409_and_keeps_the_file_when_attached() {
         .assert_error(409, "document_attached");
 
     assert_eq!(count_stored_files(&app), 1);
+}
+
+#[tokio::test]
+async fn retag_returns_409_for_a_new_type_on_a_submitted_invoice() {
+    let (app, carrier) = start_with_carrier().await;
+    let id = upload_tagged(&app, &carrier.owner, "bol", "A").await;
+    let rate_confirmation_id = upload_tagged(&app, &carrier.owner, "rate_confirmation", "A").await;
+    let debtor_id = create_approved_debtor(&app).await.id;
+    let draft = json!({
+        "number": "1046", "loadRef": "A", "amountCents": 200_000, "debtorId": debtor_id, "documentIds": [id, rate_confirmation_id],
+    });
+    let path = format!(
+        "/invoices/{}/submit",
+        app.post(&carrier.owner, "/invoices", draft).await.get_id()
+    );
+    let submission = json!({ "version": 1, "advanceRateBps": 9700, "feeRateBps": 300, "paysFuelBalance": false });
+    app.post(&carrier.owner, &path, submission)
+        .await
+        .assert_success();
+
+    let response = app
+        .patch(
+            &carrier.owner,
+            &format!("/documents/{id}"),
+            json!({ "type": "other" }),
+        )
+        .await;
+
+    response.assert_error(409, "document_attached");
 }
 
 #[tokio::test]

@@ -155,6 +155,7 @@ fn reader_leaves_the_amount_empty_when_in_doubt() {
         "Total cargo value: $25,000.00",
         "Quick pay total: $1,940.00",
         "Detention: $100.00\nLayover: $250.00",
+        "Layover is paid at a flat rate of $150.00.",
         "Rate: $1,800.00\nPallet exchange: $90.00",
         "Rate: $1,800.00\nRate: $1,950.00",
         "Total: $2,000.00\nAdvance issued: $500.00",

@@ -1,5 +1,9 @@
-use milecairn_testing::fixtures::debtors::create_approved_debtor;
-use milecairn_testing::samples::{Shipment, write_bill_of_lading, write_rate_confirmation};
+use milecairn_testing::fixtures::debtors::{
+    DebtorFixture, create_approved_debtor, create_debtor_from,
+};
+use milecairn_testing::samples::{
+    Shipment, write_bill_of_lading, write_layout, write_rate_confirmation,
+};
 use milecairn_testing::{TestApp, TestUser};
 use serde_json::{Value, json};
 
@@ -75,6 +79,48 @@ async fn unknown_broker_is_suggested_by_name_only() {
     assert_eq!(
         (&suggestions["debtorName"], &suggestions["debtorId"]),
         (&json!("Larkhollow Logistics"), &Value::Null)
+    );
+}
+
+#[tokio::test]
+async fn letterhead_with_no_business_word_is_matched_to_a_debtor_by_name() {
+    let (app, carrier) = start_with_carrier().await;
+    let debtor = create_debtor_from(
+        &app,
+        DebtorFixture {
+            name: "Blue Heron".into(),
+            ..Default::default()
+        },
+    )
+    .await;
+
+    let suggestions = fetch_suggestions(
+        &app,
+        &carrier.owner,
+        "rate_confirmation",
+        write_layout("Blue Heron\nLoad # 55120"),
+    )
+    .await;
+
+    assert_eq!(suggestions["debtorId"], json!(debtor.id));
+}
+
+#[tokio::test]
+async fn narrow_table_columns_of_a_browser_printout_are_read() {
+    let (app, carrier) = start_with_carrier().await;
+    let file = include_bytes!("files/browser-printout.pdf").to_vec();
+
+    let suggestions = fetch_suggestions(&app, &carrier.owner, "rate_confirmation", file).await;
+
+    assert_eq!(
+        ["debtorName", "loadRef", "amountCents", "destination"]
+            .map(|field| suggestions[field].clone()),
+        [
+            json!("Halvern Transport Group"),
+            json!("20417"),
+            json!(192_500),
+            json!("St. Louis, MO")
+        ],
     );
 }
 

@@ -5,10 +5,12 @@ use std::sync::LazyLock;
 use regex::Regex;
 
 use super::grid::{Cell, Grid};
+use super::lane::count_header_lines;
 use super::{compile_pattern, find_unanimous};
 
 const LETTERHEAD_LINE_COUNT: usize = 4;
 const MAX_NAME_LENGTH: usize = 80;
+const MAX_POSSIBLE_NAME_COUNT: usize = 4;
 
 static MC_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
     compile_pattern(r"\bMC\s*(#|no\.?|number)?[\s:#-]*(0*(?<digits>[1-9][0-9]{0,7})\b|$)")
@@ -69,6 +71,18 @@ pub fn find_broker_mc_number(grid: Grid, carrier: &CarrierIdentity) -> Option<St
     find_unanimous(numbers).map(str::to_owned)
 }
 
+/// Letterhead text that could be a name, though no word in it marks a business.
+pub fn list_possible_names(grid: Grid, carrier: &CarrierIdentity) -> Vec<String> {
+    list_letterhead_texts(grid)
+        .filter(|text| {
+            text.len() <= MAX_NAME_LENGTH && !text.contains(':') && !NOT_A_NAME.is_match(text)
+        })
+        .filter(|text| normalize_name(text) != normalize_name(&carrier.legal_name))
+        .take(MAX_POSSIBLE_NAME_COUNT)
+        .map(str::to_owned)
+        .collect()
+}
+
 /// Uses the first source that names anyone: a broker label, the letterhead, the billing address.
 pub fn find_broker_name(grid: Grid, carrier: &CarrierIdentity) -> Option<String> {
     let carrier_key = normalize_name(&carrier.legal_name);
@@ -84,7 +98,9 @@ pub fn find_broker_name(grid: Grid, carrier: &CarrierIdentity) -> Option<String>
         find_labelled_names(grid, &BROKER_LABEL)
             .chain(defined_names)
             .collect::<Vec<_>>(),
-        find_letterhead_names(grid).collect(),
+        list_letterhead_texts(grid)
+            .filter_map(parse_company)
+            .collect(),
         find_labelled_names(grid, &BILLING_LABEL).collect(),
     ];
     let names = sources
@@ -130,11 +146,13 @@ fn find_labelled_names<'a>(grid: Grid<'a>, label: &'static Regex) -> impl Iterat
     })
 }
 
-fn find_letterhead_names(grid: Grid<'_>) -> impl Iterator<Item = &str> {
+/// The text at the top of the first page that is not labelled as another party's.
+fn list_letterhead_texts(grid: Grid<'_>) -> impl Iterator<Item = &str> {
+    let line_count = count_header_lines(grid).min(LETTERHEAD_LINE_COUNT);
     grid.iter_cells()
-        .take_while(|cell| cell.line_index < LETTERHEAD_LINE_COUNT)
+        .take_while(move |cell| cell.line_index < line_count)
         .filter(|cell| !belongs_to_other_party(*cell))
-        .filter_map(|cell| parse_company(cell.text))
+        .map(|cell| cell.text)
 }
 
 fn belongs_to_other_party(cell: Cell) -> bool {

@@ -94,7 +94,7 @@ const MONEY_WORDS: &[&str] = &[
 /// Terms and conditions: the amount is a penalty, a limit or an option, not this load's pay.
 static CONDITION: LazyLock<Regex> = LazyLock::new(|| {
     compile_pattern(
-        r"\b(quick ?pay|penalt\w*|fine[sd]?|late|fail\w*|tonu|not used|if|unless|up to|max(imum)?|min(imum)?|insur\w*|liabilit\w*|value|coverage|reduc\w*|cancel\w*|c\.?o\.?d|customer (rate|charges?|total)|previous|original|was)\b",
+        r"\b(quick ?pay|penalt\w*|fine[sd]?|late|fail\w*|tonu|advance fees?|damages|not used|if|unless|up to|max(imum)?|min(imum)?|insur\w*|liabilit\w*|value|coverage|reduc\w*|cancel\w*|c\.?o\.?d|customer (rate|charges?|total)|previous|original|was)\b",
     )
 });
 static TOTAL_SENTENCE: LazyLock<Regex> = LazyLock::new(|| {
@@ -117,6 +117,8 @@ static CHARGE_PATTERNS: LazyLock<[(Regex, ChargeKind); 7]> = LazyLock::new(|| {
     ]
     .map(|(pattern, kind)| (compile_pattern(pattern), kind))
 });
+static POLICY_VERB: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"\b(is|are|will|shall|may|pays)\b"));
 static SUBTOTAL: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"\bsub[- ]?total\b"));
 
 #[derive(Clone, Copy, PartialEq)]
@@ -135,6 +137,14 @@ pub fn classify_label(text: &str) -> Label {
     if SUBTOTAL.is_match(text) {
         return Label::Subtotal;
     }
+    let charge_kind = CHARGE_PATTERNS
+        .iter()
+        .find(|(pattern, _)| pattern.is_match(text))
+        .map(|(_, kind)| *kind);
+    // "Layover is paid at a flat rate of" states a policy, not a charge.
+    if charge_kind.is_some_and(|kind| kind != ChargeKind::Linehaul) && POLICY_VERB.is_match(text) {
+        return Label::Condition;
+    }
     if TOTAL_SENTENCE.is_match(text) {
         return Label::Total { names_money: true };
     }
@@ -152,10 +162,7 @@ pub fn classify_label(text: &str) -> Label {
     if is_pay_label && (has_word_in(MONEY_WORDS) || words == ["freight"]) {
         return Label::Charge(ChargeKind::Linehaul);
     }
-    CHARGE_PATTERNS
-        .iter()
-        .find(|(pattern, _)| pattern.is_match(text))
-        .map_or(Label::Unknown, |(_, kind)| Label::Charge(*kind))
+    charge_kind.map_or(Label::Unknown, Label::Charge)
 }
 
 pub fn mentions_condition(text: &str) -> bool {

@@ -5,15 +5,16 @@ use std::sync::LazyLock;
 use regex::{Captures, Regex};
 
 use super::grid::{Cell, Grid};
+use super::lane::count_header_lines;
 use super::{compile_pattern, find_unanimous};
 
 /// A "reference" or "confirmation" number further down belongs to a stop.
-const HEADER_LINE_COUNT: usize = 8;
+const MAX_HEADER_LINE_COUNT: usize = 8;
 const MIN_DIGIT_COUNT: usize = 3;
 
 static LABEL: LazyLock<Regex> = LazyLock::new(|| {
     compile_pattern(
-        r"(\b(?<qualifier>[a-z']+) )?\b(?<noun>load|order|pro|shipment|trip|tender|booking|confirmation|reference|ref)\b\.?( (confirmation|tender|reference|ref)\b)?(?<marker>\s*(#|(number|num|nbr|no|id)\b\.?))?[\s:#]*",
+        r"(\b(?<qualifier>[a-z']+) )?\b(?<noun>load|order|pro|shipment|trip|tender|booking|confirmation|reference|ref)\b\.?( (confirmation|tender|reference|ref)\b)?(?<marker>\s*(#|(number|num|nbr|no|id)\b\.?))?([\s:#]|- )*",
     )
 });
 static OTHER_PARTY: LazyLock<Regex> = LazyLock::new(|| {
@@ -41,12 +42,16 @@ enum Rank {
 }
 
 pub fn find_load_ref(grid: Grid) -> Option<String> {
+    let header_line_count = count_header_lines(grid).min(MAX_HEADER_LINE_COUNT);
     let candidates: Vec<(Rank, &str)> = grid
         .iter_cells()
         .flat_map(|cell| {
-            LABEL
-                .captures_iter(cell.text)
-                .filter_map(move |label| read_candidate(cell, &label))
+            LABEL.captures_iter(cell.text).filter_map(move |label| {
+                Some((
+                    rank_label(&label, cell.line_index < header_line_count)?,
+                    read_value(cell, &label)?,
+                ))
+            })
         })
         .collect();
     let best_rank = candidates.iter().map(|(rank, _)| *rank).min()?;
@@ -57,40 +62,36 @@ pub fn find_load_ref(grid: Grid) -> Option<String> {
     find_unanimous(values).map(str::to_owned)
 }
 
-fn read_candidate<'a>(cell: Cell<'a>, label: &Captures) -> Option<(Rank, &'a str)> {
-    let qualifier = label
-        .name("qualifier")
-        .map_or("", |qualifier| qualifier.as_str());
-    let rank = rank_label(qualifier, &label["noun"], cell.line_index)?;
-    let remainder = &cell.text[label.get(0)?.end()..];
+fn read_value<'a>(cell: Cell<'a>, label: &Captures) -> Option<&'a str> {
+    let label_range = label.get(0)?.range();
+    let remainder = &cell.text[label_range.end..];
     if !remainder.is_empty() {
-        return Some((rank, parse_value(remainder)?));
+        return parse_value(remainder);
     }
     let is_field_label =
-        label.name("marker").is_some() || cell.text.ends_with(':') || label.get(0)?.start() == 0;
-    let value = [cell.find_right(), cell.find_below()]
+        label.name("marker").is_some() || cell.text.ends_with(':') || label_range.start == 0;
+    [cell.find_right(), cell.find_below()]
         .into_iter()
         .flatten()
         .filter(|_| is_field_label)
         .find_map(|neighbor| {
             parse_value(neighbor.text).filter(|value| neighbor.text.ends_with(value))
-        })?;
-    Some((rank, value))
+        })
 }
 
-fn rank_label(qualifier: &str, noun: &str, line_index: usize) -> Option<Rank> {
-    let is_load = |word: &str| word.eq_ignore_ascii_case("load");
-    let is_in_header = line_index < HEADER_LINE_COUNT;
-    if is_load(qualifier) {
-        return Some(Rank::Load);
+fn rank_label(label: &Captures, is_in_header: bool) -> Option<Rank> {
+    let qualifier = label
+        .name("qualifier")
+        .map_or("", |qualifier| qualifier.as_str())
+        .to_lowercase();
+    // "Carrier Load Confirmation" is the document's title; "Carrier Load #" is the carrier's own number.
+    let is_title = qualifier == "carrier" && label[0].to_lowercase().contains("confirmation");
+    if OTHER_PARTY.is_match(&qualifier) && !is_title {
+        return None;
     }
-    match noun.to_lowercase().as_str() {
-        "confirmation" if qualifier.eq_ignore_ascii_case("carrier") => {
-            is_in_header.then_some(Rank::Reference)
-        }
-        _ if OTHER_PARTY.is_match(qualifier) => None,
-        "load" => Some(Rank::Load),
-        "confirmation" | "reference" | "ref" => is_in_header.then_some(Rank::Reference),
+    match (qualifier.as_str(), label["noun"].to_lowercase().as_str()) {
+        ("load", _) | (_, "load") => Some(Rank::Load),
+        (_, "confirmation" | "reference" | "ref") => is_in_header.then_some(Rank::Reference),
         _ => Some(Rank::Order),
     }
 }

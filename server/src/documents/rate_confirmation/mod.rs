@@ -19,6 +19,8 @@ use grid::Grid;
 pub struct RateConfirmation {
     pub broker_name: Option<String>,
     pub broker_mc_number: Option<String>,
+    /// Unconfirmed: one counts only if a debtor has exactly that name.
+    pub possible_broker_names: Vec<String>,
     pub load_ref: Option<String>,
     pub amount_cents: Option<i64>,
     /// Two or more lines that add up to `amount_cents`.
@@ -36,6 +38,7 @@ pub fn read_rate_confirmation(lines: &[TextLine], carrier: &CarrierIdentity) -> 
     RateConfirmation {
         broker_name: broker::find_broker_name(grid, carrier),
         broker_mc_number: broker::find_broker_mc_number(grid, carrier),
+        possible_broker_names: broker::list_possible_names(grid, carrier),
         load_ref: load_ref::find_load_ref(grid),
         amount_cents,
         charges: charges.filter(|charges| charges.len() > 1),
