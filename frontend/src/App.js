@@ -12,15 +12,21 @@ import { applyLanguage } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import { SignedInRoot } from './navigation/SignedInRoot';
 import { setApiUrl } from './services/client';
+import { clearCachedFiles } from './services/fileService';
 import { removeStoredCache } from './services/queryCache';
 import { usePreferencesStore } from './stores/preferencesStore';
 import { restoreSession, useSessionStore } from './stores/sessionStore';
+import { useUploadStore } from './stores/uploadStore';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { fontFiles } from './theme/typography';
 
 async function restoreState() {
   // Storage that cannot be read leaves the defaults: signed out, with the phone's theme and language.
-  await Promise.allSettled([restoreSession(), usePreferencesStore.persist.rehydrate()]);
+  await Promise.allSettled([
+    restoreSession(),
+    usePreferencesStore.persist.rehydrate(),
+    useUploadStore.persist.rehydrate(),
+  ]);
   await applyLanguage(usePreferencesStore.getState().language);
 }
 
@@ -78,7 +84,10 @@ export function createApp({ adapters, apiUrl }) {
     if (language !== previous.language) applyLanguage(language);
   });
   useSessionStore.subscribe(({ session }, previous) => {
-    if (previous.session && previous.session.userId !== session?.userId) removeStoredCache(previous.session.userId);
+    if (previous.session && previous.session.userId !== session?.userId) {
+      removeStoredCache(previous.session.userId);
+      clearCachedFiles();
+    }
   });
 
   return App;

@@ -33,6 +33,7 @@ export const ROUTES = {
   CreditCheck: 'CreditCheck', // { debtorId? }
 
   // Documents
+  TagScan: 'TagScan',
   DocumentViewer: 'DocumentViewer', // { documentId, pageNumber? }
 
   // Fuel

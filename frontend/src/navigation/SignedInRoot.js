@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DocumentSourceSheet } from '../components/documents';
 import { Button, ListSkeleton, Logo, QueryFallback, Screen, TabHeader } from '../components/ui';
 import { useAccountQuery } from '../hooks/useAccount';
 import { useSignOut } from '../hooks/useAuth';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useUploadRunner } from '../hooks/useUploadRunner';
 import { AppNavigator } from './AppNavigator';
 
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
 function SessionTasks() {
   useLiveUpdates();
+  useUploadRunner();
   return null;
 }
 
@@ -34,6 +37,7 @@ export function SignedInRoot() {
     <View style={styles.root}>
       <SessionTasks />
       <AppNavigator account={accountQuery.data} />
+      <DocumentSourceSheet />
     </View>
   );
 }

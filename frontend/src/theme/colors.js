@@ -32,6 +32,8 @@ const COLOR_TOKENS = {
   divider: ['#E2E6EF', '#2A3350'],
   chartMuted: ['#6D8AF3', '#4469F0'],
   night: ['#0C1020', '#060812'],
+  stage: ['#171C30', '#060812'],
+  stageControl: ['#2A3350', '#222842'],
   paper: ['#FFFFFF', '#E8EBF5'],
   paperLine: ['#C3CADB', '#A3ACC4'],
   focusRing: ['#2F58EE38', '#829BF547'],

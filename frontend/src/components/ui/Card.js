@@ -56,12 +56,12 @@ export function ListCard({ dividerInset = TILE_INSET, children, ...props }) {
 }
 
 /** One row's slice of a `ListCard`, for virtualized lists. */
-export function CardSegment({ isFirst, isLast, dividerInset = TILE_INSET, children }) {
+export function CardSegment({ isFirst, isLast, hasDivider = !isFirst, dividerInset = TILE_INSET, children }) {
   const styles = useStyles();
 
   return (
     <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
-      {isFirst ? null : <Divider inset={dividerInset} />}
+      {hasDivider ? <Divider inset={dividerInset} /> : null}
       {children}
     </View>
   );

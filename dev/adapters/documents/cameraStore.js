@@ -1,0 +1,8 @@
+import { create } from 'zustand';
+
+/** The simulated phone's camera permission. */
+export const useCameraStore = create(() => ({ isDenied: false }));
+
+export function setCameraDenied(isDenied) {
+  useCameraStore.setState({ isDenied });
+}

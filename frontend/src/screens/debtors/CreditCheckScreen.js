@@ -1,0 +1,134 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import {
+  Button,
+  CardSegment,
+  Column,
+  EmptyState,
+  ErrorBanner,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SectionHeader,
+  Skeleton,
+} from '../../components/ui';
+import { useCreditCheck, useCreditCheckHistory } from '../../hooks/useDebtors';
+import { radius, spacing } from '../../theme';
+import { CreditCheckRow } from './CreditCheckRow';
+import { CreditResultCard } from './CreditResultCard';
+import { CreditSearchResults } from './CreditSearchResults';
+
+function CheckOutcome({ mutation }) {
+  const { t } = useTranslation();
+
+  if (mutation.isPending) {
+    return (
+      <Column accessible role="progressbar" aria-label={t('debtors.check.running')}>
+        <Skeleton height={340} borderRadius={radius.card} />
+      </Column>
+    );
+  }
+  if (mutation.isError) {
+    const action = { label: t('common.retry'), onPress: () => mutation.mutate(mutation.variables) };
+    return <ErrorBanner error={mutation.error} action={action} />;
+  }
+  return <CreditResultCard check={mutation.data} />;
+}
+
+export function CreditCheckScreen({ route }) {
+  const { t } = useTranslation();
+  const listRef = useRef(null);
+  const [searchText, setSearchText] = useState('');
+  const [pastCheck, setPastCheck] = useState(null);
+  const historyQuery = useCreditCheckHistory();
+  const creditCheck = useCreditCheck();
+  const { mutate: checkDebtor } = creditCheck;
+  const linkedDebtorId = route.params?.debtorId;
+  const isSearching = searchText.trim() !== '' && creditCheck.isIdle && !pastCheck;
+
+  useEffect(() => {
+    if (linkedDebtorId) checkDebtor(linkedDebtorId);
+  }, [linkedDebtorId, checkDebtor]);
+
+  function changeSearchText(text) {
+    setSearchText(text);
+    setPastCheck(null);
+    creditCheck.reset();
+  }
+
+  function runCheck(debtorId) {
+    Keyboard.dismiss();
+    setPastCheck(null);
+    checkDebtor(debtorId);
+  }
+
+  function showPastCheck(check) {
+    setPastCheck(check);
+    creditCheck.reset();
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  function renderCheck({ item, index }) {
+    return (
+      <>
+        {index === 0 ? (
+          <CardSegment isFirst>
+            <SectionHeader title={t('debtors.check.history')} style={styles.historyHeading} />
+          </CardSegment>
+        ) : null}
+        <CardSegment isLast={index === historyQuery.data.length - 1} hasDivider={index > 0}>
+          <CreditCheckRow check={item} onPress={() => showPastCheck(item)} />
+        </CardSegment>
+      </>
+    );
+  }
+
+  const pastResult = pastCheck && (
+    <CreditResultCard check={pastCheck}>
+      <Button
+        label={t('debtors.check.again')}
+        icon="refresh"
+        variant="secondary"
+        size="small"
+        onPress={() => runCheck(pastCheck.debtorId)}
+      />
+    </CreditResultCard>
+  );
+  const result = creditCheck.isIdle ? pastResult : <CheckOutcome mutation={creditCheck} />;
+
+  return (
+    <Screen
+      scroll={isSearching}
+      offlineMessage={t('debtors.check.offline')}
+      header={<ScreenHeader title={t('debtors.check.title')} subtitle={t('debtors.check.subtitle')} />}
+      toolbar={<SearchField label={t('debtors.search.label')} value={searchText} onChangeText={changeSearchText} />}
+    >
+      {isSearching ? (
+        <CreditSearchResults searchText={searchText} onCheck={runCheck} />
+      ) : (
+        <PagedList
+          ref={listRef}
+          query={historyQuery}
+          header={result}
+          renderItem={renderCheck}
+          empty={
+            result ? null : (
+              <EmptyState
+                icon="shield-checkmark-outline"
+                title={t('debtors.check.emptyTitle')}
+                message={t('debtors.check.emptyMessage')}
+              />
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  historyHeading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: 2 },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { RadioRow, Text } from '../../components/ui';
+import { getLoadTitle } from '../../utils/documentGroups';
+
+function getMissingType({ hasBol, hasRateConfirmation, documents = [] }) {
+  const isQueued = (type) => documents.some((document) => document.type === type);
+  if (hasBol === false && !isQueued('bol')) return 'bol';
+  return hasRateConfirmation === false && !isQueued('rate_confirmation') ? 'rate_confirmation' : null;
+}
+
+/** A load to choose, with the paper that it still needs or else its broker. */
+export function LoadRow({ load, ...props }) {
+  const { t } = useTranslation();
+  const title = getLoadTitle(load, t);
+  const missingType = getMissingType(load);
+  const debtorName = load.debtorName === title ? null : load.debtorName;
+  const remark = missingType ? t(`documents.load.needs.${missingType}`) : debtorName;
+
+  const subtitleWithRef = (
+    <>
+      <Text variant="mono">{load.loadRef}</Text>
+      {remark ? ` · ${remark}` : null}
+    </>
+  );
+
+  return (
+    <RadioRow
+      title={title ?? t('documents.load.title', { loadRef: load.loadRef })}
+      subtitle={title ? subtitleWithRef : remark}
+      {...props}
+    />
+  );
+}

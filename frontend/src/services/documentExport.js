@@ -1,0 +1,53 @@
+// Shares and prints a document, whether the server has it or it is still an upload on the phone.
+import { getAdapters } from '../adapters/registry';
+import { PDF_MEDIA_TYPE } from '../constants/documents';
+import { downloadFile, printHtml, shareDownload, writeFile } from './fileService';
+import { getStoredFileUri } from './uploadQueue';
+
+const EXTENSIONS = { [PDF_MEDIA_TYPE]: 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png', 'image/webp': 'webp' };
+const PAGES_STYLE = `@page { margin: 0 } body { margin: 0 }
+img { display: block; width: 100%; aspect-ratio: 8.5 / 10.9; object-fit: contain; break-inside: avoid }`;
+
+const getFilePath = (document) => `/documents/${document.id}/file`;
+const getFileName = (baseName, mediaType) => `${baseName}.${EXTENSIONS[mediaType]}`;
+
+function getStoredUris(upload) {
+  return Promise.all(upload.files.map(({ fileName }) => getStoredFileUri(fileName)));
+}
+
+async function createPagesHtml(imageUris, mediaType) {
+  const images = await Promise.all(imageUris.map((uri) => getAdapters().fileSystem.readBase64(uri)));
+  const imageTags = images.map((base64) => `<img src="data:${mediaType};base64,${base64}">`);
+  return `<!doctype html><style>${PAGES_STYLE}</style>${imageTags.join('')}`;
+}
+
+async function shareUpload(upload, baseName) {
+  const { fileSystem, printer, sharing } = getAdapters();
+  const uris = await getStoredUris(upload);
+  const isSingleFile = uris.length === 1;
+  const sourceUri = isSingleFile ? uris[0] : await printer.createPdf(await createPagesHtml(uris, upload.mediaType));
+  const mimeType = isSingleFile ? upload.mediaType : PDF_MEDIA_TYPE;
+
+  // The recipient sees the name of the shared file, so a copy gets a meaningful one.
+  const fileName = getFileName(baseName, mimeType);
+  const namedUri = await writeFile(await fileSystem.readBytes(sourceUri), fileName);
+  if (!isSingleFile) await fileSystem.deleteTemporaryFile(sourceUri);
+  await sharing.shareFile(namedUri, { fileName, mimeType });
+}
+
+/** `baseName` is the file name without its extension. */
+export function shareDocument(document, baseName) {
+  if (document.files) return shareUpload(document, baseName);
+
+  const mimeType = document.mediaType;
+  return shareDownload(getFilePath(document), { fileName: getFileName(baseName, mimeType), mimeType });
+}
+
+export async function printDocument(document, baseName) {
+  const uris = document.files
+    ? await getStoredUris(document)
+    : [await downloadFile(getFilePath(document), { fileName: getFileName(baseName, document.mediaType) })];
+
+  if (document.mediaType === PDF_MEDIA_TYPE) await getAdapters().printer.printPdf(uris[0]);
+  else await printHtml(await createPagesHtml(uris, document.mediaType));
+}

@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+
+import { getAdapters } from '../adapters/registry';
+import { client } from './client';
+
+const DOWNLOAD_TIMEOUT_MS = 180_000;
+const MAX_FILE_NAME_LENGTH = 80;
+
+/** `fileName` may hold text that a user typed, such as an invoice number with a slash. */
+function sanitizeFileName(fileName) {
+  return fileName
+    .replace(/[^\p{L}\p{N} ._-]+/gu, '-')
+    .slice(-MAX_FILE_NAME_LENGTH)
+    .replace(/^\.+/, '');
+}
+
+/** Decodes a JSON error body, which arrives as bytes too, so that the client can read its code. */
+function decodeResponse(data, headers, status) {
+  const isJsonError = status >= 400 && headers['content-type']?.includes('application/json');
+  return isJsonError ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
+/** Writes text or bytes to a temporary file and resolves with its URI. */
+export function writeFile(content, fileName) {
+  return getAdapters().fileSystem.writeTemporaryFile(sanitizeFileName(fileName), content);
+}
+
+/** Downloads an API path to a temporary file and resolves with its URI. */
+export async function downloadFile(apiPath, { fileName, params }) {
+  const { data } = await client.get(apiPath, {
+    params,
+    responseType: 'arraybuffer',
+    transformResponse: decodeResponse,
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
+  return writeFile(new Uint8Array(data), fileName);
+}
+
+export async function shareDownload(apiPath, { fileName, mimeType, params }) {
+  const uri = await downloadFile(apiPath, { fileName, params });
+  await getAdapters().sharing.shareFile(uri, { fileName, mimeType });
+}
+
+export async function shareText(text, { fileName, mimeType }) {
+  await getAdapters().sharing.shareFile(await writeFile(text, fileName), { fileName, mimeType });
+}
+
+/** `apiPath` must return a PDF. */
+export async function printDownload(apiPath, { fileName, params }) {
+  await getAdapters().printer.printPdf(await downloadFile(apiPath, { fileName, params }));
+}
+
+/** Deletes the page images and downloads of a user who signed out. Unsent uploads stay. */
+export function clearCachedFiles() {
+  return Promise.allSettled([
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+    getAdapters().fileSystem.clearTemporaryFiles(),
+  ]);
+}
+
+export function printHtml(html) {
+  return getAdapters().printer.printHtml(html);
+}
