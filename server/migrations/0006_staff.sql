@@ -28,3 +28,21 @@ CREATE TABLE staff_sessions (
 );
 
 CREATE INDEX staff_sessions_by_user ON staff_sessions (staff_user_id);
+
+-- The console's lists.
+CREATE INDEX carriers_by_name ON carriers (lower(legal_name), id);
+CREATE INDEX carriers_name_search ON carriers USING gin (legal_name gin_trgm_ops);
+CREATE INDEX carriers_by_mc_number ON carriers (mc_number);
+CREATE INDEX carriers_awaiting_staff ON carriers (id)
+    WHERE closed_at IS NULL AND (status = 'pending' OR closure_requested_at IS NOT NULL);
+CREATE INDEX bank_accounts_awaiting_staff ON bank_accounts (carrier_id)
+    WHERE status = 'unverified' AND replaced_at IS NULL;
+CREATE INDEX audit_log_by_staff_user ON audit_log (actor_id, id) WHERE actor_kind = 'staff';
+
+-- Carriers to verify or close, and those with a bank account to verify.
+CREATE VIEW carriers_needing_action AS
+    SELECT id FROM carriers
+    WHERE closed_at IS NULL AND (status = 'pending' OR closure_requested_at IS NOT NULL)
+    UNION
+    SELECT c.id FROM bank_accounts b JOIN carriers c ON c.id = b.carrier_id
+    WHERE b.status = 'unverified' AND b.replaced_at IS NULL AND c.closed_at IS NULL;

@@ -8,6 +8,8 @@ mod error_page;
 pub mod filters;
 mod flash;
 mod form;
+mod invoice_list;
+mod list_query;
 mod navigation;
 mod responses;
 mod security;
@@ -15,11 +17,17 @@ mod session;
 mod shell;
 mod sign_in;
 
+mod audit;
+mod carriers;
+mod debtors;
+mod documents;
 mod fuel_cards;
 mod imports;
 mod jobs;
 mod money;
+mod review;
 mod staff_users;
+mod support;
 
 use actix_web::middleware::from_fn;
 use actix_web::{HttpResponse, web};
@@ -37,6 +45,12 @@ const MAX_FORM_BYTES: usize = 256 * 1024;
 
 fn configure_areas(config: &mut web::ServiceConfig) {
     // Operations
+    config.configure(review::configure_routes);
+    config.configure(documents::configure_routes);
+    config.configure(support::configure_routes);
+    config.configure(carriers::configure_routes);
+    config.configure(debtors::configure_routes);
+    config.configure(audit::configure_routes);
     config.configure(imports::configure_routes);
     config.configure(jobs::configure_routes);
     config.configure(staff_users::configure_routes);

@@ -83,9 +83,6 @@ pub(super) async fn count_open_work(
 ) -> ApiResult<Vec<(Section, i64)>> {
     let counts = sqlx::query!(
         r#"SELECT
-            (SELECT count(*) FROM (SELECT FROM support_threads WHERE waiting_since IS NOT NULL LIMIT $1) t)
-                AS "support!",
-            (SELECT count(*) FROM (SELECT FROM carriers WHERE status = 'pending' LIMIT $1) c) AS "carriers!",
             (SELECT count(*) FROM (SELECT FROM fuel_cards WHERE status = 'requested'
                 UNION ALL SELECT FROM card_statement_entries WHERE resolved_at IS NULL LIMIT $1) f) AS "cards!",
             (SELECT count(*) FROM (SELECT FROM payouts WHERE status = 'pending' LIMIT $1) p) AS "payouts!",
@@ -94,12 +91,23 @@ pub(super) async fn count_open_work(
             (SELECT count(*) FROM (SELECT FROM debtor_payments WHERE unapplied_cents > 0 LIMIT $1) p) AS "payments!",
             coalesce((SELECT discrepancy_count FROM reconciliation_runs ORDER BY created_at DESC, id DESC LIMIT 1), 0)::bigint
                 AS "discrepancies!",
+            (SELECT count(*) FROM (SELECT FROM invoices WHERE status IN ('submitted', 'in_review')
+                                   ORDER BY submitted_at LIMIT $1) i) AS "review!",
+            (SELECT count(*) FROM (SELECT FROM support_threads WHERE waiting_since IS NOT NULL
+                                   UNION ALL
+                                   SELECT FROM support_messages WHERE kind <> 'text' AND resolved_at IS NULL
+                                   LIMIT $1) s) AS "support!",
+            (SELECT count(*) FROM (SELECT FROM carriers_needing_action LIMIT $1) c) AS "carriers!",
+            (SELECT count(*) FROM (SELECT FROM debtors WHERE private_carrier_id IS NOT NULL AND merged_into_id IS NULL
+                                   ORDER BY created_at LIMIT $1) d) AS "debtors!",
             (SELECT count(*) FROM (SELECT FROM jobs WHERE status = 'failed' LIMIT $1) j) AS "jobs!""#,
         MAX_COUNT + 1
     )
     .fetch_one(connection)
     .await?;
     Ok(vec![
+        (Section::Review, counts.review),
+        (Section::Debtors, counts.debtors),
         (Section::Support, counts.support),
         (Section::Carriers, counts.carriers),
         (Section::Cards, counts.cards),

@@ -2,9 +2,10 @@
 
 use std::fmt::Display;
 
-use jiff::Timestamp;
+use jiff::{SignedDuration, Timestamp};
 use sqlx::PgConnection;
 
+use super::filters::FilterInput;
 use super::flash::{Flash, FormState};
 use super::navigation::{MAX_COUNT, NAVIGATION, NavigationEntry, Section, count_open_work};
 use super::session::Staff;
@@ -53,6 +54,14 @@ impl Shell {
         }
     }
 
+    pub fn get_time_until(&self, time: impl FilterInput<Timestamp>) -> SignedDuration {
+        self.now.duration_until(time.to_value())
+    }
+
+    pub fn get_time_since(&self, time: impl FilterInput<Timestamp>) -> SignedDuration {
+        self.now.duration_since(time.to_value())
+    }
+
     pub fn format_count(&self, entry: &NavigationEntry) -> Option<String> {
         let (_, count) = self
             .counts
@@ -66,7 +75,9 @@ impl Shell {
     }
 
     pub fn has_failed_reconciliation(&self) -> bool {
-        self.counts.iter().any(|(section, count)| *section == Section::Reconciliation && *count > 0)
+        self.counts
+            .iter()
+            .any(|(section, count)| *section == Section::Reconciliation && *count > 0)
     }
 
     /// Returns the state of the form that posts to `action`.

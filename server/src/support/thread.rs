@@ -32,6 +32,7 @@ pub enum SupportMessageKind {
 /// A thread whose row this transaction has locked.
 pub(super) struct LockedThread {
     pub id: Uuid,
+    pub carrier_id: Uuid,
     pub user_id: Uuid,
 }
 
@@ -58,7 +59,7 @@ pub(super) async fn lock_thread(
         LockedThread,
         "INSERT INTO support_threads (id, carrier_id, user_id, last_message_at) VALUES ($1, $2, $3, $4)
          ON CONFLICT (carrier_id, user_id) DO UPDATE SET read_sequence = support_threads.read_sequence
-         RETURNING id, user_id",
+         RETURNING id, carrier_id, user_id",
         Uuid::now_v7(),
         requester.carrier_id,
         requester.user_id,
@@ -68,19 +69,20 @@ pub(super) async fn lock_thread(
     .await?)
 }
 
-/// A user's message puts the thread in staff's inbox, and a staff reply takes it out.
+/// A user's text makes the thread wait for a reply. A request stays open until it is resolved.
 pub(super) async fn append_message(
     connection: &mut PgConnection,
     now: Timestamp,
     thread: &LockedThread,
     message: MessageRow<'_>,
-) -> ApiResult<Uuid> {
+) -> ApiResult<()> {
     let message_id = message.id.unwrap_or_else(Uuid::now_v7);
+    let needs_reply = message.staff_user_id.is_none() && message.kind == SupportMessageKind::Text;
     sqlx::query!(
         "WITH thread AS (
              UPDATE support_threads
              SET last_message_at = $11,
-                 waiting_since = CASE WHEN $4::uuid IS NULL THEN coalesce(waiting_since, $11) END
+                 waiting_since = coalesce(waiting_since, CASE WHEN $12 THEN $11::timestamptz END)
              WHERE id = $2
          )
          INSERT INTO support_messages (id, thread_id, kind, staff_user_id, body, has_attachment,
@@ -97,12 +99,12 @@ pub(super) async fn append_message(
         message.subject,
         message.reference,
         now.to_sqlx(),
+        needs_reply,
     )
     .execute(&mut *connection)
     .await
     .map_constraint("support_messages_pkey", || {
         ApiError::conflict("id_taken", format!("message id {message_id} is already in use"))
     })?;
-    publish_event(connection, Audience::User(thread.user_id), Topic::Support).await?;
-    Ok(message_id)
+    publish_event(connection, Audience::User(thread.user_id), Topic::Support).await
 }

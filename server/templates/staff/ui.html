@@ -138,7 +138,8 @@ name="{{ name }}" {% if is_required %}required{% endif %} {% if form.get_error(n
 {% call labelled(form, name, label, hint) %}
   <select {{ control_attributes(form, name, is_required) }}>
     {% for (option_value, option_label) in options %}
-      <option value="{{ option_value }}" {% if option_value.to_string() == selected_value %}selected{% endif %}>{{ option_label }}</option>
+      {% let option_text = option_value.to_string() %}
+      <option value="{{ option_text }}" {% if option_text == selected_value %}selected{% endif %}>{{ option_label }}</option>
     {% endfor %}
   </select>
 {% endcall %}
