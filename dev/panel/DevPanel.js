@@ -10,7 +10,7 @@ import { InvoicesSection } from './sections/InvoicesSection';
 import { PayoutsSection } from './sections/PayoutsSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { SignInSection } from './sections/SignInSection';
-import { SupportSection } from './sections/SupportSection';
+import { StaffLoginSection, SupportSection } from './sections/SupportSection';
 import { useSignedInAccount } from './useSignedInAccount';
 
 /** Matches the breakpoint in preview.css. */
@@ -31,6 +31,7 @@ function Sections({ onSignedIn }) {
           <SupportSection account={account} />
         </>
       ) : null}
+      <StaffLoginSection />
       <PhoneSection />
       <DocumentsSection />
       <FuelSection />

@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { createApi } from './api';
 import { createAppDriver } from './app';
 import { captureScreen } from './screenshots';
+import { createConsoleDriver } from './staffConsole';
 
 export { getDemoEmail } from './api';
 export { expect };
@@ -16,6 +17,13 @@ export const test = base.extend({
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
     await provide(createAppDriver(page, api));
     expect(uncaughtErrors).toEqual([]);
+  },
+
+  /** Drives the staff console. Call `staff.signIn()` first. */
+  staff: async ({ browser, api }, provide) => {
+    const driver = await createConsoleDriver(browser, api);
+    await provide(driver);
+    await driver.close();
   },
 
   /** `capture('<screen>-<state>')` writes the screenshots of the current screen. */
