@@ -41,13 +41,20 @@ export const ROUTES = {
   FuelPlan: 'FuelPlan',
 
   // Fuel card
-  FuelCard: 'FuelCard',
+  FuelCard: 'FuelCard', // { cardId? }
+  FuelCardControls: 'FuelCardControls', // { cardId }
+  RequestFuelCard: 'RequestFuelCard',
+  FuelTransactions: 'FuelTransactions', // { cardId? }
+  FuelTransaction: 'FuelTransaction', // { transactionId }
+  FuelSavings: 'FuelSavings',
+  Ifta: 'Ifta',
 
   // Loads
   LoadDetail: 'LoadDetail', // { loadId }
 
   // Reports
   Reports: 'Reports',
+  YearStatement: 'YearStatement',
 
   // Support
   Support: 'Support', // { invoiceId? }

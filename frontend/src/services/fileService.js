@@ -41,8 +41,13 @@ export async function shareDownload(apiPath, { fileName, mimeType, params }) {
   await getAdapters().sharing.shareFile(uri, { fileName, mimeType });
 }
 
-export async function shareText(text, { fileName, mimeType }) {
-  await getAdapters().sharing.shareFile(await writeFile(text, fileName), { fileName, mimeType });
+/** The printer names its PDF at random and iOS shares a file under its own name, so this shares a copy. */
+export async function shareHtmlAsPdf(html, { fileName }) {
+  const { fileSystem, printer, sharing } = getAdapters();
+  const printedUri = await printer.createPdf(html);
+  const uri = await writeFile(await fileSystem.readBytes(printedUri), fileName);
+  await fileSystem.deleteTemporaryFile(printedUri);
+  await sharing.shareFile(uri, { fileName, mimeType: 'application/pdf' });
 }
 
 /** `apiPath` must return a PDF. */

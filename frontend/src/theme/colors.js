@@ -15,6 +15,8 @@ const COLOR_TOKENS = {
   gradientStart: ['#213EA7', '#172D85'],
   gradientEnd: ['#2F58EE', '#2646BE'],
   gradientChip: ['#172D85', '#111F5C'],
+  stoppedCardStart: ['#232841', '#232841'],
+  stoppedCardEnd: ['#4B5268', '#3D4460'],
   onGradient: ['#FFFFFF', '#F8F8FB'],
   onGradientSecondary: ['#EAEEFF', '#C9D3FF'],
   success: ['#176040', '#6FD79B'],

@@ -58,6 +58,19 @@ export function createDateFormatters({ timeZone, today, language, t }) {
   const formatDate = (value) => formatPattern(value, t(isThisYear(value) ? 'dates.monthDay' : 'dates.monthDayYear'));
   /** "1:42 pm". */
   const formatTime = (value) => formatPattern(value, 'h:mm a');
+  /** "January", with the year if it is another. */
+  const formatMonth = (value) => formatPattern(value, isThisYear(value) ? 'MMMM' : 'MMMM YYYY');
+
+  /** "Jan 1–10", "Jan 25 – Feb 7" or "Dec 28, 2026 – Jan 3, 2027", for two calendar dates. */
+  function formatRange({ from, to }, { showsYear = !isThisYear(to) } = {}) {
+    const isSame = (pattern) => formatPattern(from, pattern) === formatPattern(to, pattern);
+    const joinDates = (key) => [...new Set([from, to])].map((date) => formatPattern(date, t(key))).join(' – ');
+    if (!isSame('YYYY')) return joinDates('dates.monthDayYear');
+
+    const days = { month: formatPattern(to, 'MMM'), from: formatPattern(from, 'D'), to: formatPattern(to, 'D') };
+    const date = isSame('M') && from !== to ? t('dates.dayRange', days) : joinDates('dates.monthDay');
+    return showsYear ? t('dates.withYear', { date, year: formatPattern(to, 'YYYY') }) : date;
+  }
 
   return {
     today,
@@ -69,8 +82,10 @@ export function createDateFormatters({ timeZone, today, language, t }) {
     formatDateTime: (value) => `${formatDate(value)}, ${formatTime(value)}`,
     /** "Tue, Jan 19". */
     formatWeekday: (value) => formatPattern(value, t('dates.weekdayMonthDay')),
-    /** "January", with the year if it is another. */
-    formatMonth: (value) => formatPattern(value, isThisYear(value) ? 'MMMM' : 'MMMM YYYY'),
+    formatMonth,
+    /** The month as a heading: Spanish writes months in lower case elsewhere. */
+    formatMonthTitle: (value) => formatMonth(value).replace(/^./, (initial) => initial.toUpperCase()),
+    formatRange,
     /** "Today", "Yesterday", "Tomorrow" or "Jan 28". */
     formatDay: (value) => (getRelativeDayKey(value) ? t(getRelativeDayKey(value)) : formatDate(value)),
     /** "Today, Jan 28, 2027" or "Jan 12, 2027". */

@@ -68,7 +68,7 @@ fn explain_decline(language: Language, reason: DeclineReason) -> &'static str {
         ),
         DeclineReason::CreditLimit => (
             "It was over your credit limit. Pay the balance from your next advance, or ask support for a higher limit.",
-            "Superaba tu límite de crédito. Paga el saldo con tu próximo adelanto o pide a soporte un límite más alto.",
+            "Superaba tu límite de crédito. Paga el saldo con tu próximo anticipo o pide a soporte un límite más alto.",
         ),
     };
     match language {

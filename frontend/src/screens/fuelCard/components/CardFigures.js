@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Row, Stat } from '../../../components/ui';
+import { useAccount } from '../../../hooks/useAccount';
+import { spacing } from '../../../theme';
+import { describeSavingsRate, isLimitedByCredit } from '../../../utils/fuelCards';
+import { formatCents } from '../../../utils/money';
+
+export function CardFigures({ card }) {
+  const { t } = useTranslation();
+  const { carrier } = useAccount();
+
+  function describeAvailability() {
+    if (card.status === 'locked') return t('fuelCard.figures.whileLocked');
+    if (carrier.status !== 'verified') return t('fuelCard.figures.accountInactive');
+    if (isLimitedByCredit(card)) return t('fuelCard.figures.limitedByCredit');
+    return t('fuelCard.figures.ofDailyLimit', { amount: formatCents(card.dailyLimitCents) });
+  }
+
+  return (
+    <Row align="stretch" wrap style={styles.row}>
+      <Card accessible style={styles.figure}>
+        <Stat
+          label={t('fuelCard.figures.saved')}
+          value={formatCents(card.monthSavingsCents)}
+          valueColor="success"
+          caption={describeSavingsRate(card.monthSavingsCents, card.monthDieselMilligallons, t)}
+        />
+      </Card>
+      <Card accessible style={styles.figure}>
+        <Stat
+          label={t('fuelCard.figures.available')}
+          value={formatCents(card.availableCents)}
+          caption={describeAvailability()}
+        />
+      </Card>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: spacing.md },
+  figure: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.md },
+});
