@@ -4,6 +4,7 @@ import { serverUrl } from './settings';
 export function createAppDriver(page, api) {
   const callPreview = (name, ...args) =>
     page.evaluate(([method, methodArgs]) => window.preview[method](...methodArgs), [name, args]);
+  const getButton = (name) => page.getByRole('button', { name, exact: true });
   const waitForScreen = () => page.waitForFunction(() => window.preview?.getRouteName());
 
   async function open() {
@@ -43,8 +44,10 @@ export function createAppDriver(page, api) {
 
     setLanguage: (language) => callPreview('setLanguage', language),
 
-    /** Presses the button whose accessible name is exactly `name`, or matches it if it is a RegExp. */
-    pressButton: (name) => page.getByRole('button', { name, exact: true }).click(),
+    /** The button whose accessible name is exactly `name`, or matches it if it is a RegExp. */
+    getButton,
+
+    pressButton: (name) => getButton(name).click(),
 
     /** Text on the screen in front. `page.getByText` also finds the hidden screens beneath it. */
     getText: (text, options) => page.getByText(text, options).filter({ visible: true }),
@@ -63,5 +66,8 @@ export function createAppDriver(page, api) {
 
     /** Leaves the app's requests to an API path unanswered. */
     stallRequests: (pathPattern) => page.route(`${serverUrl}${pathPattern}`, () => {}),
+
+    /** Ends `failRequests` and `stallRequests`. */
+    restoreRequests: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
   };
 }

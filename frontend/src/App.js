@@ -14,6 +14,7 @@ import { SignedInRoot } from './navigation/SignedInRoot';
 import { setApiUrl } from './services/client';
 import { clearCachedFiles } from './services/fileService';
 import { removeStoredCache } from './services/queryCache';
+import { useDraftStore } from './stores/draftStore';
 import { usePreferencesStore } from './stores/preferencesStore';
 import { restoreSession, useSessionStore } from './stores/sessionStore';
 import { useUploadStore } from './stores/uploadStore';
@@ -26,6 +27,7 @@ async function restoreState() {
     restoreSession(),
     usePreferencesStore.persist.rehydrate(),
     useUploadStore.persist.rehydrate(),
+    useDraftStore.persist.rehydrate(),
   ]);
   await applyLanguage(usePreferencesStore.getState().language);
 }

@@ -5,6 +5,7 @@ import { DocumentSourceSheet } from '../components/documents';
 import { Button, ListSkeleton, Logo, QueryFallback, Screen, TabHeader } from '../components/ui';
 import { useAccountQuery } from '../hooks/useAccount';
 import { useSignOut } from '../hooks/useAuth';
+import { useBackgroundDraftSync } from '../hooks/useDraftSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useUploadRunner } from '../hooks/useUploadRunner';
 import { AppNavigator } from './AppNavigator';
@@ -12,6 +13,7 @@ import { AppNavigator } from './AppNavigator';
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
 function SessionTasks() {
   useLiveUpdates();
+  useBackgroundDraftSync();
   useUploadRunner();
   return null;
 }

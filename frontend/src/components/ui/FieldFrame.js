@@ -10,7 +10,7 @@ import { Text } from './Text';
  *
  * @param {string} [props.tag] A remark after the label, such as "Suggested".
  * @param {React.ReactNode} [props.footer] Content inside the box, under the value.
- * @param {object} props.pressableProps Props of the box's pressable area.
+ * @param {object} [props.pressableProps] Props of the box's pressable area. Without them it is read-only.
  */
 export function FieldFrame({
   label,
@@ -28,11 +28,13 @@ export function FieldFrame({
   children,
 }) {
   const styles = useStyles();
+  const Content = pressableProps ? Pressable : View;
+  const getPressedStyle = ({ pressed }) => [styles.content, pressed && styles.pressed];
 
   return (
     <Column gap="xs" fill={fill} style={style}>
       <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
-        <Pressable style={({ pressed }) => [styles.content, pressed && styles.pressed]} {...pressableProps}>
+        <Content style={pressableProps ? getPressedStyle : styles.content} {...pressableProps}>
           {icon ? <Icon name={icon} /> : leading}
           <Column fill>
             {label ? (
@@ -48,7 +50,7 @@ export function FieldFrame({
             {children}
           </Column>
           {trailing}
-        </Pressable>
+        </Content>
         {footer}
       </View>
       <FieldMessage error={error} hint={hint} />

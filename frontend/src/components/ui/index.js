@@ -7,7 +7,7 @@ export { CodeField } from './CodeField';
 export { confirmAction, ConfirmDialogHost } from './ConfirmDialog';
 export { DateField } from './DateField';
 export { EmptyState, ErrorState } from './EmptyState';
-export { FieldMessage } from './FieldFrame';
+export { FieldFrame, FieldMessage } from './FieldFrame';
 export { FormAmountField, FormDateField, FormSelectField, FormTextField } from './FormFields';
 export { ScreenHeader, TabHeader } from './Header';
 export { HeroCard, HeroChip, HeroPanel } from './HeroCard';

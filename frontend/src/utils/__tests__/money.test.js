@@ -6,14 +6,12 @@ import { parseAmount } from '../typedValues';
 
 const SEEDED = { seed: 20270128 };
 const amounts = fc.integer({ min: 0, max: 99_999_999_999 });
-const terms = fc
-  .integer({ min: 0, max: 10_000 })
-  .chain((advanceRateBps) =>
-    fc.record({
-      advanceRateBps: fc.constant(advanceRateBps),
-      feeRateBps: fc.integer({ min: 0, max: 10_000 - advanceRateBps }),
-    }),
-  );
+const terms = fc.integer({ min: 0, max: 10_000 }).chain((advanceRateBps) =>
+  fc.record({
+    advanceRateBps: fc.constant(advanceRateBps),
+    feeRateBps: fc.integer({ min: 0, max: 10_000 - advanceRateBps }),
+  }),
+);
 
 describe('calculateFees', () => {
   it.each(feeVectors)('matches the vector for $amountCents at $advanceRateBps and $feeRateBps', (vector) => {

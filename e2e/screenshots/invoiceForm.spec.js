@@ -1,0 +1,132 @@
+import { expect, getDemoEmail, test } from '../support/fixtures';
+import {
+  addCharge,
+  chooseBroker,
+  editElsewhere,
+  fillInvoice,
+  findBrokerId,
+  openNewInvoice,
+  scanPaper,
+  UNAPPROVED_BROKER,
+} from '../support/invoiceForm';
+import { signInAsNewOwner } from '../support/invoices';
+
+const TALL = { height: 1240 };
+
+test('new invoice', async ({ app, api, page, capture }) => {
+  await signInAsNewOwner({ app, api });
+  await openNewInvoice(app);
+  await capture('invoice-form-empty');
+
+  await app.getField('Amount').fill('123,00');
+  await app.pressButton('Continue');
+  await capture('invoice-form-errors');
+
+  await fillInvoice({ app, page }, { amount: '2100' });
+  await addCharge({ app, page }, 'Lumper', '250');
+  await app.pressButton('Add charge');
+  await capture('invoice-form-charge-sheet');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await app.setOffline(true);
+  await scanPaper(app, /^Scan the bill of lading/);
+  await capture('invoice-form-offline-charges', TALL);
+
+  await app.pressButton('Continue');
+  await capture('invoice-choice-offline', TALL);
+});
+
+test('ready load', async ({ app, api, page, capture }) => {
+  const { uploadLoadPapers } = await signInAsNewOwner({ app, api });
+  await uploadLoadPapers({ loadRef: 'LH-58213', amountCents: 200_000 });
+  await app.pressButton(/^Invoice load LH-58213/);
+  await expect(app.getText('pays in about')).toBeVisible();
+  await capture('invoice-form-suggested');
+
+  await app.pressButton('Continue');
+  await capture('invoice-choice-factor');
+
+  await page.getByRole('radio', { name: 'Bill it myself' }).click();
+  await capture('invoice-choice-bill');
+});
+
+test('blocked', async ({ app, api, page, capture }) => {
+  await signInAsNewOwner({ app, api }, { status: 'pending' });
+  await openNewInvoice(app);
+  await chooseBroker({ app, page }, UNAPPROVED_BROKER);
+  await app.getField('Amount').fill('100000');
+  await app.getField('Amount').blur();
+  await capture('invoice-form-pending');
+
+  await app.pressButton('Continue');
+  await app.pressButton('Submit');
+  await expect(app.getText('Not submitted yet')).toBeVisible();
+  await capture('invoice-choice-blocked', TALL);
+});
+
+test('changed terms', async ({ app, api, capture }) => {
+  const { owner, carrierId, createInvoice } = await signInAsNewOwner({ app, api });
+  const { id } = await createInvoice({ status: 'draft', amountCents: 200_000, debtorId: await findBrokerId(owner) });
+  await app.openScreen('InvoiceChoice', { invoiceId: id });
+  await expect(app.getButton('Submit')).toBeVisible();
+  await api.post(`/dev/carriers/${carrierId}/terms`, { advanceRateBps: 9000, feeRateBps: 250 });
+  await app.pressButton('Submit');
+  await expect(app.getText('Your rates have changed')).toBeVisible();
+  await capture('invoice-choice-terms-changed', TALL);
+});
+
+test('fuel card deduction', async ({ app, page, capture }) => {
+  const owner = await app.signIn(getDemoEmail('owner'));
+  const { readyDrafts } = await owner.get('/funding');
+  await app.openScreen('InvoiceChoice', { invoiceId: readyDrafts[0].id });
+  await page.getByRole('switch', { name: 'Pay the fuel card from this advance' }).click();
+  await capture('invoice-choice-deductions', TALL);
+});
+
+test('fix and resubmit', async ({ app, api, capture }) => {
+  const carrier = await signInAsNewOwner({ app, api });
+  await carrier.openInvoice({ status: 'rejected' });
+  await app.pressButton('Fix and resubmit');
+  await expect(app.getButton('Replace')).toBeVisible();
+  await capture('invoice-form-rejected', TALL);
+});
+
+test('conflict', async ({ app, api, capture }) => {
+  const { owner, createInvoice } = await signInAsNewOwner({ app, api });
+  const { id } = await createInvoice({ status: 'draft', debtorId: await findBrokerId(owner) });
+  await app.openScreen('InvoiceForm', { invoiceId: id });
+  await expect(app.getField('Amount')).toBeVisible();
+  await app.setOffline(true);
+  await app.getField('Amount').fill('2100');
+  await app.pressButton('Close');
+  await capture('funding-unsynced-draft');
+
+  await editElsewhere(owner, id, { amountCents: 250_000 });
+  await app.setOffline(false);
+  await app.pressButton(/Needs you$/);
+  await capture('invoice-form-conflict');
+});
+
+test('batch', async ({ app, api, capture }) => {
+  const { owner, createInvoice } = await signInAsNewOwner({ app, api });
+  await app.openScreen('BatchSubmit');
+  await expect(app.getText('No drafts are ready')).toBeVisible();
+  await capture('batch-submit-empty');
+
+  const debtorId = await findBrokerId(owner);
+  for (const [index, loadRef] of ['LH-58213', 'LH-58213', 'LH-58377'].entries()) {
+    await createInvoice({
+      status: 'draft',
+      debtorId,
+      loadRef,
+      number: `INV-10${48 + index}`,
+      amountCents: 185_050 + index * 20_000,
+    });
+  }
+  await expect(app.getButton('Submit 3 invoices')).toBeVisible();
+  await capture('batch-submit-ready');
+
+  await app.pressButton('Submit 3 invoices');
+  await expect(app.getText('2 of 3 submitted')).toBeVisible();
+  await capture('batch-submit-results');
+});

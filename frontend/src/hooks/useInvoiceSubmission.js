@@ -1,0 +1,104 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { getAdapters } from '../adapters/registry';
+import * as invoiceService from '../services/invoiceService';
+import { findEdit } from '../stores/draftStore';
+import { skipUsedNumbers } from '../utils/draftSuggestions';
+import { useAccount } from './useAccount';
+import { useSyncDraft, useUnsyncedEdits } from './useDraftSync';
+import { INVOICES_QUERY_KEY } from './useInvoices';
+
+const selectRates = ({ advanceRateBps, feeRateBps }) => ({ advanceRateBps, feeRateBps });
+
+/** The suggested invoice number. Offline it comes from the cache, counted past the phone's own drafts. */
+export function useNextNumber({ enabled }) {
+  const usedNumbers = useUnsyncedEdits().map(({ values }) => values.number);
+  const query = useQuery({
+    queryKey: [...INVOICES_QUERY_KEY, 'next-number'],
+    queryFn: invoiceService.getNextNumber,
+    refetchOnMount: 'always',
+    enabled,
+  });
+  const isLoading = enabled && query.isFetching && !query.isFetchedAfterMount;
+
+  return { number: query.data && !isLoading ? skipUsedNumbers(query.data, usedNumbers) : undefined, isLoading };
+}
+
+/**
+ * The rates that a preview shows. They stay as they were when the screen opened, so that the amount never
+ * changes under the user's thumb; only the server's refusal brings in new ones.
+ */
+function usePreviewedTerms() {
+  const { company } = useAccount().carrier;
+  const [state, setState] = useState({ terms: selectRates(company), haveTermsChanged: false });
+
+  function adoptRefusedTerms(error) {
+    if (error?.details?.blockers?.some(({ code }) => code === 'terms_changed') && error.details.fees) {
+      setState({ terms: selectRates(error.details.fees), haveTermsChanged: true });
+    }
+  }
+
+  return { ...state, adoptRefusedTerms };
+}
+
+function useRefetchAfterSubmission() {
+  const queryClient = useQueryClient();
+
+  // Also after a failure: a refusal means that the cache is stale, and a lost response may hide a success.
+  return () => {
+    [INVOICES_QUERY_KEY, ['account'], ['debtors']].forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+  };
+}
+
+/** Sends a draft's last edits and submits it. A repeat after a lost response submits nothing twice. */
+export function useSubmitDraft(draft) {
+  const syncDraft = useSyncDraft();
+  const { terms, haveTermsChanged, adoptRefusedTerms } = usePreviewedTerms();
+
+  const mutation = useMutation({
+    async mutationFn({ paysFuelBalance }) {
+      await syncDraft(draft.id);
+      // The version on screen: the server refuses any other.
+      const version = draft.hasEdit ? findEdit(draft.id).baseVersion : draft.invoice.version;
+      return invoiceService.submitInvoice(draft.id, { version, ...terms, paysFuelBalance });
+    },
+    onError(error) {
+      getAdapters().haptics.notifyError();
+      adoptRefusedTerms(error);
+    },
+    onSettled: useRefetchAfterSubmission(),
+  });
+
+  return { ...mutation, terms, haveTermsChanged };
+}
+
+/** `mutate(invoices)` submits each draft on its own. `data` pairs each one with its `error`, or null. */
+export function useSubmitBatch() {
+  const { terms, haveTermsChanged, adoptRefusedTerms } = usePreviewedTerms();
+
+  const mutation = useMutation({
+    async mutationFn(invoices) {
+      const items = invoices.map(({ id, version }) => ({ id, version }));
+      const results = await invoiceService.submitBatch({ items, ...terms });
+      return invoices.map((invoice) => {
+        const result = results.find(({ id }) => id === invoice.id);
+        return { invoice: result.invoice ?? invoice, error: result.error };
+      });
+    },
+    onSuccess(results) {
+      const { haptics } = getAdapters();
+      results.forEach(({ error }) => adoptRefusedTerms(error));
+      if (results.some(({ error }) => error)) haptics.notifyError();
+      else haptics.notifySuccess();
+    },
+    onSettled: useRefetchAfterSubmission(),
+  });
+
+  return { ...mutation, terms, haveTermsChanged };
+}
+
+/** Sends a draft's last edits now, for an action that needs the server's copy. */
+export function useSaveDraftNow() {
+  return useMutation({ mutationFn: useSyncDraft() });
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { getBlockerMessage } from '../../components/BlockerList';
+import { Banner, ListCard, ListRow, Text } from '../../components/ui';
+import { ROUTES } from '../../constants/routes';
+import { formatCents } from '../../utils/money';
+
+/** What became of each draft of a batch. */
+export function BatchResults({ results }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const submittedCount = results.filter(({ error }) => !error).length;
+  const isComplete = submittedCount === results.length;
+
+  return (
+    <>
+      <Banner
+        tone={isComplete ? 'success' : 'warning'}
+        title={t('invoiceForm.batch.resultTitle', { submitted: submittedCount, count: results.length })}
+      >
+        {t(isComplete ? 'invoiceForm.batch.resultComplete' : 'invoiceForm.batch.resultPartial')}
+      </Banner>
+      <ListCard>
+        {results.map(({ invoice, error }) => (
+          <ListRow
+            key={invoice.id}
+            icon={error ? 'alert-circle-outline' : 'checkmark'}
+            tone={error ? 'error' : 'success'}
+            title={invoice.debtorName}
+            subtitle={<Text variant="mono">{invoice.number}</Text>}
+            value={formatCents(invoice.amountCents)}
+            onPress={() => navigation.navigate(ROUTES.InvoiceDetail, { invoiceId: invoice.id })}
+          >
+            <Text variant="secondary" color={error ? 'error' : 'success'}>
+              {error
+                ? (error.details?.blockers ?? [error]).map(getBlockerMessage).join(' ')
+                : t('invoiceForm.batch.submitted')}
+            </Text>
+          </ListRow>
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+
+import { CutoffChip } from '../../components/CutoffChip';
+import { FeeTable } from '../../components/FeeTable';
+import {
+  Banner,
+  Button,
+  CheckboxRow,
+  EmptyState,
+  HeroCard,
+  ListCard,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../components/ui';
+import { useSubmitBatch } from '../../hooks/useInvoiceSubmission';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOpenBalances } from '../../hooks/usePayouts';
+import { formatCents } from '../../utils/money';
+import { BatchResults } from './BatchResults';
+import { SubmissionNotices } from './SubmissionNotices';
+import { useBatchSelection } from './useBatchSelection';
+import { usePayday } from './usePayday';
+
+function DraftPicker({ selection }) {
+  const { t } = useTranslation();
+  const payday = usePayday();
+  const chargesCents = useOpenBalances().data?.chargesCents;
+  const { drafts, isSelected, setSelected, totals } = selection;
+
+  if (drafts.length === 0) {
+    return <EmptyState title={t('invoiceForm.batch.emptyTitle')} message={t('invoiceForm.batch.emptyMessage')} />;
+  }
+  return (
+    <>
+      <HeroCard
+        label={t('invoiceForm.fees.advance')}
+        value={formatCents(totals.advanceCents)}
+        caption={t('invoiceForm.batch.caption', { payday })}
+        trailing={<CutoffChip />}
+      />
+      <ListCard title={t('invoiceForm.batch.ready')} dividerInset={52}>
+        {drafts.map((draft) => (
+          <CheckboxRow
+            key={draft.id}
+            title={draft.debtorName}
+            subtitle={<Text variant="mono">{draft.number}</Text>}
+            value={formatCents(draft.amountCents)}
+            checked={isSelected(draft)}
+            onCheckedChange={(isChecked) => setSelected(draft, isChecked)}
+          />
+        ))}
+      </ListCard>
+      <FeeTable fees={totals} />
+      {chargesCents > 0 ? (
+        <Banner tone="warning">{t('invoiceForm.batch.charges', { amount: formatCents(chargesCents) })}</Banner>
+      ) : null}
+    </>
+  );
+}
+
+/** Submits several ready drafts together, with a result for each. */
+export function BatchSubmitScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const submission = useSubmitBatch();
+  const selection = useBatchSelection(submission.terms);
+  const header = <ScreenHeader title={t('invoiceForm.batch.title')} />;
+  // New rates refuse the whole batch, and the picker is the new preview.
+  const hasResults = submission.data?.some(({ error }) => error?.code !== 'terms_changed');
+
+  if (hasResults) {
+    return (
+      <Screen header={header} footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+        <BatchResults results={submission.data} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      offlineMessage={t('invoiceForm.batch.offline')}
+      onRefresh={selection.query.refetch}
+      footer={
+        selection.drafts.length > 0 ? (
+          <Button
+            label={t('invoiceForm.batch.submit', { count: selection.selectedDrafts.length })}
+            disabled={!isOnline || selection.selectedDrafts.length === 0}
+            loading={submission.isPending}
+            onPress={() => submission.mutate(selection.selectedDrafts)}
+          />
+        ) : null
+      }
+    >
+      <SubmissionNotices submission={submission} />
+      <QueryState query={selection.query}>{() => <DraftPicker selection={selection} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,172 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAdapters } from '../../adapters/registry';
+import { BlockerList } from '../../components/BlockerList';
+import { GradeBadge } from '../../components/debtors';
+import {
+  Banner,
+  Button,
+  Column,
+  RichText,
+  Row,
+  Screen,
+  ScreenHeader,
+  showErrorToast,
+  showToast,
+  Text,
+} from '../../components/ui';
+import { useDates } from '../../hooks/useDates';
+import { useDraft, useDraftChecks, useDraftDocuments } from '../../hooks/useDraft';
+import { useSaveDraftNow, useSubmitDraft } from '../../hooks/useInvoiceSubmission';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getLastSubmitDate } from '../../utils/draftBlockers';
+import { getAmountCents } from '../../utils/draftValues';
+import { calculateFees } from '../../utils/money';
+import { joinParts } from '../../utils/text';
+import { ChoiceOptions } from './ChoiceOptions';
+import { DraftGate } from './DraftGate';
+import { FactoringDetails } from './FactoringDetails';
+import { showInvoiceDetail } from './leaveInvoiceFlow';
+import { SubmissionNotices } from './SubmissionNotices';
+import { useAttachDocument } from './useAttachDocument';
+import { useDraftExits } from './useDraftExits';
+import { usePayday } from './usePayday';
+
+function DraftSummary({ debtor, values }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row>
+      <GradeBadge grade={debtor?.creditGrade ?? 'unknown'} />
+      <Column fill>
+        <Text variant="bodyStrong">{debtor?.name ?? t('invoices.noBroker')}</Text>
+        <Text variant="mono">{joinParts(values.number, values.loadRef)}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+function SelfBillingNote({ invoiceDate }) {
+  const dates = useDates();
+  const lastSubmitDate = getLastSubmitDate(invoiceDate);
+
+  return (
+    <Banner>
+      <RichText i18nKey="invoiceForm.choice.billSummary" />{' '}
+      {lastSubmitDate >= dates.today ? (
+        <RichText i18nKey="invoiceForm.choice.lastDay" values={{ date: dates.formatDate(lastSubmitDate) }} />
+      ) : null}
+    </Banner>
+  );
+}
+
+function InvoiceChoice({ draft, submission }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const payday = usePayday();
+  const scrollRef = useRef(null);
+  const [choice, setChoice] = useState('factor');
+  const [paysFuelBalance, setPaysFuelBalance] = useState(false);
+  const [isRefused, setIsRefused] = useState(false);
+
+  const { id, values, invoice } = draft;
+  const documents = useDraftDocuments(values.documentIds, invoice?.documents ?? []);
+  const { debtor, blockers } = useDraftChecks({ values, documents, invoice });
+  const attachDocument = useAttachDocument(values, draft.saveValues);
+  const { keepDraft } = useDraftExits(draft);
+  const saveNow = useSaveDraftNow();
+  const fees = calculateFees(getAmountCents(values) ?? 0, submission.terms);
+  const isFactoring = choice === 'factor';
+
+  function showRefusal() {
+    setIsRefused(true);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function submit() {
+    // The server does not know of papers that are still on the phone, and would submit without them.
+    if (documents.some(({ uploadState }) => uploadState !== 'done')) {
+      getAdapters().haptics.notifyError();
+      showRefusal();
+    } else {
+      submission.mutate({ paysFuelBalance }, { onError: showRefusal });
+    }
+  }
+
+  function billMyself() {
+    saveNow.mutate(id, { onSuccess: () => showInvoiceDetail(navigation, id), onError: showErrorToast });
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      offlineMessage={t('invoiceForm.offlineChoice')}
+      header={<ScreenHeader title={t('invoiceForm.choice.title')} subtitle={t('invoiceForm.stepTwo')} />}
+      footer={
+        <Row>
+          <Button
+            fill
+            variant="secondary"
+            label={t('invoiceForm.choice.keep')}
+            disabled={submission.isPending}
+            onPress={() => keepDraft(values)}
+          />
+          <Button
+            fill
+            label={t(isFactoring ? 'invoiceForm.choice.submit' : 'invoiceForm.choice.bill')}
+            disabled={!isOnline}
+            loading={submission.isPending || saveNow.isPending}
+            onPress={isFactoring ? submit : billMyself}
+          />
+        </Row>
+      }
+    >
+      <DraftSummary debtor={debtor} values={values} />
+      <SubmissionNotices submission={submission} />
+      {isFactoring ? (
+        <BlockerList invoiceId={id} blockers={blockers} isRefused={isRefused} onAddDocument={attachDocument} />
+      ) : null}
+      <ChoiceOptions choice={choice} onChange={setChoice} fees={fees} payday={payday} debtor={debtor} />
+      {isFactoring ? (
+        <FactoringDetails
+          fees={fees}
+          payday={payday}
+          debtorName={debtor?.name ?? t('invoiceForm.choice.theBroker')}
+          paysFuelBalance={paysFuelBalance}
+          onPaysFuelBalanceChange={setPaysFuelBalance}
+        />
+      ) : (
+        <SelfBillingNote invoiceDate={values.invoiceDate} />
+      )}
+    </Screen>
+  );
+}
+
+/** Step 2: factor the invoice, bill it yourself, or keep it as a draft. */
+export function InvoiceChoiceScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const draft = useDraft(route.params.invoiceId);
+  const submission = useSubmitDraft(draft);
+  // When the response is lost, the refetched invoice tells that the submission went through.
+  const isSubmitted = submission.isSuccess || (!submission.isIdle && draft.isClosed);
+
+  const showSubmittedInvoice = useEffectEvent(() => {
+    getAdapters().haptics.notifySuccess();
+    showToast(t('invoiceForm.submitted'));
+    showInvoiceDetail(navigation, draft.id);
+  });
+
+  useEffect(() => {
+    if (isSubmitted && isFocused) showSubmittedInvoice();
+  }, [isSubmitted, isFocused]);
+
+  return (
+    <DraftGate draft={draft} title={t('invoiceForm.choice.title')}>
+      <InvoiceChoice key={draft.id} draft={draft} submission={submission} />
+    </DraftGate>
+  );
+}

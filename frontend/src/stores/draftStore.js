@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { areFieldsEqual, buildDraftFields, isAmountInvalid, isLoadRefInvalid } from '../utils/draftValues';
+
+/**
+ * The phone's edit of one draft. The server's draft is the authority.
+ *
+ * @typedef {object} DraftEdit
+ * @property {string} id The invoice's id, which the phone creates.
+ * @property {string} userId
+ * @property {import('../utils/draftValues').DraftValues} values
+ * @property {number | null} baseVersion The version that the edit was made on; null before the draft is created.
+ * @property {object | null} savedFields The content of `baseVersion`.
+ * @property {object | null} unconfirmedFields The body of a request whose response has not arrived.
+ * @property {{ code: string, status: number, details: object } | null} refusal Stops syncing until the user acts.
+ */
+
+/** Whether `edit` holds anything that the server does not. */
+export function isUnsynced({ values, savedFields, unconfirmedFields }) {
+  const hasInvalidText = isAmountInvalid(values) || isLoadRefInvalid(values);
+  return unconfirmedFields !== null || hasInvalidText || !areFieldsEqual(buildDraftFields(values), savedFields);
+}
+
+/**
+ * The edits of every user of this phone. Unsynced ones outlast restarts and sign-out. Synced ones stay
+ * in memory only, so that text is not reformatted while it is being typed.
+ */
+export const useDraftStore = create(
+  persist(() => ({ edits: [] }), {
+    name: 'drafts',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ edits }) => ({ edits: edits.filter(isUnsynced) }),
+    skipHydration: true,
+  }),
+);
+
+const getEdits = () => useDraftStore.getState().edits;
+
+/** @returns {DraftEdit | undefined} */
+export function findEdit(id) {
+  return getEdits().find((edit) => edit.id === id);
+}
+
+// Each change is visible at once, and its promise resolves when it is on disk.
+
+export async function putEdit(edit) {
+  await useDraftStore.setState({ edits: [edit, ...getEdits().filter(({ id }) => id !== edit.id)] });
+}
+
+export async function updateEdit(id, changes) {
+  await useDraftStore.setState({ edits: getEdits().map((edit) => (edit.id === id ? { ...edit, ...changes } : edit)) });
+}
+
+export async function removeEdit(id) {
+  await useDraftStore.setState({ edits: getEdits().filter((edit) => edit.id !== id) });
+}
