@@ -21,7 +21,7 @@ export const ROUTES = {
   InvoiceDetail: 'InvoiceDetail', // { invoiceId }
 
   // Invoice form
-  InvoiceForm: 'InvoiceForm', // { invoiceId? | readyLoad? | prefill?: { debtorId, loadRef, amountCents } }
+  InvoiceForm: 'InvoiceForm', // { invoiceId? | readyLoad? | prefill?: { debtorId, debtorName, loadRef, amountCents }, showsErrors? }
   InvoiceChoice: 'InvoiceChoice', // { invoiceId }
   BatchSubmit: 'BatchSubmit',
 

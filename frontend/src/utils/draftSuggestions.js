@@ -57,10 +57,14 @@ export function clearRateConfirmationValues(values) {
   return cleared;
 }
 
-/** Attaches a ready load's documents, unless the user has already changed the attachments. */
+/** Attaches each of `documents` once, so that one which the user takes off stays off. */
 export function attachSuggestedDocuments(values, documents = []) {
-  if (values.origins.documentIds === 'user') return values;
-  return { ...values, documentIds: [...new Set([...values.documentIds, ...documents.map(({ id }) => id)])] };
+  const newIds = documents.map(({ id }) => id).filter((id) => !values.suggestedDocumentIds.includes(id));
+  return {
+    ...values,
+    documentIds: [...new Set([...values.documentIds, ...newIds])],
+    suggestedDocumentIds: [...values.suggestedDocumentIds, ...newIds],
+  };
 }
 
 /** Counts `number` up past `usedNumbers`: the server has not seen the drafts that were made offline. */

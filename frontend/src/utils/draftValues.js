@@ -12,6 +12,7 @@ import { normalizeLoadRef, parseAmount } from './typedValues';
  * @property {string} loadRef
  * @property {string} invoiceDate
  * @property {string[]} documentIds Includes documents that are still uploading.
+ * @property {string[]} suggestedDocumentIds Those that were attached for the user.
  * @property {Record<string, 'user' | 'rateConfirmation' | 'prefill'>} origins Who filled each field.
  */
 
@@ -19,7 +20,17 @@ const formatAmount = (amountCents) => (amountCents == null ? '' : formatCents(am
 
 /** @returns {DraftValues} */
 export function createEmptyValues(invoiceDate) {
-  return { debtor: null, amount: '', charges: [], number: '', loadRef: '', invoiceDate, documentIds: [], origins: {} };
+  return {
+    debtor: null,
+    amount: '',
+    charges: [],
+    number: '',
+    loadRef: '',
+    invoiceDate,
+    documentIds: [],
+    suggestedDocumentIds: [],
+    origins: {},
+  };
 }
 
 /** @returns {DraftValues} */
@@ -32,6 +43,7 @@ export function convertInvoiceToValues(invoice) {
     loadRef: invoice.loadRef ?? '',
     invoiceDate: invoice.invoiceDate,
     documentIds: invoice.documentIds,
+    suggestedDocumentIds: [],
     origins: {},
   };
 }

@@ -1,11 +1,14 @@
+import { useEffect } from 'react';
+
 import { useDocumentSuggestions } from '../../hooks/useDocuments';
 import { useDraftDocuments } from '../../hooks/useDraft';
 import { useNextNumber } from '../../hooks/useInvoiceSubmission';
 import { applySuggestions, attachSuggestedDocuments } from '../../utils/draftSuggestions';
+import { areFieldsEqual, buildDraftFields } from '../../utils/draftValues';
 
 /**
  * The draft's values, with empty fields filled from the route's params, the attached rate confirmation
- * and the next invoice number. What is filled in is saved with the user's next change.
+ * and the next invoice number. Filling in alone creates no draft, but is saved to one that exists.
  */
 export function useFilledValues(draft, { readyLoad, prefill }) {
   const attachedValues = attachSuggestedDocuments(draft.values, readyLoad?.documents);
@@ -15,7 +18,8 @@ export function useFilledValues(draft, { readyLoad, prefill }) {
   ]);
 
   const rateConfirmation = documents.find(({ type }) => type === 'rate_confirmation');
-  const isFromReadyLoad = readyLoad?.documents.some(({ id }) => id === rateConfirmation?.id) ?? false;
+  const isFromReadyLoad =
+    Boolean(readyLoad?.suggestions) && readyLoad.documents.some(({ id }) => id === rateConfirmation?.id);
   const suggestionsQuery = useDocumentSuggestions(rateConfirmation?.id, {
     enabled: rateConfirmation?.uploadState === 'done' && !isFromReadyLoad,
   });
@@ -27,6 +31,11 @@ export function useFilledValues(draft, { readyLoad, prefill }) {
   values = applySuggestions(values, suggestions, 'rateConfirmation');
   values = applySuggestions(values, prefill, 'prefill');
   values = applySuggestions(values, { loadRef: documents.find(({ loadRef }) => loadRef)?.loadRef }, 'prefill');
+
+  const hasUnsavedValues = draft.isSaved && !areFieldsEqual(buildDraftFields(values), buildDraftFields(draft.values));
+  useEffect(() => {
+    if (hasUnsavedValues) draft.saveValues(values);
+  });
 
   return { values, documents, suggestions, isReading: suggestionsQuery.isLoading, isNumbering: nextNumber.isLoading };
 }

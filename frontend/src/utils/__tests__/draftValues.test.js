@@ -1,4 +1,9 @@
-import { applySuggestions, clearRateConfirmationValues, skipUsedNumbers } from '../draftSuggestions';
+import {
+  applySuggestions,
+  attachSuggestedDocuments,
+  clearRateConfirmationValues,
+  skipUsedNumbers,
+} from '../draftSuggestions';
 import {
   addCharge,
   applyChanges,
@@ -98,6 +103,13 @@ describe('suggestions', () => {
     const values = applyChanges(suggest(emptyValues), { loadRef: 'LD-1' });
 
     expect(clearRateConfirmationValues(values)).toMatchObject({ debtor: null, amount: '', loadRef: 'LD-1' });
+  });
+
+  it('does not attach a document again after the user took it off', () => {
+    const documents = [{ id: 'bol-1' }];
+    const values = applyChanges(attachSuggestedDocuments(emptyValues, documents), { documentIds: [] });
+
+    expect(attachSuggestedDocuments(values, documents).documentIds).toEqual([]);
   });
 
   it('counts the suggested number past those of offline drafts', () => {
