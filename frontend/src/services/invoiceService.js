@@ -1,4 +1,7 @@
+import { getAdapters } from '../adapters/registry';
+import { PDF_MEDIA_TYPE } from '../constants/documents';
 import { client } from './client';
+import { downloadFile } from './fileService';
 
 /** @typedef {import('./api').components['schemas']} Schemas */
 
@@ -18,10 +21,6 @@ export async function listInvoices({ status, searchText, cursor }) {
 export async function getInvoice(id) {
   const { data } = await client.get(`/invoices/${id}`);
   return data;
-}
-
-export function getPacketPath(id) {
-  return `/invoices/${id}/packet`;
 }
 
 /** @returns {Promise<string>} */
@@ -89,4 +88,12 @@ export async function reopenInvoice(id) {
 export async function recordBilling(id, action) {
   const { data } = await client.post(`/invoices/${id}/billing`, { action });
   return data;
+}
+
+/** Opens the share sheet with the invoice's PDF. A draft is recorded as shared first, because staff must know. */
+export async function sharePacket({ id, number, status }) {
+  const fileName = `invoice-${number}.pdf`;
+  const uri = await downloadFile(`/invoices/${id}/packet`, { fileName });
+  if (status === 'draft') await recordBilling(id, 'mark_shared');
+  await getAdapters().sharing.shareFile(uri, { fileName, mimeType: PDF_MEDIA_TYPE });
 }

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+
+import { CutoffChip } from '../../components/CutoffChip';
+import { Badge, Button, EmptyState, HeroCard, ListCard, ListRow } from '../../components/ui';
+import { useAccount } from '../../hooks/useAccount';
+import { useDocumentCapture } from '../../hooks/useDocumentCapture';
+import { useUploads } from '../../hooks/useUploadQueue';
+import { joinParts } from '../../utils/text';
+import { normalizeLoadReference } from '../../utils/typedValues';
+import { RecentInvoices } from './RecentInvoices';
+
+function isScanOf(upload, { documentType, loadRef }) {
+  return upload.type === documentType && normalizeLoadReference(upload.loadRef ?? '') === normalizeLoadReference(loadRef);
+}
+
+function PaperworkRow({ paperwork: { loadRef, debtorName, documentType, rejectReason, isScanned } }) {
+  const { t } = useTranslation();
+  const captureDocument = useDocumentCapture();
+  const label = t(rejectReason ? 'funding.driver.rescan' : 'funding.driver.scan');
+  const scanButton = (
+    <Button
+      label={label}
+      aria-label={t('funding.driver.scanLabel', { action: label, loadRef })}
+      variant={rejectReason ? 'tonal' : 'primary'}
+      tone={rejectReason ? 'error' : 'info'}
+      size="small"
+      onPress={() => captureDocument({ type: documentType, loadRef, source: 'scanner' })}
+    />
+  );
+
+  return (
+    <ListRow
+      icon={rejectReason ? 'alert-circle-outline' : 'document-text-outline'}
+      tone={rejectReason ? 'error' : 'warning'}
+      title={t(rejectReason ? `invoices.rejectReason.${rejectReason}` : 'funding.driver.bolMissing')}
+      subtitle={joinParts(loadRef, debtorName)}
+      trailing={isScanned ? <Badge label={t('funding.driver.scanned')} tone="success" icon="checkmark" /> : null}
+      action={isScanned ? null : scanButton}
+    />
+  );
+}
+
+export function DriverFunding({ funding: { missingPaperwork, recentInvoices } }) {
+  const { t } = useTranslation();
+  const { carrier } = useAccount();
+  const captureDocument = useDocumentCapture();
+  // Without signal the server still lists a paper that is already in the upload queue.
+  const uploads = useUploads();
+  const paperwork = missingPaperwork.map((item) => ({
+    ...item,
+    isScanned: uploads.some((upload) => isScanOf(upload, item)),
+  }));
+  const count = paperwork.filter(({ isScanned }) => !isScanned).length;
+  const name = carrier.ownerName?.split(' ')[0] ?? carrier.legalName;
+
+  return (
+    <>
+      <HeroCard
+        label={t('funding.driver.paperwork')}
+        value={count > 0 ? t('funding.driver.toScan', { count }) : t('funding.driver.allIn')}
+        caption={count > 0 ? t('funding.driver.reason', { count, name }) : t('funding.driver.allInCaption')}
+        trailing={carrier.status === 'verified' ? <CutoffChip /> : null}
+      />
+      {paperwork.length > 0 ? (
+        <ListCard title={t('funding.needsYou')}>
+          {paperwork.map((item, index) => (
+            <PaperworkRow key={`${item.loadRef}.${index}`} paperwork={item} />
+          ))}
+        </ListCard>
+      ) : null}
+      {recentInvoices.length > 0 ? (
+        <RecentInvoices title={t('funding.driver.loads')} invoices={recentInvoices} />
+      ) : (
+        <EmptyState
+          title={t('invoices.list.emptyTitle')}
+          message={t('invoices.list.driverEmptyMessage')}
+          action={{
+            label: t('funding.driver.scanBol'),
+            icon: 'scan-outline',
+            onPress: () => captureDocument({ source: 'scanner' }),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InvoiceStatusBadge } from '../../components/InvoiceStatusBadge';
+import { Card, Column, Row, SectionHeader, Text } from '../../components/ui';
+import { useDates } from '../../hooks/useDates';
+import { createStyles } from '../../theme';
+import { formatCents } from '../../utils/money';
+import { StepMarker } from './StepMarker';
+
+const REJECTION_STEPS = [
+  { status: 'submitted' },
+  { status: 'in_review' },
+  { status: 'rejected', tone: 'error' },
+  { status: 'funded', isUpcoming: true },
+];
+
+/** Where on its way to funding the invoice stopped. The timeline says the same to a screen reader. */
+function RejectionProgress() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getLineStyle = (step) => [styles.line, step && (step.isUpcoming ? styles.upcomingLine : styles.doneLine)];
+
+  return (
+    <View style={styles.steps} aria-hidden>
+      {REJECTION_STEPS.map((step, index) => (
+        <Column key={step.status} fill gap="xs" align="center">
+          <Row gap="xs" style={styles.track}>
+            <View style={getLineStyle(index > 0 && step)} />
+            <StepMarker tone={step.tone} isUpcoming={step.isUpcoming} isCurrent={Boolean(step.tone)} />
+            <View style={getLineStyle(REJECTION_STEPS[index + 1])} />
+          </Row>
+          <Text variant="caption" color={step.tone} align="center" maxFontSizeMultiplier={1.2}>
+            {t(`invoices.status.${step.status}`)}
+          </Text>
+        </Column>
+      ))}
+    </View>
+  );
+}
+
+/** Heads an invoice that is not being factored: a draft, or a rejected or withdrawn one. */
+export function AmountCard({ invoice }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { status, billingState, amountCents, rejectedAt } = invoice;
+  const state = status === 'draft' && ['sent', 'paid'].includes(billingState) ? billingState : status;
+
+  return (
+    <Card>
+      <Column gap="xs">
+        <SectionHeader title={t('invoices.summary.invoiceAmount')} trailing={<InvoiceStatusBadge invoice={invoice} />} />
+        {amountCents === null ? (
+          <Text variant="total" color="textSecondary">
+            {t('invoices.summary.noAmount')}
+          </Text>
+        ) : (
+          <Text variant="hero" adjustsFontSizeToFit>
+            {formatCents(amountCents)}
+          </Text>
+        )}
+        <Text variant="secondary">
+          {t(`invoices.summary.${state}`, { time: rejectedAt && dates.formatDateTime(rejectedAt) })}
+        </Text>
+      </Column>
+      {status === 'rejected' ? <RejectionProgress /> : null}
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  steps: { flexDirection: 'row' },
+  track: { alignSelf: 'stretch' },
+  line: { flex: 1, height: 2 },
+  doneLine: { backgroundColor: colors.primary },
+  upcomingLine: { backgroundColor: colors.divider },
+}));

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+
+import { FeeTable } from '../../components/FeeTable';
+import { PayoutRow } from '../../components/PayoutRow';
+import { Banner, KeyValueTable, ListCard } from '../../components/ui';
+import { formatCents } from '../../utils/money';
+import { joinParts } from '../../utils/text';
+import { AmountCard } from './AmountCard';
+import { DeleteDraftButton } from './DeleteDraftButton';
+import { DraftNotices } from './DraftNotices';
+import { PapersCard } from './PapersCard';
+import { PendingHero, PayoutHero } from './PayoutHero';
+import { RejectionCard, ResubmitOffer } from './RejectionCard';
+import { SelfBillingCard } from './SelfBillingCard';
+import { Timeline } from './Timeline';
+
+function ChargesTable({ invoice: { charges } }) {
+  const { t } = useTranslation();
+  if (charges.length === 0) return null;
+
+  const rows = charges.map(({ kind, description, amountCents }) => ({
+    label: joinParts(t(`invoiceForm.chargeKinds.${kind}`), description),
+    value: formatCents(kind === 'broker_advance' ? -amountCents : amountCents),
+  }));
+  return <KeyValueTable title={t('invoices.detail.charges')} rows={rows} />;
+}
+
+function DraftInvoice({ invoice }) {
+  return (
+    <>
+      <AmountCard invoice={invoice} />
+      <RejectionCard invoice={invoice} />
+      <DraftNotices invoice={invoice} />
+      <SelfBillingCard invoice={invoice} />
+      <ChargesTable invoice={invoice} />
+      <PapersCard invoice={invoice} />
+      <Timeline invoice={invoice} />
+      <DeleteDraftButton invoice={invoice} />
+    </>
+  );
+}
+
+/** A rejected or withdrawn invoice, which costs nothing. */
+function StoppedInvoice({ invoice }) {
+  return (
+    <>
+      <AmountCard invoice={invoice} />
+      <RejectionCard invoice={invoice} />
+      <ResubmitOffer invoice={invoice} />
+      <PapersCard invoice={invoice} />
+      <ChargesTable invoice={invoice} />
+      <Timeline invoice={invoice} />
+    </>
+  );
+}
+
+function FactoredInvoice({ invoice }) {
+  const { t } = useTranslation();
+  const { payouts, fees, fundedAt, paysFuelBalance, shortfallCents } = invoice;
+  const isApproved = payouts.length > 0;
+
+  return (
+    <>
+      {isApproved ? <PayoutHero invoice={invoice} /> : <PendingHero invoice={invoice} />}
+      <Timeline invoice={invoice} />
+      <FeeTable fees={fees} advanceLabel={fundedAt ? t('invoices.detail.advancePaid') : undefined} />
+      {paysFuelBalance && !isApproved ? <Banner icon="card-outline">{t('invoices.detail.fuelDeduction')}</Banner> : null}
+      {shortfallCents > 0 ? (
+        <Banner tone="warning">{t('invoices.detail.shortfall', { amount: formatCents(shortfallCents) })}</Banner>
+      ) : null}
+      <PapersCard invoice={invoice} />
+      {isApproved ? (
+        <ListCard title={t('invoices.detail.payouts')}>
+          {payouts.map((payout) => (
+            <PayoutRow key={payout.id} payout={payout} />
+          ))}
+        </ListCard>
+      ) : null}
+      <ChargesTable invoice={invoice} />
+    </>
+  );
+}
+
+const LAYOUTS_BY_STATUS = { draft: DraftInvoice, rejected: StoppedInvoice, withdrawn: StoppedInvoice };
+
+export function OwnerInvoice({ invoice }) {
+  const Layout = LAYOUTS_BY_STATUS[invoice.status] ?? FactoredInvoice;
+  return <Layout invoice={invoice} />;
+}

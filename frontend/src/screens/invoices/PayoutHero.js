@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { InvoiceStatusBadge } from '../../components/InvoiceStatusBadge';
+import { Banner, HeroCard } from '../../components/ui';
+import { ROUTES } from '../../constants/routes';
+import { useCutoff } from '../../hooks/useCutoff';
+import { useDates } from '../../hooks/useDates';
+import { summarizePayouts } from '../../utils/invoices';
+import { formatCents } from '../../utils/money';
+
+/** The advance that a submitted invoice brings, and when. */
+export function PendingHero({ invoice }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { isToday, paymentDate } = useCutoff();
+
+  function getCaption() {
+    if (isToday) return t('invoices.summary.pendingToday');
+    if (!paymentDate) return t('invoices.summary.pending');
+    return t('invoices.summary.pendingLater', { date: dates.formatWeekday(paymentDate) });
+  }
+
+  return (
+    <HeroCard
+      label={t('invoices.summary.youGet')}
+      value={formatCents(invoice.advanceCents)}
+      caption={getCaption()}
+      trailing={<InvoiceStatusBadge invoice={invoice} />}
+    />
+  );
+}
+
+/** What an approved invoice has paid, or pays and when. */
+export function PayoutHero({ invoice }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const { state, amountCents, advance } = summarizePayouts(invoice.payouts, dates.today);
+  const deductedCents = advance.chargesCents + advance.fuelCents;
+  const statementAction = {
+    label: t('invoices.summary.openStatement'),
+    onPress: () => navigation.navigate(ROUTES.PayoutDetail, { payoutId: advance.id }),
+  };
+
+  return (
+    <>
+      <HeroCard
+        label={t(advance.status === 'paid' ? 'invoices.summary.paidToYou' : 'invoices.summary.youGet')}
+        value={formatCents(amountCents)}
+        caption={t(`invoices.summary.${state}`, {
+          last4: advance.accountLast4,
+          date: dates.formatWeekday(advance.paymentDate),
+          time: invoice.fundedAt && dates.formatDateTime(invoice.fundedAt),
+        })}
+        trailing={<InvoiceStatusBadge invoice={invoice} />}
+      />
+      {['held', 'returned'].includes(state) ? (
+        <Banner tone="warning" action={statementAction}>
+          {t('invoices.summary.blockedPayout')}
+        </Banner>
+      ) : null}
+      {deductedCents > 0 ? (
+        <Banner action={statementAction}>{t('invoices.summary.deducted', { amount: formatCents(deductedCents) })}</Banner>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { DocumentThumbnail } from '../../components/documents';
+import { Banner, Card, Column, Icon, RichText, Row, Text, Touchable } from '../../components/ui';
+import { ROUTES } from '../../constants/routes';
+import { useAccount } from '../../hooks/useAccount';
+import { useCutoff } from '../../hooks/useCutoff';
+import { createStyles, spacing } from '../../theme';
+import { calculateFees, formatCents } from '../../utils/money';
+
+const THUMBNAIL_WIDTH = 104;
+
+/** Why staff rejected the invoice, beside the paper at fault. It stays on a reopened draft. */
+export function RejectionCard({ invoice: { rejectReason, rejectNote, rejectDocumentId, documents } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const document = documents.find(({ id }) => id === rejectDocumentId);
+  const isReplaced = rejectDocumentId && !document;
+  if (!rejectReason || isReplaced) return null;
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <Row gap="sm" style={styles.header}>
+        <Icon name="alert-circle-outline" color="error" />
+        <Text variant="bodyStrong" color="error" role="heading" style={styles.title}>
+          {document
+            ? t('invoices.rejection.paperTitle', { type: t(`documents.types.${document.type}`) })
+            : t('invoices.rejection.title')}
+        </Text>
+      </Row>
+      <Row gap="lg" align="flex-start" style={styles.body}>
+        {document ? (
+          <Touchable
+            aria-label={t('invoices.rejection.viewPaper')}
+            onPress={() => navigation.navigate(ROUTES.DocumentViewer, { documentId: document.id })}
+          >
+            <DocumentThumbnail documentId={document.id} width={THUMBNAIL_WIDTH} />
+          </Touchable>
+        ) : null}
+        <Column fill gap="xs">
+          <Text variant="bodyStrong">{t(`invoices.rejectReason.${rejectReason}`)}</Text>
+          {rejectNote ? <Text variant="secondary">{rejectNote}</Text> : null}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+/** What resubmitting would pay, at the carrier's current terms. */
+export function ResubmitOffer({ invoice }) {
+  const { carrier } = useAccount();
+  const { isToday } = useCutoff();
+  const canBeFixed = !['debtor_declined', 'duplicate_invoice'].includes(invoice.rejectReason);
+  if (carrier.status !== 'verified' || !canBeFixed) return null;
+
+  const { advanceCents, feeCents } = calculateFees(invoice.amountCents, carrier.company);
+  return (
+    <Banner icon="time-outline">
+      <RichText
+        i18nKey={isToday ? 'invoices.rejection.offerToday' : 'invoices.rejection.offerLater'}
+        values={{ advance: formatCents(advanceCents), fee: formatCents(feeCents) }}
+      />
+    </Banner>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { borderWidth: 1, borderColor: colors.errorDot },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, backgroundColor: colors.errorContainer },
+  title: { flex: 1 },
+  body: { padding: spacing.lg },
+}));
