@@ -6,11 +6,11 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDocumentCapture } from '../../hooks/useDocumentCapture';
 import { useUploads } from '../../hooks/useUploadQueue';
 import { joinParts } from '../../utils/text';
-import { normalizeLoadReference } from '../../utils/typedValues';
+import { normalizeLoadRef } from '../../utils/typedValues';
 import { RecentInvoices } from './RecentInvoices';
 
 function isScanOf(upload, { documentType, loadRef }) {
-  return upload.type === documentType && normalizeLoadReference(upload.loadRef ?? '') === normalizeLoadReference(loadRef);
+  return upload.type === documentType && normalizeLoadRef(upload.loadRef ?? '') === normalizeLoadRef(loadRef);
 }
 
 function PaperworkRow({ paperwork: { loadRef, debtorName, documentType, rejectReason, isScanned } }) {
