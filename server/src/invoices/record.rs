@@ -156,6 +156,8 @@ pub async fn fetch_invoice_records(
     connection: &mut PgConnection,
     invoice_ids: &[Uuid],
 ) -> ApiResult<Vec<InvoiceRecord>> {
+    // Planning costs four times as much as running this. The subquery around $1 hides the array's
+    // length, so PostgreSQL keeps one generic plan, and each LIMIT 1 keeps that plan on the indexes.
     let rows = sqlx::query!(
         r#"SELECT i.id, i.status, i.version, i.created_at, i.number, i.load_ref, i.invoice_date,
                   i.amount_cents, i.charges AS "charges: Json<Vec<Charge>>", i.pays_fuel_balance,
@@ -173,8 +175,8 @@ pub async fn fetch_invoice_records(
                   holder.id AS "number_conflict_id?",
                   duplicate.id AS "duplicate_id?", duplicate.number AS "duplicate_number?"
            FROM invoices i
-           JOIN carriers c ON c.id = i.carrier_id
-           LEFT JOIN debtors d ON d.id = i.debtor_id
+           CROSS JOIN LATERAL (SELECT * FROM carriers WHERE id = i.carrier_id LIMIT 1) c
+           LEFT JOIN LATERAL (SELECT * FROM debtors WHERE id = i.debtor_id LIMIT 1) d ON true
            CROSS JOIN LATERAL (
                SELECT array_agg(document.id ORDER BY document.id) AS ids,
                       array_agg(document.type ORDER BY document.id) AS types
@@ -197,7 +199,7 @@ pub async fn fetch_invoice_records(
                  AND other.status NOT IN ('draft', 'rejected', 'withdrawn')
                LIMIT 1
            ) duplicate ON true
-           WHERE i.id = ANY($1)
+           WHERE i.id = ANY((SELECT $1::uuid[])::uuid[])
            ORDER BY i.invoice_date DESC, i.created_at DESC, i.id DESC"#,
         invoice_ids,
     )
