@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FuelSavingsTile } from '../../components/FuelSavingsTile';
 import { PayoutNotice } from '../../components/PayoutNotice';
 import { Banner, Button, Row } from '../../components/ui';
+import { UnsyncedDraftsCard } from '../../components/UnsyncedDraftsCard';
 import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
 import { FirstInvoiceGuide } from './FirstInvoiceGuide';
@@ -51,12 +52,11 @@ export function OwnerFunding({ funding }) {
       {status === 'verified' ? <PayoutNotice summary={funding} /> : <CarrierNotice status={status} />}
       {hasInvoices ? (
         <Row align="stretch" wrap>
-          <Button {...newInvoiceAction} style={styles.shortcut} />
-          <View style={styles.shortcut}>
-            <FuelSavingsTile />
-          </View>
+          <Button {...newInvoiceAction} style={styles.newInvoice} />
+          <FuelSavingsTile />
         </Row>
       ) : null}
+      <UnsyncedDraftsCard />
       <OwnerTasks funding={funding} />
       {hasInvoices ? (
         <RecentInvoices title={t('funding.recentInvoices')} invoices={funding.recentInvoices} />
@@ -68,5 +68,5 @@ export function OwnerFunding({ funding }) {
 }
 
 const styles = StyleSheet.create({
-  shortcut: { flexGrow: 1, flexBasis: 160 },
+  newInvoice: { flexGrow: 1, flexBasis: 160 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, confirmAction, showErrorToast, showToast } from '../../components/ui';
-import { useDeleteDraft } from '../../hooks/useDrafts';
+import { useDeleteDraft } from '../../hooks/useDraftSync';
 
 export function DeleteDraftButton({ invoice }) {
   const { t } = useTranslation();

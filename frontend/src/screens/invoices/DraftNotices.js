@@ -29,7 +29,7 @@ export function DraftNotices({ invoice }) {
         />
         {billingState ? ` ${t('invoices.draft.alreadyBilled')}` : null}
       </Banner>
-      {blockers.length > 0 ? <BlockerList blockers={blockers} /> : null}
+      <BlockerList invoiceId={invoice.id} blockers={blockers} />
     </>
   );
 }

@@ -15,11 +15,13 @@ import {
   ScreenHeader,
   SearchField,
 } from '../../components/ui';
+import { UnsyncedDraftsCard } from '../../components/UnsyncedDraftsCard';
 import { INVOICE_STATUS_TONES } from '../../constants/invoices';
 import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
 import { useDates } from '../../hooks/useDates';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useUnsyncedEdits } from '../../hooks/useDraftSync';
 import { useFunding, useInvoiceList } from '../../hooks/useInvoices';
 import { buildInvoiceListItems } from '../../utils/invoices';
 import { InvoiceListItem } from './InvoiceListItem';
@@ -67,6 +69,7 @@ export function InvoicesScreen({ navigation, route }) {
   const searchText = useDebouncedValue(typedText?.trim() ?? '');
   const listQuery = useInvoiceList({ status, searchText });
   const readyDrafts = useFunding().data?.readyDrafts ?? [];
+  const unsyncedEdits = useUnsyncedEdits();
 
   const { data: invoices, hasNextPage } = listQuery;
   const items = useMemo(() => buildInvoiceListItems(invoices ?? [], { today, hasNextPage }), [invoices, today, hasNextPage]);
@@ -97,6 +100,17 @@ export function InvoicesScreen({ navigation, route }) {
     </Column>
   );
   const showsReadyDrafts = status === 'draft' && !searchText && readyDrafts.length > 0;
+  const showsUnsyncedDrafts = isOwner && (!status || status === 'draft') && !searchText && unsyncedEdits.length > 0;
+  const draftCards = (
+    <Column gap="md">
+      {showsUnsyncedDrafts ? <UnsyncedDraftsCard /> : null}
+      {showsReadyDrafts ? (
+        <ListCard>
+          <ReadyDraftsRow drafts={readyDrafts} />
+        </ListCard>
+      ) : null}
+    </Column>
+  );
 
   return (
     <Screen scroll={false} header={<ScreenHeader title={t('invoices.list.title')} actions={actions} />} toolbar={toolbar}>
@@ -106,13 +120,7 @@ export function InvoicesScreen({ navigation, route }) {
         items={items}
         getItemType={(item) => item.type}
         renderItem={({ item, index }) => <InvoiceListItem item={item} isAtTop={index === 0} />}
-        header={
-          showsReadyDrafts ? (
-            <ListCard>
-              <ReadyDraftsRow drafts={readyDrafts} />
-            </ListCard>
-          ) : null
-        }
+        header={showsUnsyncedDrafts || showsReadyDrafts ? draftCards : null}
         empty={<EmptyList isFiltered={Boolean(status || searchText)} onClearFilters={clearFilters} onCreate={openForm} />}
       />
     </Screen>
