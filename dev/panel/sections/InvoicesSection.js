@@ -57,7 +57,9 @@ export function InvoicesSection({ account: { carrier } }) {
   return (
     <>
       <PanelSection title="Staff: invoices">
-        {invoices?.length === 0 ? <PanelNote>Submit an invoice in the app, then review and pay it here.</PanelNote> : null}
+        {invoices?.length === 0 ? (
+          <PanelNote>Submit an invoice in the app, then review and pay it here.</PanelNote>
+        ) : null}
         {invoices?.map((invoice) => (
           <InvoiceControls key={invoice.id} invoice={invoice} onChanged={refresh} />
         ))}

@@ -18,7 +18,9 @@ export function FundingScreen() {
       onRefresh={() => Promise.all([fundingQuery.refetch(), refetchAccount()])}
     >
       <QueryState query={fundingQuery} skeleton={<ListSkeleton showHero />}>
-        {(funding) => (funding.role === 'owner' ? <OwnerFunding funding={funding} /> : <DriverFunding funding={funding} />)}
+        {(funding) =>
+          funding.role === 'owner' ? <OwnerFunding funding={funding} /> : <DriverFunding funding={funding} />
+        }
       </QueryState>
     </Screen>
   );

@@ -49,7 +49,10 @@ export function AmountCard({ invoice }) {
   return (
     <Card>
       <Column gap="xs">
-        <SectionHeader title={t('invoices.summary.invoiceAmount')} trailing={<InvoiceStatusBadge invoice={invoice} />} />
+        <SectionHeader
+          title={t('invoices.summary.invoiceAmount')}
+          trailing={<InvoiceStatusBadge invoice={invoice} />}
+        />
         {amountCents === null ? (
           <Text variant="total" color="textSecondary">
             {t('invoices.summary.noAmount')}

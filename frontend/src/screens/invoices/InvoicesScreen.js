@@ -33,7 +33,12 @@ function StatusChips({ status, onChange }) {
     <ChipRow label={t('invoices.list.filterLabel')}>
       <Chip label={t('invoices.list.all')} selected={!status} onPress={() => onChange(undefined)} />
       {Object.keys(INVOICE_STATUS_TONES).map((option) => (
-        <Chip key={option} label={t(`invoices.status.${option}`)} selected={option === status} onPress={() => onChange(option)} />
+        <Chip
+          key={option}
+          label={t(`invoices.status.${option}`)}
+          selected={option === status}
+          onPress={() => onChange(option)}
+        />
       ))}
     </ChipRow>
   );
@@ -72,7 +77,10 @@ export function InvoicesScreen({ navigation, route }) {
   const unsyncedEdits = useUnsyncedEdits();
 
   const { data: invoices, hasNextPage } = listQuery;
-  const items = useMemo(() => buildInvoiceListItems(invoices ?? [], { today, hasNextPage }), [invoices, today, hasNextPage]);
+  const items = useMemo(
+    () => buildInvoiceListItems(invoices ?? [], { today, hasNextPage }),
+    [invoices, today, hasNextPage],
+  );
   const setStatus = (nextStatus) => navigation.setParams({ status: nextStatus });
   const openForm = isOwner ? () => navigation.navigate(ROUTES.InvoiceForm) : undefined;
 
@@ -94,7 +102,12 @@ export function InvoicesScreen({ navigation, route }) {
   const toolbar = (
     <Column gap="xs">
       {isSearching ? (
-        <SearchField autoFocus value={typedText} onChangeText={setTypedText} placeholder={t('invoices.list.searchPlaceholder')} />
+        <SearchField
+          autoFocus
+          value={typedText}
+          onChangeText={setTypedText}
+          placeholder={t('invoices.list.searchPlaceholder')}
+        />
       ) : null}
       <StatusChips status={status} onChange={setStatus} />
     </Column>
@@ -113,7 +126,11 @@ export function InvoicesScreen({ navigation, route }) {
   );
 
   return (
-    <Screen scroll={false} header={<ScreenHeader title={t('invoices.list.title')} actions={actions} />} toolbar={toolbar}>
+    <Screen
+      scroll={false}
+      header={<ScreenHeader title={t('invoices.list.title')} actions={actions} />}
+      toolbar={toolbar}
+    >
       <PagedList
         key={status}
         query={listQuery}
@@ -121,7 +138,9 @@ export function InvoicesScreen({ navigation, route }) {
         getItemType={(item) => item.type}
         renderItem={({ item, index }) => <InvoiceListItem item={item} isAtTop={index === 0} />}
         header={showsUnsyncedDrafts || showsReadyDrafts ? draftCards : null}
-        empty={<EmptyList isFiltered={Boolean(status || searchText)} onClearFilters={clearFilters} onCreate={openForm} />}
+        empty={
+          <EmptyList isFiltered={Boolean(status || searchText)} onClearFilters={clearFilters} onCreate={openForm} />
+        }
       />
     </Screen>
   );

@@ -64,7 +64,9 @@ function FactoredInvoice({ invoice }) {
       {isApproved ? <PayoutHero invoice={invoice} /> : <PendingHero invoice={invoice} />}
       <Timeline invoice={invoice} />
       <FeeTable fees={fees} advanceLabel={fundedAt ? t('invoices.detail.advancePaid') : undefined} />
-      {paysFuelBalance && !isApproved ? <Banner icon="card-outline">{t('invoices.detail.fuelDeduction')}</Banner> : null}
+      {paysFuelBalance && !isApproved ? (
+        <Banner icon="card-outline">{t('invoices.detail.fuelDeduction')}</Banner>
+      ) : null}
       {shortfallCents > 0 ? (
         <Banner tone="warning">{t('invoices.detail.shortfall', { amount: formatCents(shortfallCents) })}</Banner>
       ) : null}

@@ -15,7 +15,10 @@ function PaperTile({ document }) {
   const navigation = useNavigation();
 
   return (
-    <Touchable style={styles.tile} onPress={() => navigation.navigate(ROUTES.DocumentViewer, { documentId: document.id })}>
+    <Touchable
+      style={styles.tile}
+      onPress={() => navigation.navigate(ROUTES.DocumentViewer, { documentId: document.id })}
+    >
       <View style={styles.mat}>
         <DocumentThumbnail documentId={document.id} width={THUMBNAIL_WIDTH} />
       </View>
@@ -53,5 +56,10 @@ export function PapersCard({ invoice: { documents, loadRef } }) {
 const useStyles = createStyles((colors) => ({
   load: { flexShrink: 1 },
   tile: { flexBasis: '30%', flexGrow: 1, maxWidth: '50%', gap: spacing.xs },
-  mat: { alignItems: 'center', padding: spacing.sm, borderRadius: radius.field, backgroundColor: colors.surfaceVariant },
+  mat: {
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.surfaceVariant,
+  },
 }));

@@ -61,7 +61,9 @@ export function PayoutHero({ invoice }) {
         </Banner>
       ) : null}
       {deductedCents > 0 ? (
-        <Banner action={statementAction}>{t('invoices.summary.deducted', { amount: formatCents(deductedCents) })}</Banner>
+        <Banner action={statementAction}>
+          {t('invoices.summary.deducted', { amount: formatCents(deductedCents) })}
+        </Banner>
       ) : null}
     </>
   );

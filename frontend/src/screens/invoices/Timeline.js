@@ -28,7 +28,9 @@ function TimelineStep({ step, nextStep }) {
   const { kind, at, rejectReason, isCurrent, isUpcoming, expectedInDays } = step;
   const tone = getTone(step);
   const label = t(isUpcoming ? `invoices.timeline.upcoming.${kind}` : `invoices.timeline.${kind}`);
-  const time = at ? dates.formatDateTime(at) : expectedInDays && t('invoices.timeline.inDays', { count: expectedInDays });
+  const time = at
+    ? dates.formatDateTime(at)
+    : expectedInDays && t('invoices.timeline.inDays', { count: expectedInDays });
   const inactiveColor = isUpcoming ? 'textSecondary' : 'text';
 
   return (
@@ -44,7 +46,11 @@ function TimelineStep({ step, nextStep }) {
       </Column>
       <Column fill style={nextStep && styles.spacedText}>
         <Row justify="space-between" wrap style={styles.heading}>
-          <Text variant={isCurrent ? 'bodyStrong' : 'body'} color={isCurrent ? TONES[tone].text : inactiveColor} style={styles.label}>
+          <Text
+            variant={isCurrent ? 'bodyStrong' : 'body'}
+            color={isCurrent ? TONES[tone].text : inactiveColor}
+            style={styles.label}
+          >
             {label}
           </Text>
           {time ? <Text variant="secondary">{time}</Text> : null}

@@ -47,7 +47,10 @@ describe('buildTimelineSteps', () => {
   });
 
   it('estimates the debtor’s payment from its days to pay', () => {
-    expect(buildTimelineSteps(fundedInvoice, today).at(-1)).toMatchObject({ kind: 'paid_by_debtor', expectedInDays: 22 });
+    expect(buildTimelineSteps(fundedInvoice, today).at(-1)).toMatchObject({
+      kind: 'paid_by_debtor',
+      expectedInDays: 22,
+    });
   });
 
   it('gives no estimate once the usual days have passed', () => {

@@ -47,7 +47,9 @@ it('opens the form after reopening a rejected invoice', async () => {
 
   await pressButton('Fix and resubmit');
 
-  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'InvoiceForm', params: { invoiceId: 'invoice-1' } }));
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({ name: 'InvoiceForm', params: { invoiceId: 'invoice-1' } }),
+  );
 });
 
 it('shows the payment date of an invoice approved after the cut-off', async () => {
