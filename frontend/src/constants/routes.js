@@ -15,6 +15,7 @@ export const ROUTES = {
   // Onboarding
   Onboarding: 'Onboarding',
   Verification: 'Verification',
+  CompanyCorrection: 'CompanyCorrection',
 
   // Invoices
   Invoices: 'Invoices', // { status? }
@@ -63,5 +64,8 @@ export const ROUTES = {
   Profile: 'Profile',
   Team: 'Team',
   Company: 'Company',
+  BankAccount: 'BankAccount',
   Notifications: 'Notifications',
+  About: 'About',
+  CloseAccount: 'CloseAccount',
 };

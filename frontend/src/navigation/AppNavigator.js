@@ -28,9 +28,10 @@ function Tabs({ routes }) {
 /** Registers only the screens that `account` may open. `account` is null while signed out. */
 export function AppNavigator({ account }) {
   const routes = getRoutes(account);
+  const needsBankAccount = account?.carrier?.company?.bankAccount === null;
 
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} initialRouteName={needsBankAccount ? ROUTES.Verification : undefined}>
       {account?.carrier ? <Stack.Screen name={ROUTES.Tabs}>{() => <Tabs routes={routes} />}</Stack.Screen> : null}
       {routes
         .filter(({ name }) => !TAB_NAMES.includes(name))

@@ -8,6 +8,7 @@ import { useSignOut } from '../hooks/useAuth';
 import { useBackgroundDraftSync } from '../hooks/useDraftSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useUploadRunner } from '../hooks/useUploadRunner';
+import { useMailLanguageSync } from '../hooks/useProfile';
 import { AppNavigator } from './AppNavigator';
 
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
@@ -15,6 +16,7 @@ function SessionTasks() {
   useLiveUpdates();
   useBackgroundDraftSync();
   useUploadRunner();
+  useMailLanguageSync();
   return null;
 }
 

@@ -1,0 +1,3 @@
+export { CompanyTable } from './CompanyTable';
+export { StatusBadge } from './StatusBadge';
+export { useConfirmedSignOut } from './useConfirmedSignOut';

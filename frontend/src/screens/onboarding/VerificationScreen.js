@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import { CompanyTable } from '../../components/account';
+import { Banner, Button, Column, ErrorBanner, ListCard, ListRow, Screen } from '../../components/ui';
+import { ROUTES } from '../../constants/routes';
+import { useAccount } from '../../hooks/useAccount';
+import { useOpenBankForm } from '../../hooks/useCarrier';
+import { OnboardingHero } from './OnboardingHero';
+
+const STAGES = {
+  bank: { icon: 'wallet-outline', doneStepCount: 1 },
+  pending: { icon: 'hourglass-outline', doneStepCount: 2 },
+  suspended: { icon: 'pause-circle-outline', doneStepCount: 2 },
+  verified: { icon: 'shield-checkmark-outline', doneStepCount: 3 },
+};
+
+/** The onboarding steps after the company form: the bank account, then the staff's review. */
+export function VerificationScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { carrier, refetch } = useAccount();
+  const openBankForm = useOpenBankForm();
+  const stage = carrier.company.bankAccount ? carrier.status : 'bank';
+
+  // This screen can be the first of the stack, so the tabs replace it.
+  const openTab = (screen) => navigation.reset({ routes: [{ name: ROUTES.Tabs, params: { screen } }] });
+
+  const footer =
+    stage === 'bank' ? (
+      <Column fill gap="xs">
+        <Button label={t('settings.bank.add')} loading={openBankForm.isPending} onPress={() => openBankForm.mutate()} />
+        <Button label={t('onboarding.later')} variant="text" size="small" onPress={() => openTab(ROUTES.Funding)} />
+      </Column>
+    ) : (
+      <Button
+        label={t(stage === 'verified' ? 'onboarding.start' : 'onboarding.lookAround')}
+        onPress={() => openTab(ROUTES.Funding)}
+      />
+    );
+
+  return (
+    <Screen
+      darkHeader
+      header={
+        <OnboardingHero
+          {...STAGES[stage]}
+          title={t(`onboarding.stages.${stage}.title`)}
+          message={t(`onboarding.stages.${stage}.message`)}
+        />
+      }
+      footer={footer}
+      onRefresh={refetch}
+    >
+      <ErrorBanner error={openBankForm.error} />
+      {stage === 'bank' ? <Banner icon="lock-closed-outline">{t('settings.bank.privacy')}</Banner> : null}
+      <CompanyTable title={t('onboarding.whatYouSent')} carrier={carrier} showBankAccount />
+      {stage === 'pending' ? (
+        <ListCard title={t('onboarding.whileYouWait')}>
+          <ListRow
+            icon="water-outline"
+            tone="success"
+            title={t('onboarding.findDiesel.title')}
+            subtitle={t('onboarding.findDiesel.subtitle')}
+            onPress={() => openTab(ROUTES.Fuel)}
+          />
+          <ListRow
+            icon="scan-outline"
+            title={t('onboarding.scanPaperwork.title')}
+            subtitle={t('onboarding.scanPaperwork.subtitle')}
+            onPress={() => openTab(ROUTES.Documents)}
+          />
+        </ListCard>
+      ) : null}
+      {carrier.status === 'pending' ? (
+        <Button
+          label={t('onboarding.correction.link')}
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate(ROUTES.CompanyCorrection)}
+        />
+      ) : null}
+    </Screen>
+  );
+}
