@@ -28,11 +28,11 @@ function ToolsCard({ navigate }) {
       {isOwner ? (
         <ListRow icon="cash-outline" title={t('settings.more.payouts')} onPress={() => navigate(ROUTES.Payouts)} />
       ) : null}
-      <ListRow
+      {isOwner ? (<ListRow
         icon="shield-checkmark-outline"
         title={t('settings.more.creditCheck')}
         onPress={() => navigate(ROUTES.CreditCheck)}
-      />
+      />) : null}
       <ListRow icon="card-outline" title={t('settings.more.fuelCard')} onPress={() => navigate(ROUTES.FuelCard)} />
       <ListRow
         icon="chatbubbles-outline"
