@@ -31,7 +31,10 @@ export function AppNavigator({ account }) {
   const needsBankAccount = account?.carrier?.company?.bankAccount === null;
 
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} initialRouteName={needsBankAccount ? ROUTES.Verification : undefined}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      initialRouteName={needsBankAccount ? ROUTES.Verification : undefined}
+    >
       {account?.carrier ? <Stack.Screen name={ROUTES.Tabs}>{() => <Tabs routes={routes} />}</Stack.Screen> : null}
       {routes
         .filter(({ name }) => !TAB_NAMES.includes(name))

@@ -13,7 +13,14 @@ export function createAccount({ role = 'owner', status = 'verified', company } =
   };
 
   return {
-    user: { id: 'user-1', email: 'robin@carrier.example', name: 'Robin Vale', role, language: 'en', mutedNotifications: [] },
+    user: {
+      id: 'user-1',
+      email: 'robin@carrier.example',
+      name: 'Robin Vale',
+      role,
+      language: 'en',
+      mutedNotifications: [],
+    },
     carrier: {
       id: 'carrier-1',
       legalName: 'Vale Freight LLC',

@@ -5,7 +5,9 @@ use std::fmt::Debug;
 use jiff::Timestamp;
 use milecairn::ach::{self, ExportScope};
 use milecairn::audit::Actor;
-use milecairn::debtor_payments::{self, Allocation, NewPayment, PaymentMethod, ShortfallDisposition};
+use milecairn::debtor_payments::{
+    self, Allocation, NewPayment, PaymentMethod, ShortfallDisposition,
+};
 use milecairn::error::ApiResult;
 use milecairn::imports::{ImportKind, ImportReport};
 use milecairn::invoices::{self, InvoiceStatus};
@@ -24,7 +26,10 @@ use uuid::Uuid;
 
 pub const ACTOR: Actor = Actor::System;
 /// $2,000.00 has an advance of $1,800.00, a fee of $50.00 and a release of $150.00.
-pub const TERMS_WITH_RELEASE: Terms = Terms { advance_rate_bps: 9000, fee_rate_bps: 250 };
+pub const TERMS_WITH_RELEASE: Terms = Terms {
+    advance_rate_bps: 9000,
+    fee_rate_bps: 250,
+};
 
 pub struct Scenario {
     pub app: TestApp,
@@ -50,7 +55,11 @@ pub fn create_return_entry<'a>(payout: &'a Payout, code: &'a str) -> ReturnEntry
 impl Scenario {
     pub async fn start() -> Self {
         let app = TestApp::start().await;
-        Self { carrier: app.create_carrier().await, debtor_id: create_approved_debtor(&app).await.id, app }
+        Self {
+            carrier: app.create_carrier().await,
+            debtor_id: create_approved_debtor(&app).await.id,
+            app,
+        }
     }
 
     pub async fn start_with_release() -> Self {
@@ -77,86 +86,154 @@ impl Scenario {
     }
 
     pub fn create_fixture(&self, status: InvoiceStatus, amount_cents: i64) -> InvoiceFixture {
-        InvoiceFixture { status, amount_cents, debtor_id: Some(self.debtor_id), ..Default::default() }
+        InvoiceFixture {
+            status,
+            amount_cents,
+            debtor_id: Some(self.debtor_id),
+            ..Default::default()
+        }
     }
 
     pub async fn create_invoice(&self, status: InvoiceStatus, amount_cents: i64) -> Uuid {
-        create_invoice_from(&self.app, &self.carrier, self.create_fixture(status, amount_cents)).await
+        create_invoice_from(
+            &self.app,
+            &self.carrier,
+            self.create_fixture(status, amount_cents),
+        )
+        .await
     }
 
     /// Approves an invoice and returns its advance.
     pub async fn create_advance(&self, amount_cents: i64) -> Payout {
-        self.get_last_payout(self.create_invoice(InvoiceStatus::Approved, amount_cents).await).await
+        self.get_last_payout(
+            self.create_invoice(InvoiceStatus::Approved, amount_cents)
+                .await,
+        )
+        .await
     }
 
     /// Returns the advance of a $2,000.00 invoice, paid through a settled ACH file.
     pub async fn create_settled_advance(&self) -> Payout {
         let advance = self.create_advance(200_000).await;
-        self.settle_file(self.export_file().await.unwrap()).await.unwrap();
+        self.settle_file(self.export_file().await.unwrap())
+            .await
+            .unwrap();
         self.reload_payout(&advance).await
     }
 
     /// Needs the default terms, under which no release covers the shortfall. Returns the short-paid invoice.
     pub async fn create_charge(&self, charge_cents: i64) -> Uuid {
         let invoice_id = self.create_invoice(InvoiceStatus::Funded, 500_000).await;
-        self.pay_invoice(invoice_id, 500_000 - charge_cents).await.unwrap();
-        self.close_short(invoice_id, charge_cents, ShortfallDisposition::ChargeCarrier).await.unwrap();
+        self.pay_invoice(invoice_id, 500_000 - charge_cents)
+            .await
+            .unwrap();
+        self.close_short(
+            invoice_id,
+            charge_cents,
+            ShortfallDisposition::ChargeCarrier,
+        )
+        .await
+        .unwrap();
         invoice_id
     }
 
     pub async fn export_file(&self) -> ApiResult<Uuid> {
-        self.commit(async |connection, now| self.export_on(connection, now, ExportScope::ExceptWirePayouts).await).await
+        self.commit(async |connection, now| {
+            self.export_on(connection, now, ExportScope::ExceptWirePayouts)
+                .await
+        })
+        .await
     }
 
-    pub async fn export_on(&self, connection: &mut PgConnection, now: Timestamp, scope: ExportScope) -> ApiResult<Uuid> {
-        ach::export_file(connection, now, ACTOR, &self.app.state.settings, &self.app.state.cipher, scope).await
+    pub async fn export_on(
+        &self,
+        connection: &mut PgConnection,
+        now: Timestamp,
+        scope: ExportScope,
+    ) -> ApiResult<Uuid> {
+        ach::export_file(
+            connection,
+            now,
+            ACTOR,
+            &self.app.state.settings,
+            &self.app.state.cipher,
+            scope,
+        )
+        .await
     }
 
     pub async fn settle_file(&self, file_id: Uuid) -> ApiResult<()> {
-        self.commit(async |connection, now| ach::settle_file(connection, now, ACTOR, file_id).await).await
+        self.commit(async |connection, now| ach::settle_file(connection, now, ACTOR, file_id).await)
+            .await
     }
 
     pub async fn void_file(&self, file_id: Uuid) -> ApiResult<()> {
-        self.commit(async |connection, now| ach::void_file(connection, now, ACTOR, file_id, "Rejected at upload").await)
-            .await
+        self.commit(async |connection, now| {
+            ach::void_file(connection, now, ACTOR, file_id, "Rejected at upload").await
+        })
+        .await
     }
 
     pub async fn wire_payout(&self, payout_id: Uuid) -> ApiResult<()> {
         self.commit(async |connection, now| {
-            payouts::record_transfer(connection, now, ACTOR, payout_id, TransferMethod::Wire, "FED-20931").await
+            payouts::record_transfer(
+                connection,
+                now,
+                ACTOR,
+                payout_id,
+                TransferMethod::Wire,
+                "FED-20931",
+            )
+            .await
         })
         .await
     }
 
     pub async fn return_payout(&self, payout_id: Uuid, code: &str) -> ApiResult<()> {
-        self.commit(async |connection, now| payouts::return_payout(connection, now, ACTOR, payout_id, code).await).await
+        self.commit(async |connection, now| {
+            payouts::return_payout(connection, now, ACTOR, payout_id, code).await
+        })
+        .await
     }
 
     pub async fn import_returns(&self, entries: &[ReturnEntry<'_>]) -> ImportReport {
-        self.app.import_file(ImportKind::AchReturns, write_return_file(entries)).await
+        self.app
+            .import_file(ImportKind::AchReturns, write_return_file(entries))
+            .await
     }
 
     /// Returns the id of the new, unverified account.
     pub async fn change_bank_account(&self, carrier_id: Uuid) -> Uuid {
         let account = create_bank_account("Calloway Transport LLC", "770055550093");
         self.commit(async |connection, now| {
-            bank_accounts::replace_bank_account(connection, now, ACTOR, &self.app.state.cipher, carrier_id, &account)
-                .await
+            bank_accounts::replace_bank_account(
+                connection,
+                now,
+                ACTOR,
+                &self.app.state.cipher,
+                carrier_id,
+                &account,
+            )
+            .await
         })
         .await
         .unwrap()
     }
 
     pub async fn verify_bank_account(&self, account_id: Uuid) {
-        self.commit(async |connection, now| bank_accounts::verify_bank_account(connection, now, ACTOR, account_id).await)
-            .await
-            .unwrap();
+        self.commit(async |connection, now| {
+            bank_accounts::verify_bank_account(connection, now, ACTOR, account_id).await
+        })
+        .await
+        .unwrap();
     }
 
     pub async fn suspend_carrier(&self, carrier_id: Uuid) {
-        self.commit(async |connection, now| carriers::suspend_carrier(connection, now, ACTOR, carrier_id, "Fraud").await)
-            .await
-            .unwrap();
+        self.commit(async |connection, now| {
+            carriers::suspend_carrier(connection, now, ACTOR, carrier_id, "Fraud").await
+        })
+        .await
+        .unwrap();
     }
 
     pub async fn record_payment(&self, reference: &str, amount_cents: i64) -> ApiResult<Uuid> {
@@ -167,20 +244,38 @@ impl Scenario {
             received_on: ach::get_eastern_date(self.app.now()),
             amount_cents,
         };
-        self.commit(async |connection, now| debtor_payments::record_payment(connection, now, ACTOR, &payment).await).await
+        self.commit(async |connection, now| {
+            debtor_payments::record_payment(connection, now, ACTOR, &payment).await
+        })
+        .await
     }
 
-    pub async fn allocate_payment(&self, payment_id: Uuid, allocations: &[Allocation<'_>]) -> ApiResult<()> {
+    pub async fn allocate_payment(
+        &self,
+        payment_id: Uuid,
+        allocations: &[Allocation<'_>],
+    ) -> ApiResult<()> {
         let unapplied_cents = self.get_unapplied_cents(payment_id).await;
         self.commit(async |connection, now| {
-            debtor_payments::allocate_payment(connection, now, ACTOR, payment_id, unapplied_cents, allocations).await
+            debtor_payments::allocate_payment(
+                connection,
+                now,
+                ACTOR,
+                payment_id,
+                unapplied_cents,
+                allocations,
+            )
+            .await
         })
         .await
     }
 
     /// Records a payment and applies as much of it as is outstanding.
     pub async fn pay_invoice(&self, invoice_id: Uuid, amount_cents: i64) -> ApiResult<Uuid> {
-        self.commit(async |connection, now| pay_invoice(connection, now, invoice_id, amount_cents).await).await
+        self.commit(async |connection, now| {
+            pay_invoice(connection, now, invoice_id, amount_cents).await
+        })
+        .await
     }
 
     pub async fn close_short(
@@ -190,25 +285,46 @@ impl Scenario {
         disposition: ShortfallDisposition,
     ) -> ApiResult<()> {
         self.commit(async |connection, now| {
-            debtor_payments::close_invoice_short(connection, now, ACTOR, invoice_id, shortfall_cents, disposition).await
+            debtor_payments::close_invoice_short(
+                connection,
+                now,
+                ACTOR,
+                invoice_id,
+                shortfall_cents,
+                disposition,
+            )
+            .await
         })
         .await
     }
 
     pub async fn reverse_payment(&self, payment_id: Uuid) -> ApiResult<()> {
         self.commit(async |connection, now| {
-            debtor_payments::reverse_payment(connection, now, ACTOR, payment_id, "Insufficient funds").await
+            debtor_payments::reverse_payment(
+                connection,
+                now,
+                ACTOR,
+                payment_id,
+                "Insufficient funds",
+            )
+            .await
         })
         .await
     }
 
     pub async fn list_payouts(&self, invoice_id: Uuid) -> Vec<Payout> {
-        payouts::list_invoice_payouts(&mut *self.app.acquire().await, invoice_id).await.unwrap()
+        payouts::list_invoice_payouts(&mut *self.app.acquire().await, invoice_id)
+            .await
+            .unwrap()
     }
 
     /// Returns the status and amount of each payout of the invoice, oldest first.
     pub async fn list_payout_states(&self, invoice_id: Uuid) -> Vec<(PayoutStatus, i64)> {
-        self.list_payouts(invoice_id).await.iter().map(|payout| (payout.status, payout.amount_cents)).collect()
+        self.list_payouts(invoice_id)
+            .await
+            .iter()
+            .map(|payout| (payout.status, payout.amount_cents))
+            .collect()
     }
 
     pub async fn get_last_payout(&self, invoice_id: Uuid) -> Payout {
@@ -216,40 +332,70 @@ impl Scenario {
     }
 
     pub async fn reload_payout(&self, payout: &Payout) -> Payout {
-        payouts::get_payout(&mut *self.app.acquire().await, payout.id).await.unwrap()
+        payouts::get_payout(&mut *self.app.acquire().await, payout.id)
+            .await
+            .unwrap()
     }
 
     pub async fn get_invoice_status(&self, invoice_id: Uuid) -> InvoiceStatus {
-        invoices::fetch_invoice_record(&mut *self.app.acquire().await, invoice_id).await.unwrap().status
+        invoices::fetch_invoice_record(&mut *self.app.acquire().await, invoice_id)
+            .await
+            .unwrap()
+            .status
     }
 
     pub async fn get_unapplied_cents(&self, payment_id: Uuid) -> i64 {
-        debtor_payments::get_payment(&mut *self.app.acquire().await, payment_id).await.unwrap().unapplied_cents
+        debtor_payments::get_payment(&mut *self.app.acquire().await, payment_id)
+            .await
+            .unwrap()
+            .unapplied_cents
     }
 
     /// A debit balance is positive.
     pub async fn get_account_balance(&self, account: Account) -> i64 {
-        let balances = ledger::list_account_balances(&mut *self.app.acquire().await).await.unwrap();
-        balances.iter().find(|balance| balance.account == account).map_or(0, |balance| balance.balance_cents)
+        let balances = ledger::list_account_balances(&mut *self.app.acquire().await)
+            .await
+            .unwrap();
+        balances
+            .iter()
+            .find(|balance| balance.account == account)
+            .map_or(0, |balance| balance.balance_cents)
     }
 
     pub async fn get_as_owner(&self, path: &str) -> Value {
-        self.app.get(&self.carrier.owner, path).await.assert_success().clone()
+        self.app
+            .get(&self.carrier.owner, path)
+            .await
+            .assert_success()
+            .clone()
     }
 
     /// Returns the kind and amount of each line of the payout's statement.
     pub async fn get_statement_lines(&self, payout: &Payout) -> Value {
         let statement = self.get_as_owner(&format!("/payouts/{}", payout.id)).await;
         let lines = statement["lines"].as_array().unwrap();
-        lines.iter().map(|line| serde_json::json!([line["kind"], line["amountCents"]])).collect()
+        lines
+            .iter()
+            .map(|line| serde_json::json!([line["kind"], line["amountCents"]]))
+            .collect()
     }
 
     pub async fn list_owner_mail_subjects(&self) -> Vec<String> {
         self.app.run_jobs().await;
-        self.app.mailer.list_messages(&self.carrier.owner.email).into_iter().map(|sent| sent.subject).collect()
+        self.app
+            .mailer
+            .list_messages(&self.carrier.owner.email)
+            .into_iter()
+            .map(|sent| sent.subject)
+            .collect()
     }
 
     pub async fn assert_reconciled(&self) {
-        assert_eq!(reconcile::find_discrepancies(&mut *self.app.acquire().await).await.unwrap(), []);
+        assert_eq!(
+            reconcile::find_discrepancies(&mut *self.app.acquire().await)
+                .await
+                .unwrap(),
+            []
+        );
     }
 }

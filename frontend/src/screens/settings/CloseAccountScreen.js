@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, confirmAction, ErrorBanner, ListCard, ListRow, Screen, ScreenHeader } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  confirmAction,
+  ErrorBanner,
+  ListCard,
+  ListRow,
+  Screen,
+  ScreenHeader,
+} from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useCancelClosureRequest, useRequestClosure } from '../../hooks/useCarrier';
 import { useDates } from '../../hooks/useDates';
@@ -33,7 +42,11 @@ export function CloseAccountScreen() {
   }
 
   const footer = requestedAt ? (
-    <Button label={t('settings.closeAccount.keep')} loading={cancelRequest.isPending} onPress={() => cancelRequest.mutate()} />
+    <Button
+      label={t('settings.closeAccount.keep')}
+      loading={cancelRequest.isPending}
+      onPress={() => cancelRequest.mutate()}
+    />
   ) : (
     <Button label={t(`settings.${action}.submit`)} tone="error" loading={mutation.isPending} onPress={confirmClosure} />
   );

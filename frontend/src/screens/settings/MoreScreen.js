@@ -2,44 +2,70 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmedSignOut } from '../../components/account';
+import { FuelCardStatusBadge } from '../../components/FuelCardStatusBadge';
 import { TruckSheet } from '../../components/TruckSheet';
 import { Badge, ListCard, ListRow, Screen, TabHeader } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
+import { useDates } from '../../hooks/useDates';
+import { useFuelCards } from '../../hooks/useFuelCards';
+import { useReport } from '../../hooks/useReports';
 import { useUnreadSupportCount } from '../../hooks/useSupport';
 import { useTeam } from '../../hooks/useTeam';
 import { usePreferencesStore } from '../../stores/preferencesStore';
+import { formatDollars } from '../../utils/money';
 import { PreferenceRow } from './PreferenceRow';
 import { ProfileCard } from './ProfileCard';
 
 const THEMES = ['system', 'light', 'dark'];
 const LANGUAGES = ['system', 'en', 'es'];
 
+function ReportsRow({ onPress }) {
+  const { t } = useTranslation();
+  const { today, formatMonth } = useDates();
+  const totals = useReport().data?.totals;
+
+  return (
+    <ListRow
+      icon="bar-chart-outline"
+      title={t('settings.more.reports')}
+      trailing={
+        totals && t('settings.more.revenue', { amount: formatDollars(totals.revenueCents), month: formatMonth(today) })
+      }
+      onPress={onPress}
+    />
+  );
+}
+
 function ToolsCard({ navigate }) {
   const { t } = useTranslation();
   const { isOwner } = useAccount();
   const unreadCount = useUnreadSupportCount();
+  const cards = useFuelCards().data?.cards;
 
   return (
     <ListCard>
-      {isOwner ? (
-        <ListRow icon="bar-chart-outline" title={t('settings.more.reports')} onPress={() => navigate(ROUTES.Reports)} />
-      ) : null}
+      {isOwner ? <ReportsRow onPress={() => navigate(ROUTES.Reports)} /> : null}
       {isOwner ? (
         <ListRow icon="cash-outline" title={t('settings.more.payouts')} onPress={() => navigate(ROUTES.Payouts)} />
       ) : null}
-      {isOwner ? (<ListRow
-        icon="shield-checkmark-outline"
-        title={t('settings.more.creditCheck')}
-        onPress={() => navigate(ROUTES.CreditCheck)}
-      />) : null}
-      <ListRow icon="card-outline" title={t('settings.more.fuelCard')} onPress={() => navigate(ROUTES.FuelCard)} />
+      {isOwner ? (
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('settings.more.creditCheck')}
+          onPress={() => navigate(ROUTES.CreditCheck)}
+        />
+      ) : null}
+      <ListRow
+        icon="card-outline"
+        title={t('settings.more.fuelCard')}
+        trailing={cards?.length === 1 && <FuelCardStatusBadge status={cards[0].status} />}
+        onPress={() => navigate(ROUTES.FuelCard)}
+      />
       <ListRow
         icon="chatbubbles-outline"
         title={t('settings.more.support')}
-        trailing={
-          unreadCount > 0 && <Badge label={t('settings.more.unread', { count: unreadCount })} tone="info" />
-        }
+        trailing={unreadCount > 0 && <Badge label={t('settings.more.unread', { count: unreadCount })} tone="info" />}
         onPress={() => navigate(ROUTES.Support)}
       />
     </ListCard>

@@ -24,7 +24,10 @@ export function NotificationsScreen() {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('settings.notifications.title')} subtitle={user.email} />} onRefresh={refetch}>
+    <Screen
+      header={<ScreenHeader title={t('settings.notifications.title')} subtitle={user.email} />}
+      onRefresh={refetch}
+    >
       <ErrorBanner error={updateProfile.error} />
       <ListCard title={t('settings.notifications.emailMeWhen')}>
         {NOTIFICATIONS.filter(({ isOwnerOnly }) => isOwner || !isOwnerOnly).map(({ kind, icon, tone }) => (

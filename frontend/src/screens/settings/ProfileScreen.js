@@ -30,7 +30,9 @@ export function ProfileScreen({ navigation }) {
     const isConfirmed = await confirmAction({
       title: t('settings.signOut.everywhereTitle'),
       message:
-        unsentCount > 0 ? t('settings.signOut.unsent', { count: unsentCount }) : t('settings.signOut.everywhereMessage'),
+        unsentCount > 0
+          ? t('settings.signOut.unsent', { count: unsentCount })
+          : t('settings.signOut.everywhereMessage'),
       confirmLabel: t('settings.signOut.everywhere'),
       destructive: true,
     });

@@ -27,7 +27,11 @@ function TeamCards({ team: { members, invitations } }) {
       ) : null}
       {hasOnlyOwner ? (
         <Card>
-          <EmptyState icon="people-outline" title={t('settings.team.empty')} message={t('settings.team.driverAccess')} />
+          <EmptyState
+            icon="people-outline"
+            title={t('settings.team.empty')}
+            message={t('settings.team.driverAccess')}
+          />
         </Card>
       ) : (
         <Banner icon="eye-off-outline">{t('settings.team.driverAccess')}</Banner>
@@ -45,7 +49,9 @@ export function TeamScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('settings.team.title')} />}
-      footer={<Button label={t('settings.team.invite')} icon="person-add-outline" onPress={() => setIsInviting(true)} />}
+      footer={
+        <Button label={t('settings.team.invite')} icon="person-add-outline" onPress={() => setIsInviting(true)} />
+      }
       onRefresh={teamQuery.refetch}
     >
       <QueryState query={teamQuery}>{(team) => <TeamCards team={team} />}</QueryState>

@@ -6,7 +6,9 @@ use milecairn::debtor_payments::{self, ShortfallDisposition};
 use milecairn::error::{ApiError, ApiResult};
 use milecairn::payouts::{self, PayoutMethod};
 use milecairn::state::AppState;
-use milecairn_testing::fixtures::payouts::{ReturnEntry, pay_invoice, pay_payout, write_return_file};
+use milecairn_testing::fixtures::payouts::{
+    ReturnEntry, pay_invoice, pay_payout, write_return_file,
+};
 use serde::Deserialize;
 use uuid::Uuid;
 
@@ -86,8 +88,12 @@ async fn get_return_file(
     query: web::Query<ReturnRequest>,
 ) -> ApiResult<String> {
     let payout = payouts::get_payout(&mut *state.pool.acquire().await?, *payout_id).await?;
-    let (Some(PayoutMethod::Ach), Some(trace_number)) = (payout.method, &payout.provider_ref) else {
-        return Err(ApiError::conflict("payout_not_sent", format!("payout {payout_id} is in no ACH file")));
+    let (Some(PayoutMethod::Ach), Some(trace_number)) = (payout.method, &payout.provider_ref)
+    else {
+        return Err(ApiError::conflict(
+            "payout_not_sent",
+            format!("payout {payout_id} is in no ACH file"),
+        ));
     };
     let is_change = query.get_code().starts_with('C');
     Ok(write_return_file(&[ReturnEntry {
