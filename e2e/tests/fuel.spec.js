@@ -101,3 +101,17 @@ test('the fuel plan uses the saved truck', async ({ app, fuel, email }) => {
 
   await expect(app.getText('Arrive with 10 gal')).toBeVisible();
 });
+
+test('tapping a cluster zooms in on its stations', async ({ fuel, email }) => {
+  await fuel.open(email);
+  await fuel.chooseDestination('denver', 'Denver, CO');
+  const destinationMarker = fuel.map.getByRole('img', { name: 'Denver, CO' });
+  await expect(destinationMarker).toBeInViewport();
+
+  await fuel.map
+    .getByRole('button', { name: /^1\d stops\. Zoom in/ })
+    .first()
+    .click();
+
+  await expect(destinationMarker).not.toBeInViewport();
+});

@@ -25,7 +25,8 @@ function getProvider() {
  */
 function MapView({ ref, label, isDark, padding, onReady, onBoundsChange, children }) {
   const mapRef = useRef(null);
-  const [isReady, setIsReady] = useState(false);
+  const colorScheme = isDark ? 'dark' : 'light';
+  const [readyColorScheme, setReadyColorScheme] = useState(null);
 
   useImperativeHandle(ref, () => ({
     fitCoordinates(coordinates, edgePadding) {
@@ -43,20 +44,20 @@ function MapView({ ref, label, isDark, padding, onReady, onBoundsChange, childre
   }
 
   function handleReady() {
-    setIsReady(true);
+    setReadyColorScheme(colorScheme);
     onReady();
   }
 
   return (
     <NativeMapView
       // Android reads the color scheme only when the map is created.
-      key={isDark ? 'dark' : 'light'}
+      key={colorScheme}
       ref={mapRef}
       aria-label={label}
       provider={getProvider()}
       initialRegion={LOWER_48_REGION}
-      userInterfaceStyle={isDark ? 'dark' : 'light'}
-      mapPadding={isReady ? { left: 0, right: 0, ...padding } : undefined}
+      userInterfaceStyle={colorScheme}
+      mapPadding={readyColorScheme === colorScheme ? { left: 0, right: 0, ...padding } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

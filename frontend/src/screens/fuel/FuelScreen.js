@@ -20,7 +20,7 @@ export function FuelScreen() {
   const mapRef = useRef(null);
   const { layout, hasSize, handleScreenLayout, handleTripBarLayout } = useMapLayout();
   const sheetPosition = useSharedValue(0);
-  const [selection, setSelection] = useState({ stationId: null, isOpen: false });
+  const [selection, setSelection] = useState({ station: null, isOpen: false });
 
   const location = useDeviceLocation();
   const originCity = useFuelTripStore((state) => state.originCity);
@@ -28,10 +28,11 @@ export function FuelScreen() {
   const searchQuery = useFuelSearch(location.position);
   const search = needsCity ? undefined : searchQuery.data;
   const { stations, scale, nowMs } = useRatedStations(searchQuery.isPlaceholderData ? undefined : search?.stations);
-  const selectedStation = stations.find((station) => station.id === selection.stationId);
+  // An open sheet follows new prices, and keeps its station if the truck has left it behind.
+  const selectedStation = stations.find((station) => station.id === selection.station?.id) ?? selection.station;
 
   function openStation(station) {
-    setSelection({ stationId: station.id, isOpen: true });
+    setSelection({ station, isOpen: true });
     mapRef.current.focusStation(station);
   }
 
@@ -58,7 +59,7 @@ export function FuelScreen() {
         search={search}
         position={location.position}
         stations={stations}
-        selectedId={selection.isOpen ? selection.stationId : null}
+        selectedId={selection.isOpen ? selection.station.id : null}
         nowMs={nowMs}
         onSelectStation={openStation}
       />

@@ -20,7 +20,7 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
  */
 export function useMapCamera(layout, overviewCoordinates, overviewKey) {
   const mapRef = useRef(null);
-  const boundsBeforeFocusRef = useRef(null);
+  const focusRef = useRef(null);
   // The map is created anew when the theme changes, so this counts rather than flags.
   const [readyCount, setReadyCount] = useState(0);
   const [bounds, setBounds] = useState(null);
@@ -35,9 +35,16 @@ export function useMapCamera(layout, overviewCoordinates, overviewKey) {
   }
 
   const showOverview = () => fitCoordinates(overviewCoordinates, OVERVIEW_MIN_SPAN_MILES, LABEL_PADDING);
-  const handleOverviewChange = useEffectEvent(showOverview);
+
+  function showStation(station) {
+    const freeHeight = layout.height - layout.padding.top - layout.padding.bottom;
+    const bottom = Math.max(0, Math.round(freeHeight - STATION_VIEW_HEIGHT));
+    fitCoordinates([station], STATION_SPAN_MILES, { ...LABEL_PADDING, bottom });
+  }
+
+  const refit = useEffectEvent(() => (focusRef.current ? showStation(focusRef.current.station) : showOverview()));
   useEffect(() => {
-    handleOverviewChange();
+    refit();
   }, [overviewKey, readyCount, layout]);
 
   return {
@@ -47,16 +54,16 @@ export function useMapCamera(layout, overviewCoordinates, overviewKey) {
     showCluster: (stations) => fitCoordinates(stations, CLUSTER_MIN_SPAN_MILES, LABEL_PADDING),
 
     focusStation(station) {
-      boundsBeforeFocusRef.current = bounds;
-      const freeHeight = layout.height - layout.padding.top - layout.padding.bottom;
-      const bottom = Math.max(0, Math.round(freeHeight - STATION_VIEW_HEIGHT));
-      fitCoordinates([station], STATION_SPAN_MILES, { ...LABEL_PADDING, bottom });
+      focusRef.current = { station, previousBounds: bounds };
+      showStation(station);
     },
 
     /** Undoes `focusStation`. */
     restoreView() {
-      if (!boundsBeforeFocusRef.current) return;
-      const { north, south, east, west } = boundsBeforeFocusRef.current;
+      const previousBounds = focusRef.current?.previousBounds;
+      focusRef.current = null;
+      if (!previousBounds) return;
+      const { north, south, east, west } = previousBounds;
       fitCoordinates(
         [
           { lat: south, lng: west },

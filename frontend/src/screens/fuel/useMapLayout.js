@@ -4,6 +4,9 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { sizes, spacing } from '../../theme';
 
 const SHEET_HEIGHT_SHARE = 0.46;
+/** On a small phone the sheet gives way, so that the map and its controls keep this much. */
+const MIN_MAP_HEIGHT = 345;
+const MIN_SHEET_HEIGHT = 160;
 
 /** The row with the legend and the locate button, above the sheet. */
 export const MAP_CONTROLS_HEIGHT = sizes.target + spacing.sm;
@@ -25,7 +28,8 @@ export function useMapLayout() {
   const [tripBarHeight, setTripBarHeight] = useState(insets.top + sizes.control + spacing.sm);
 
   const layout = useMemo(() => {
-    const sheetHeight = Math.round(size.height * SHEET_HEIGHT_SHARE);
+    const preferredHeight = Math.min(size.height * SHEET_HEIGHT_SHARE, size.height - MIN_MAP_HEIGHT);
+    const sheetHeight = Math.round(Math.max(MIN_SHEET_HEIGHT, preferredHeight));
     return { ...size, sheetHeight, padding: { top: tripBarHeight, bottom: sheetHeight + MAP_CONTROLS_HEIGHT } };
   }, [size, tripBarHeight]);
 

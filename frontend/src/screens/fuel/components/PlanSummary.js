@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, EmptyState, HeroCard, HeroPanel, Stat, StatRow } from '../../../components/ui';
+import { Banner, EmptyState, HeroCard, HeroChip, HeroPanel, Stat, StatRow } from '../../../components/ui';
 import { formatMiles } from '../../../utils/fuelRoutes';
 import { formatCents } from '../../../utils/money';
 
@@ -45,12 +45,12 @@ export function PlanSummary({ plan }) {
       <HeroCard
         label={t(hasSaving ? 'fuel.plan.saving' : 'fuel.plan.cost')}
         value={formatCents(hasSaving ? plan.savingsCents : plan.totalCents)}
+        trailing={<HeroChip icon="water-outline">{t('fuel.gallons', { gallons: plan.totalGallons })}</HeroChip>}
       >
         <HeroPanel>
           <StatRow onGradient>
             {hasSaving ? <Stat onGradient label={t('fuel.plan.youPay')} value={formatCents(plan.totalCents)} /> : null}
             <Stat onGradient label={t('fuel.plan.atAverage')} value={formatCents(plan.averageTotalCents)} />
-            <Stat onGradient label={t('fuel.plan.diesel')} value={t('fuel.gallons', { gallons: plan.totalGallons })} />
           </StatRow>
         </HeroPanel>
       </HeroCard>

@@ -62,7 +62,7 @@ function PlanStop({ stop, number, isCheapest }) {
           </Column>
         </Row>
         <Divider />
-        <Row justify="space-between" wrap>
+        <Row gap="xs" justify="space-between" wrap>
           <Text variant="secondary" color="text">
             <RichText
               i18nKey="fuel.plan.stopCost"

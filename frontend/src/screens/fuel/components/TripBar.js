@@ -42,7 +42,7 @@ export function TripBar({ routes = [], onLayout }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { originCity, destination } = useFuelTripStore();
-  const originName = originCity?.name ?? t('fuel.myLocation');
+  const originName = originCity?.name ?? t('fuel.route.here');
   const destinationName = destination ? formatCity(destination) : t('fuel.route.prompt');
 
   return (
@@ -95,7 +95,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.divider,
   },
   tripButton: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
-  origin: { flexShrink: 4 },
+  origin: { maxWidth: '38%', flexShrink: 0 },
   destination: { flexShrink: 1 },
   cardButton: { minWidth: sizes.control, justifyContent: 'center', paddingHorizontal: spacing.sm },
 }));
