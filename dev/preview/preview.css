@@ -26,6 +26,11 @@
 }
 
 /* A phone draws neither a focus outline on its inputs nor scrollbars. */
+/* A multiline field grows with its text, as it does on a phone. */
+.phone textarea {
+  field-sizing: content;
+}
+
 .phone :is(input, textarea):focus {
   outline: none;
 }

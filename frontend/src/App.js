@@ -17,6 +17,7 @@ import { removeStoredCache } from './services/queryCache';
 import { useDraftStore } from './stores/draftStore';
 import { usePreferencesStore } from './stores/preferencesStore';
 import { restoreSession, useSessionStore } from './stores/sessionStore';
+import { useSupportOutboxStore } from './stores/supportOutboxStore';
 import { useUploadStore } from './stores/uploadStore';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { fontFiles } from './theme/typography';
@@ -26,6 +27,7 @@ async function restoreState() {
   await Promise.allSettled([
     restoreSession(),
     usePreferencesStore.persist.rehydrate(),
+    useSupportOutboxStore.persist.rehydrate(),
     useUploadStore.persist.rehydrate(),
     useDraftStore.persist.rehydrate(),
   ]);

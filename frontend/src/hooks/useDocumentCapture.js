@@ -50,7 +50,7 @@ function useCaptureGuard() {
  * Returns `captureDocument(options)`, which resolves with the id of a queued or existing document, or
  * with null if the user cancels. It works offline, and the id stays the same after the upload.
  *
- * - `type`, `loadRef`: the tags. Without a `type`, the user chooses both.
+ * - `type`, `loadRef`: the tags. Without a `type`, the user chooses both, starting from `defaultType`.
  * - `source`: `scanner`, `photos` or `pdf`. Without it, the user chooses among `sources`.
  * - `allowsExisting`: also offers documents that are already saved.
  */
@@ -59,12 +59,12 @@ export function useDocumentCapture() {
   const account = useUploadAccount();
   const runCapture = useCaptureGuard();
 
-  async function captureDocument({ type, loadRef, source, sources = ALL_SOURCES, allowsExisting }) {
+  async function captureDocument({ type, defaultType, loadRef, source, sources = ALL_SOURCES, allowsExisting }) {
     const capture = await obtainFiles(source, { type, loadRef, sources, allowsExisting });
     if (!capture?.uris) return capture?.documentId ?? null;
 
     const isPdf = capture.mediaType === PDF_MEDIA_TYPE;
-    const tags = { type: type ?? (isPdf ? 'rate_confirmation' : 'bol'), loadRef: cleanLoadRef(loadRef) };
+    const tags = { type: type ?? defaultType ?? (isPdf ? 'rate_confirmation' : 'bol'), loadRef: cleanLoadRef(loadRef) };
     const uploadId = await createUpload({ account, ...capture, ...tags });
     if (isPdf && type) {
       await enqueueUpload(uploadId);

@@ -7,6 +7,7 @@ import { useAccountQuery } from '../hooks/useAccount';
 import { useSignOut } from '../hooks/useAuth';
 import { useBackgroundDraftSync } from '../hooks/useDraftSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useSupportOutboxSender } from '../hooks/useSupportOutbox';
 import { useUploadRunner } from '../hooks/useUploadRunner';
 import { useMailLanguageSync } from '../hooks/useProfile';
 import { AppNavigator } from './AppNavigator';
@@ -17,6 +18,7 @@ function SessionTasks() {
   useBackgroundDraftSync();
   useUploadRunner();
   useMailLanguageSync();
+  useSupportOutboxSender();
   return null;
 }
 

@@ -62,6 +62,13 @@ async fn load_owner_thread(demo: &Demo<'_>) -> anyhow::Result<()> {
         None,
     )
     .await?;
+    sqlx::query(
+        "UPDATE support_threads SET read_sequence = (SELECT max(sequence) FROM support_messages)
+         WHERE user_id = $1",
+    )
+    .bind(owner.user_id)
+    .execute(&demo.state.pool)
+    .await?;
     let answer = create_text("Here’s a better scan.");
     send_demo_message(
         demo,
