@@ -11,6 +11,8 @@ const TOPICS_EMBEDDED_IN_INVOICES = ['account', 'debtors', 'documents', 'payouts
 function invalidateTopic(queryClient, topic) {
   queryClient.invalidateQueries({ queryKey: [topic] });
   if (TOPICS_EMBEDDED_IN_INVOICES.includes(topic)) queryClient.invalidateQueries({ queryKey: ['invoices'] });
+  // The deductions preview has the fuel balance.
+  if (topic === 'fuelCards') queryClient.invalidateQueries({ queryKey: ['payouts', 'openBalances'] });
 }
 
 const subscribeToFocus = (onChange) => focusManager.subscribe(onChange);

@@ -216,7 +216,7 @@ fn format_number(field: &'static str, value: i64, width: usize) -> Result<String
 
 /// Transliterates to upper-case printable ASCII, then truncates or pads to `width`.
 fn format_text(text: &str, width: usize) -> String {
-    let ascii = deunicode::deunicode(text).to_ascii_uppercase();
+    let ascii = deunicode::deunicode(&text.replace(char::is_control, " ")).to_ascii_uppercase();
     let words: Vec<&str> = ascii
         .split(|character: char| !character.is_ascii_graphic())
         .filter(|word| !word.is_empty())

@@ -97,7 +97,7 @@ pub async fn list_invoice_payouts(
 }
 
 /// Newest first.
-pub(super) async fn list_carrier_payouts(
+pub async fn list_carrier_payouts(
     connection: &mut PgConnection,
     carrier_id: Uuid,
     page: &PageQuery,

@@ -143,21 +143,6 @@ pub(super) async fn post_cash_movement(
     ledger::post_transaction(connection, now, posting).await
 }
 
-/// The invoice detail and the funding summary embed payouts, so both topics are published.
-pub(crate) async fn publish_payout_change(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<()> {
-    publish_event(
-        connection,
-        Audience::CarrierOwner(carrier_id),
-        Topic::Payouts,
-    )
-    .await?;
-    publish_event(
-        connection,
-        Audience::CarrierOwner(carrier_id),
-        Topic::Invoices,
-    )
-    .await
+pub(crate) async fn publish_payout_change(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<()> {
+    publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Payouts).await
 }

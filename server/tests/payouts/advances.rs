@@ -1,43 +1,17 @@
 use jiff::civil::date;
+use milecairn::error::ApiResult;
 use milecairn::invoices::InvoiceStatus;
-use milecairn::ledger::{self, CarrierBalances, FuelMovement};
-use milecairn::payouts::{
-    self, HoldReason, Payout, PayoutKind, PayoutStatus, calculate_deductions,
-};
+use milecairn::ledger::CarrierBalances;
+use milecairn::payouts::{self, HoldReason, PayoutKind, PayoutStatus, calculate_deductions};
 use milecairn_testing::create_proptest_config;
-use milecairn_testing::fixtures::invoices::{InvoiceFixture, create_invoice_from};
+use milecairn_testing::fixtures::invoices::InvoiceFixture;
 use proptest::prelude::*;
 use serde_json::json;
-use uuid::Uuid;
 
 use crate::scenario::{ACTOR, Scenario, assert_refused};
 
-async fn post_fuel_purchase(scenario: &Scenario, amount_cents: i64) {
-    let carrier_id = scenario.carrier.id;
-    scenario
-        .commit(async |connection, now| {
-            ledger::post_fuel_movement(
-                connection,
-                now,
-                FuelMovement::Purchase,
-                carrier_id,
-                Uuid::now_v7(),
-                amount_cents,
-            )
-            .await
-        })
-        .await
-        .unwrap();
-}
-
-async fn create_fuel_paying_advance(scenario: &Scenario, amount_cents: i64) -> Payout {
-    let fixture = InvoiceFixture {
-        pays_fuel_balance: true,
-        ..scenario.create_fixture(InvoiceStatus::Approved, amount_cents)
-    };
-    scenario
-        .get_last_payout(create_invoice_from(&scenario.app, &scenario.carrier, fixture).await)
-        .await
+async fn buy_fuel(scenario: &Scenario, total_cents: i64) {
+    scenario.app.spend_on_card(&scenario.app.create_card(&scenario.carrier).await, total_cents).await;
 }
 
 #[tokio::test]
@@ -140,9 +114,10 @@ async fn a_charge_above_the_advance_pays_zero_at_once_and_carries_forward() {
 async fn the_fuel_balance_is_deducted_after_charges() {
     let scenario = Scenario::start().await;
     scenario.create_charge(15_000).await;
-    post_fuel_purchase(&scenario, 90_000).await;
+    buy_fuel(&scenario, 90_000).await;
+    let fixture = scenario.create_fixture(InvoiceStatus::InReview, 100_000);
 
-    let advance = create_fuel_paying_advance(&scenario, 100_000).await;
+    let advance = scenario.create_advance_from(InvoiceFixture { pays_fuel_balance: true, ..fixture }).await;
 
     let expected = json!([
         ["invoice_amount", 100_000],
@@ -151,16 +126,14 @@ async fn the_fuel_balance_is_deducted_after_charges() {
         ["fuel_balance", -82_000]
     ]);
     assert_eq!(scenario.get_statement_lines(&advance).await, expected);
-    assert_eq!(
-        scenario.get_as_owner("/payouts/deductions").await["fuelCents"],
-        8_000
-    );
+    assert_eq!(scenario.get_as_owner("/payouts/deductions").await["fuelCents"], 8_000);
+    scenario.assert_reconciled().await;
 }
 
 #[tokio::test]
 async fn the_fuel_balance_stays_unless_the_owner_chose_to_pay_it() {
     let scenario = Scenario::start().await;
-    post_fuel_purchase(&scenario, 90_000).await;
+    buy_fuel(&scenario, 90_000).await;
 
     assert_eq!(scenario.create_advance(100_000).await.amount_cents, 97_000);
 }
@@ -199,10 +172,7 @@ async fn a_repayment_above_the_open_charges_is_refused() {
     );
 }
 
-async fn record_repayment(
-    scenario: &Scenario,
-    amount_cents: i64,
-) -> milecairn::error::ApiResult<()> {
+async fn record_repayment(scenario: &Scenario, amount_cents: i64) -> ApiResult<()> {
     scenario
         .commit(async |connection, now| {
             payouts::record_charge_repayment(

@@ -13,7 +13,6 @@ use milecairn_testing::fixtures::carriers::create_bank_account;
 use milecairn_testing::fixtures::invoices::create_invoice_in_status;
 use milecairn_testing::fixtures::payouts::{pay_invoice, pay_payout};
 use sqlx::PgConnection;
-use uuid::Uuid;
 
 use crate::scenario::{ACTOR, Scenario, assert_refused};
 
@@ -47,14 +46,6 @@ async fn wait_until_blocked(scenario: &Scenario) {
     }
 }
 
-async fn approve_invoice(scenario: &Scenario, invoice_id: Uuid) -> ApiResult<()> {
-    scenario
-        .commit(async |connection, now| {
-            invoices::approve_invoice(connection, now, ACTOR, invoice_id).await
-        })
-        .await
-}
-
 async fn run_race_with_export<U>(scenario: &Scenario, second: impl Future<Output = U>) -> U {
     run_race(
         scenario,
@@ -75,10 +66,8 @@ async fn two_approvals_create_one_advance() {
         .create_invoice(InvoiceStatus::InReview, 200_000)
         .await;
 
-    let first = async |connection: &mut PgConnection, now| {
-        invoices::approve_invoice(connection, now, ACTOR, invoice_id).await
-    };
-    let result = run_race(&scenario, first, approve_invoice(&scenario, invoice_id)).await;
+    let first = async |connection: &mut PgConnection, now| invoices::approve_invoice(connection, now, ACTOR, invoice_id).await;
+    let result = run_race(&scenario, first, scenario.approve_invoice(invoice_id)).await;
 
     assert_eq!(result.unwrap_err().status, 409);
     assert_eq!(scenario.list_payouts(invoice_id).await.len(), 1);
@@ -95,12 +84,8 @@ async fn two_approvals_of_one_carrier_deduct_a_charge_once() {
         .create_invoice(InvoiceStatus::InReview, 100_000)
         .await;
 
-    let first = async |connection: &mut PgConnection, now| {
-        invoices::approve_invoice(connection, now, ACTOR, first_id).await
-    };
-    run_race(&scenario, first, approve_invoice(&scenario, second_id))
-        .await
-        .unwrap();
+    let first = async |connection: &mut PgConnection, now| invoices::approve_invoice(connection, now, ACTOR, first_id).await;
+    run_race(&scenario, first, scenario.approve_invoice(second_id)).await.unwrap();
 
     assert_eq!(
         scenario.get_last_payout(first_id).await.charges_cents,

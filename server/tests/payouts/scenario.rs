@@ -105,11 +105,18 @@ impl Scenario {
 
     /// Approves an invoice and returns its advance.
     pub async fn create_advance(&self, amount_cents: i64) -> Payout {
-        self.get_last_payout(
-            self.create_invoice(InvoiceStatus::Approved, amount_cents)
-                .await,
-        )
-        .await
+        self.create_advance_from(self.create_fixture(InvoiceStatus::InReview, amount_cents)).await
+    }
+
+    /// `fixture` must be in review.
+    pub async fn create_advance_from(&self, fixture: InvoiceFixture) -> Payout {
+        let invoice_id = create_invoice_from(&self.app, &self.carrier, fixture).await;
+        self.approve_invoice(invoice_id).await.unwrap();
+        self.get_last_payout(invoice_id).await
+    }
+
+    pub async fn approve_invoice(&self, invoice_id: Uuid) -> ApiResult<()> {
+        self.commit(async |connection, now| invoices::approve_invoice(connection, now, ACTOR, invoice_id).await).await
     }
 
     /// Returns the advance of a $2,000.00 invoice, paid through a settled ACH file.

@@ -4,6 +4,7 @@ use actix_web::{HttpResponse, get, post, web};
 use milecairn::audit::Actor;
 use milecairn::debtor_payments::{self, ShortfallDisposition};
 use milecairn::error::{ApiError, ApiResult};
+use milecairn::pagination::PageQuery;
 use milecairn::payouts::{self, PayoutMethod};
 use milecairn::state::AppState;
 use milecairn_testing::fixtures::payouts::{
@@ -12,9 +13,11 @@ use milecairn_testing::fixtures::payouts::{
 use serde::Deserialize;
 use uuid::Uuid;
 
+const LATEST_PAYOUT_COUNT: u16 = 4;
+
 pub fn configure_routes(config: &mut web::ServiceConfig) {
     config
-        .service(list_invoice_payouts)
+        .service(list_latest_payouts)
         .service(mark_payout_paid)
         .service(return_payout)
         .service(get_return_file)
@@ -40,13 +43,11 @@ struct DebtorPaymentRequest {
     shortfall_cents: u32,
 }
 
-#[get("/invoices/{id}/payouts")]
-async fn list_invoice_payouts(
-    state: web::Data<AppState>,
-    invoice_id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
-    let mut connection = state.pool.acquire().await?;
-    Ok(HttpResponse::Ok().json(payouts::list_invoice_payouts(&mut connection, *invoice_id).await?))
+#[get("/carriers/{id}/payouts")]
+async fn list_latest_payouts(state: web::Data<AppState>, carrier_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
+    let query = PageQuery { cursor: None, limit: Some(LATEST_PAYOUT_COUNT) };
+    let page = payouts::list_carrier_payouts(&mut *state.pool.acquire().await?, *carrier_id, &query).await?;
+    Ok(HttpResponse::Ok().json(page.items))
 }
 
 #[post("/payouts/{id}/pay")]

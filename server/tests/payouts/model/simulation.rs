@@ -1,17 +1,19 @@
 use milecairn::debtor_payments::ShortfallDisposition;
 use milecairn::error::ApiResult;
-use milecairn::invoices::{self, InvoiceStatus};
+use milecairn::invoices::InvoiceStatus;
 use milecairn::money::{Terms, calculate_fees};
 use milecairn::payouts::{Payout, PayoutMethod, PayoutStatus};
-use milecairn::{carriers, ledger};
+use milecairn::carriers;
+use milecairn::ledger::{self, CarrierBalances};
 use milecairn_testing::TestCarrier;
-use milecairn_testing::fixtures::invoices::{create_invoice, reject_for_signature};
+use milecairn_testing::fixtures::fuel_cards::TestCard;
+use milecairn_testing::fixtures::invoices::{InvoiceFixture, create_invoice, reject_for_signature};
 use rand::rngs::StdRng;
 use rand::seq::IndexedRandom;
 use rand::{RngExt, SeedableRng};
 use uuid::Uuid;
 
-use super::state::{Decision, Invoice, Model};
+use super::state::{Carrier, Decision, Invoice, Model};
 use crate::scenario::{ACTOR, Scenario, TERMS_WITH_RELEASE, create_return_entry};
 
 const TERMS: [Terms; 2] = [
@@ -39,10 +41,11 @@ pub enum Action {
     Pay,
     CloseShort,
     Bounce,
+    BuyFuel,
 }
 
 /// Each action with its weight.
-pub const ACTIONS: [(Action, u32); 13] = [
+pub const ACTIONS: [(Action, u32); 14] = [
     (Action::Submit, 8),
     (Action::Approve, 16),
     (Action::Reject, 1),
@@ -56,6 +59,7 @@ pub const ACTIONS: [(Action, u32); 13] = [
     (Action::Pay, 18),
     (Action::CloseShort, 4),
     (Action::Bounce, 7),
+    (Action::BuyFuel, 3),
 ];
 
 /// Whether the model accepted an action, and what the server answered.
@@ -67,6 +71,7 @@ pub struct Simulation {
     random: StdRng,
     model: Model,
     carriers: [TestCarrier; 2],
+    cards: [TestCard; 2],
     invoice_ids: Vec<Uuid>,
     file_ids: Vec<Uuid>,
     payment_ids: Vec<Uuid>,
@@ -75,11 +80,10 @@ pub struct Simulation {
 impl Simulation {
     pub async fn start(seed: u64) -> Self {
         let scenario = Scenario::start_with_release().await;
+        let carriers = [scenario.carrier.clone(), scenario.app.create_carrier().await];
         Self {
-            carriers: [
-                scenario.carrier.clone(),
-                scenario.app.create_carrier().await,
-            ],
+            cards: [scenario.app.create_card(&carriers[0]).await, scenario.app.create_card(&carriers[1]).await],
+            carriers,
             scenario,
             random: StdRng::seed_from_u64(seed),
             model: Model::default(),
@@ -102,6 +106,7 @@ impl Simulation {
         Some(match action {
             Action::Submit => self.submit_invoice(carrier_index).await,
             Action::ChangeAccount => self.change_account(carrier_index).await,
+            Action::BuyFuel => self.buy_fuel(carrier_index).await,
             Action::ToggleSuspension => self.toggle_suspension().await,
             Action::Approve | Action::Reject | Action::Pay | Action::CloseShort => {
                 let index = self.choose_index(self.invoice_ids.len())?;
@@ -170,14 +175,9 @@ impl Simulation {
             );
         }
         for (carrier, expected) in self.carriers.iter().zip(&self.model.carriers) {
-            let balances =
-                ledger::get_carrier_balances(&mut *self.scenario.app.acquire().await, carrier.id)
-                    .await;
-            assert_eq!(
-                balances.unwrap().charges_cents,
-                expected.charges_cents,
-                "seed {seed}"
-            );
+            let balances = ledger::get_carrier_balances(&mut *self.scenario.app.acquire().await, carrier.id).await;
+            let Carrier { charges_cents, fuel_cents, .. } = *expected;
+            assert_eq!(balances.unwrap(), CarrierBalances { charges_cents, fuel_cents }, "seed {seed}");
         }
         self.scenario.assert_reconciled().await;
     }
@@ -200,27 +200,20 @@ impl Simulation {
 
     async fn submit_invoice(&mut self, carrier_index: usize) -> Outcome {
         let amount_cents = self.random.random_range(100..10_000) * 50;
+        let pays_fuel_balance = self.random.random();
         let is_expected = !self.model.carriers[carrier_index].is_suspended;
         if is_expected {
             self.model.invoices.push(Invoice {
                 carrier_index,
                 decision: Decision::Undecided,
                 fees: calculate_fees(amount_cents, TERMS[carrier_index]),
+                pays_fuel_balance,
                 outstanding_cents: amount_cents,
             });
         }
-        let (app, fixture) = (
-            &self.scenario.app,
-            self.scenario
-                .create_fixture(InvoiceStatus::InReview, amount_cents),
-        );
-        let result = create_invoice(
-            &app.state,
-            app.now(),
-            self.carriers[carrier_index].to_owner(),
-            &fixture,
-        )
-        .await;
+        let (app, fixture) = (&self.scenario.app, self.scenario.create_fixture(InvoiceStatus::InReview, amount_cents));
+        let fixture = InvoiceFixture { pays_fuel_balance, ..fixture };
+        let result = create_invoice(&app.state, app.now(), self.carriers[carrier_index].to_owner(), &fixture).await;
         (is_expected, result.map(|id| self.invoice_ids.push(id)))
     }
 
@@ -228,14 +221,7 @@ impl Simulation {
         let (scenario, id) = (&self.scenario, self.invoice_ids[index]);
         let outstanding_cents = self.model.invoices[index].outstanding_cents;
         match action {
-            Action::Approve => (
-                self.model.approve_invoice(index),
-                scenario
-                    .commit(async |connection, now| {
-                        invoices::approve_invoice(connection, now, ACTOR, id).await
-                    })
-                    .await,
-            ),
+            Action::Approve => (self.model.approve_invoice(index), scenario.approve_invoice(id).await),
             Action::Reject => (
                 self.model.reject_invoice(index),
                 scenario
@@ -288,6 +274,13 @@ impl Simulation {
             is_expected,
             self.scenario.return_payout(payout.id, code).await,
         )
+    }
+
+    async fn buy_fuel(&mut self, carrier_index: usize) -> Outcome {
+        let total_cents = self.random.random_range(5_000..90_000);
+        self.model.carriers[carrier_index].fuel_cents += total_cents;
+        self.scenario.app.spend_on_card(&self.cards[carrier_index], total_cents).await;
+        (true, Ok(()))
     }
 
     async fn change_account(&mut self, carrier_index: usize) -> Outcome {

@@ -22,6 +22,7 @@ pub struct Carrier {
     pub is_account_unusable: bool,
     pub account_version: usize,
     pub charges_cents: i64,
+    pub fuel_cents: i64,
 }
 
 #[derive(Clone, Copy, PartialEq)]
@@ -35,6 +36,7 @@ pub struct Invoice {
     pub carrier_index: usize,
     pub decision: Decision,
     pub fees: Fees,
+    pub pays_fuel_balance: bool,
     pub outstanding_cents: i64,
 }
 
@@ -87,9 +89,13 @@ impl Model {
             return false;
         }
         invoice.decision = Decision::Approved;
-        let deducted_cents = carrier.charges_cents.min(invoice.fees.advance_cents);
-        carrier.charges_cents -= deducted_cents;
-        let amount_cents = invoice.fees.advance_cents - deducted_cents;
+        let mut amount_cents = invoice.fees.advance_cents;
+        let fuel_balance = invoice.pays_fuel_balance.then_some(&mut carrier.fuel_cents);
+        for balance_cents in [&mut carrier.charges_cents].into_iter().chain(fuel_balance) {
+            let deducted_cents = amount_cents.min(*balance_cents);
+            *balance_cents -= deducted_cents;
+            amount_cents -= deducted_cents;
+        }
         self.add_payout(invoice_index, true, amount_cents);
         true
     }
