@@ -260,6 +260,7 @@ CREATE TABLE ach_files (
 );
 
 CREATE INDEX ach_files_by_time ON ach_files (created_at, id);
+CREATE INDEX ach_files_exported ON ach_files (id) WHERE status = 'exported';
 
 CREATE SEQUENCE ach_trace_sequence MAXVALUE 9999999 CYCLE;
 

@@ -34,6 +34,9 @@ struct Arguments {
     /// Drop the database first
     #[arg(long)]
     reset: bool,
+    /// Leave a new database empty
+    #[arg(long)]
+    no_demo_data: bool,
 }
 
 /// The stand-ins that the controls operate.
@@ -68,7 +71,9 @@ async fn main() -> anyhow::Result<()> {
         create_settings(&public_url),
         dependencies,
     )?);
-    demo::load_demo_data(&state, &stand_ins).await?;
+    if !arguments.no_demo_data {
+        demo::load_demo_data(&state, &stand_ins).await?;
+    }
 
     let server_state = state.clone();
     let server = HttpServer::new(move || {

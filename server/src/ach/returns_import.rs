@@ -23,7 +23,7 @@ pub async fn import_returns(
     connection: &mut PgConnection,
     run: &mut ImportRun<'_>,
 ) -> ApiResult<()> {
-    let (text, _, _) = encoding_rs::WINDOWS_1252.decode(run.bytes());
+    let (text, _, _) = encoding_rs::UTF_8.decode(run.bytes());
     let batches = nacha::parse_file(&text).map_err(|error| {
         ApiError::unprocessable(
             "import_unreadable",

@@ -42,9 +42,10 @@ pub async fn record_payment(
     payment: &NewPayment<'_>,
 ) -> ApiResult<Uuid> {
     let reference = validate_payment(now, payment)?;
-    // Serializes the duplicate check, and keeps the debtor from being merged meanwhile.
+    // The advisory lock serializes the duplicate check, and the row lock excludes a merge.
     sqlx::query!(
-        "SELECT id FROM debtors WHERE id = $1 AND merged_into_id IS NULL FOR NO KEY UPDATE",
+        "SELECT id FROM debtors, pg_advisory_xact_lock(hashtext('debtor payment ' || $1::uuid))
+         WHERE id = $1 AND merged_into_id IS NULL FOR KEY SHARE OF debtors",
         payment.debtor_id
     )
     .fetch_optional(&mut *connection)

@@ -120,7 +120,8 @@ impl Record {
 /// may hold several whole records, as it does when a bank sends no line breaks.
 pub(super) fn split_records(text: &str) -> Result<Vec<Record>, ParseError> {
     let mut records = Vec::new();
-    for (line, line_number) in text.lines().zip(1..) {
+    let lines = text.lines().flat_map(|line| line.split('\r'));
+    for (line, line_number) in lines.zip(1..) {
         let content: Vec<char> = line.trim_end().chars().collect();
         let length = line.chars().count();
         if content.len() > RECORD_LENGTH && !length.is_multiple_of(RECORD_LENGTH) {

@@ -63,6 +63,7 @@ fn parse_accepts_each_way_that_banks_end_lines() {
     let text = write_return_file(&[RETURN]);
     let variants = [
         text.replace('\n', "\r\n"),
+        text.replace('\n', "\r"),
         text.replace('\n', ""),
         text.trim_end().to_owned(),
         text.lines()

@@ -2,11 +2,11 @@ use jiff::civil::date;
 use milecairn::error::ApiResult;
 use milecairn::invoices::InvoiceStatus;
 use milecairn::ledger::CarrierBalances;
-use milecairn::payouts::{self, HoldReason, PayoutKind, PayoutStatus, calculate_deductions};
+use milecairn::payouts::{self, Deductions, HoldReason, PayoutKind, PayoutStatus, calculate_deductions};
 use milecairn_testing::create_proptest_config;
 use milecairn_testing::fixtures::invoices::InvoiceFixture;
 use proptest::prelude::*;
-use serde_json::json;
+use serde_json::{Value, json};
 
 use crate::scenario::{ACTOR, Scenario, assert_refused};
 
@@ -225,6 +225,26 @@ async fn a_bank_change_holds_payouts_until_staff_verify_the_account() {
             .as_deref(),
         Some("0093")
     );
+}
+
+#[test]
+fn deductions_match_the_vectors_shared_with_the_app() {
+    let vectors: Vec<Value> = serde_json::from_str(include_str!("../../../test-vectors/deductions.json")).unwrap();
+
+    for vector in vectors {
+        let read_cents = |pointer| vector.pointer(pointer).unwrap().as_i64().unwrap();
+        let balances = CarrierBalances {
+            charges_cents: read_cents("/balances/chargesCents"),
+            fuel_cents: read_cents("/balances/fuelCents"),
+        };
+        let expected = Deductions {
+            charges_cents: read_cents("/expected/chargesCents"),
+            fuel_cents: read_cents("/expected/fuelCents"),
+            payout_cents: read_cents("/expected/payoutCents"),
+        };
+        let actual = calculate_deductions(read_cents("/advanceCents"), balances, vector["paysFuelBalance"] == true);
+        assert_eq!(actual, expected, "{vector}");
+    }
 }
 
 proptest! {

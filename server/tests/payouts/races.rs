@@ -293,3 +293,15 @@ async fn an_export_leaves_out_a_release_that_a_bounce_cancels() {
         PayoutStatus::Failed
     );
 }
+
+#[tokio::test]
+async fn two_entries_of_one_check_record_one_payment() {
+    let scenario = Scenario::start().await;
+    let payment = scenario.create_check("40117", 200_000);
+
+    let first = async |connection: &mut PgConnection, now| {
+        debtor_payments::record_payment(connection, now, ACTOR, &payment).await
+    };
+
+    assert_refused(run_race(&scenario, first, scenario.record_payment("40117", 200_000)).await, "payment_duplicate");
+}

@@ -243,18 +243,19 @@ impl Scenario {
         .unwrap();
     }
 
-    pub async fn record_payment(&self, reference: &str, amount_cents: i64) -> ApiResult<Uuid> {
-        let payment = NewPayment {
+    pub fn create_check<'a>(&self, reference: &'a str, amount_cents: i64) -> NewPayment<'a> {
+        NewPayment {
             debtor_id: self.debtor_id,
             method: PaymentMethod::Check,
             reference,
             received_on: ach::get_eastern_date(self.app.now()),
             amount_cents,
-        };
-        self.commit(async |connection, now| {
-            debtor_payments::record_payment(connection, now, ACTOR, &payment).await
-        })
-        .await
+        }
+    }
+
+    pub async fn record_payment(&self, reference: &str, amount_cents: i64) -> ApiResult<Uuid> {
+        let payment = self.create_check(reference, amount_cents);
+        self.commit(async |connection, now| debtor_payments::record_payment(connection, now, ACTOR, &payment).await).await
     }
 
     pub async fn allocate_payment(

@@ -6,6 +6,7 @@ mod fuel_cards;
 mod fuel_stations;
 mod invoices;
 mod loads;
+mod payouts;
 mod staff;
 mod support;
 
@@ -49,6 +50,7 @@ pub async fn load_demo_data(state: &AppState, stand_ins: &StandIns) -> anyhow::R
 async fn load_history(demo: &Demo<'_>) -> anyhow::Result<()> {
     staff::load_staff(demo).await?;
     debtors::load_debtors(demo).await?;
+    payouts::load_payouts(demo).await?;
     invoices::load_invoices(demo).await?;
     fuel_cards::load_fuel_cards(demo).await?;
     support::load_support_threads(demo).await?;
