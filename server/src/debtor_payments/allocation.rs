@@ -1,25 +1,18 @@
 //! Moves a payment's unapplied money to invoices, back to the debtor or to a carrier.
 
 use jiff::Timestamp;
-use jiff_sqlx::ToSqlx;
 use serde_json::json;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::closure::close_paid_receivable;
-use super::payment::{MAX_REFERENCE_LENGTH, lock_payment, post_for_payment};
+use super::allocation_targets::{apply_to_invoice, credit_carrier, refund_debtor};
+use super::payment::lock_payment;
 use super::receivable::lock_receivables;
-use super::{NewPayment, Payment, PaymentMethod, Receivable, get_receivable, record_payment};
+use super::{NewPayment, Payment, PaymentMethod, get_receivable, record_payment};
 use crate::ach::get_eastern_date;
 use crate::audit::{Actor, record_audit};
 use crate::error::{ApiError, ApiResult};
-use crate::ledger::{Account, Entry, TransactionKind};
 use crate::money::format_cents;
-use crate::payouts;
-use crate::typed_values::parse_line;
-
-/// The same-day ACH limit for one payment.
-const MAX_CREDIT_CENTS: i64 = 100_000_000;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
 #[sqlx(type_name = "allocation_kind", rename_all = "snake_case")]
@@ -43,14 +36,14 @@ pub enum Allocation<'a> {
 }
 
 impl Allocation<'_> {
-    fn get_amount_cents(&self) -> i64 {
+    pub(super) fn get_amount_cents(&self) -> i64 {
         let (Self::Invoice { amount_cents, .. }
         | Self::Refund { amount_cents, .. }
         | Self::Credit { amount_cents, .. }) = self;
         *amount_cents
     }
 
-    fn get_invoice_id(&self) -> Option<Uuid> {
+    pub(super) fn get_invoice_id(&self) -> Option<Uuid> {
         match self {
             Self::Invoice { invoice_id, .. } | Self::Credit { invoice_id, .. } => Some(*invoice_id),
             Self::Refund { .. } => None,
@@ -190,188 +183,4 @@ fn check_amounts(
         ));
     }
     Ok(total_cents)
-}
-
-async fn get_payable_receivable(
-    connection: &mut PgConnection,
-    payment: &Payment,
-    invoice_id: Uuid,
-) -> ApiResult<Receivable> {
-    let receivable = get_receivable(connection, invoice_id).await?;
-    if receivable.debtor_id != payment.debtor_id {
-        let message = format!(
-            "invoice {} is not billed to {}",
-            receivable.invoice_number, payment.debtor_name
-        );
-        return Err(ApiError::unprocessable("debtor_mismatch", message));
-    }
-    Ok(receivable)
-}
-
-async fn apply_to_invoice(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    actor: Actor,
-    payment: &Payment,
-    invoice_id: Uuid,
-    amount_cents: i64,
-) -> ApiResult<()> {
-    let receivable = get_payable_receivable(connection, payment, invoice_id).await?;
-    receivable.check_open()?;
-    if amount_cents > receivable.outstanding_cents {
-        let outstanding = format_cents(receivable.outstanding_cents);
-        let message = format!(
-            "invoice {} has only {outstanding} outstanding",
-            receivable.invoice_number
-        );
-        return Err(ApiError::unprocessable(
-            "allocation_exceeds_invoice",
-            message,
-        ));
-    }
-
-    insert_allocation(
-        connection,
-        now,
-        payment.id,
-        Allocation::Invoice {
-            invoice_id,
-            amount_cents,
-        },
-    )
-    .await?;
-    receivable.add_paid_cents(connection, amount_cents).await?;
-    let entries = [
-        Entry::debit(Account::UnappliedPayments, amount_cents),
-        Entry::credit(Account::DebtorReceivable, amount_cents),
-    ];
-    receivable
-        .post_entries(
-            connection,
-            now,
-            TransactionKind::PaymentApplication,
-            payment.id,
-            &entries,
-        )
-        .await?;
-    if amount_cents == receivable.outstanding_cents {
-        close_paid_receivable(connection, now, actor, invoice_id).await?;
-    }
-    Ok(())
-}
-
-async fn refund_debtor(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    payment: &Payment,
-    reference: &str,
-    amount_cents: i64,
-) -> ApiResult<()> {
-    let reference = &parse_line(reference, MAX_REFERENCE_LENGTH)
-        .map_err(|code| ApiError::invalid_field("reference", code))?;
-    insert_allocation(
-        connection,
-        now,
-        payment.id,
-        Allocation::Refund {
-            reference,
-            amount_cents,
-        },
-    )
-    .await?;
-    let entries = [
-        Entry::debit(Account::UnappliedPayments, amount_cents),
-        Entry::credit(Account::Cash, amount_cents),
-    ];
-    post_for_payment(
-        connection,
-        now,
-        TransactionKind::PaymentRefund,
-        payment.id,
-        &entries,
-    )
-    .await
-}
-
-async fn credit_carrier(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    actor: Actor,
-    payment: &Payment,
-    invoice_id: Uuid,
-    amount_cents: i64,
-) -> ApiResult<()> {
-    let receivable = get_payable_receivable(connection, payment, invoice_id).await?;
-    if receivable.outstanding_cents > 0 {
-        let message = format!(
-            "invoice {} is still open; apply the money to it first",
-            receivable.invoice_number
-        );
-        return Err(ApiError::conflict("invoice_open", message));
-    }
-    if amount_cents > MAX_CREDIT_CENTS {
-        let message = format!("a credit can be at most {}", format_cents(MAX_CREDIT_CENTS));
-        return Err(ApiError::unprocessable("credit_too_large", message));
-    }
-
-    insert_allocation(
-        connection,
-        now,
-        payment.id,
-        Allocation::Credit {
-            invoice_id,
-            amount_cents,
-        },
-    )
-    .await?;
-    let deductions = payouts::create_credit(
-        connection,
-        now,
-        actor,
-        receivable.get_owner(),
-        payment.id,
-        amount_cents,
-    )
-    .await?;
-    let entries = [
-        Entry::debit(Account::UnappliedPayments, amount_cents),
-        Entry::credit(Account::CarrierCharges, deductions.charges_cents),
-        Entry::credit(Account::PayoutsPayable, deductions.payout_cents),
-    ];
-    receivable
-        .post_entries(
-            connection,
-            now,
-            TransactionKind::PaymentCredit,
-            payment.id,
-            &entries,
-        )
-        .await
-}
-
-async fn insert_allocation(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    payment_id: Uuid,
-    allocation: Allocation<'_>,
-) -> ApiResult<()> {
-    let (kind, refund_reference) = match allocation {
-        Allocation::Invoice { .. } => (AllocationKind::Invoice, None),
-        Allocation::Refund { reference, .. } => (AllocationKind::Refund, Some(reference)),
-        Allocation::Credit { .. } => (AllocationKind::Credit, None),
-    };
-    sqlx::query!(
-        "INSERT INTO payment_allocations (id, payment_id, kind, invoice_id, amount_cents, refund_reference, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7)",
-        Uuid::now_v7(),
-        payment_id,
-        kind as AllocationKind,
-        allocation.get_invoice_id(),
-        allocation.get_amount_cents(),
-        refund_reference,
-        now.to_sqlx(),
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
 }

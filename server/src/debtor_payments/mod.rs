@@ -4,6 +4,7 @@
 
 mod aging;
 mod allocation;
+mod allocation_targets;
 mod closure;
 mod payment;
 mod queries;

@@ -10,7 +10,7 @@ use super::staff_actions::save_change;
 use crate::audit::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{Audience, Topic, publish_event};
-use crate::invoices;
+use crate::{debtor_payments, invoices};
 
 /// Moves everything of `source_id` to `target_id`, which keeps its grade, approval and billing address.
 pub async fn merge_debtors(
@@ -96,6 +96,7 @@ async fn move_references(
     target_id: Uuid,
 ) -> ApiResult<()> {
     invoices::reassign_debtor(connection, source_id, target_id).await?;
+    debtor_payments::reassign_debtor(connection, source_id, target_id).await?;
     sqlx::query!(
         "WITH moved_documents AS (UPDATE documents SET suggested_debtor_id = $2 WHERE suggested_debtor_id = $1),
               moved_checks AS (UPDATE credit_checks SET debtor_id = $2 WHERE debtor_id = $1),

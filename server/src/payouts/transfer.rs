@@ -143,6 +143,14 @@ pub(super) async fn post_cash_movement(
     ledger::post_transaction(connection, now, posting).await
 }
 
-pub(crate) async fn publish_payout_change(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<()> {
-    publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Payouts).await
+pub(crate) async fn publish_payout_change(
+    connection: &mut PgConnection,
+    carrier_id: Uuid,
+) -> ApiResult<()> {
+    publish_event(
+        connection,
+        Audience::CarrierOwner(carrier_id),
+        Topic::Payouts,
+    )
+    .await
 }

@@ -2,7 +2,9 @@ use jiff::civil::date;
 use milecairn::error::ApiResult;
 use milecairn::invoices::InvoiceStatus;
 use milecairn::ledger::CarrierBalances;
-use milecairn::payouts::{self, Deductions, HoldReason, PayoutKind, PayoutStatus, calculate_deductions};
+use milecairn::payouts::{
+    self, Deductions, HoldReason, PayoutKind, PayoutStatus, calculate_deductions,
+};
 use milecairn_testing::create_proptest_config;
 use milecairn_testing::fixtures::invoices::InvoiceFixture;
 use proptest::prelude::*;
@@ -11,7 +13,13 @@ use serde_json::{Value, json};
 use crate::scenario::{ACTOR, Scenario, assert_refused};
 
 async fn buy_fuel(scenario: &Scenario, total_cents: i64) {
-    scenario.app.spend_on_card(&scenario.app.create_card(&scenario.carrier).await, total_cents).await;
+    scenario
+        .app
+        .spend_on_card(
+            &scenario.app.create_card(&scenario.carrier).await,
+            total_cents,
+        )
+        .await;
 }
 
 #[tokio::test]
@@ -117,7 +125,12 @@ async fn the_fuel_balance_is_deducted_after_charges() {
     buy_fuel(&scenario, 90_000).await;
     let fixture = scenario.create_fixture(InvoiceStatus::InReview, 100_000);
 
-    let advance = scenario.create_advance_from(InvoiceFixture { pays_fuel_balance: true, ..fixture }).await;
+    let advance = scenario
+        .create_advance_from(InvoiceFixture {
+            pays_fuel_balance: true,
+            ..fixture
+        })
+        .await;
 
     let expected = json!([
         ["invoice_amount", 100_000],
@@ -126,7 +139,10 @@ async fn the_fuel_balance_is_deducted_after_charges() {
         ["fuel_balance", -82_000]
     ]);
     assert_eq!(scenario.get_statement_lines(&advance).await, expected);
-    assert_eq!(scenario.get_as_owner("/payouts/deductions").await["fuelCents"], 8_000);
+    assert_eq!(
+        scenario.get_as_owner("/payouts/deductions").await["fuelCents"],
+        8_000
+    );
     scenario.assert_reconciled().await;
 }
 
@@ -229,7 +245,8 @@ async fn a_bank_change_holds_payouts_until_staff_verify_the_account() {
 
 #[test]
 fn deductions_match_the_vectors_shared_with_the_app() {
-    let vectors: Vec<Value> = serde_json::from_str(include_str!("../../../test-vectors/deductions.json")).unwrap();
+    let vectors: Vec<Value> =
+        serde_json::from_str(include_str!("../../../test-vectors/deductions.json")).unwrap();
 
     for vector in vectors {
         let read_cents = |pointer| vector.pointer(pointer).unwrap().as_i64().unwrap();
@@ -242,7 +259,11 @@ fn deductions_match_the_vectors_shared_with_the_app() {
             fuel_cents: read_cents("/expected/fuelCents"),
             payout_cents: read_cents("/expected/payoutCents"),
         };
-        let actual = calculate_deductions(read_cents("/advanceCents"), balances, vector["paysFuelBalance"] == true);
+        let actual = calculate_deductions(
+            read_cents("/advanceCents"),
+            balances,
+            vector["paysFuelBalance"] == true,
+        );
         assert_eq!(actual, expected, "{vector}");
     }
 }

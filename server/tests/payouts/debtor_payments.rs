@@ -1,8 +1,12 @@
 use milecairn::debtor_payments::{self, Allocation};
+use milecairn::debtors::merge_debtors;
 use milecairn::invoices::InvoiceStatus::{Funded, PaidByDebtor};
 use milecairn::ledger::Account;
 use milecairn::payouts::PayoutStatus::{Paid, Pending};
-use milecairn_testing::fixtures::invoices::create_invoice_in_status;
+use milecairn_testing::fixtures::debtors::create_approved_debtor;
+use milecairn_testing::fixtures::invoices::{
+    InvoiceFixture, create_invoice_from, create_invoice_in_status,
+};
 use serde_json::json;
 use uuid::Uuid;
 
@@ -256,4 +260,39 @@ async fn the_same_check_is_recorded_again_only_after_it_bounced() {
     scenario.reverse_payment(payment_id).await.unwrap();
 
     scenario.record_payment("CK-40117", 200_000).await.unwrap();
+}
+
+#[tokio::test]
+async fn a_merged_debtors_payment_can_be_applied_to_the_surviving_debtors_invoice() {
+    let scenario = Scenario::start().await;
+    let merged_invoice_id = scenario.create_invoice(Funded, 100_000).await;
+    let payment_id = scenario.record_payment("40117", 300_000).await.unwrap();
+    let target_id = create_approved_debtor(&scenario.app).await.id;
+    let fixture = InvoiceFixture {
+        debtor_id: Some(target_id),
+        ..scenario.create_fixture(Funded, 200_000)
+    };
+    let target_invoice_id = create_invoice_from(&scenario.app, &scenario.carrier, fixture).await;
+
+    scenario
+        .commit(async |connection, now| {
+            merge_debtors(connection, now, ACTOR, scenario.debtor_id, target_id).await
+        })
+        .await
+        .unwrap();
+
+    let applications = [
+        build_application(merged_invoice_id, 100_000),
+        build_application(target_invoice_id, 200_000),
+    ];
+    scenario
+        .allocate_payment(payment_id, &applications)
+        .await
+        .unwrap();
+    assert_eq!(
+        scenario
+            .get_account_balance(Account::DebtorReceivable)
+            .await,
+        0
+    );
 }

@@ -66,7 +66,9 @@ async fn two_approvals_create_one_advance() {
         .create_invoice(InvoiceStatus::InReview, 200_000)
         .await;
 
-    let first = async |connection: &mut PgConnection, now| invoices::approve_invoice(connection, now, ACTOR, invoice_id).await;
+    let first = async |connection: &mut PgConnection, now| {
+        invoices::approve_invoice(connection, now, ACTOR, invoice_id).await
+    };
     let result = run_race(&scenario, first, scenario.approve_invoice(invoice_id)).await;
 
     assert_eq!(result.unwrap_err().status, 409);
@@ -84,8 +86,12 @@ async fn two_approvals_of_one_carrier_deduct_a_charge_once() {
         .create_invoice(InvoiceStatus::InReview, 100_000)
         .await;
 
-    let first = async |connection: &mut PgConnection, now| invoices::approve_invoice(connection, now, ACTOR, first_id).await;
-    run_race(&scenario, first, scenario.approve_invoice(second_id)).await.unwrap();
+    let first = async |connection: &mut PgConnection, now| {
+        invoices::approve_invoice(connection, now, ACTOR, first_id).await
+    };
+    run_race(&scenario, first, scenario.approve_invoice(second_id))
+        .await
+        .unwrap();
 
     assert_eq!(
         scenario.get_last_payout(first_id).await.charges_cents,
@@ -303,5 +309,8 @@ async fn two_entries_of_one_check_record_one_payment() {
         debtor_payments::record_payment(connection, now, ACTOR, &payment).await
     };
 
-    assert_refused(run_race(&scenario, first, scenario.record_payment("40117", 200_000)).await, "payment_duplicate");
+    assert_refused(
+        run_race(&scenario, first, scenario.record_payment("40117", 200_000)).await,
+        "payment_duplicate",
+    );
 }

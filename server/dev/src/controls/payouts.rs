@@ -44,9 +44,17 @@ struct DebtorPaymentRequest {
 }
 
 #[get("/carriers/{id}/payouts")]
-async fn list_latest_payouts(state: web::Data<AppState>, carrier_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
-    let query = PageQuery { cursor: None, limit: Some(LATEST_PAYOUT_COUNT) };
-    let page = payouts::list_carrier_payouts(&mut *state.pool.acquire().await?, *carrier_id, &query).await?;
+async fn list_latest_payouts(
+    state: web::Data<AppState>,
+    carrier_id: web::Path<Uuid>,
+) -> ApiResult<HttpResponse> {
+    let query = PageQuery {
+        cursor: None,
+        limit: Some(LATEST_PAYOUT_COUNT),
+    };
+    let page =
+        payouts::list_carrier_payouts(&mut *state.pool.acquire().await?, *carrier_id, &query)
+            .await?;
     Ok(HttpResponse::Ok().json(page.items))
 }
 

@@ -1,10 +1,10 @@
+use milecairn::carriers;
 use milecairn::debtor_payments::ShortfallDisposition;
 use milecairn::error::ApiResult;
 use milecairn::invoices::InvoiceStatus;
+use milecairn::ledger::{self, CarrierBalances};
 use milecairn::money::{Terms, calculate_fees};
 use milecairn::payouts::{Payout, PayoutMethod, PayoutStatus};
-use milecairn::carriers;
-use milecairn::ledger::{self, CarrierBalances};
 use milecairn_testing::TestCarrier;
 use milecairn_testing::fixtures::fuel_cards::TestCard;
 use milecairn_testing::fixtures::invoices::{InvoiceFixture, create_invoice, reject_for_signature};
@@ -80,9 +80,15 @@ pub struct Simulation {
 impl Simulation {
     pub async fn start(seed: u64) -> Self {
         let scenario = Scenario::start_with_release().await;
-        let carriers = [scenario.carrier.clone(), scenario.app.create_carrier().await];
+        let carriers = [
+            scenario.carrier.clone(),
+            scenario.app.create_carrier().await,
+        ];
         Self {
-            cards: [scenario.app.create_card(&carriers[0]).await, scenario.app.create_card(&carriers[1]).await],
+            cards: [
+                scenario.app.create_card(&carriers[0]).await,
+                scenario.app.create_card(&carriers[1]).await,
+            ],
             carriers,
             scenario,
             random: StdRng::seed_from_u64(seed),
@@ -175,9 +181,22 @@ impl Simulation {
             );
         }
         for (carrier, expected) in self.carriers.iter().zip(&self.model.carriers) {
-            let balances = ledger::get_carrier_balances(&mut *self.scenario.app.acquire().await, carrier.id).await;
-            let Carrier { charges_cents, fuel_cents, .. } = *expected;
-            assert_eq!(balances.unwrap(), CarrierBalances { charges_cents, fuel_cents }, "seed {seed}");
+            let balances =
+                ledger::get_carrier_balances(&mut *self.scenario.app.acquire().await, carrier.id)
+                    .await;
+            let Carrier {
+                charges_cents,
+                fuel_cents,
+                ..
+            } = *expected;
+            assert_eq!(
+                balances.unwrap(),
+                CarrierBalances {
+                    charges_cents,
+                    fuel_cents
+                },
+                "seed {seed}"
+            );
         }
         self.scenario.assert_reconciled().await;
     }
@@ -211,9 +230,22 @@ impl Simulation {
                 outstanding_cents: amount_cents,
             });
         }
-        let (app, fixture) = (&self.scenario.app, self.scenario.create_fixture(InvoiceStatus::InReview, amount_cents));
-        let fixture = InvoiceFixture { pays_fuel_balance, ..fixture };
-        let result = create_invoice(&app.state, app.now(), self.carriers[carrier_index].to_owner(), &fixture).await;
+        let (app, fixture) = (
+            &self.scenario.app,
+            self.scenario
+                .create_fixture(InvoiceStatus::InReview, amount_cents),
+        );
+        let fixture = InvoiceFixture {
+            pays_fuel_balance,
+            ..fixture
+        };
+        let result = create_invoice(
+            &app.state,
+            app.now(),
+            self.carriers[carrier_index].to_owner(),
+            &fixture,
+        )
+        .await;
         (is_expected, result.map(|id| self.invoice_ids.push(id)))
     }
 
@@ -221,7 +253,10 @@ impl Simulation {
         let (scenario, id) = (&self.scenario, self.invoice_ids[index]);
         let outstanding_cents = self.model.invoices[index].outstanding_cents;
         match action {
-            Action::Approve => (self.model.approve_invoice(index), scenario.approve_invoice(id).await),
+            Action::Approve => (
+                self.model.approve_invoice(index),
+                scenario.approve_invoice(id).await,
+            ),
             Action::Reject => (
                 self.model.reject_invoice(index),
                 scenario
@@ -279,7 +314,10 @@ impl Simulation {
     async fn buy_fuel(&mut self, carrier_index: usize) -> Outcome {
         let total_cents = self.random.random_range(5_000..90_000);
         self.model.carriers[carrier_index].fuel_cents += total_cents;
-        self.scenario.app.spend_on_card(&self.cards[carrier_index], total_cents).await;
+        self.scenario
+            .app
+            .spend_on_card(&self.cards[carrier_index], total_cents)
+            .await;
         (true, Ok(()))
     }
 

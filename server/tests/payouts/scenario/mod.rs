@@ -1,5 +1,7 @@
 //! One carrier, one debtor, and each staff action as a committed transaction.
 
+mod queries;
+
 use std::fmt::Debug;
 
 use jiff::Timestamp;
@@ -11,16 +13,14 @@ use milecairn::debtor_payments::{
 use milecairn::error::ApiResult;
 use milecairn::imports::{ImportKind, ImportReport};
 use milecairn::invoices::{self, InvoiceStatus};
-use milecairn::ledger::{self, Account};
 use milecairn::money::Terms;
-use milecairn::payouts::{self, Payout, PayoutStatus, TransferMethod};
-use milecairn::{bank_accounts, carriers, reconcile};
+use milecairn::payouts::{self, Payout, TransferMethod};
+use milecairn::{bank_accounts, carriers};
 use milecairn_testing::fixtures::carriers::create_bank_account;
 use milecairn_testing::fixtures::debtors::create_approved_debtor;
 use milecairn_testing::fixtures::invoices::{InvoiceFixture, create_invoice_from};
 use milecairn_testing::fixtures::payouts::{ReturnEntry, pay_invoice, write_return_file};
 use milecairn_testing::{TestApp, TestCarrier};
-use serde_json::Value;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -105,7 +105,8 @@ impl Scenario {
 
     /// Approves an invoice and returns its advance.
     pub async fn create_advance(&self, amount_cents: i64) -> Payout {
-        self.create_advance_from(self.create_fixture(InvoiceStatus::InReview, amount_cents)).await
+        self.create_advance_from(self.create_fixture(InvoiceStatus::InReview, amount_cents))
+            .await
     }
 
     /// `fixture` must be in review.
@@ -116,7 +117,10 @@ impl Scenario {
     }
 
     pub async fn approve_invoice(&self, invoice_id: Uuid) -> ApiResult<()> {
-        self.commit(async |connection, now| invoices::approve_invoice(connection, now, ACTOR, invoice_id).await).await
+        self.commit(async |connection, now| {
+            invoices::approve_invoice(connection, now, ACTOR, invoice_id).await
+        })
+        .await
     }
 
     /// Returns the advance of a $2,000.00 invoice, paid through a settled ACH file.
@@ -255,7 +259,10 @@ impl Scenario {
 
     pub async fn record_payment(&self, reference: &str, amount_cents: i64) -> ApiResult<Uuid> {
         let payment = self.create_check(reference, amount_cents);
-        self.commit(async |connection, now| debtor_payments::record_payment(connection, now, ACTOR, &payment).await).await
+        self.commit(async |connection, now| {
+            debtor_payments::record_payment(connection, now, ACTOR, &payment).await
+        })
+        .await
     }
 
     pub async fn allocate_payment(
@@ -318,92 +325,5 @@ impl Scenario {
             .await
         })
         .await
-    }
-
-    pub async fn list_payouts(&self, invoice_id: Uuid) -> Vec<Payout> {
-        payouts::list_invoice_payouts(&mut *self.app.acquire().await, invoice_id)
-            .await
-            .unwrap()
-    }
-
-    /// Returns the status and amount of each payout of the invoice, oldest first.
-    pub async fn list_payout_states(&self, invoice_id: Uuid) -> Vec<(PayoutStatus, i64)> {
-        self.list_payouts(invoice_id)
-            .await
-            .iter()
-            .map(|payout| (payout.status, payout.amount_cents))
-            .collect()
-    }
-
-    pub async fn get_last_payout(&self, invoice_id: Uuid) -> Payout {
-        self.list_payouts(invoice_id).await.pop().unwrap()
-    }
-
-    pub async fn reload_payout(&self, payout: &Payout) -> Payout {
-        payouts::get_payout(&mut *self.app.acquire().await, payout.id)
-            .await
-            .unwrap()
-    }
-
-    pub async fn get_invoice_status(&self, invoice_id: Uuid) -> InvoiceStatus {
-        invoices::fetch_invoice_record(&mut *self.app.acquire().await, invoice_id)
-            .await
-            .unwrap()
-            .status
-    }
-
-    pub async fn get_unapplied_cents(&self, payment_id: Uuid) -> i64 {
-        debtor_payments::get_payment(&mut *self.app.acquire().await, payment_id)
-            .await
-            .unwrap()
-            .unapplied_cents
-    }
-
-    /// A debit balance is positive.
-    pub async fn get_account_balance(&self, account: Account) -> i64 {
-        let balances = ledger::list_account_balances(&mut *self.app.acquire().await)
-            .await
-            .unwrap();
-        balances
-            .iter()
-            .find(|balance| balance.account == account)
-            .map_or(0, |balance| balance.balance_cents)
-    }
-
-    pub async fn get_as_owner(&self, path: &str) -> Value {
-        self.app
-            .get(&self.carrier.owner, path)
-            .await
-            .assert_success()
-            .clone()
-    }
-
-    /// Returns the kind and amount of each line of the payout's statement.
-    pub async fn get_statement_lines(&self, payout: &Payout) -> Value {
-        let statement = self.get_as_owner(&format!("/payouts/{}", payout.id)).await;
-        let lines = statement["lines"].as_array().unwrap();
-        lines
-            .iter()
-            .map(|line| serde_json::json!([line["kind"], line["amountCents"]]))
-            .collect()
-    }
-
-    pub async fn list_owner_mail_subjects(&self) -> Vec<String> {
-        self.app.run_jobs().await;
-        self.app
-            .mailer
-            .list_messages(&self.carrier.owner.email)
-            .into_iter()
-            .map(|sent| sent.subject)
-            .collect()
-    }
-
-    pub async fn assert_reconciled(&self) {
-        assert_eq!(
-            reconcile::find_discrepancies(&mut *self.app.acquire().await)
-                .await
-                .unwrap(),
-            []
-        );
     }
 }
