@@ -1,5 +1,4 @@
 import accounts from '../../dev/accounts.json';
-import { serverUrl } from './settings';
 
 /** The address of a demo account, by its `key` in dev/accounts.json. Tests only read these accounts' data. */
 export function getDemoEmail(key) {
@@ -7,7 +6,7 @@ export function getDemoEmail(key) {
 }
 
 /** A client of the server, for a test's set-up. Each call returns the parsed body and throws unless it is a 2xx. */
-export function createApi(request, token) {
+export function createApi(request, serverUrl, token) {
   async function send(method, path, options) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     const response = await request.fetch(`${serverUrl}${path}`, { method, headers, ...options });
@@ -19,6 +18,7 @@ export function createApi(request, token) {
   const createSession = (email) => send('POST', '/dev/sessions', { data: { email } });
 
   return {
+    serverUrl,
     send,
     get: (path, params) => send('GET', path, { params }),
     post: (path, data) => send('POST', path, { data }),
@@ -27,7 +27,7 @@ export function createApi(request, token) {
     delete: (path) => send('DELETE', path),
     createSession,
     /** A client that is signed in as `email`. */
-    signIn: async (email) => createApi(request, (await createSession(email)).token),
+    signIn: async (email) => createApi(request, serverUrl, (await createSession(email)).token),
     /** A carrier that no other test uses: `{ email, driverEmail, carrierId }`. Verified unless `status` says otherwise. */
     createCarrier: (options = {}) => send('POST', '/dev/fixtures/carrier', { data: options }),
     /** The newest one-time code in the mailbox of `email`. */

@@ -1,7 +1,6 @@
-import { serverUrl } from './settings';
-
 /** Drives the preview in `page`. */
 export function createAppDriver(page, api) {
+  const { serverUrl } = api;
   const callPreview = (name, ...args) =>
     page.evaluate(([method, methodArgs]) => window.preview[method](...methodArgs), [name, args]);
   const getButton = (name) => page.getByRole('button', { name, exact: true });

@@ -3,13 +3,14 @@ import { test as base, expect } from '@playwright/test';
 import { createApi } from './api';
 import { createAppDriver } from './app';
 import { captureScreen } from './screenshots';
+import { serverUrl } from './settings';
 import { createConsoleDriver } from './staffConsole';
 
 export { getDemoEmail } from './api';
 export { expect };
 
 export const test = base.extend({
-  api: ({ request }, provide) => provide(createApi(request)),
+  api: ({ request }, provide) => provide(createApi(request, serverUrl)),
 
   /** Drives the preview, and fails the test if the app throws. */
   app: async ({ page, api }, provide) => {

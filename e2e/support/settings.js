@@ -9,10 +9,10 @@ export const previewPort = process.env.E2E_PREVIEW_PORT ?? '8091';
 export const serverUrl = process.env.E2E_SERVER_URL ?? `http://127.0.0.1:${serverPort}`;
 export const previewUrl = process.env.E2E_PREVIEW_URL ?? `http://127.0.0.1:${previewPort}`;
 
-/** The dev database's address with `_e2e` after its name. The server drops and recreates it. */
-export function getDatabaseUrl() {
+/** The dev database's address with `_e2e` and `suffix` after its name. The server drops and recreates it. */
+export function getDatabaseUrl(suffix = '') {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost/milecairn_dev');
-  url.pathname += '_e2e';
+  url.pathname += `_e2e${suffix}`;
   return url.href;
 }
 

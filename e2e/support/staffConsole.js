@@ -3,7 +3,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { rootDirectory, serverUrl } from './settings';
+import { rootDirectory } from './settings';
 
 const VIEWPORT = { width: 1440, height: 900 };
 const COLOR_SCHEMES = ['light', 'dark'];
@@ -11,7 +11,7 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 /** Drives the staff console in a desk-sized window of its own, beside the app's. */
 export async function createConsoleDriver(browser, api) {
-  const context = await browser.newContext({ baseURL: serverUrl, viewport: VIEWPORT });
+  const context = await browser.newContext({ baseURL: api.serverUrl, viewport: VIEWPORT });
   const page = await context.newPage();
   const problems = [];
   page.on('pageerror', (error) => problems.push(error.stack));

@@ -1,0 +1,73 @@
+import { expect, getDemoEmail, test } from '../support/fixtures';
+import { createPayoutScenario } from '../support/payouts';
+
+async function captureStatement(app, capture, payout, state) {
+  await app.openScreen('Payouts');
+  await app.openScreen('PayoutDetail', { payoutId: payout.id });
+  await expect(app.getText('Payout total')).toBeVisible();
+  await capture(`payout-statement-${state}`);
+  await app.pressButton('Back');
+}
+
+test('payout history', async ({ app, capture }) => {
+  await app.signIn(getDemoEmail('owner'));
+  await app.openScreen('Payouts');
+  await expect(app.getText('Advance', { exact: true }).first()).toBeVisible();
+  await capture('payouts-list');
+
+  await app.setOffline(true);
+  await capture('payouts-offline');
+});
+
+test('payout history without data', async ({ api, app, capture }) => {
+  await app.signIn((await api.createCarrier()).email);
+  await app.stallRequests('/payouts');
+  await app.openScreen('Payouts');
+  await capture('payouts-loading');
+
+  await app.restoreRequests();
+  await app.failRequests('/payouts');
+  await app.restart();
+  await app.openScreen('Payouts');
+  await expect(app.getText('We couldn’t load this')).toBeVisible();
+  await capture('payouts-error');
+
+  await app.restoreRequests();
+  await app.pressButton('Retry');
+  await expect(app.getText('No payouts yet')).toBeVisible();
+  await capture('payouts-empty');
+});
+
+test('statements', async ({ api, app, capture }) => {
+  const scenario = await createPayoutScenario(api, { terms: { advanceRateBps: 9000, feeRateBps: 250 } });
+  await scenario.createShortPay(4000);
+  const release = await scenario.getLastPayout();
+  await scenario.createShortPay(30_000);
+  const advance = await scenario.createPayout('funded', { amountCents: 150_000 });
+  const debtor = await api.post('/dev/fixtures/debtor', {
+    name: 'Consolidated Great Plains Refrigerated Freight Brokerage Co.',
+  });
+  const largest = await scenario.createPayout('approved', { amountCents: 10_000_000, debtorId: debtor.id });
+  await app.signIn(scenario.email);
+
+  await captureStatement(app, capture, advance, 'paid');
+  await captureStatement(app, capture, release, 'release');
+  await captureStatement(app, capture, largest, 'scheduled');
+});
+
+test('returned and held payouts', async ({ api, app, capture }) => {
+  const scenario = await createPayoutScenario(api);
+  const returned = await scenario.createPayout('funded');
+  const held = await scenario.createPayout('approved', { amountCents: 320_000 });
+  await scenario.createShortPay(15_000, { amountCents: 165_000 });
+  await api.post(`/dev/payouts/${returned.id}/return`, { code: 'R02' });
+  await app.signIn(scenario.email);
+  await expect(app.getText('Your bank returned')).toBeVisible();
+  await capture('funding-payout-returned');
+
+  await app.openScreen('Payouts');
+  await expect(app.getText('Comes off your next advance')).toBeVisible();
+  await capture('payouts-returned');
+  await captureStatement(app, capture, returned, 'returned');
+  await captureStatement(app, capture, held, 'held');
+});
