@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { PayoutStatusBadge } from '../../components/PayoutStatusBadge';
+import { Banner, Card, HeroCard, Text } from '../../components/ui';
+import { PAYOUT_STATES } from '../../constants/payouts';
+import { ROUTES } from '../../constants/routes';
+import { useDates } from '../../hooks/useDates';
+import { formatCents } from '../../utils/money';
+import { getPayoutBlocker, getPayoutState } from '../../utils/payouts';
+
+function getDueKey(paymentDate, today) {
+  if (paymentDate === today) return 'dueToday';
+  return paymentDate < today ? 'late' : 'dueLater';
+}
+
+function PayoutAmount({ payout, state }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const isDue = state === 'pending' || state === 'inTransit';
+  const changedAt = payout.failedAt ?? payout.paidAt;
+  const label = t(payout.status === 'paid' ? 'payouts.statement.paidToYou' : 'payouts.statement.amount');
+  const value = formatCents(payout.amountCents);
+  const badge = <PayoutStatusBadge payout={payout} />;
+  const caption = t(`payouts.caption.${isDue ? getDueKey(payout.paymentDate, dates.today) : state}`, {
+    last4: payout.accountLast4,
+    date: dates.formatWeekday(payout.paymentDate),
+    time: changedAt && dates.formatDateTime(changedAt),
+  });
+
+  if (isDue || payout.status === 'paid') return <HeroCard label={label} value={value} caption={caption} trailing={badge} />;
+  return (
+    <Card title={label} trailing={badge}>
+      <Text variant="hero" color={['replaced', 'cancelled'].includes(state) ? 'textSecondary' : 'text'}>
+        {value}
+      </Text>
+      <Text variant="secondary">{caption}</Text>
+    </Card>
+  );
+}
+
+/** The amount, where it stands, and what happens next if it is held, returned or cancelled. */
+export function PayoutStatusSection({ payout }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const state = getPayoutState(payout);
+  const blocker = getPayoutBlocker(payout);
+  const returnReason =
+    payout.returnCode && t([`payouts.returnReason.${payout.returnCode}`, 'payouts.returnReason.other']);
+  const buildPayoutLink = (labelKey, payoutId) => ({
+    label: t(labelKey),
+    onPress: () => navigation.replace(ROUTES.PayoutDetail, { payoutId }),
+  });
+
+  return (
+    <>
+      <PayoutAmount payout={payout} state={state} />
+      {blocker ? (
+        <Banner {...PAYOUT_STATES[state]} title={returnReason ?? t('payouts.statement.heldTitle')}>
+          {t(`payouts.blocker.${blocker}`)}
+        </Banner>
+      ) : null}
+      {state === 'replaced' ? (
+        <Banner title={returnReason} action={buildPayoutLink('payouts.statement.openReplacement', payout.replacementPayoutId)}>
+          {t('payouts.statement.replaced')}
+        </Banner>
+      ) : null}
+      {state === 'cancelled' ? <Banner tone="neutral">{t('payouts.statement.cancelled')}</Banner> : null}
+      {payout.replacesPayoutId && payout.status !== 'failed' ? (
+        <Banner action={buildPayoutLink('payouts.statement.openReturned', payout.replacesPayoutId)}>
+          {t('payouts.statement.replaces')}
+        </Banner>
+      ) : null}
+    </>
+  );
+}
