@@ -28,7 +28,8 @@ function PayoutAmount({ payout, state }) {
     time: changedAt && dates.formatDateTime(changedAt),
   });
 
-  if (isDue || payout.status === 'paid') return <HeroCard label={label} value={value} caption={caption} trailing={badge} />;
+  if (isDue || payout.status === 'paid')
+    return <HeroCard label={label} value={value} caption={caption} trailing={badge} />;
   return (
     <Card title={label} trailing={badge}>
       <Text variant="hero" color={['replaced', 'cancelled'].includes(state) ? 'textSecondary' : 'text'}>
@@ -61,7 +62,10 @@ export function PayoutStatusSection({ payout }) {
         </Banner>
       ) : null}
       {state === 'replaced' ? (
-        <Banner title={returnReason} action={buildPayoutLink('payouts.statement.openReplacement', payout.replacementPayoutId)}>
+        <Banner
+          title={returnReason}
+          action={buildPayoutLink('payouts.statement.openReplacement', payout.replacementPayoutId)}
+        >
           {t('payouts.statement.replaced')}
         </Banner>
       ) : null}

@@ -10,7 +10,10 @@ export function StatementTable({ statement }) {
 
   function getLabel({ kind, charge }) {
     if (!charge) return t(`payouts.line.${kind}`, rates);
-    return t('payouts.line.charge', { reason: t(`payouts.chargeReason.${charge.reason}`), number: charge.invoiceNumber });
+    return t('payouts.line.charge', {
+      reason: t(`payouts.chargeReason.${charge.reason}`),
+      number: charge.invoiceNumber,
+    });
   }
 
   return (

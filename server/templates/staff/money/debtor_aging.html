@@ -37,7 +37,7 @@
               {{ ui::fact("Remainder", receivable.get_uncovered_cents()|dollars, "total") }}
             </dl>
             {% if receivable.get_uncovered_cents() > 0 %}
-              {{ ui::select(form, "disposition", "The remainder", [("", "Choose"), ("charge", "Charge it to the carrier's next advance"), ("write_off", "Write it off")]) }}
+              {{ ui::select(form, "disposition", "Who bears the remainder", [("", "Choose"), ("charge", "Charge it to the carrier's next advance"), ("write_off", "Write it off")]) }}
             {% else %}
               <input type="hidden" name="disposition" value="write_off">
             {% endif %}

@@ -30,8 +30,8 @@
 {% endmacro %}
 
 {% macro aging_stats(totals) %}
+{{ ui::stat("Outstanding", totals.get_total_cents()|dollars, "", "hero") }}
 <div class="grid">
-  {{ ui::stat("Outstanding", totals.get_total_cents()|dollars, "", "hero") }}
   {% for (label, amount_cents) in self::AGING_BUCKET_LABELS.iter().zip(totals.0.iter()) %}
     {{ ui::stat(label, amount_cents|dollars) }}
   {% endfor %}

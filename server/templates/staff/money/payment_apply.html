@@ -2,7 +2,7 @@
 {% call ui::card() %}
   <div class="row spread">
     <h2>Apply to invoices</h2>
-    {{ ui::search("Invoice or load number, open or closed", query) }}
+    {{ ui::search("Invoice or load number", query) }}
   </div>
   {% if receivables.items.is_empty() && query.is_empty() %}
     {{ ui::empty_state("receipt", "This debtor has no open invoice", "Refund the money, or search for the closed invoice it names and credit that carrier.") }}
