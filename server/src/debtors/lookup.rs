@@ -73,17 +73,3 @@ pub async fn find_matching_debtor(
         })
         .map(Debtor::from))
 }
-
-pub async fn find_shared_debtor_by_mc_number(
-    connection: &mut PgConnection,
-    mc_number: &str,
-) -> ApiResult<Option<Debtor>> {
-    let record = sqlx::query_as!(
-        DebtorRecord,
-        "SELECT * FROM debtors WHERE mc_number = $1 AND private_carrier_id IS NULL AND merged_into_id IS NULL",
-        mc_number,
-    )
-    .fetch_optional(connection)
-    .await?;
-    Ok(record.map(Debtor::from))
-}

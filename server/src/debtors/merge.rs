@@ -45,6 +45,15 @@ pub async fn merge_debtors(
         ));
     }
 
+    // Loads and credit files name a shared debtor by its numbers, so the target must be able to inherit them.
+    if source.private_carrier_id.is_none()
+        && target.has_conflicting_number(&source.mc_number, &source.dot_number)
+    {
+        return Err(ApiError::conflict(
+            "debtor_numbers_differ",
+            "the debtors have different MC or USDOT numbers; correct one first",
+        ));
+    }
     if list_carrier_ids(connection, source_id).await? != carrier_ids {
         return Err(ApiError::conflict(
             "merge_interrupted",

@@ -2,8 +2,10 @@
 
 mod creation;
 mod credit_checks;
+mod credit_file;
 mod credit_source;
 mod identity;
+mod import;
 mod lookup;
 mod merge;
 mod names;
@@ -17,7 +19,8 @@ pub use creation::{NewDebtor, create_private_debtor, create_shared_debtor};
 pub use credit_checks::{CreditCheck, run_credit_check};
 pub use credit_source::{CreditSource, DatabaseCreditSource};
 pub use identity::DebtorIdentity;
-pub use lookup::{find_matching_debtor, find_shared_debtor_by_mc_number, get_visible_debtor};
+pub use import::import_debtors;
+pub use lookup::{find_matching_debtor, get_visible_debtor};
 pub use merge::merge_debtors;
 pub use names::normalize_name;
 pub use rating::{CreditGrade, CreditReport, GradeBasis, Rating, calculate_rating};

@@ -105,6 +105,17 @@ impl DebtorRecord {
         self.state = identity.state;
     }
 
+    /// Whether one of these numbers differs from the debtor's own. An absent number differs from none.
+    pub(super) fn has_conflicting_number(
+        &self,
+        mc_number: &Option<String>,
+        dot_number: &Option<String>,
+    ) -> bool {
+        [(&self.mc_number, mc_number), (&self.dot_number, dot_number)]
+            .into_iter()
+            .any(|(own, other)| own.is_some() && other.is_some() && own != other)
+    }
+
     /// Rates the debtor anew with its last known payment history, and expires the cached result.
     pub(super) fn set_file_rating(&mut self, grade: CreditGrade, days_to_pay: Option<i32>) {
         if (self.file_grade, self.file_days_to_pay) == (grade, days_to_pay) {

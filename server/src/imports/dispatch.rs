@@ -75,23 +75,13 @@ async fn call_importer(
     kind: ImportKind,
     run: &mut ImportRun<'_>,
 ) -> ApiResult<()> {
-    let unavailable = || {
-        Err(ApiError::unprocessable(
-            "import_unavailable",
-            format!("{kind} has no importer"),
-        ))
-    };
     match kind {
         ImportKind::Stations => crate::fuel_stations::import_stations(connection, run).await,
-
-        ImportKind::Debtors => unavailable(),
-
+        ImportKind::Debtors => crate::debtors::import_debtors(connection, run).await,
         ImportKind::Loads => crate::loads::import_loads(connection, run).await,
-
         ImportKind::CardTransactions => {
             crate::fuel_cards::import_card_transactions(connection, run).await
         }
-
         ImportKind::AchReturns => crate::ach::import_returns(connection, run).await,
     }
 }

@@ -1,0 +1,9 @@
+mod creation;
+mod credit_checks;
+mod import;
+mod lookup;
+mod merge;
+mod rating;
+mod search;
+mod setup;
+mod staff_actions;
