@@ -1,4 +1,11 @@
-import { chooseFiles, chooseSample, denyCamera, getDocumentRow, interceptUploads, scanDocument } from '../support/documents';
+import {
+  chooseFiles,
+  chooseSample,
+  denyCamera,
+  getDocumentRow,
+  interceptUploads,
+  scanDocument,
+} from '../support/documents';
 import { expect, getDemoEmail, test } from '../support/fixtures';
 
 async function openNewCarrier(app, api, loads = []) {
@@ -10,7 +17,7 @@ async function openNewCarrier(app, api, loads = []) {
 }
 
 const LOADS = [
-  { loadRef: 'CW-77120', brokerName: 'Copperwick Freight' },
+  { loadRef: 'CW-77120', brokerName: 'Copperwick Freight', brokerMcNumber: '9038514' },
   { loadRef: 'LH-58213', documentTypes: ['rate_confirmation'] },
 ];
 
@@ -18,7 +25,6 @@ test('documents list', async ({ app, page, capture }) => {
   await app.signIn(getDemoEmail('owner'));
   await app.openScreen('Documents');
   await expect(getDocumentRow(page, 'Bill of lading').first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
   await capture('documents-list');
 
   await app.getField('Search by load, broker or type').fill('zzzz');
@@ -93,7 +99,11 @@ test('upload states', async ({ app, api, page, capture }) => {
   await openNewCarrier(app, api, LOADS.slice(0, 1));
   await app.pressButton('Import a photo or PDF');
   await app.pressButton(/^Choose a PDF/);
-  await chooseFiles(page, { name: 'rate con.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7 truncated') });
+  await chooseFiles(page, {
+    name: 'rate con.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7 truncated'),
+  });
   await app.pressButton('Save without a load');
   await expect(app.getText('The file is damaged')).toBeVisible();
 
@@ -120,7 +130,8 @@ test('upload states', async ({ app, api, page, capture }) => {
 });
 
 test('viewer', async ({ app, api, page, capture }) => {
-  await openNewCarrier(app, api, LOADS);
+  const { carrierId } = await openNewCarrier(app, api, LOADS);
+  await api.post('/dev/fixtures/invoice', { carrierId, documentTypes: [] });
   await getDocumentRow(page, 'Bill of lading').click();
   await expect(page.getByRole('img', { name: 'Page 1 of 1' })).toBeVisible();
   await capture('document-viewer-page');
@@ -134,4 +145,32 @@ test('viewer', async ({ app, api, page, capture }) => {
   await app.pressButton('Cancel');
   await app.pressButton('Retag');
   await capture('document-viewer-retag');
+
+  await app.pressButton('Close');
+  await app.pressButton('Attach');
+  await expect(app.getText('Your drafts')).toBeVisible();
+  await capture('document-viewer-attach');
+});
+
+test('invoice form pickers', async ({ app, api, page, capture }) => {
+  const { carrierId } = await openNewCarrier(app, api, LOADS);
+  await api.post('/dev/fixtures/invoice', { carrierId });
+  await app.openScreen('InvoiceForm');
+  await app.pressButton(/Choose a broker/);
+  await expect(app.getText('Your recent brokers')).toBeVisible();
+  await capture('debtor-picker-recent');
+
+  await app.getField('Broker name or MC number').fill('la');
+  await expect(app.getText('Larkspan Brokerage')).toBeVisible();
+  await capture('debtor-picker-search');
+
+  await app.pressButton(/Larkhollow Logistics/);
+  await app.pressButton(/bill of lading/i);
+  await expect(app.getText('Or use one you saved')).toBeVisible();
+  await capture('document-source-existing');
+
+  await app.pressButton(/^Scan with the camera/);
+  await chooseSample(page, 'Bill of lading');
+  await expect(app.getText('Check your scan')).toBeVisible();
+  await capture('tag-scan-check');
 });

@@ -54,7 +54,7 @@ function drawFallbackPage(name, { loadRef }) {
 
 /** Resolves with `{ uri, name }`. `extension` is `jpg` or `pdf`. */
 export async function createSample(name, extension) {
-  const sampleShipment = getShipment(name);
+  const sampleShipment = { ...getShipment(name), ...(name === 'lumper-receipt' && { lumperCents: 18_500 }) };
   const blob = await fetch(`${apiUrl}/dev/samples/${name}.${extension}?${new URLSearchParams(sampleShipment)}`).then(
     (response) => response.blob(),
     (error) => (extension === 'jpg' ? drawFallbackPage(name, sampleShipment) : Promise.reject(error)),

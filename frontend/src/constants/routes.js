@@ -22,7 +22,7 @@ export const ROUTES = {
   InvoiceDetail: 'InvoiceDetail', // { invoiceId }
 
   // Invoice form
-  InvoiceForm: 'InvoiceForm', // { invoiceId? | readyLoad? | prefill?: { debtorId, debtorName, loadRef, amountCents }, showsErrors? }
+  InvoiceForm: 'InvoiceForm', // { invoiceId?, documentId? | readyLoad? | prefill?: { debtorId, debtorName, loadRef, amountCents }, showsErrors? }
   InvoiceChoice: 'InvoiceChoice', // { invoiceId }
   BatchSubmit: 'BatchSubmit',
 

@@ -7,8 +7,8 @@ import { ROUTES } from '../constants/routes';
 import { captureFiles } from '../services/captureService';
 import { addPages, createUpload, enqueueUpload, waitUntilSaved } from '../services/uploadQueue';
 import { chooseDocumentSource } from '../stores/sourceSheetStore';
-import { cleanLoadRef } from '../utils/documentGroups';
 import { ApiError } from '../utils/errors';
+import { cleanLoadRef } from '../utils/loadChoices';
 import { useUploadAccount } from './useUploadQueue';
 
 const IMAGE_SOURCES = ['scanner', 'photos'];
@@ -77,7 +77,10 @@ export function useDocumentCapture() {
   return (options = {}) => runCapture(() => captureDocument(options));
 }
 
-/** Returns `capturePages({ source, replacesPages })` for an upload that is being edited. It resolves with whether it added any. */
+/**
+ * Returns `capturePages({ source, replacesPages })` for an upload that is being edited.
+ * It resolves with whether it added any.
+ */
 export function usePageCapture(uploadId) {
   const runCapture = useCaptureGuard();
 

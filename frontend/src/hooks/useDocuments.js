@@ -6,7 +6,9 @@ import { printDocument, shareDocument } from '../services/documentExport';
 import * as documentService from '../services/documentService';
 import { deleteUpload } from '../services/uploadQueue';
 import { findUpload, updateUpload } from '../stores/uploadStore';
-import { filterDocumentGroups, matchesLoad, mergeDocumentGroups, parseDocumentSearch } from '../utils/documentGroups';
+import { filterDocumentGroups, mergeDocumentGroups, parseDocumentSearch } from '../utils/documentGroups';
+import { matchesLoad, mergeLoadChoices } from '../utils/loadChoices';
+import { useAccount } from './useAccount';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery } from './usePagedQuery';
@@ -68,15 +70,10 @@ export function useDocumentGroups(searchText = '') {
   });
 
   const groups = useMemo(() => {
-    const serverGroups = query.data ?? [];
-    if (!isOnline) return filterDocumentGroups(mergeDocumentGroups(serverGroups, uploads), search);
-
-    const matchingUploads = filterDocumentGroups(mergeDocumentGroups([], uploads), search);
-    const matchingIds = matchingUploads.flatMap((group) => group.documents.map(({ id }) => id));
-    return mergeDocumentGroups(
-      serverGroups,
-      uploads.filter(({ id }) => matchingIds.includes(id)),
-    );
+    const allGroups = mergeDocumentGroups(query.data ?? [], uploads);
+    // The server has already filtered its own documents, by more fields than the phone knows.
+    const serverIds = isOnline ? (query.data ?? []).flatMap((group) => group.documents.map(({ id }) => id)) : [];
+    return filterDocumentGroups(allGroups, search, new Set(serverIds));
   }, [query.data, uploads, search, isOnline]);
 
   return { query, groups, isSearching: Boolean(search.q || search.type) };
@@ -115,18 +112,17 @@ export function useDocumentSuggestions(documentId, { enabled = true } = {}) {
 export function useLoadChoices(searchText = '') {
   const isOnline = useIsOnline();
   const uploads = useUploads();
+  const { carrier } = useAccount();
   const q = useDebouncedValue(isOnline ? searchText.trim() : '');
   const { data: serverLoads = [] } = useQuery({
     queryKey: ['documents', 'loads', q],
     queryFn: () => documentService.listLoadChoices(q),
+    enabled: Boolean(carrier),
     placeholderData: keepPreviousData,
     meta: { persist: !q },
   });
 
-  const savedUploads = uploads.filter(({ loadRef, uploadState }) => loadRef && uploadState !== 'editing');
-  // A group with no documents is dropped, so each load stands in as its own.
-  const serverGroups = serverLoads.map((load) => ({ ...load, documents: [{ id: load.loadRef }] }));
-  return mergeDocumentGroups(serverGroups, savedUploads).filter((load) => matchesLoad(load, searchText));
+  return mergeLoadChoices(serverLoads, uploads).filter((load) => matchesLoad(load, searchText));
 }
 
 export function useRetagDocument() {

@@ -6,6 +6,7 @@ import { Button, ListSkeleton, Logo, QueryFallback, Screen, TabHeader } from '..
 import { useAccountQuery } from '../hooks/useAccount';
 import { useSignOut } from '../hooks/useAuth';
 import { useBackgroundDraftSync } from '../hooks/useDraftSync';
+import { useLoadChoices } from '../hooks/useDocuments';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useSupportOutboxSender } from '../hooks/useSupportOutbox';
 import { useUploadRunner } from '../hooks/useUploadRunner';
@@ -19,6 +20,8 @@ function SessionTasks() {
   useUploadRunner();
   useMailLanguageSync();
   useSupportOutboxSender();
+  // Keeps the carrier's loads cached, so that a scan can be tagged at a dock with no signal.
+  useLoadChoices();
   return null;
 }
 

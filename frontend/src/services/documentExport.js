@@ -1,7 +1,7 @@
 // Shares and prints a document, whether the server has it or it is still an upload on the phone.
 import { getAdapters } from '../adapters/registry';
 import { PDF_MEDIA_TYPE } from '../constants/documents';
-import { downloadFile, printHtml, shareDownload, writeFile } from './fileService';
+import { downloadFile, printHtml, shareCopy, shareDownload, shareHtmlAsPdf } from './fileService';
 import { getStoredFileUri } from './uploadQueue';
 
 const EXTENSIONS = { [PDF_MEDIA_TYPE]: 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png', 'image/webp': 'webp' };
@@ -22,17 +22,11 @@ async function createPagesHtml(imageUris, mediaType) {
 }
 
 async function shareUpload(upload, baseName) {
-  const { fileSystem, printer, sharing } = getAdapters();
   const uris = await getStoredUris(upload);
-  const isSingleFile = uris.length === 1;
-  const sourceUri = isSingleFile ? uris[0] : await printer.createPdf(await createPagesHtml(uris, upload.mediaType));
-  const mimeType = isSingleFile ? upload.mediaType : PDF_MEDIA_TYPE;
-
-  // The recipient sees the name of the shared file, so a copy gets a meaningful one.
-  const fileName = getFileName(baseName, mimeType);
-  const namedUri = await writeFile(await fileSystem.readBytes(sourceUri), fileName);
-  if (!isSingleFile) await fileSystem.deleteTemporaryFile(sourceUri);
-  await sharing.shareFile(namedUri, { fileName, mimeType });
+  const { mediaType } = upload;
+  if (uris.length === 1) await shareCopy(uris[0], { fileName: getFileName(baseName, mediaType), mimeType: mediaType });
+  else
+    await shareHtmlAsPdf(await createPagesHtml(uris, mediaType), { fileName: getFileName(baseName, PDF_MEDIA_TYPE) });
 }
 
 /** `baseName` is the file name without its extension. */

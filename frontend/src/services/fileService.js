@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 
 import { getAdapters } from '../adapters/registry';
+import { PDF_MEDIA_TYPE } from '../constants/documents';
 import { client } from './client';
 
 const DOWNLOAD_TIMEOUT_MS = 180_000;
@@ -21,7 +22,7 @@ function decodeResponse(data, headers, status) {
 }
 
 /** Writes text or bytes to a temporary file and resolves with its URI. */
-export function writeFile(content, fileName) {
+function writeFile(content, fileName) {
   return getAdapters().fileSystem.writeTemporaryFile(sanitizeFileName(fileName), content);
 }
 
@@ -41,13 +42,20 @@ export async function shareDownload(apiPath, { fileName, mimeType, params }) {
   await getAdapters().sharing.shareFile(uri, { fileName, mimeType });
 }
 
-/** The printer names its PDF at random and iOS shares a file under its own name, so this shares a copy. */
+/** iOS shares a file under its own name, so this shares a copy named `fileName`. */
+export async function shareCopy(sourceUri, { fileName, mimeType }) {
+  const { fileSystem, sharing } = getAdapters();
+  await sharing.shareFile(await writeFile(await fileSystem.readBytes(sourceUri), fileName), { fileName, mimeType });
+}
+
 export async function shareHtmlAsPdf(html, { fileName }) {
-  const { fileSystem, printer, sharing } = getAdapters();
+  const { fileSystem, printer } = getAdapters();
   const printedUri = await printer.createPdf(html);
-  const uri = await writeFile(await fileSystem.readBytes(printedUri), fileName);
-  await fileSystem.deleteTemporaryFile(printedUri);
-  await sharing.shareFile(uri, { fileName, mimeType: 'application/pdf' });
+  try {
+    await shareCopy(printedUri, { fileName, mimeType: PDF_MEDIA_TYPE });
+  } finally {
+    await fileSystem.deleteTemporaryFile(printedUri);
+  }
 }
 
 /** `apiPath` must return a PDF. */

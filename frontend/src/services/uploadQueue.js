@@ -4,7 +4,14 @@ import { randomUUID } from 'expo-crypto';
 
 import { getAdapters } from '../adapters/registry';
 import { PDF_MEDIA_TYPE } from '../constants/documents';
-import { findUpload, insertUpload, removeUpload, updateUpload, useUploadStore } from '../stores/uploadStore';
+import {
+  findUpload,
+  getUploads,
+  insertUpload,
+  removeUpload,
+  updateUpload,
+  useUploadStore,
+} from '../stores/uploadStore';
 import { ApiError } from '../utils/errors';
 import { encodePage } from './pageEncoder';
 
@@ -92,6 +99,12 @@ export async function deleteUpload(uploadId) {
   const files = findUpload(uploadId)?.files ?? [];
   await removeUpload(uploadId);
   await deleteFiles(files);
+}
+
+/** For a deleted account, whose uploads nobody could reach again. */
+export async function deleteUserUploads(userId) {
+  const uploads = getUploads().filter((upload) => upload.userId === userId);
+  await Promise.all(uploads.map(({ id }) => deleteUpload(id)));
 }
 
 /** Resolves with true when the user saves the upload, and with false when they discard it. */

@@ -1,4 +1,5 @@
-import { DOCUMENT_TYPES, MAX_LOAD_REF_LENGTH, PDF_MEDIA_TYPE } from '../constants/documents';
+import { DOCUMENT_TYPES, PDF_MEDIA_TYPE } from '../constants/documents';
+import { matchesLoad } from './loadChoices';
 import { normalizeLoadRef } from './typedValues';
 
 const MIN_TYPE_SEARCH_LENGTH = 3;
@@ -48,17 +49,13 @@ export function parseDocumentSearch(text, getTypeNames) {
   return type ? { type } : { q: query };
 }
 
-/** Whether a load's reference, broker or cities contain `q`, ignoring case, spaces and punctuation. */
-export function matchesLoad({ loadRef, debtorName, origin, destination }, q) {
-  const needle = normalizeLoadRef(q);
-  return [loadRef, debtorName, origin, destination].some((text) => text && normalizeLoadRef(text).includes(needle));
-}
+/** The server's search, for what the phone holds. The documents of `matchedIds` always stay. */
+export function filterDocumentGroups(groups, { q, type }, matchedIds = new Set()) {
+  const isMatch = (document, group) =>
+    matchedIds.has(document.id) || ((!q || matchesLoad(group, q)) && (!type || document.type === type));
 
-/** The server's search, for what the phone holds. */
-export function filterDocumentGroups(groups, { q, type }) {
   return groups
-    .filter((group) => !q || matchesLoad(group, q))
-    .map((group) => ({ ...group, documents: group.documents.filter((document) => !type || document.type === type) }))
+    .map((group) => ({ ...group, documents: group.documents.filter((document) => isMatch(document, group)) }))
     .filter((group) => group.documents.length > 0);
 }
 
@@ -73,24 +70,6 @@ export function flattenDocumentGroups(groups) {
       isLast: index === group.documents.length - 1,
     })),
   ]);
-}
-
-/** "Omaha to Memphis" where the cities are known, and otherwise the broker or null. */
-export function getLoadTitle({ origin, destination, debtorName }, t) {
-  if (!origin || !destination) return debtorName ?? null;
-
-  const removeState = (place) => place.split(',')[0];
-  return t('documents.lane', { origin: removeState(origin), destination: removeState(destination) });
-}
-
-/** Returns a load reference that the server accepts, or null if `text` has no letter or digit. */
-export function cleanLoadRef(text) {
-  const loadRef = (text ?? '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .slice(0, MAX_LOAD_REF_LENGTH)
-    .trim();
-  return normalizeLoadRef(loadRef) ? loadRef : null;
 }
 
 /** Returns `{ document, group }` for each usable document of `type`: the load's own, then unattached ones. */

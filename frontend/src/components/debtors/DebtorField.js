@@ -40,7 +40,12 @@ function DebtorPicker({ initialText, onSelect }) {
   return (
     <>
       <OfflineBanner message={t('debtors.search.offline')} />
-      <SearchField label={t('debtors.search.label')} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label={t('debtors.search.label')}
+        placeholder={t('debtors.search.placeholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <DebtorResults
         query={query}
         title={hasSearchText ? undefined : t('debtors.search.recent')}

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDocumentGroups } from '../../hooks/useDocuments';
-import { getLoadTitle, listAttachableDocuments } from '../../utils/documentGroups';
+import { listAttachableDocuments } from '../../utils/documentGroups';
+import { getLoadTitle } from '../../utils/loadChoices';
 import { joinParts } from '../../utils/text';
 import { ListCard, SearchField, SectionHeader, Text } from '../ui';
 import { DocumentRow } from './DocumentRow';

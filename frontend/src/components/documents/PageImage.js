@@ -9,7 +9,7 @@ import { useStoredFileUri, useUpload } from '../../hooks/useUploadQueue';
 import { PaperPlaceholder } from './PaperPlaceholder';
 
 /** An image stored on the phone, turned by its `rotationDegrees`. It fills its parent. */
-export function StoredPage({ file, label = '', contentFit = 'contain' }) {
+export function StoredPage({ file, label = '', contentFit = 'contain', isZoomable = false }) {
   const uri = useStoredFileUri(file.fileName);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const isSideways = file.rotationDegrees % 180 !== 0;
@@ -21,10 +21,10 @@ export function StoredPage({ file, label = '', contentFit = 'contain' }) {
         <View style={[size, { transform: [{ rotate: `${file.rotationDegrees}deg` }] }]}>
           <Image
             source={uri}
-            alt={label}
+            accessibilityLabel={label}
             contentFit={contentFit}
             cachePolicy="none"
-            allowDownscaling={contentFit === 'cover'}
+            allowDownscaling={!isZoomable}
             style={styles.fill}
           />
         </View>
@@ -46,7 +46,7 @@ function ServerPage({ documentId, pageNumber, size, label = '', contentFit, rend
       {hasFailed ? null : (
         <Image
           source={source}
-          alt={label}
+          accessibilityLabel={label}
           contentFit={contentFit}
           contentPosition={size === 'thumbnail' ? 'top' : 'center'}
           allowDownscaling={size === 'thumbnail'}
@@ -77,7 +77,7 @@ export function DocumentPage({ documentId, pageNumber = 1, size, label, renderFa
   }
   const file = upload.mediaType === PDF_MEDIA_TYPE ? undefined : upload.files[pageNumber - 1];
   return file ? (
-    <StoredPage key={file.fileName} file={file} label={label} contentFit={contentFit} />
+    <StoredPage key={file.fileName} file={file} label={label} contentFit={contentFit} isZoomable={size === 'preview'} />
   ) : (
     <PaperPlaceholder />
   );

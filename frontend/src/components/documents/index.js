@@ -3,6 +3,5 @@ export { DocumentRow } from './DocumentRow';
 export { DocumentSourceSheet } from './DocumentSourceSheet';
 export { DocumentThumbnail } from './DocumentThumbnail';
 export { DocumentPage, StoredPage } from './PageImage';
-export { PaperPlaceholder } from './PaperPlaceholder';
 export { UnsentDocumentsCard } from './UnsentDocumentsCard';
 export { useDocumentStatus } from './useDocumentStatus';

@@ -6,7 +6,6 @@ import {
   Button,
   CardSegment,
   Column,
-  EmptyState,
   ErrorBanner,
   PagedList,
   Screen,
@@ -17,6 +16,7 @@ import {
 } from '../../components/ui';
 import { useCreditCheck, useCreditCheckHistory } from '../../hooks/useDebtors';
 import { radius, spacing } from '../../theme';
+import { CreditCheckIntro } from './CreditCheckIntro';
 import { CreditCheckRow } from './CreditCheckRow';
 import { CreditResultCard } from './CreditResultCard';
 import { CreditSearchResults } from './CreditSearchResults';
@@ -104,7 +104,14 @@ export function CreditCheckScreen({ route }) {
       scroll={isSearching}
       offlineMessage={t('debtors.check.offline')}
       header={<ScreenHeader title={t('debtors.check.title')} subtitle={t('debtors.check.subtitle')} />}
-      toolbar={<SearchField label={t('debtors.search.label')} value={searchText} onChangeText={changeSearchText} />}
+      toolbar={
+        <SearchField
+          label={t('debtors.search.label')}
+          placeholder={t('debtors.search.placeholder')}
+          value={searchText}
+          onChangeText={changeSearchText}
+        />
+      }
     >
       {isSearching ? (
         <CreditSearchResults searchText={searchText} onCheck={runCheck} />
@@ -114,15 +121,7 @@ export function CreditCheckScreen({ route }) {
           query={historyQuery}
           header={result}
           renderItem={renderCheck}
-          empty={
-            result ? null : (
-              <EmptyState
-                icon="shield-checkmark-outline"
-                title={t('debtors.check.emptyTitle')}
-                message={t('debtors.check.emptyMessage')}
-              />
-            )
-          }
+          empty={result ? null : <CreditCheckIntro />}
         />
       )}
     </Screen>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { DebtorRegistration } from '../../components/debtors';
-import { Banner, Card, Column, Divider, Stat, StatRow, Text } from '../../components/ui';
+import { DebtorRegistration, GradeBadge } from '../../components/debtors';
+import { Banner, Button, Card, Column, Divider, Row, Stat, StatRow, Text } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../utils/dates';
@@ -39,12 +39,23 @@ function GradeDetails({ check }) {
 function UnknownGradeNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const action = { label: t('debtors.result.openSupport'), onPress: () => navigation.navigate(ROUTES.Support) };
 
   return (
     <>
-      <Banner tone="neutral" icon="help-circle-outline" title={t('debtors.notEnoughData')} action={action} />
-      <Text variant="secondary">{t('debtors.result.reviewRequested')}</Text>
+      <Row align="flex-start">
+        <GradeBadge grade="unknown" size={56} />
+        <Column fill gap="xs">
+          <Text variant="bodyStrong">{t('debtors.notEnoughData')}</Text>
+          <Text variant="secondary">{t('debtors.result.reviewRequested')}</Text>
+        </Column>
+      </Row>
+      <Button
+        label={t('debtors.result.openSupport')}
+        icon="chatbubble-ellipses-outline"
+        variant="tonal"
+        size="small"
+        onPress={() => navigation.navigate(ROUTES.Support)}
+      />
     </>
   );
 }

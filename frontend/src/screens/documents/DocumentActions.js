@@ -4,84 +4,114 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { confirmDeletion } from '../../components/documents';
-import { Icon, Row, showErrorToast, showToast, Text, Touchable } from '../../components/ui';
+import { Icon, IconButton, Row, showErrorToast, showToast, Text, Touchable } from '../../components/ui';
+import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
 import { useDeleteDocument, usePrintDocument, useShareDocument } from '../../hooks/useDocuments';
 import { radius, sizes, spacing, useTheme } from '../../theme';
+import { AttachSheet } from './AttachSheet';
 import { RetagSheet } from './RetagSheet';
 
-function ActionButton({ icon, label, color = 'primary', loading = false, onPress }) {
+function useCanChange(document) {
+  const { user, isOwner } = useAccount();
+  return isOwner || document.uploadedBy === user.id;
+}
+
+function ActionButton({ icon, label, loading = false, onPress }) {
   const { colors } = useTheme();
 
   return (
     <Touchable disabled={loading} aria-busy={loading} onPress={onPress} style={styles.action}>
       {loading ? (
-        <ActivityIndicator color={colors[color]} aria-hidden style={styles.spinner} />
+        <ActivityIndicator color={colors.primary} aria-hidden style={styles.spinner} />
       ) : (
-        <Icon name={icon} size={24} color={color} />
+        <Icon name={icon} size={24} color="primary" />
       )}
-      <Text variant="captionStrong" color={color} align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="captionStrong" color="primary" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-/** Share and print, and for the owner or the uploader also retag and delete. */
-export function DocumentActions({ document }) {
+function RetagAction({ document }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <ActionButton icon="pricetag-outline" label={t('documents.viewer.retag')} onPress={() => setIsOpen(true)} />
+      <RetagSheet document={document} visible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+/** Opens the invoice that the document is on, or attaches it to one. */
+function InvoiceAction({ document: { id, invoiceId } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user, isOwner } = useAccount();
-  const [isRetagging, setIsRetagging] = useState(false);
-  const share = useShareDocument();
-  const print = usePrintDocument();
+  const [isOpen, setIsOpen] = useState(false);
+
+  if (invoiceId) {
+    const openInvoice = () => navigation.navigate(ROUTES.InvoiceDetail, { invoiceId }, { pop: true });
+    return <ActionButton icon="receipt-outline" label={t('documents.viewer.openInvoice')} onPress={openInvoice} />;
+  }
+  return (
+    <>
+      <ActionButton icon="attach-outline" label={t('documents.viewer.attach')} onPress={() => setIsOpen(true)} />
+      <AttachSheet documentId={id} visible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+/** Renders nothing for a driver who did not upload the document. */
+export function DeleteButton({ document }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const deletion = useDeleteDocument();
-  const canChange = isOwner || document.uploadedBy === user.id;
+  if (!useCanChange(document)) return null;
 
   async function deleteDocument() {
     if (document.isAttached) {
       showErrorToast({ code: 'document_attached' });
-      return;
+    } else if (await confirmDeletion(document)) {
+      // A deleted upload unmounts this component, and the callbacks of `mutate` would then not run.
+      deletion.mutateAsync(document.id).then(() => {
+        showToast(t('documents.deletion.done'));
+        navigation.goBack();
+      }, showErrorToast);
     }
-    if (!(await confirmDeletion(document))) return;
-    // A deleted upload unmounts this component, and the callbacks of `mutate` would then not run.
-    deletion.mutateAsync(document.id).then(() => {
-      showToast(t('documents.deletion.done'));
-      navigation.goBack();
-    }, showErrorToast);
   }
 
   return (
+    <IconButton
+      icon="trash-outline"
+      label={t('common.delete')}
+      color="error"
+      disabled={deletion.isPending}
+      onPress={deleteDocument}
+    />
+  );
+}
+
+/** `isInDraftFlow` leaves out the invoice action while an invoice form is open beneath the viewer. */
+export function DocumentActions({ document, isInDraftFlow }) {
+  const { t } = useTranslation();
+  const { isOwner } = useAccount();
+  const canChange = useCanChange(document);
+  const share = useShareDocument();
+  const print = usePrintDocument();
+  const getExportProps = (mutation) => ({
+    loading: mutation.isPending,
+    onPress: () => mutation.mutate(document, { onError: showErrorToast }),
+  });
+
+  return (
     <Row gap="xs" align="stretch">
-      <ActionButton
-        icon="share-outline"
-        label={t('common.share')}
-        loading={share.isPending}
-        onPress={() => share.mutate(document, { onError: showErrorToast })}
-      />
-      <ActionButton
-        icon="print-outline"
-        label={t('documents.viewer.print')}
-        loading={print.isPending}
-        onPress={() => print.mutate(document, { onError: showErrorToast })}
-      />
-      {canChange ? (
-        <>
-          <ActionButton
-            icon="pricetag-outline"
-            label={t('documents.viewer.retag')}
-            onPress={() => setIsRetagging(true)}
-          />
-          <ActionButton
-            icon="trash-outline"
-            label={t('common.delete')}
-            color="error"
-            loading={deletion.isPending}
-            onPress={deleteDocument}
-          />
-          <RetagSheet document={document} visible={isRetagging} onClose={() => setIsRetagging(false)} />
-        </>
-      ) : null}
+      <ActionButton icon="share-outline" label={t('common.share')} {...getExportProps(share)} />
+      <ActionButton icon="print-outline" label={t('documents.viewer.print')} {...getExportProps(print)} />
+      {canChange ? <RetagAction document={document} /> : null}
+      {isOwner && !isInDraftFlow && !document.refusalCode ? <InvoiceAction document={document} /> : null}
     </Row>
   );
 }

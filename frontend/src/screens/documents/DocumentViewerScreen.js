@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useDocumentStatus } from '../../components/documents';
 import { Banner, Column, QueryFallback, Screen, ScreenHeader, Skeleton } from '../../components/ui';
 import { UPLOAD_STATE_BADGES } from '../../constants/documents';
+import { ROUTES } from '../../constants/routes';
 import { useDates } from '../../hooks/useDates';
 import { useDocument } from '../../hooks/useDocuments';
 import { retryUpload } from '../../services/uploadQueue';
 import { radius, spacing } from '../../theme';
 import { joinParts } from '../../utils/text';
-import { DocumentActions } from './DocumentActions';
+import { DeleteButton, DocumentActions } from './DocumentActions';
 import { PageViewer } from './PageViewer';
 
 function UploadBanner({ document }) {
@@ -28,7 +29,7 @@ function UploadBanner({ document }) {
   );
 }
 
-export function DocumentViewerScreen({ route }) {
+export function DocumentViewerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDay } = useDates();
   const query = useDocument(route.params.documentId);
@@ -42,6 +43,7 @@ export function DocumentViewerScreen({ route }) {
     );
   }
 
+  const isInDraftFlow = navigation.getState().routes.some(({ name }) => name === ROUTES.InvoiceForm);
   const loadName = document.loadRef
     ? t('documents.load.title', { loadRef: document.loadRef })
     : t('documents.load.none');
@@ -53,9 +55,10 @@ export function DocumentViewerScreen({ route }) {
         <ScreenHeader
           title={t(`documents.types.${document.type}`)}
           subtitle={joinParts(loadName, formatDay(document.createdAt))}
+          actions={<DeleteButton document={document} />}
         />
       }
-      footer={<DocumentActions document={document} />}
+      footer={<DocumentActions document={document} isInDraftFlow={isInDraftFlow} />}
     >
       <Column fill gap="md" style={styles.content}>
         {document.uploadState === 'done' ? null : <UploadBanner document={document} />}

@@ -7,6 +7,7 @@ import {
   Button,
   CardSegment,
   EmptyState,
+  ErrorBanner,
   IconButton,
   PagedList,
   Row,
@@ -20,7 +21,8 @@ import { useDocumentCapture } from '../../hooks/useDocumentCapture';
 import { useDocumentGroups } from '../../hooks/useDocuments';
 import { useOrphanedUploads } from '../../hooks/useUploadQueue';
 import { spacing } from '../../theme';
-import { flattenDocumentGroups, getLoadTitle } from '../../utils/documentGroups';
+import { flattenDocumentGroups } from '../../utils/documentGroups';
+import { getLoadTitle } from '../../utils/loadChoices';
 
 const IMPORT_SOURCES = ['photos', 'pdf'];
 
@@ -74,6 +76,15 @@ export function DocumentsScreen({ navigation }) {
     );
   }
 
+  // With uploads to list, the list's own error state does not show.
+  const listError = query.isLoadingError && items.length > 0 ? query.error : null;
+  const header = (listError || hasOrphanedUploads) && (
+    <>
+      <ErrorBanner error={listError} action={{ label: t('common.retry'), onPress: () => query.refetch() }} />
+      <UnsentDocumentsCard />
+    </>
+  );
+
   const emptyState = isSearching ? (
     <EmptyState
       icon="search-outline"
@@ -116,7 +127,7 @@ export function DocumentsScreen({ navigation }) {
       <PagedList
         query={query}
         items={items}
-        header={hasOrphanedUploads ? <UnsentDocumentsCard /> : null}
+        header={header}
         empty={emptyState}
         getItemType={(item) => (item.group ? 'heading' : 'document')}
         renderItem={renderItem}

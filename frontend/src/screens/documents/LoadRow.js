@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RadioRow, Text } from '../../components/ui';
-import { getLoadTitle } from '../../utils/documentGroups';
-
-function getMissingType({ hasBol, hasRateConfirmation, documents = [] }) {
-  const isQueued = (type) => documents.some((document) => document.type === type);
-  if (hasBol === false && !isQueued('bol')) return 'bol';
-  return hasRateConfirmation === false && !isQueued('rate_confirmation') ? 'rate_confirmation' : null;
-}
+import { getLoadTitle, getMissingType } from '../../utils/loadChoices';
 
 /** A load to choose, with the paper that it still needs or else its broker. */
 export function LoadRow({ load, ...props }) {

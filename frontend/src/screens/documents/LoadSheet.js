@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, RadioRow, SearchField, Sheet } from '../../components/ui';
 import { MAX_LOAD_REF_LENGTH } from '../../constants/documents';
 import { useLoadChoices } from '../../hooks/useDocuments';
-import { cleanLoadRef } from '../../utils/documentGroups';
-import { normalizeLoadRef } from '../../utils/typedValues';
+import { cleanLoadRef, isSameLoad } from '../../utils/loadChoices';
 import { LoadRow } from './LoadRow';
 
 function LoadSearch({ loadRef, onSelect }) {
@@ -13,7 +12,7 @@ function LoadSearch({ loadRef, onSelect }) {
   const [searchText, setSearchText] = useState('');
   const loads = useLoadChoices(searchText);
   const typedRef = cleanLoadRef(searchText);
-  const isNewLoad = typedRef && !loads.some(({ key }) => key === normalizeLoadRef(typedRef));
+  const isNewLoad = typedRef && !loads.some((load) => isSameLoad(load.loadRef, typedRef));
 
   return (
     <>
@@ -36,9 +35,9 @@ function LoadSearch({ loadRef, onSelect }) {
       <ListCard role="radiogroup" aria-label={t('documents.tags.load')} dividerInset={0}>
         {loads.map((load) => (
           <LoadRow
-            key={load.key}
+            key={load.loadRef}
             load={load}
-            selected={load.key === normalizeLoadRef(loadRef ?? '')}
+            selected={isSameLoad(load.loadRef, loadRef)}
             onPress={() => onSelect(load.loadRef)}
           />
         ))}

@@ -6,25 +6,15 @@ import { Card, Chip, ChipRow, Column, Divider, Icon, ListRow, SectionHeader } fr
 import { DOCUMENT_TYPES } from '../../constants/documents';
 import { useLoadChoices } from '../../hooks/useDocuments';
 import { spacing } from '../../theme';
-import { normalizeLoadRef } from '../../utils/typedValues';
+import { isSameLoad, listSuggestedLoads } from '../../utils/loadChoices';
 import { LoadRow } from './LoadRow';
 import { LoadSheet } from './LoadSheet';
-
-const RECENT_LOAD_COUNT = 2;
-
-/** The newest loads, preceded by the selected one if it is not among them. */
-function listShownLoads(loads, loadRef) {
-  const recentLoads = loads.slice(0, RECENT_LOAD_COUNT);
-  const key = normalizeLoadRef(loadRef ?? '');
-  if (!loadRef || recentLoads.some((load) => load.key === key)) return recentLoads;
-  return [loads.find((load) => load.key === key) ?? { key, loadRef }, ...recentLoads];
-}
 
 /** The type and load of a document. `onChange` receives `{ type }` or `{ loadRef }`. */
 export function TagFields({ tags: { type, loadRef }, onChange }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const loads = listShownLoads(useLoadChoices(), loadRef);
+  const loads = listSuggestedLoads(useLoadChoices(), loadRef);
 
   return (
     <>
@@ -46,10 +36,10 @@ export function TagFields({ tags: { type, loadRef }, onChange }) {
         <SectionHeader title={t('documents.tags.load')} style={styles.heading} />
         <Card padded={false}>
           {loads.map((load) => (
-            <Column key={load.key}>
+            <Column key={load.loadRef}>
               <LoadRow
                 load={load}
-                selected={load.key === normalizeLoadRef(loadRef ?? '')}
+                selected={isSameLoad(load.loadRef, loadRef)}
                 onPress={() => onChange({ loadRef: load.loadRef })}
               />
               <Divider />

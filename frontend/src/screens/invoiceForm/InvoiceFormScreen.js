@@ -14,7 +14,7 @@ import { DraftGate } from './DraftGate';
 import { FeePreview } from './FeePreview';
 import { FormNotices } from './FormNotices';
 import { PapersSection } from './PapersSection';
-import { detachDocument, useAttachDocument } from './useAttachDocument';
+import { detachDocument, useAttachDocument, useInitialDocument } from './useAttachDocument';
 import { useDraftExits } from './useDraftExits';
 import { useFilledValues } from './useFilledValues';
 
@@ -36,6 +36,7 @@ function InvoiceForm({ draft, title, params }) {
   const { values, documents, suggestions, isReading, isNumbering } = useFilledValues(draft, params);
   const { debtor, blockers } = useDraftChecks({ values, documents, invoice: draft.invoice });
   const attachDocument = useAttachDocument(values, draft.saveValues);
+  useInitialDocument(params.documentId, draft.values, draft.saveValues);
   const { keepDraft, deleteDraft, isDeleting } = useDraftExits(draft);
   const amountCents = getAmountCents(values);
 

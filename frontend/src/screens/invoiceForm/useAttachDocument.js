@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useDocumentCapture } from '../../hooks/useDocumentCapture';
 import { clearRateConfirmationValues } from '../../utils/draftSuggestions';
@@ -8,6 +8,18 @@ import { applyChanges } from '../../utils/draftValues';
 export function detachDocument(values, document) {
   const remainingValues = document.type === 'rate_confirmation' ? clearRateConfirmationValues(values) : values;
   return applyChanges(remainingValues, { documentIds: values.documentIds.filter((id) => id !== document.id) });
+}
+
+function addDocument(values, documentId) {
+  return applyChanges(values, { documentIds: [...new Set([...values.documentIds, documentId])] });
+}
+
+/** Attaches the document that the form was opened with, once. */
+export function useInitialDocument(documentId, values, saveValues) {
+  const attachDocument = useEffectEvent(() => saveValues(addDocument(values, documentId)));
+  useEffect(() => {
+    if (documentId) attachDocument();
+  }, [documentId]);
 }
 
 /** Returns `attachDocument(type, replacedDocument?)`, which scans, imports or picks a paper for the draft. */
@@ -25,6 +37,6 @@ export function useAttachDocument(values, saveValues) {
 
     const latest = latestRef.current;
     const baseValues = replacedDocument ? detachDocument(latest.values, replacedDocument) : latest.values;
-    latest.saveValues(applyChanges(baseValues, { documentIds: [...new Set([...baseValues.documentIds, documentId])] }));
+    latest.saveValues(addDocument(baseValues, documentId));
   };
 }
