@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import * as accountService from '../services/accountService';
+import { deleteUserUploads } from '../services/uploadQueue';
 import { endSession } from '../stores/sessionStore';
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useIsOnline';
@@ -17,7 +18,11 @@ export function useSignOutEverywhere() {
 }
 
 export function useDeleteAccount() {
-  return useMutation({ mutationFn: accountService.deleteAccount, onSuccess: () => endSession() });
+  const userId = useAccount().user.id;
+  return useMutation({
+    mutationFn: accountService.deleteAccount,
+    onSuccess: () => Promise.all([deleteUserUploads(userId), endSession()]),
+  });
 }
 
 /**
