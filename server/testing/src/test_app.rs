@@ -10,6 +10,7 @@ use milecairn::auth::{Member, Owner, create_session};
 use milecairn::carriers::CarrierStatus;
 use milecairn::clock::Clock;
 use milecairn::config::{DatabaseConfig, Settings};
+use milecairn::events::{Audience, Topic};
 use milecairn::state::{AppState, Dependencies};
 use milecairn::users::{Language, Role, get_or_create_user};
 use milecairn::{database, events, http, jobs};
@@ -222,8 +223,17 @@ impl TestApp {
         }
     }
 
-    /// Returns a socket that has received `ready`.
+    /// Returns when the events published so far have been dispatched.
+    async fn flush_events(&self) {
+        let audience = Audience::User(Uuid::new_v4());
+        let mut receiver = self.state.event_hub.subscribe(audience);
+        events::publish_event(&mut *self.acquire().await, audience, Topic::Heartbeat).await.unwrap();
+        receiver.recv().await.unwrap();
+    }
+
+    /// Returns a socket that has received `ready`, and that gets no event of the test's set-up.
     pub async fn connect_socket(&self, user: &TestUser) -> TestSocket {
+        self.flush_events().await;
         let mut socket = TestSocket::connect(&self.base_url, &user.token).await;
         socket.wait_for_topic("ready").await;
         socket
