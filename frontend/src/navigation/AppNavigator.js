@@ -32,6 +32,8 @@ export function AppNavigator({ account }) {
 
   return (
     <Stack.Navigator
+      // A navigator reads initialRouteName only when it mounts, so onboarding ends with a new one.
+      key={account?.carrier?.id}
       screenOptions={SCREEN_OPTIONS}
       initialRouteName={needsBankAccount ? ROUTES.Verification : undefined}
     >

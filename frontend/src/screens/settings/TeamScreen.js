@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, EmptyState, ListCard, QueryState, Screen, ScreenHeader } from '../../components/ui';
+import { Banner, Button, EmptyState, ListCard, QueryState, Screen, ScreenHeader } from '../../components/ui';
 import { useSendInvitation, useTeam } from '../../hooks/useTeam';
 import { emailRule } from '../../utils/formRules';
 import { FormSheet } from './FormSheet';
@@ -26,13 +26,7 @@ function TeamCards({ team: { members, invitations } }) {
         </ListCard>
       ) : null}
       {hasOnlyOwner ? (
-        <Card>
-          <EmptyState
-            icon="people-outline"
-            title={t('settings.team.empty')}
-            message={t('settings.team.driverAccess')}
-          />
-        </Card>
+        <EmptyState icon="people-outline" title={t('settings.team.empty')} message={t('settings.team.driverAccess')} />
       ) : (
         <Banner icon="eye-off-outline">{t('settings.team.driverAccess')}</Banner>
       )}

@@ -22,7 +22,7 @@ pub async fn load_carriers(state: &AppState, now: Timestamp) -> anyhow::Result<D
     let established = CarrierFixture {
         mc_number: "9127740".to_owned(),
         dot_number: "9408815".to_owned(),
-        ..create_fixture("owner", "Dana Bramlett", "Bramlett Ridge Hauling LLC")?
+        ..create_fixture("owner", "Dana Bramlett", "Bramlett Ridge Hauling")?
     };
     let owner = create_carrier(state, subtract_days(200), &established).await?;
     let driver = create_driver(
