@@ -52,3 +52,8 @@ pub mod notifications;
 pub mod pagination;
 pub mod revision_cache;
 pub mod state;
+
+/// glibc keeps a freed 25 MB buffer in the arena of every thread that has handled a document,
+/// which adds up to more than the server's memory budget. mimalloc returns it to the system.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;

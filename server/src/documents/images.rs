@@ -1,18 +1,24 @@
 //! Decoding uploaded images, and encoding page images.
 
 use std::io::Cursor;
+use std::sync::{Mutex, PoisonError};
 
 use image::codecs::jpeg::JpegEncoder;
 use image::metadata::Orientation;
 use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, ImageResult};
 
-use super::refusal::{MAX_PIXEL_COUNT, Refusal};
+use super::refusal::{MAX_PIXEL_COUNT, MAX_PROGRESSIVE_PIXEL_COUNT, Refusal};
 
 /// Fits `MAX_PIXEL_COUNT` at 8 bits per RGBA channel.
 const MAX_DECODED_BYTES: u64 = MAX_PIXEL_COUNT * 4;
+const LARGE_DECODED_BYTES: u64 = 20 * 1024 * 1024;
 const JPEG_QUALITY: u8 = 70;
+const JPEG_PROGRESSIVE_FRAME: u8 = 0xC2;
 const JPEG_START_OF_SCAN: u8 = 0xDA;
 const JPEG_END_OF_IMAGE: [u8; 2] = [0xFF, 0xD9];
+
+/// Large images are decoded one at a time, since two would not fit the memory budget.
+static LARGE_DECODE: Mutex<()> = Mutex::new(());
 
 /// An image whose header has been read and is within the limits.
 pub struct UploadedImage<'a> {
@@ -21,6 +27,7 @@ pub struct UploadedImage<'a> {
     long_edge: u32,
     orientation: Orientation,
     has_exif: bool,
+    is_large: bool,
 }
 
 impl<'a> UploadedImage<'a> {
@@ -29,18 +36,18 @@ impl<'a> UploadedImage<'a> {
             .into_decoder()
             .map_err(|_| Refusal::Corrupt)?;
         let (width, height) = decoder.dimensions();
-        if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT
-            || decoder.total_bytes() > MAX_DECODED_BYTES
-        {
+        let pixel_count = u64::from(width) * u64::from(height);
+        if pixel_count > MAX_PIXEL_COUNT || decoder.total_bytes() > MAX_DECODED_BYTES {
             return Err(Refusal::ImageTooLarge);
         }
-        if format == ImageFormat::Jpeg && !is_complete_jpeg(bytes) {
-            return Err(Refusal::Corrupt);
+        if format == ImageFormat::Jpeg {
+            check_jpeg(bytes, pixel_count)?;
         }
         Ok(Self {
             bytes,
             format,
             long_edge: width.max(height),
+            is_large: decoder.total_bytes() > LARGE_DECODED_BYTES,
             orientation: decoder.orientation().unwrap_or(Orientation::NoTransforms),
             has_exif: decoder.exif_metadata().is_ok_and(|exif| exif.is_some()),
         })
@@ -52,16 +59,30 @@ impl<'a> UploadedImage<'a> {
         self.format == ImageFormat::Jpeg && !self.has_exif && self.long_edge <= long_edge.into()
     }
 
-    pub fn decode(&self) -> Result<DynamicImage, Refusal> {
-        image::load_from_memory_with_format(self.bytes, self.format).map_err(|_| Refusal::Corrupt)
+    /// Fails when the pixel data is damaged.
+    pub fn verify(&self) -> Result<(), Refusal> {
+        self.decode_with(drop)
+    }
+
+    fn decode_with<T>(&self, reduce: impl FnOnce(DynamicImage) -> T) -> Result<T, Refusal> {
+        let _guard = self
+            .is_large
+            .then(|| LARGE_DECODE.lock().unwrap_or_else(PoisonError::into_inner));
+        image::load_from_memory_with_format(self.bytes, self.format)
+            .map(reduce)
+            .map_err(|_| Refusal::Corrupt)
     }
 
     /// Decodes the image upright, reduced to at most `long_edge` pixels a side.
     pub fn render(&self, long_edge: u16) -> Result<DynamicImage, Refusal> {
-        let mut image = self.decode()?;
-        if self.long_edge > long_edge.into() {
-            image = image.thumbnail(long_edge.into(), long_edge.into());
-        }
+        let long_edge = u32::from(long_edge);
+        let mut image = self.decode_with(|image| {
+            if self.long_edge > long_edge {
+                image.thumbnail(long_edge, long_edge)
+            } else {
+                image
+            }
+        })?;
         image.apply_orientation(self.orientation);
         Ok(if image.has_alpha() {
             flatten_on_white(image)
@@ -88,20 +109,25 @@ fn flatten_on_white(image: DynamicImage) -> DynamicImage {
     pixels.into()
 }
 
-/// The decoder pads a truncated JPEG with gray. The header segments are skipped by their
-/// lengths, because an EXIF thumbnail has an end marker of its own.
-fn is_complete_jpeg(bytes: &[u8]) -> bool {
+/// Checks what the decoder does not: it pads a truncated file with gray, and has no memory limit.
+/// Header segments are skipped by their lengths, because an EXIF thumbnail has markers of its own.
+fn check_jpeg(bytes: &[u8], pixel_count: u64) -> Result<(), Refusal> {
     let mut remainder = bytes.get(2..).unwrap_or_default();
     loop {
         remainder = match remainder {
-            [0xFF, JPEG_START_OF_SCAN, scan @ ..] => {
-                return scan.windows(2).rev().any(|pair| pair == JPEG_END_OF_IMAGE);
+            [0xFF, JPEG_START_OF_SCAN, scan @ ..]
+                if scan.windows(2).rev().any(|pair| pair == JPEG_END_OF_IMAGE) =>
+            {
+                return Ok(());
+            }
+            [0xFF, JPEG_START_OF_SCAN, ..] | [] => return Err(Refusal::Corrupt),
+            [0xFF, JPEG_PROGRESSIVE_FRAME, ..] if pixel_count > MAX_PROGRESSIVE_PIXEL_COUNT => {
+                return Err(Refusal::ImageTooLarge);
             }
             [0xFF, 0x01..=0xFE, high, low, ..] => remainder
                 .get(2 + usize::from(u16::from_be_bytes([*high, *low]))..)
                 .unwrap_or_default(),
             [_padding, rest @ ..] => rest,
-            [] => return false,
         };
     }
 }

@@ -80,7 +80,7 @@ fn inspect_images(files: &[Vec<u8>], file_types: &[FileType]) -> Result<usize, R
         let FileType::Image(format) = *file_type else {
             return Err(Refusal::MixedFiles);
         };
-        UploadedImage::open(file, format)?.decode()?;
+        UploadedImage::open(file, format)?.verify()?;
     }
     Ok(files.len())
 }

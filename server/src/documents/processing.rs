@@ -7,7 +7,6 @@ use tokio::sync::{Semaphore, SemaphorePermit};
 use super::refusal::Refusal;
 use crate::error::{ApiError, ApiResult};
 
-/// A holder needs up to 250 MB: a 25 MB file and a decoded 50-megapixel image.
 static PERMITS: Semaphore = Semaphore::const_new(2);
 
 pub struct ProcessingPermit(Arc<SemaphorePermit<'static>>);

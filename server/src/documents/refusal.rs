@@ -4,6 +4,8 @@ use crate::pdf::OpenError;
 pub const MAX_DOCUMENT_BYTES: usize = 25 * 1024 * 1024;
 pub const MAX_PAGE_COUNT: usize = 50;
 pub const MAX_PIXEL_COUNT: u64 = 50_000_000;
+/// A progressive JPEG needs three times its decoded size while it is decoded.
+pub const MAX_PROGRESSIVE_PIXEL_COUNT: u64 = 25_000_000;
 
 /// Why an upload is refused. A retry of the same files gets the same answer.
 #[derive(Debug, PartialEq, thiserror::Error)]
@@ -12,7 +14,9 @@ pub enum Refusal {
     TooLarge,
     #[error("a document is limited to {MAX_PAGE_COUNT} pages")]
     TooManyPages,
-    #[error("an image is limited to {MAX_PIXEL_COUNT} pixels, and its decoded size is limited too")]
+    #[error(
+        "an image is limited to {MAX_PIXEL_COUNT} pixels ({MAX_PROGRESSIVE_PIXEL_COUNT} if progressive), and the decoded size of a file is limited too"
+    )]
     ImageTooLarge,
     #[error("the upload has no file part, or a file part of zero bytes")]
     Empty,

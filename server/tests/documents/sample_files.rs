@@ -32,7 +32,7 @@ pub fn add_exif_rotation(jpeg: &[u8]) -> Vec<u8> {
 pub fn set_jpeg_dimensions(mut jpeg: Vec<u8>, width: u16, height: u16) -> Vec<u8> {
     let header_index = jpeg
         .windows(2)
-        .position(|marker| marker == [0xFF, 0xC0])
+        .position(|marker| matches!(marker, [0xFF, 0xC0 | 0xC2]))
         .unwrap();
     jpeg[header_index + 5..header_index + 9]
         .copy_from_slice(&[height.to_be_bytes(), width.to_be_bytes()].concat());

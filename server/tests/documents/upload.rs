@@ -330,6 +330,16 @@ async fn upload_refuses_an_image_over_50_megapixels() {
 }
 
 #[tokio::test]
+async fn upload_refuses_a_progressive_jpeg_over_25_megapixels() {
+    let jpeg = set_jpeg_dimensions(
+        include_bytes!("files/progressive.jpg").to_vec(),
+        5_000,
+        5_001,
+    );
+    assert_refused(vec![jpeg], 422, "image_too_large").await;
+}
+
+#[tokio::test]
 async fn upload_refuses_a_pdf_with_an_image_over_50_megapixels() {
     let image = create_stream("/Subtype /Image /Width 10000 /Height 5001", b"0");
     assert_refused(vec![create_pdf(1, "", &[&image])], 422, "image_too_large").await;

@@ -2,36 +2,37 @@
 
 use jiff::Timestamp;
 use jiff::tz::TimeZone;
-use milecairn::geo::{Coordinate, calculate_road_miles};
 use milecairn::loads::save_postings;
 use milecairn::state::AppState;
 use milecairn_testing::fixtures::loads::generate_postings;
 
 use super::debtors::ALL_DEBTORS;
 
-const LOAD_COUNT: usize = 900;
+const LOAD_COUNT: usize = 2_250;
 const CITY_COUNT: usize = 450;
+/// How many times as many loads an approved broker posts as any other.
+const APPROVED_BROKER_WEIGHT: usize = 4;
 
 pub async fn refresh_loads(state: &AppState, now: Timestamp) -> anyhow::Result<()> {
-    let mc_numbers = ALL_DEBTORS.map(|debtor| debtor.mc_number.to_string());
-    let mut postings = generate_postings(
+    let mc_numbers: Vec<String> = ALL_DEBTORS
+        .iter()
+        .flat_map(|debtor| {
+            vec![
+                debtor.mc_number.to_string();
+                if debtor.is_approved {
+                    APPROVED_BROKER_WEIGHT
+                } else {
+                    1
+                }
+            ]
+        })
+        .collect();
+    let postings = generate_postings(
         LOAD_COUNT,
         CITY_COUNT,
         &mc_numbers,
         TimeZone::UTC.to_datetime(now).date(),
     );
-    for posting in &mut postings {
-        let origin = Coordinate {
-            lat: posting.origin_lat,
-            lng: posting.origin_lng,
-        };
-        let destination = Coordinate {
-            lat: posting.destination_lat,
-            lng: posting.destination_lng,
-        };
-        posting.miles = calculate_road_miles(origin, destination)
-            .map_or(posting.miles, |miles| miles.round() as i32);
-    }
     save_postings(&mut *state.pool.acquire().await?, &postings).await?;
     Ok(())
 }
