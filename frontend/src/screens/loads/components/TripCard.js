@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider, Row, Stat, StatRow, Text } from '../../../components/ui';
+import { useDates } from '../../../hooks/useDates';
+import { formatInteger } from '../../../utils/money';
+import { joinParts } from '../../../utils/text';
+import { Lane } from './Lane';
+
+function Stop({ city, detail }) {
+  return (
+    <>
+      <Text variant="bodyStrong">{city}</Text>
+      <Text variant="secondary">{detail}</Text>
+    </>
+  );
+}
+
+export function TripCard({ load }) {
+  const { t } = useTranslation();
+  const { formatWeekday } = useDates();
+  const { emptyMiles } = load.estimate;
+  const highways = load.route?.highwayNames.join(', ');
+  const pickupDetail = joinParts(
+    t('loads.detail.pickup', { date: formatWeekday(load.pickupDate) }),
+    emptyMiles !== null && t('loads.detail.emptyMiles', { miles: formatInteger(emptyMiles) }),
+  );
+  const deliveryDetail = joinParts(t('loads.detail.loadedMiles', { miles: formatInteger(load.miles) }), highways);
+
+  return (
+    <Card>
+      <Row>
+        <Lane
+          gap="md"
+          origin={<Stop city={load.origin} detail={pickupDetail} />}
+          destination={<Stop city={load.destination} detail={deliveryDetail} />}
+        />
+      </Row>
+      <Divider />
+      <StatRow>
+        <Stat
+          valueVariant="bodyStrong"
+          label={t('loads.filters.equipment.label')}
+          value={t(`loads.equipment.${load.equipment}`)}
+        />
+        {load.weightPounds ? (
+          <Stat
+            valueVariant="bodyStrong"
+            label={t('loads.detail.weight')}
+            value={t('loads.detail.pounds', { pounds: formatInteger(load.weightPounds) })}
+          />
+        ) : null}
+      </StatRow>
+    </Card>
+  );
+}
