@@ -6,7 +6,7 @@ import {
   fillInvoice,
   findBrokerId,
   openNewInvoice,
-  scanPaper,
+  scanBillOfLading,
   UNAPPROVED_BROKER,
 } from '../support/invoiceForm';
 import { signInAsNewOwner } from '../support/invoices';
@@ -29,7 +29,7 @@ test('new invoice', async ({ app, api, page, capture }) => {
 
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await app.setOffline(true);
-  await scanPaper(app, /^Scan the bill of lading/);
+  await scanBillOfLading({ app, page });
   await capture('invoice-form-offline-charges', TALL);
 
   await app.pressButton('Continue');

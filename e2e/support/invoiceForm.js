@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { chooseSample } from './documents';
 import { serverUrl } from './settings';
 
 /** Brokers of the demo data. */
@@ -34,17 +35,17 @@ export async function fillInvoice(
 }
 
 /** Presses `buttonName` and scans the stand-in scanner's sample paper. */
-export async function scanPaper(app, buttonName, sampleName = 'Bill of lading') {
+export async function scanBillOfLading({ app, page }, buttonName = /^Scan the bill of lading/) {
   await app.pressButton(buttonName);
   await app.pressButton(/^Scan with the camera/);
-  await app.pressButton(sampleName);
+  await chooseSample(page, 'Bill of lading');
   await app.pressButton('Use this page');
 }
 
-export async function importRateConfirmation(app) {
+export async function importRateConfirmation({ app, page }) {
   await app.pressButton(/^Add the rate confirmation/);
   await app.pressButton(/^Choose a PDF/);
-  await app.pressButton('Rate confirmation');
+  await chooseSample(page, 'Rate confirmation');
 }
 
 export async function addCharge({ app, page }, kind, amount) {

@@ -6,7 +6,7 @@ import {
   listInvoices,
   loseNextResponse,
   openNewInvoice,
-  scanPaper,
+  scanBillOfLading,
 } from '../support/invoiceForm';
 import { signInAsNewOwner } from '../support/invoices';
 
@@ -32,12 +32,12 @@ test('opening and closing the form creates no draft', async ({ app, api }) => {
   expect(await listInvoices(owner)).toEqual([]);
 });
 
-test('a draft made offline survives a restart, and syncs with its scan', async ({ app, api }) => {
+test('a draft made offline survives a restart, and syncs with its scan', async ({ app, api, page }) => {
   const { owner } = await signInAsNewOwner({ app, api });
   await openNewInvoice(app);
   await app.setOffline(true);
   await app.getField('Amount').fill('1024.35');
-  await scanPaper(app, /^Scan the bill of lading/);
+  await scanBillOfLading({ app, page });
   await expect(app.getText('Queued')).toBeVisible();
 
   await app.restart();
@@ -97,7 +97,7 @@ for (const [buttonName, expectedCents, expectedText] of [
   ['Keep this phone’s', 210_000, '2100'],
   ['Keep the other one', 250_000, '$2,500.00'],
 ]) {
-  test(`after a conflicting edit, "${buttonName}" keeps ${expectedText}`, async ({ app, api }) => {
+  test(`after a conflicting edit, "${buttonName}" keeps ${expectedText}`, async ({ app, api, page }) => {
     const { owner, id } = await editDraftOffline({ app, api });
     await editElsewhere(owner, id, { amountCents: 250_000 });
     await app.setOffline(false);
@@ -128,7 +128,7 @@ test('an edit never changes an invoice that was submitted elsewhere', async ({ a
   await app.pressButton('Discard my changes');
   await app.pressButton('Discard');
 
-  await expect(app.getButton('Withdraw invoice')).toBeVisible();
+  await expect(app.getButton('Withdraw')).toBeVisible();
   expect(await listInvoices(owner)).toMatchObject([{ status: 'submitted', amountCents: 200_000 }]);
 });
 

@@ -9,7 +9,7 @@ import {
   listInvoices,
   loseNextResponse,
   openNewInvoice,
-  scanPaper,
+  scanBillOfLading,
   UNAPPROVED_BROKER,
 } from '../support/invoiceForm';
 import { signInAsNewOwner } from '../support/invoices';
@@ -17,7 +17,7 @@ import { completeOnboarding, generateEmail } from '../support/onboarding';
 import { serverUrl } from '../support/settings';
 
 const listStatuses = async (owner) => (await listInvoices(owner)).map(({ status }) => status);
-const expectSubmitted = (app) => expect(app.getButton('Withdraw invoice')).toBeVisible();
+const expectSubmitted = (app) => expect(app.getButton('Withdraw')).toBeVisible();
 
 async function openReadyDraft({ app, api }, fields) {
   const carrier = await signInAsNewOwner({ app, api });
@@ -50,7 +50,7 @@ test('acceptance 3: with only a BOL, Submit is blocked because a rate confirmati
   const { owner } = await signInAsNewOwner({ app, api });
   await openNewInvoice(app);
   await fillInvoice({ app, page });
-  await scanPaper(app, /^Scan the bill of lading/);
+  await scanBillOfLading({ app, page });
   await app.pressButton('Continue');
   await expect(app.getText('still on its way')).toBeHidden();
 
@@ -110,9 +110,9 @@ test('a new user goes from an unknown e-mail address to a funded invoice', async
   await api.post(`/dev/carriers/${(await owner.get('/me')).carrier.id}/verify`);
 
   await app.pressButton('New invoice');
-  await importRateConfirmation(app);
+  await importRateConfirmation({ app, page });
   await expect(app.getText('Filled in from your rate con')).toBeVisible();
-  await scanPaper(app, /^Scan the bill of lading/);
+  await scanBillOfLading({ app, page });
   await app.pressButton('Continue');
   await expect(app.getText('Before you can submit')).toBeHidden();
   await app.pressButton('Submit');
@@ -165,12 +165,12 @@ test('rates that changed after the preview refuse the submission and show the ne
   expect(await listInvoices(owner)).toMatchObject([{ advanceCents: 180_000, feeCents: 5_000 }]);
 });
 
-test('a rate confirmation fills the empty fields and leaves a typed amount', async ({ app, api }) => {
+test('a rate confirmation fills the empty fields and leaves a typed amount', async ({ app, api, page }) => {
   await signInAsNewOwner({ app, api });
   await openNewInvoice(app);
   await app.getField('Amount').fill('777');
 
-  await importRateConfirmation(app);
+  await importRateConfirmation({ app, page });
 
   await expect(app.getButton(/^Broker|Broker Suggested/)).toContainText(APPROVED_BROKER);
   await expect(app.getField('Load reference')).toHaveValue(/^LH-/);
@@ -202,13 +202,13 @@ test('a second linehaul for a load is shown at the field, naming the first invoi
   await expect(app.getText('This load is already on invoice FIRST-1')).toBeVisible();
 });
 
-test('Fix and resubmit replaces the rejected paper and keeps the number', async ({ app, api }) => {
+test('Fix and resubmit replaces the rejected paper and keeps the number', async ({ app, api, page }) => {
   const carrier = await signInAsNewOwner({ app, api });
   const { id, number } = await carrier.openInvoice({ status: 'rejected' });
   const { rejectDocumentId } = await carrier.owner.get(`/invoices/${id}`);
 
   await app.pressButton('Fix and resubmit');
-  await scanPaper(app, 'Replace');
+  await scanBillOfLading({ app, page }, 'Replace');
   await app.pressButton('Continue');
   await expect(app.getText('Before you can submit')).toBeHidden();
   await app.pressButton('Submit');
