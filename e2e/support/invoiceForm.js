@@ -8,8 +8,8 @@ export const APPROVED_BROKER = 'Larkhollow Logistics';
 export const UNAPPROVED_BROKER = 'Drayvale Brokers';
 
 export async function findBrokerId(owner, name = APPROVED_BROKER) {
-  const [debtor] = await owner.get('/debtors/search', { q: name });
-  return debtor.id;
+  const { items } = await owner.get('/debtors/search', { q: name });
+  return items[0].id;
 }
 
 export async function chooseBroker({ app, page }, name) {
@@ -40,6 +40,7 @@ export async function scanBillOfLading({ app, page }, buttonName = /^Scan the bi
   await app.pressButton(/^Scan with the camera/);
   await chooseSample(page, 'Bill of lading');
   await app.pressButton('Use this page');
+  await expect(app.getText('Check your scan')).toBeHidden();
 }
 
 export async function importRateConfirmation({ app, page }) {

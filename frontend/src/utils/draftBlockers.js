@@ -6,10 +6,20 @@ import {
   REQUIRED_DOCUMENT_TYPES,
 } from '../constants/drafts';
 import { addDays } from './dates';
-import { getAmountCents, isAmountInvalid, isLoadRefInvalid } from './draftValues';
+import {
+  areFieldsEqual,
+  buildDraftFields,
+  convertInvoiceToValues,
+  getAmountCents,
+  isAmountInvalid,
+  isLoadRefInvalid,
+} from './draftValues';
 import { normalizeLoadRef } from './typedValues';
 
 const BLOCKER_ORDER = Object.keys(BLOCKERS);
+
+/** A field shows one blocker at a time. */
+const getSubject = ({ code }) => BLOCKERS[code]?.field ?? code;
 
 export function getLastSubmitDate(invoiceDate) {
   return addDays(invoiceDate, MAX_INVOICE_AGE_DAYS);
@@ -50,9 +60,12 @@ function checkDocuments(documents) {
   ];
 }
 
-/** The blockers that only the server can find, while the values that caused them are unchanged. */
+/** The server's blockers, for as long as the values that caused them are unchanged. */
 function listServerBlockers(values, invoice) {
   if (!invoice) return [];
+
+  if (areFieldsEqual(buildDraftFields(values), buildDraftFields(convertInvoiceToValues(invoice))))
+    return invoice.blockers;
 
   const hasSameDebtor = values.debtor?.id === invoice.debtorId;
   const isCurrentByCode = {
@@ -80,7 +93,13 @@ export function listBlockers({ values, documents, invoice, carrierStatus, today 
     ...checkDocuments(documents),
   ];
 
-  return [...codes.filter(Boolean).map((code) => ({ code })), ...listServerBlockers(values, invoice)].sort(
+  const phoneBlockers = codes.filter(Boolean).map((code) => ({ code }));
+  const phoneSubjects = phoneBlockers.map(getSubject);
+  const serverBlockers = listServerBlockers(values, invoice).filter(
+    (blocker) => !phoneSubjects.includes(getSubject(blocker)),
+  );
+
+  return [...phoneBlockers, ...serverBlockers].sort(
     (a, b) => BLOCKER_ORDER.indexOf(a.code) - BLOCKER_ORDER.indexOf(b.code),
   );
 }

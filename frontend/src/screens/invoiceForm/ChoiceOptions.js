@@ -9,7 +9,7 @@ import { formatCents } from '../../utils/money';
 /** From $10,000.00 the hero size no longer fits beside the mark on a 320-wide phone. */
 const LONG_AMOUNT_CENTS = 1_000_000;
 
-function SelectedOption({ title, amountCents, timing, description, trailing }) {
+function SelectedOption({ title, amountCents, lead, description, trailing }) {
   const styles = useStyles();
 
   return (
@@ -29,7 +29,7 @@ function SelectedOption({ title, amountCents, timing, description, trailing }) {
             {formatCents(amountCents)}
           </Text>
           <Text variant="secondary" color="onGradientSecondary">
-            {timing}. {description}
+            {lead}. {description}
           </Text>
         </Column>
       </Row>
@@ -37,7 +37,7 @@ function SelectedOption({ title, amountCents, timing, description, trailing }) {
   );
 }
 
-function UnselectedOption({ title, amountCents, timing, description }) {
+function UnselectedOption({ title, amountCents, lead, description }) {
   const styles = useStyles();
 
   return (
@@ -54,7 +54,7 @@ function UnselectedOption({ title, amountCents, timing, description }) {
           </Row>
           <Text variant="total">{formatCents(amountCents)}</Text>
           <Text variant="secondary">
-            {timing}. {description}
+            {lead}. {description}
           </Text>
         </Column>
       </Row>
@@ -63,21 +63,25 @@ function UnselectedOption({ title, amountCents, timing, description }) {
 }
 
 /** Factoring beside billing it yourself, in dollars and days. `choice` is `factor` or `bill`. */
-export function ChoiceOptions({ choice, onChange, fees, payday, debtor }) {
+export function ChoiceOptions({ choice, onChange, fees, deductions, payday, debtor }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const deductedCents = deductions.chargesCents + deductions.fuelCents;
   const options = {
     factor: {
       title: t('invoiceForm.choice.factorTitle', { payday }),
       amountCents: fees.advanceCents,
-      timing: t('invoiceForm.choice.factorFee', { fee: formatCents(fees.feeCents) }),
-      description: t('invoiceForm.choice.factorDescription'),
+      lead: t('invoiceForm.choice.factorFee', { fee: formatCents(fees.feeCents) }),
+      description:
+        deductedCents > 0
+          ? t('invoiceForm.choice.factorDeductions', { amount: formatCents(deductedCents) })
+          : t('invoiceForm.choice.factorDescription'),
       trailing: <CutoffChip compact />,
     },
     bill: {
       title: t('invoiceForm.choice.billTitle'),
       amountCents: fees.amountCents,
-      timing: debtor?.avgDaysToPay
+      lead: debtor?.avgDaysToPay
         ? t('invoiceForm.choice.billDays', { count: debtor.avgDaysToPay })
         : t('invoiceForm.choice.billDaysUnknown'),
       description: t('invoiceForm.choice.billDescription'),

@@ -35,7 +35,7 @@ export function DraftFields({ values, debtor, suggestions, blockers, showsErrors
 
   function getFieldProps(field) {
     const blocker = blockers.find(
-      ({ code }) => BLOCKERS[code].field === field && (showsErrors || !DEFERRED_CODES.includes(code)),
+      ({ code }) => BLOCKERS[code]?.field === field && (showsErrors || !DEFERRED_CODES.includes(code)),
     );
     return {
       error: blocker && getBlockerMessage(blocker),

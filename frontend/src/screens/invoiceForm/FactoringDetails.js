@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FeeTable } from '../../components/FeeTable';
 import { Banner, Card, KeyValueTable, RichText, SwitchRow } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
-import { useOpenBalances } from '../../hooks/usePayouts';
-import { calculateDeductions } from '../../utils/deductions';
 import { formatCents } from '../../utils/money';
-
-const NO_BALANCES = { chargesCents: 0, fuelCents: 0 };
 
 function DeductionTable({ advanceCents, deductions }) {
   const { t } = useTranslation();
@@ -28,11 +24,17 @@ function DeductionTable({ advanceCents, deductions }) {
 }
 
 /** The fee calculation, what comes off the advance, and in words what is paid now and what later. */
-export function FactoringDetails({ fees, payday, debtorName, paysFuelBalance, onPaysFuelBalanceChange }) {
+export function FactoringDetails({
+  fees,
+  balances,
+  deductions,
+  payday,
+  debtorName,
+  paysFuelBalance,
+  onPaysFuelBalanceChange,
+}) {
   const { t } = useTranslation();
   const { carrier } = useAccount();
-  const balances = useOpenBalances().data ?? NO_BALANCES;
-  const deductions = calculateDeductions(fees.advanceCents, balances, paysFuelBalance);
   const isPayoutHeld = carrier.status === 'verified' && carrier.company.bankAccount?.status !== 'verified';
 
   return (

@@ -21,6 +21,8 @@ import { useDates } from '../../hooks/useDates';
 import { useDraft, useDraftChecks, useDraftDocuments } from '../../hooks/useDraft';
 import { useSaveDraftNow, useSubmitDraft } from '../../hooks/useInvoiceSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOpenBalances } from '../../hooks/usePayouts';
+import { calculateDeductions } from '../../utils/deductions';
 import { getLastSubmitDate } from '../../utils/draftBlockers';
 import { getAmountCents } from '../../utils/draftValues';
 import { calculateFees } from '../../utils/money';
@@ -33,6 +35,8 @@ import { SubmissionNotices } from './SubmissionNotices';
 import { useAttachDocument } from './useAttachDocument';
 import { useDraftExits } from './useDraftExits';
 import { usePayday } from './usePayday';
+
+const NO_BALANCES = { chargesCents: 0, fuelCents: 0 };
 
 function DraftSummary({ debtor, values }) {
   const { t } = useTranslation();
@@ -79,6 +83,8 @@ function InvoiceChoice({ draft, submission }) {
   const { keepDraft } = useDraftExits(draft);
   const saveNow = useSaveDraftNow();
   const fees = calculateFees(getAmountCents(values) ?? 0, submission.terms);
+  const balances = useOpenBalances().data ?? NO_BALANCES;
+  const deductions = calculateDeductions(fees.advanceCents, balances, paysFuelBalance);
   const isFactoring = choice === 'factor';
 
   function showRefusal() {
@@ -129,10 +135,19 @@ function InvoiceChoice({ draft, submission }) {
       {isFactoring ? (
         <BlockerList invoiceId={id} blockers={blockers} isRefused={isRefused} onAddDocument={attachDocument} />
       ) : null}
-      <ChoiceOptions choice={choice} onChange={setChoice} fees={fees} payday={payday} debtor={debtor} />
+      <ChoiceOptions
+        choice={choice}
+        onChange={setChoice}
+        fees={fees}
+        deductions={deductions}
+        payday={payday}
+        debtor={debtor}
+      />
       {isFactoring ? (
         <FactoringDetails
           fees={fees}
+          balances={balances}
+          deductions={deductions}
           payday={payday}
           debtorName={debtor?.name ?? t('invoiceForm.choice.theBroker')}
           paysFuelBalance={paysFuelBalance}

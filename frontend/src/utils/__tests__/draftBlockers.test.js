@@ -50,14 +50,20 @@ it('waits for a paper that is still uploading', () => {
 
 describe("the server's blockers", () => {
   const invoice = {
+    ...readyValues,
     debtorId: 'debtor-1',
-    number: '1048',
-    loadRef: 'LD-48213',
+    amountCents: 200_000,
     blockers: [{ code: 'number_taken' }, { code: 'duplicate_load' }],
   };
 
   it('remain while their values are the same', () => {
     expect(listCodes({ invoice, values: { loadRef: 'ld 48213' } })).toEqual(['number_taken', 'duplicate_load']);
+  });
+
+  it('include one that the phone cannot see, while nothing has changed', () => {
+    expect(listCodes({ invoice: { ...invoice, blockers: [{ code: 'debtor_not_approved' }] } })).toEqual([
+      'debtor_not_approved',
+    ]);
   });
 
   it('go as soon as their value is changed', () => {
