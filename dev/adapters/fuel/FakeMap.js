@@ -7,7 +7,7 @@ import { useFakeLocationStore } from './fakeLocation';
 
 const REST_DELAY_MS = 120;
 const WHEEL_PIXELS_PER_ZOOM = 300;
-const INITIAL_CAMERA = { x: 52, y: 84, zoom: 5 };
+const INITIAL_CAMERA = { x: 55, y: 91, zoom: 6 };
 const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' };
 
 const CameraContext = createContext(INITIAL_CAMERA);

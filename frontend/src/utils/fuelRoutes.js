@@ -42,6 +42,8 @@ export function formatStationDistance({ distanceMiles, offRouteMiles, isLocation
   if (offRouteMiles === null) return t('fuel.station.away', { miles: format(distanceMiles) });
   return joinParts(
     t('fuel.station.ahead', { miles: format(distanceMiles) }),
-    t('fuel.station.offRoute', { miles: format(offRouteMiles) }),
+    offRouteMiles === 0 && !isLocationApproximate
+      ? t('fuel.station.onRoute')
+      : t('fuel.station.offRoute', { miles: format(offRouteMiles) }),
   );
 }

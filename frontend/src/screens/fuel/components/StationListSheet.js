@@ -22,7 +22,7 @@ import { sizes, spacing } from '../../../theme';
 import { StationListHeader } from './StationListHeader';
 import { StationRow } from './StationRow';
 
-const COLLAPSED_HEIGHT = 96;
+const COLLAPSED_HEIGHT = 76;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 /** A sideways drag scrolls the chips, and does not move the sheet. */
