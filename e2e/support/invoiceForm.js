@@ -12,8 +12,12 @@ export async function findBrokerId(owner, name = APPROVED_BROKER) {
   return items[0].id;
 }
 
+export function getBrokerField(app) {
+  return app.getButton(/^(Credit grade \w )?Broker/);
+}
+
 export async function chooseBroker({ app, page }, name) {
-  await app.pressButton(/^Broker/);
+  await getBrokerField(app).click();
   await app.getField('Broker name or MC number').fill(name);
   await page.getByRole('dialog').getByRole('button', { name }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -5,6 +5,7 @@ import {
   chooseBroker,
   fillInvoice,
   findBrokerId,
+  getBrokerField,
   importRateConfirmation,
   listInvoices,
   loseNextResponse,
@@ -172,7 +173,7 @@ test('a rate confirmation fills the empty fields and leaves a typed amount', asy
 
   await importRateConfirmation({ app, page });
 
-  await expect(app.getButton(/^Broker|Broker Suggested/)).toContainText(APPROVED_BROKER);
+  await expect(getBrokerField(app)).toContainText(APPROVED_BROKER);
   await expect(app.getField('Load reference')).toHaveValue(/^LH-/);
   await expect(app.getField('Amount')).toHaveValue('$777.00');
   await expect(app.getText('Your rate con says')).toBeVisible();

@@ -61,3 +61,12 @@ test('the dev panel signs a test login in with one tap', async ({ app, page }) =
 
   await expect(page.getByRole('tab', { name: 'Funding' })).toBeVisible();
 });
+
+test("the dev panel's mailbox shows the code that the app is waiting for", async ({ app, api, page }) => {
+  const { email } = await api.createCarrier();
+  await page.setViewportSize({ width: 1280, height: 900 });
+
+  await requestCode(app, email);
+
+  await expect(page.getByRole('region', { name: 'Mailbox' })).toContainText(await api.readCode(email));
+});

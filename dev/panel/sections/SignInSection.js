@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { navigationRef } from '../../../frontend/src/navigation/navigationRef';
 import { requestCode, verifyCode } from '../../../frontend/src/services/authService';
 import { startSession } from '../../../frontend/src/stores/sessionStore';
 import accounts from '../../accounts.json';
@@ -19,8 +20,14 @@ async function signIn(email) {
   await startSession(await verifyCode({ email, code }));
 }
 
+/** The address that the app's code entry screen is waiting on, if it is open. */
+function getAwaitedEmail() {
+  return navigationRef.isReady() ? navigationRef.getCurrentRoute()?.params?.email : undefined;
+}
+
 function Mailbox() {
-  const [email, setEmail] = useState('');
+  const [email, setEmail] = useState(() => getAwaitedEmail() ?? '');
+  useEffect(() => navigationRef.addListener('state', () => setEmail((current) => getAwaitedEmail() ?? current)), []);
   const [messages] = usePolledData(email.includes('@') ? getMailboxPath(email.trim().toLowerCase()) : null);
 
   return (

@@ -7,11 +7,11 @@ import { getAmountCents } from '../utils/draftValues';
 import { formatCents } from '../utils/money';
 import { Badge, ListCard, ListRow } from './ui';
 
-/** The drafts whose latest edit is only on this phone. It renders nothing when there are none. */
-export function UnsyncedDraftsCard({ style }) {
+/** The drafts whose latest edit is only on this phone, or just `invoiceId`. It renders nothing when there are none. */
+export function UnsyncedDraftsCard({ invoiceId, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const edits = useUnsyncedEdits();
+  const edits = useUnsyncedEdits().filter(({ id }) => !invoiceId || id === invoiceId);
   if (edits.length === 0) return null;
 
   return (

@@ -1,10 +1,11 @@
-import { findEdit, isUnsynced, putEdit, updateEdit, useDraftStore } from '../stores/draftStore';
+import { findEdit, isUnsynced, putEdit, updateEdit } from '../stores/draftStore';
 import { listBlockers } from '../utils/draftBlockers';
 import { buildDraftFields, convertInvoiceToValues, createEmptyValues } from '../utils/draftValues';
 import { useAccount } from './useAccount';
 import { useDates } from './useDates';
 import { useDebtor } from './useDebtors';
 import { useDocumentsById } from './useDocuments';
+import { useDraftEdits } from './useDraftSync';
 import { useInvoice } from './useInvoices';
 
 /** A synced edit gives way to a newer version from the server. */
@@ -21,7 +22,7 @@ function isEditCurrent(edit, invoice) {
 export function useDraft(id, { isNew = false } = {}) {
   const userId = useAccount().user.id;
   const { today } = useDates();
-  const storedEdit = useDraftStore((state) => state.edits.find((edit) => edit.id === id && edit.userId === userId));
+  const storedEdit = useDraftEdits().find((edit) => edit.id === id);
   const query = useInvoice(id, { enabled: storedEdit ? storedEdit.baseVersion !== null : !isNew });
   const invoice = query.data;
   const edit = isEditCurrent(storedEdit, invoice) ? storedEdit : undefined;

@@ -11,11 +11,17 @@ import { useIsOnline } from './useIsOnline';
 const SYNC_DELAY_MS = 700;
 const RETRY_INTERVAL_MS = 15_000;
 
-/** The signed-in user's edits that the server does not have yet, newest first. */
-export function useUnsyncedEdits() {
+/** The signed-in user's edits, newest first. */
+export function useDraftEdits() {
   const userId = useAccount().user.id;
   const edits = useDraftStore((state) => state.edits);
-  return useMemo(() => edits.filter((edit) => edit.userId === userId && isUnsynced(edit)), [edits, userId]);
+  return useMemo(() => edits.filter((edit) => edit.userId === userId), [edits, userId]);
+}
+
+/** The edits that the server does not have yet. */
+export function useUnsyncedEdits() {
+  const edits = useDraftEdits();
+  return useMemo(() => edits.filter(isUnsynced), [edits]);
 }
 
 /** Returns `syncDraft(id)`, bound to the query cache. */

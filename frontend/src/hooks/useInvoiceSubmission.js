@@ -6,23 +6,20 @@ import * as invoiceService from '../services/invoiceService';
 import { findEdit } from '../stores/draftStore';
 import { skipUsedNumbers } from '../utils/draftSuggestions';
 import { useAccount } from './useAccount';
-import { useSyncDraft, useUnsyncedEdits } from './useDraftSync';
+import { useDraftEdits, useSyncDraft } from './useDraftSync';
 import { INVOICES_QUERY_KEY } from './useInvoices';
 
 const selectRates = ({ advanceRateBps, feeRateBps }) => ({ advanceRateBps, feeRateBps });
 
-/** The suggested invoice number. Offline it comes from the cache, counted past the phone's own drafts. */
-export function useNextNumber({ enabled }) {
-  const usedNumbers = useUnsyncedEdits().map(({ values }) => values.number);
-  const query = useQuery({
+/** The suggested invoice number, counted past the numbers of the phone's own drafts. */
+export function useNextNumber() {
+  const usedNumbers = useDraftEdits().map(({ values }) => values.number);
+  const { data, isLoading } = useQuery({
     queryKey: [...INVOICES_QUERY_KEY, 'next-number'],
     queryFn: invoiceService.getNextNumber,
-    refetchOnMount: 'always',
-    enabled,
   });
-  const isLoading = enabled && query.isFetching && !query.isFetchedAfterMount;
 
-  return { number: query.data && !isLoading ? skipUsedNumbers(query.data, usedNumbers) : undefined, isLoading };
+  return { number: data && skipUsedNumbers(data, usedNumbers), isLoading };
 }
 
 /**

@@ -9,17 +9,12 @@ import { TAB_NAMES } from './tabs';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
-const Blank = () => null;
 
 function Tabs({ routes }) {
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
       {TAB_NAMES.map((name) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={routes.find((route) => route.name === name)?.component ?? Blank}
-        />
+        <Tab.Screen key={name} name={name} component={routes.find((route) => route.name === name).component} />
       ))}
     </Tab.Navigator>
   );

@@ -5,7 +5,9 @@ import { DocumentSourceSheet } from '../components/documents';
 import { Button, ListSkeleton, Logo, QueryFallback, Screen, TabHeader } from '../components/ui';
 import { useAccountQuery } from '../hooks/useAccount';
 import { useSignOut } from '../hooks/useAuth';
+import { useRecentDebtors } from '../hooks/useDebtors';
 import { useBackgroundDraftSync } from '../hooks/useDraftSync';
+import { useNextNumber } from '../hooks/useInvoiceSubmission';
 import { useLoadChoices } from '../hooks/useDocuments';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useSupportOutboxSender } from '../hooks/useSupportOutbox';
@@ -16,12 +18,19 @@ import { AppNavigator } from './AppNavigator';
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
 function SessionTasks() {
   useLiveUpdates();
-  useBackgroundDraftSync();
   useUploadRunner();
   useMailLanguageSync();
   useSupportOutboxSender();
   // Keeps the carrier's loads cached, so that a scan can be tagged at a dock with no signal.
   useLoadChoices();
+  return null;
+}
+
+/** Syncs drafts, and keeps cached what a new invoice needs when the signal is gone. */
+function OwnerTasks() {
+  useBackgroundDraftSync();
+  useNextNumber();
+  useRecentDebtors();
   return null;
 }
 
@@ -45,6 +54,7 @@ export function SignedInRoot() {
   return (
     <View style={styles.root}>
       <SessionTasks />
+      {accountQuery.data.carrier?.company ? <OwnerTasks /> : null}
       <AppNavigator account={accountQuery.data} />
       <DocumentSourceSheet />
     </View>

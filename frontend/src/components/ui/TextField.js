@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { createStyles, fonts, spacing, typography, useTheme } from '../../theme';
 import { formatCents } from '../../utils/money';
@@ -45,7 +45,10 @@ export function TextField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.textTertiary}
-        selectionColor={colors.accent}
+        // iOS tints the selection itself; Android paints it opaque.
+        selectionColor={Platform.select({ android: colors.focusRing, default: colors.accent })}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         keyboardAppearance={dark ? 'dark' : 'light'}
         maxFontSizeMultiplier={variant === 'hero' ? 1 : 2}
         onFocus={(event) => {

@@ -33,7 +33,7 @@ function InvoiceForm({ draft, title, params }) {
   const navigation = useNavigation();
   const scrollRef = useRef(null);
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false);
-  const { values, documents, suggestions, isReading, isNumbering } = useFilledValues(draft, params);
+  const { values, documents, suggestions, isReading, isAwaitingValues } = useFilledValues(draft, params);
   const { debtor, blockers } = useDraftChecks({ values, documents, invoice: draft.invoice });
   const attachDocument = useAttachDocument(values, draft.saveValues);
   useInitialDocument(params.documentId, draft.values, draft.saveValues);
@@ -67,7 +67,7 @@ function InvoiceForm({ draft, title, params }) {
       footer={
         <>
           {amountCents ? <FeePreview amountCents={amountCents} /> : null}
-          <Button label={t('common.continue')} loading={isNumbering || isReading} onPress={continueToChoice} />
+          <Button label={t('common.continue')} loading={isAwaitingValues} onPress={continueToChoice} />
         </>
       }
     >

@@ -4,7 +4,7 @@ import { useDocumentSuggestions } from '../../hooks/useDocuments';
 import { useDraftDocuments } from '../../hooks/useDraft';
 import { useNextNumber } from '../../hooks/useInvoiceSubmission';
 import { applySuggestions, attachSuggestedDocuments } from '../../utils/draftSuggestions';
-import { areFieldsEqual, buildDraftFields } from '../../utils/draftValues';
+import { areFieldsEqual, buildDraftFields, getAmountCents } from '../../utils/draftValues';
 
 /**
  * The draft's values, with empty fields filled from the route's params, the attached rate confirmation
@@ -24,7 +24,7 @@ export function useFilledValues(draft, { readyLoad, prefill }) {
     enabled: rateConfirmation?.uploadState === 'done' && !isFromReadyLoad,
   });
   const suggestions = isFromReadyLoad ? readyLoad.suggestions : suggestionsQuery.data;
-  const nextNumber = useNextNumber({ enabled: !attachedValues.number && !attachedValues.origins.number });
+  const nextNumber = useNextNumber();
 
   // A load's tag comes before what was read, since its papers are filed under the tag.
   let values = applySuggestions(attachedValues, { loadRef: readyLoad?.loadRef, number: nextNumber.number }, 'prefill');
@@ -37,5 +37,9 @@ export function useFilledValues(draft, { readyLoad, prefill }) {
     if (hasUnsavedValues) draft.saveValues(values);
   });
 
-  return { values, documents, suggestions, isReading: suggestionsQuery.isLoading, isNumbering: nextNumber.isLoading };
+  const isReading = suggestionsQuery.isLoading;
+  // On a slow connection the user can type what is awaited, and go on.
+  const isAwaitingValues = (isReading && getAmountCents(values) === null) || (nextNumber.isLoading && !values.number);
+
+  return { values, documents, suggestions, isReading, isAwaitingValues };
 }

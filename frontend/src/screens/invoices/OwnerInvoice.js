@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FeeTable } from '../../components/FeeTable';
 import { PayoutRow } from '../../components/PayoutRow';
 import { Banner, KeyValueTable, ListCard } from '../../components/ui';
+import { UnsyncedDraftsCard } from '../../components/UnsyncedDraftsCard';
 import { formatCents } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import { AmountCard } from './AmountCard';
@@ -28,6 +29,7 @@ function ChargesTable({ invoice: { charges } }) {
 function DraftInvoice({ invoice }) {
   return (
     <>
+      <UnsyncedDraftsCard invoiceId={invoice.id} />
       <AmountCard invoice={invoice} />
       <RejectionCard invoice={invoice} />
       <DraftNotices invoice={invoice} />
