@@ -1,4 +1,5 @@
 import { getDemoEmail, test } from '../support/fixtures';
+import { isolatedTest } from '../support/isolatedServer';
 
 const CREDIT_FILE = [
   'Name,MC,Grade,Days to pay,Approved',
@@ -31,10 +32,22 @@ test('lists', async ({ staff }) => {
     'debtors-to-review': 'debtors',
     'debtors-all': 'debtors?tab=all',
     'debtors-no-match': 'debtors?q=zzzz',
-    'failed-jobs': 'jobs',
     'audit-log': 'audit?everyone=true',
     'staff-users': 'users',
     'error-not-found': 'nowhere',
+  });
+});
+
+isolatedTest('empty lists', async ({ staff }) => {
+  await staff.signIn();
+  await capturePages(staff, {
+    'review-queue-empty': 'review',
+    'support-empty': 'support',
+    'carriers-empty': 'carriers?tab=all',
+    'debtors-empty': 'debtors?tab=all',
+    'imports-empty': 'imports',
+    'failed-jobs-empty': 'jobs',
+    'audit-log-empty': `audit?subject=${crypto.randomUUID()}`,
   });
 });
 

@@ -68,7 +68,7 @@ pub(super) fn parse_decimal(
     Ok(if is_negative { -value } else { value })
 }
 
-/// Removes the currency and the sign, which is a minus or an accountant's parentheses.
+/// Removes the currency and the sign, which is a minus on either side or parentheses.
 fn split_sign(text: &str) -> (bool, &str) {
     fn trim_currency(text: &str) -> &str {
         text.trim_start_matches("USD")
@@ -78,6 +78,7 @@ fn split_sign(text: &str) -> (bool, &str) {
     let text = trim_currency(text);
     let negated = text
         .strip_prefix(['-', '\u{2212}'])
+        .or_else(|| text.strip_suffix('-'))
         .or_else(|| text.strip_prefix('(')?.strip_suffix(')'));
     match negated {
         Some(magnitude) => (true, trim_currency(magnitude)),

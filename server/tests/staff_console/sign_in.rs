@@ -1,6 +1,9 @@
+use std::process::Command;
+
 use jiff::SignedDuration;
 use milecairn_testing::fixtures::staff::generate_totp_code;
 use milecairn_testing::{ConsoleResponse, TestApp, TestConsole};
+use secrecy::ExposeSecret;
 
 use crate::assert_contains;
 
@@ -147,4 +150,37 @@ async fn staff_cannot_deactivate_themselves() {
         .await;
 
     assert_eq!(response.status, 409);
+}
+
+#[tokio::test]
+async fn create_staff_user_command_prints_the_setup_url_and_refuses_a_repeat() {
+    let app = TestApp::start().await;
+    let run_command = || {
+        Command::new(env!("CARGO_BIN_EXE_milecairn"))
+            .args([
+                "create-staff-user",
+                "--email",
+                "Pat@Example.com",
+                "--name",
+                "Pat",
+            ])
+            .env("DATABASE_URL", &app.database.url)
+            .env(
+                "ENCRYPTION_KEY",
+                app.state.settings.encryption_key.expose_secret(),
+            )
+            .output()
+            .unwrap()
+    };
+
+    let (first, second) = (run_command(), run_command());
+
+    assert_contains(
+        &String::from_utf8_lossy(&first.stdout),
+        "otpauth://totp/Milecairn:pat%40example.com",
+    );
+    assert_contains(
+        &String::from_utf8_lossy(&second.stderr),
+        "already has the address",
+    );
 }

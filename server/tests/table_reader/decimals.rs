@@ -23,6 +23,7 @@ fn usual_spellings_give_exact_cents() {
         (".5", 50),
         ("2.3855E+03", 238_550),
         ("-$4.10", -410),
+        ("4.10-", -410),
         ("($4.10)", -410),
     ];
     for (text, expected_cents) in cases {

@@ -54,7 +54,7 @@
       <div class="card stat">
         <span class="label">Days to pay</span>
         <strong>{% if let Some(day_count) = debtor.avg_days_to_pay %}{{ day_count }}{% else %}Unknown{% endif %}</strong>
-        <span class="muted">{{ debtor.paid_invoice_count }} paid here in a year, at the last check</span>
+        <span class="muted">On average, from the invoice date</span>
       </div>
     </div>
     {% call ui::card("Open invoices") %}
@@ -73,7 +73,7 @@
           <p class="muted">
             {% match debtor.grade_basis %}
             {% when GradeBasis::CreditFile %}From the credit file
-            {% when GradeBasis::PaymentHistory %}From invoices paid here
+            {% when GradeBasis::PaymentHistory %}From {{ debtor.paid_invoice_count }} invoices paid here
             {% when GradeBasis::None %}Not enough data
             {% endmatch %}
           </p>
