@@ -12,22 +12,23 @@ async function captureStatement(app, capture, payout, state) {
 test('payout history', async ({ app, capture }) => {
   await app.signIn(getDemoEmail('owner'));
   await app.openScreen('Payouts');
-  await expect(app.getText('Advance', { exact: true }).first()).toBeVisible();
+  await expect(app.getText('Paid', { exact: true }).first()).toBeVisible();
   await capture('payouts-list');
 
   await app.setOffline(true);
   await capture('payouts-offline');
 });
 
-test('payout history without data', async ({ api, app, capture }) => {
+test('payout history loading', async ({ api, app, capture }) => {
   await app.signIn((await api.createCarrier()).email);
   await app.stallRequests('/payouts');
   await app.openScreen('Payouts');
   await capture('payouts-loading');
+});
 
-  await app.restoreRequests();
+test('payout history failing, then empty', async ({ api, app, capture }) => {
+  await app.signIn((await api.createCarrier()).email);
   await app.failRequests('/payouts');
-  await app.restart();
   await app.openScreen('Payouts');
   await expect(app.getText('We couldn’t load this')).toBeVisible();
   await capture('payouts-error');

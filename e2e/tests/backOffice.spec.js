@@ -28,7 +28,7 @@ test('staff take an invoice from submitted to paid by the debtor, and the app sh
   await test.step('review and approve', async () => {
     await staff.page.goto(`/staff/invoices/${invoice.id}`);
     await staff.pressButton('Start review');
-    await expect(app.getText('Withdraw')).toBeHidden();
+    await expect(app.getButton('Withdraw')).toBeHidden();
     await staff.pressButton('Approve and go to next');
     await expectInApp('Scheduled');
   });
@@ -91,6 +91,7 @@ test('a returned advance is replaced once the owner adds an account and staff ve
 
   await app.pressButton('Add a bank account');
   await app.pressButton('Change bank account');
+  await expect(app.getField('6-digit code')).toBeVisible();
   const code = await api.readCode(scenario.email);
   await submitBankForm(await waitForBankForm(page, () => app.getField('6-digit code').fill(code)));
   await app.openScreen('Payouts');

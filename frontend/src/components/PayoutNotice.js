@@ -22,7 +22,8 @@ export function PayoutNotice({ summary: { heldCents, returnedCents, holdReason }
   const action = BLOCKER_ACTIONS[blocker];
   const titles = [
     isReturned && t('payouts.notice.returned', { amount: formatCents(returnedCents) }),
-    heldCents > 0 && t('payouts.notice.held', { amount: formatCents(heldCents) }),
+    heldCents > 0 &&
+      t(isReturned ? 'payouts.notice.alsoHeld' : 'payouts.notice.held', { amount: formatCents(heldCents) }),
   ];
 
   return (

@@ -9,17 +9,18 @@ import { getPayoutDate, getPayoutKind, getPayoutState } from '../utils/payouts';
 import { PayoutStatusBadge } from './PayoutStatusBadge';
 import { ListRow, RichText } from './ui';
 
-/** A payout in a list, which opens its statement. `showsInvoice` names its invoice beside the date. */
+/** A payout in a list, which opens its statement. `showsInvoice` names its invoice and an advance's broker. */
 export function PayoutRow({ payout, showsInvoice = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const date = useDates().formatDate(getPayoutDate(payout));
+  const kind = getPayoutKind(payout);
   const values = { reference: payout.invoiceNumber, date };
 
   return (
     <ListRow
       {...PAYOUT_STATES[getPayoutState(payout)]}
-      title={t(`payouts.kind.${getPayoutKind(payout)}`)}
+      title={showsInvoice && kind === 'advance' ? payout.debtorName : t(`payouts.kind.${kind}`)}
       subtitle={showsInvoice ? <RichText i18nKey="invoices.referenceAndDate" values={values} /> : date}
       value={formatCents(payout.amountCents)}
       trailing={<PayoutStatusBadge payout={payout} />}

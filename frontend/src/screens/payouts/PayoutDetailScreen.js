@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, ListSkeleton, QueryState, Screen, ScreenHeader } from '../../components/ui';
+import { Button, IconButton, ListSkeleton, QueryState, Screen, ScreenHeader, Text } from '../../components/ui';
 import { BLOCKER_ACTIONS } from '../../constants/payouts';
 import { ROUTES } from '../../constants/routes';
 import { usePayoutStatement } from '../../hooks/usePayouts';
@@ -45,6 +45,11 @@ export function PayoutDetailScreen({ navigation, route }) {
           <>
             <PayoutStatusSection payout={statement} />
             <StatementTable statement={statement} />
+            {statement.kind === 'advance' ? (
+              <Text variant="secondary" align="center">
+                {t('payouts.statement.reserveNote')}
+              </Text>
+            ) : null}
             <StatementDetails statement={statement} />
           </>
         )}
