@@ -11,13 +11,13 @@ test('acceptance check 1, empty start: Funding shows "No invoices yet" and New i
 test('Funding follows an invoice from pending to paid without a refresh', async ({ app, api, page }) => {
   const carrier = await signInAsNewOwner({ app, api });
   const invoice = await carrier.createInvoice({ status: 'in_review' });
-  await expect(page.getByRole('button', { name: /Pending · 1 invoice\s*\$2,000.00/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Pending · 1\s*\$2,000.00/ })).toBeVisible();
 
   await api.post(`/dev/invoices/${invoice.id}/advance`);
   await api.post(`/dev/invoices/${invoice.id}/advance`);
 
   await expect(page.getByRole('button', { name: /Last payout.*\$1,940.00\s*Paid/ })).toBeVisible();
-  await expect(app.getText('Pending · 0 invoices')).toBeVisible();
+  await expect(app.getText('Pending · 0')).toBeVisible();
 });
 
 test('a load appears as ready to invoice when its bill of lading arrives', async ({ app, api }) => {

@@ -19,7 +19,7 @@ test('acceptance check 5, withdraw: only a submitted invoice can be withdrawn', 
 test('acceptance check 6, funding: a paid payout shows funded, its time and the amount', async ({ app, api, page }) => {
   const carrier = await signInAsNewOwner({ app, api });
   const invoice = await carrier.openInvoice({ status: 'approved' });
-  await expect(app.getText(/^Paid .+ to account ••4417$/)).toBeVisible();
+  await expect(app.getText(/^Pays .+ to account ••4417$/)).toBeVisible();
 
   const { payouts } = await carrier.owner.get(`/invoices/${invoice.id}`);
   await api.post(`/dev/payouts/${payouts[0].id}/pay`);

@@ -13,7 +13,7 @@ export function InvoiceRow({ invoice, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isOwner } = useAccount();
-  const date = useDates().formatDate(invoice.invoiceDate);
+  const date = useDates().formatPattern(invoice.invoiceDate, t('dates.monthDay'));
   const reference = isOwner ? (invoice.number ?? invoice.loadRef) : (invoice.loadRef ?? invoice.number);
   const hasMonogram = isOwner && invoice.debtorName;
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { INVOICE_STATUS_TONES } from '../constants/invoices';
+import { BILLED_STATES, INVOICE_STATUS_TONES } from '../constants/invoices';
 import { Badge } from './ui';
 
 function getLabelKey({ status, billingState, shortfallCents }) {
-  if (status === 'draft' && ['sent', 'paid'].includes(billingState)) return `invoices.billingState.${billingState}`;
+  if (status === 'draft' && BILLED_STATES.includes(billingState)) return `invoices.billingState.${billingState}`;
   if (shortfallCents > 0) return 'invoices.closedShort';
   return `invoices.status.${status}`;
 }

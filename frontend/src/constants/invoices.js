@@ -9,3 +9,6 @@ export const INVOICE_STATUS_TONES = {
   rejected: 'error',
   withdrawn: 'neutral',
 };
+
+/** The billing states that replace "Draft" in a status. A shared PDF may never have reached the broker. */
+export const BILLED_STATES = ['sent', 'paid'];

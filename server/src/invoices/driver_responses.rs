@@ -7,6 +7,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::replacement::find_replacement_id;
 use super::timeline::list_timeline;
 use super::{InvoiceEventKind, InvoiceRecord, InvoiceStatus, RejectReason};
 use crate::auth::Member;
@@ -66,6 +67,8 @@ pub struct DriverInvoiceDetail {
     pub documents: Vec<Document>,
     /// Set only when it is one of `documents`.
     pub reject_document_id: Option<Uuid>,
+    /// A newer scan of that paper, if the driver may see it.
+    pub replacement_document_id: Option<Uuid>,
     pub timeline: Vec<DriverTimelineEvent>,
 }
 
@@ -74,8 +77,10 @@ pub(super) async fn fetch_driver_invoice_detail(
     driver: Member,
     record: &InvoiceRecord,
 ) -> ApiResult<DriverInvoiceDetail> {
-    let mut documents = find_documents(connection, &record.document_ids).await?;
-    documents.retain(|document| document.is_visible_to(&driver));
+    let documents = find_visible_documents(connection, driver, &record.document_ids).await?;
+    let replacement_id = find_replacement_id(connection, record).await?;
+    let replacements =
+        find_visible_documents(connection, driver, replacement_id.as_slice()).await?;
     let timeline = list_timeline(connection, record.id)
         .await?
         .into_iter()
@@ -91,9 +96,20 @@ pub(super) async fn fetch_driver_invoice_detail(
         reject_document_id: record
             .reject_document_id
             .filter(|id| documents.iter().any(|document| document.id == *id)),
+        replacement_document_id: replacements.first().map(|document| document.id),
         documents,
         timeline: timeline.collect(),
     })
+}
+
+async fn find_visible_documents(
+    connection: &mut PgConnection,
+    driver: Member,
+    document_ids: &[Uuid],
+) -> ApiResult<Vec<Document>> {
+    let mut documents = find_documents(connection, document_ids).await?;
+    documents.retain(|document| document.is_visible_to(&driver));
+    Ok(documents)
 }
 
 /// A driver sees the status changes, without the owner's banking and collection history.

@@ -19,6 +19,7 @@ mod numbering;
 mod owner_mail;
 mod packet;
 mod record;
+mod replacement;
 mod requests;
 mod responses;
 mod review;

@@ -8,6 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::blockers::{Blocker, get_last_submit_date, list_blockers};
+use super::replacement::find_replacement_id;
 use super::timeline::{TimelineEvent, list_timeline};
 use super::{
     BillingState, Charge, FeeBreakdown, InvoiceDebtor, InvoiceRecord, InvoiceStatus, RejectReason,
@@ -102,6 +103,8 @@ pub struct InvoiceDetail {
     pub rejected_at: Option<Timestamp>,
     pub reject_note: Option<String>,
     pub reject_document_id: Option<Uuid>,
+    /// A newer scan of the rejected paper. Reopening the invoice attaches it.
+    pub replacement_document_id: Option<Uuid>,
     #[schema(value_type = Option<String>, format = Date)]
     pub debtor_paid_on: Option<Date>,
     /// Oldest first.
@@ -129,6 +132,7 @@ pub async fn fetch_invoice_detail(
         has_packet: super::packet::require_packet(&record, now).is_ok(),
         documents: find_documents(connection, &record.document_ids).await?,
         timeline: list_timeline(connection, record.id).await?,
+        replacement_document_id: find_replacement_id(connection, &record).await?,
         debtor: record.debtor,
         charges: record.charges,
         pays_fuel_balance: record.pays_fuel_balance,

@@ -6,9 +6,10 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::blockers::{BlockerCode, list_blockers, refuse_blockers};
-use super::drafts::{replace_documents, require_version};
+use super::drafts::require_version;
 use super::locking::{create_status_conflict, lock_invoice};
 use super::record::fetch_carrier_invoice;
+use super::replacement::attach_replacement;
 use super::timeline::record_change;
 use super::{InvoiceEventKind, InvoiceRecord, InvoiceStatus, SubmitRequest};
 use crate::auth::Owner;
@@ -187,7 +188,7 @@ pub async fn reopen_invoice(
     )
     .execute(&mut *connection)
     .await?;
-    attach_replacement_document(connection, &record).await?;
+    attach_replacement(connection, &record).await?;
     record_change(
         connection,
         now,
@@ -196,34 +197,4 @@ pub async fn reopen_invoice(
         InvoiceEventKind::Reopened,
     )
     .await
-}
-
-/// Replaces the rejected document when someone has since scanned that paper again for the load.
-async fn attach_replacement_document(
-    connection: &mut PgConnection,
-    record: &InvoiceRecord,
-) -> ApiResult<()> {
-    let replacement_id = sqlx::query_scalar!(
-        "SELECT replacement.id
-         FROM invoices i
-         JOIN documents rejected ON rejected.id = i.reject_document_id
-         JOIN documents replacement ON replacement.carrier_id = i.carrier_id AND replacement.load_key = i.load_key
-         WHERE i.id = $1 AND replacement.type = rejected.type AND replacement.created_at >= i.rejected_at
-           AND replacement.id <> ALL($2)
-         ORDER BY replacement.created_at DESC, replacement.id DESC LIMIT 1",
-        record.id,
-        &record.document_ids,
-    )
-    .fetch_optional(&mut *connection)
-    .await?;
-    let Some(replacement_id) = replacement_id else {
-        return Ok(());
-    };
-    let kept_ids = record
-        .document_ids
-        .iter()
-        .copied()
-        .filter(|id| Some(*id) != record.reject_document_id);
-    let document_ids: Vec<_> = kept_ids.chain([replacement_id]).collect();
-    replace_documents(connection, record.carrier.id, record.id, &document_ids).await
 }

@@ -152,3 +152,15 @@ async fn reopen_replaces_the_rejected_document_with_a_newer_scan() {
     );
     assert_eq!(draft["documents"][1]["id"], json!(replacement_id));
 }
+
+#[tokio::test]
+async fn rejected_invoice_names_a_newer_scan_of_its_paper() {
+    let scenario = Scenario::start().await;
+    let id = scenario.create_load_invoice(InvoiceStatus::Rejected).await;
+    assert!(scenario.get_invoice(id).await["replacementDocumentId"].is_null());
+    let replacement_id = scenario.upload(DocumentType::Bol).await;
+    assert_eq!(
+        scenario.get_invoice(id).await["replacementDocumentId"],
+        json!(replacement_id)
+    );
+}

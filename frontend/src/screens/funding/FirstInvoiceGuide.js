@@ -42,8 +42,8 @@ export function FirstInvoiceGuide({ action }) {
         </View>
       </EmptyState>
       <Row gap="sm" justify="center">
-        <Icon name="shield-checkmark-outline" size={18} />
-        <Text variant="secondary" style={styles.footnote}>
+        <Icon name="shield-checkmark-outline" size={16} />
+        <Text variant="caption" style={styles.footnote}>
           {t('funding.noCommitment')}
         </Text>
       </Row>
@@ -53,6 +53,6 @@ export function FirstInvoiceGuide({ action }) {
 
 const useStyles = createStyles((colors) => ({
   connector: { flex: 1, width: 2, marginVertical: spacing.xs, borderRadius: 1, backgroundColor: colors.divider },
-  spacedText: { paddingBottom: spacing.lg },
+  spacedText: { paddingBottom: spacing.sm },
   footnote: { flexShrink: 1 },
 }));

@@ -54,7 +54,7 @@ export function FundingHero({ funding }) {
         <HeroPanel>
           <StatRow onGradient>
             <PressableStat
-              label={t('funding.pending', { count: pendingCount })}
+              label={t('funding.pending', { invoiceCount: pendingCount })}
               value={formatCents(pendingCents)}
               onPress={() => navigation.navigate(ROUTES.Invoices)}
             />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ReadyDraftsRow } from '../../components/ReadyDraftsRow';
 import { Button, ListCard, ListRow } from '../../components/ui';
@@ -25,6 +26,7 @@ function RejectedInvoiceRow({ invoice }) {
           variant="tonal"
           tone="error"
           size="small"
+          style={styles.action}
           onPress={() => navigation.navigate(ROUTES.InvoiceDetail, { invoiceId: invoice.id })}
         />
       }
@@ -51,6 +53,7 @@ function ReadyLoadRow({ load }) {
           aria-label={t('funding.invoiceLoadLabel', { loadRef })}
           variant="tonal"
           size="small"
+          style={styles.action}
           onPress={() => navigation.navigate(ROUTES.InvoiceForm, { readyLoad: load })}
         />
       }
@@ -60,7 +63,9 @@ function ReadyLoadRow({ load }) {
 
 export function OwnerTasks({ funding: { rejectedInvoices, readyLoads, readyDrafts } }) {
   const { t } = useTranslation();
-  if ([rejectedInvoices, readyLoads, readyDrafts].every((tasks) => tasks.length === 0)) return null;
+  // Keeping a draft is the owner's choice, so only the shortcut of submitting several at once is offered here.
+  const hasBatch = readyDrafts.length > 1;
+  if (rejectedInvoices.length === 0 && readyLoads.length === 0 && !hasBatch) return null;
 
   return (
     <ListCard title={t('funding.needsYou')}>
@@ -70,7 +75,11 @@ export function OwnerTasks({ funding: { rejectedInvoices, readyLoads, readyDraft
       {readyLoads.map((load) => (
         <ReadyLoadRow key={load.loadRef} load={load} />
       ))}
-      {readyDrafts.length > 0 ? <ReadyDraftsRow drafts={readyDrafts} /> : null}
+      {hasBatch ? <ReadyDraftsRow drafts={readyDrafts} /> : null}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { minWidth: 80 },
+});

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { InvoiceStatusBadge } from '../../components/InvoiceStatusBadge';
 import { Card, Column, Row, SectionHeader, Text } from '../../components/ui';
+import { BILLED_STATES } from '../../constants/invoices';
 import { useDates } from '../../hooks/useDates';
 import { createStyles } from '../../theme';
 import { formatCents } from '../../utils/money';
@@ -44,7 +45,7 @@ export function AmountCard({ invoice }) {
   const { t } = useTranslation();
   const dates = useDates();
   const { status, billingState, amountCents, rejectedAt } = invoice;
-  const state = status === 'draft' && ['sent', 'paid'].includes(billingState) ? billingState : status;
+  const state = status === 'draft' && BILLED_STATES.includes(billingState) ? billingState : status;
 
   return (
     <Card>

@@ -9,8 +9,8 @@ import { RejectionCard } from './RejectionCard';
 import { Timeline } from './Timeline';
 
 /** The type of the paper that the driver could scan for this invoice, if any. */
-function getTypeToScan({ loadRef, documents, rejectDocumentId, missingDocumentTypes }) {
-  if (!loadRef) return undefined;
+function getTypeToScan({ loadRef, documents, rejectDocumentId, replacementDocumentId, missingDocumentTypes }) {
+  if (!loadRef || replacementDocumentId) return undefined;
   const rejectedDocument = documents.find(({ id }) => id === rejectDocumentId);
   return rejectedDocument?.type ?? missingDocumentTypes.find((type) => type === 'bol');
 }

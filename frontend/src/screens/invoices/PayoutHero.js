@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { InvoiceStatusBadge } from '../../components/InvoiceStatusBadge';
+import { PayoutNotice } from '../../components/PayoutNotice';
 import { Banner, HeroCard } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
+import { useAccount } from '../../hooks/useAccount';
 import { useCutoff } from '../../hooks/useCutoff';
 import { useDates } from '../../hooks/useDates';
 import { summarizePayouts } from '../../utils/invoices';
@@ -13,17 +15,18 @@ import { formatCents } from '../../utils/money';
 export function PendingHero({ invoice }) {
   const { t } = useTranslation();
   const dates = useDates();
+  const { carrier } = useAccount();
   const { isToday, paymentDate } = useCutoff();
 
   function getCaption() {
+    if (!paymentDate || carrier.status !== 'verified') return t('invoices.summary.pending');
     if (isToday) return t('invoices.summary.pendingToday');
-    if (!paymentDate) return t('invoices.summary.pending');
     return t('invoices.summary.pendingLater', { date: dates.formatWeekday(paymentDate) });
   }
 
   return (
     <HeroCard
-      label={t('invoices.summary.youGet')}
+      label={t('invoices.summary.advance')}
       value={formatCents(invoice.advanceCents)}
       caption={getCaption()}
       trailing={<InvoiceStatusBadge invoice={invoice} />}
@@ -55,11 +58,13 @@ export function PayoutHero({ invoice }) {
         })}
         trailing={<InvoiceStatusBadge invoice={invoice} />}
       />
-      {['held', 'returned'].includes(state) ? (
-        <Banner tone="warning" action={statementAction}>
-          {t('invoices.summary.blockedPayout')}
-        </Banner>
-      ) : null}
+      <PayoutNotice
+        summary={{
+          heldCents: state === 'held' ? amountCents : 0,
+          returnedCents: state === 'returned' ? amountCents : 0,
+          holdReason: advance.holdReason,
+        }}
+      />
       {deductedCents > 0 ? (
         <Banner action={statementAction}>
           {t('invoices.summary.deducted', { amount: formatCents(deductedCents) })}

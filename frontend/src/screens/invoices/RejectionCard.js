@@ -10,16 +10,20 @@ import { createStyles, spacing } from '../../theme';
 import { calculateFees, formatCents } from '../../utils/money';
 
 const THUMBNAIL_WIDTH = 104;
+const SCAN_REASONS = ['document_unreadable', 'signature_missing'];
 
 /** Why staff rejected the invoice, beside the paper at fault. It stays on a reopened draft. */
-export function RejectionCard({ invoice: { rejectReason, rejectNote, rejectDocumentId, documents } }) {
+export function RejectionCard({ invoice }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { status, rejectReason, rejectNote, rejectDocumentId, replacementDocumentId, documents } = invoice;
   const document = documents.find(({ id }) => id === rejectDocumentId);
   const isReplaced = rejectDocumentId && !document;
   if (!rejectReason || isReplaced) return null;
 
+  const note = rejectNote ?? (document && SCAN_REASONS.includes(rejectReason) && t('invoices.rejection.rescanHint'));
+  const openDocument = (documentId) => navigation.navigate(ROUTES.DocumentViewer, { documentId });
   return (
     <Card padded={false} style={styles.card}>
       <Row gap="sm" style={styles.header}>
@@ -32,18 +36,27 @@ export function RejectionCard({ invoice: { rejectReason, rejectNote, rejectDocum
       </Row>
       <Row gap="lg" align="flex-start" style={styles.body}>
         {document ? (
-          <Touchable
-            aria-label={t('invoices.rejection.viewPaper')}
-            onPress={() => navigation.navigate(ROUTES.DocumentViewer, { documentId: document.id })}
-          >
+          <Touchable aria-label={t('invoices.rejection.viewPaper')} onPress={() => openDocument(document.id)}>
             <DocumentThumbnail documentId={document.id} width={THUMBNAIL_WIDTH} />
           </Touchable>
         ) : null}
         <Column fill gap="xs">
           <Text variant="bodyStrong">{t(`invoices.rejectReason.${rejectReason}`)}</Text>
-          {rejectNote ? <Text variant="secondary">{rejectNote}</Text> : null}
+          {note ? <Text variant="secondary">{note}</Text> : null}
         </Column>
       </Row>
+      {replacementDocumentId ? (
+        <Banner
+          tone="success"
+          style={styles.replacement}
+          action={{
+            label: t('invoices.rejection.viewReplacement'),
+            onPress: () => openDocument(replacementDocumentId),
+          }}
+        >
+          {t(`invoices.rejection.replacement.${status}`)}
+        </Banner>
+      ) : null}
     </Card>
   );
 }
@@ -71,4 +84,5 @@ const useStyles = createStyles((colors) => ({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, backgroundColor: colors.errorContainer },
   title: { flex: 1 },
   body: { padding: spacing.lg },
+  replacement: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
 }));

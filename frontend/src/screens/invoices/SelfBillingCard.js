@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Button, Card, confirmAction, ListCard, ListRow, Text } from '../../components/ui';
+import { BILLED_STATES } from '../../constants/invoices';
 import { useRecordBilling, useSharePacket } from '../../hooks/useInvoices';
 
 /** The steps of billing a draft without factoring it: share its PDF, mark it sent, mark it paid. */
@@ -11,7 +12,7 @@ export function SelfBillingCard({ invoice }) {
   const recordBilling = useRecordBilling(invoice.id);
   const isBusy = sharePacket.isPending || recordBilling.isPending;
   const isPaid = invoice.billingState === 'paid';
-  const isSent = isPaid || invoice.billingState === 'sent';
+  const isSent = BILLED_STATES.includes(invoice.billingState);
   const heading = { title: t('invoices.billing.title'), trailing: t('invoices.billing.noFee') };
 
   async function confirmMark(action) {

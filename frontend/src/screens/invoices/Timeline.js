@@ -45,7 +45,7 @@ function TimelineStep({ step, nextStep }) {
         {nextStep ? <View style={[styles.line, nextStep.isUpcoming && styles.upcomingLine]} /> : null}
       </Column>
       <Column fill style={nextStep && styles.spacedText}>
-        <Row justify="space-between" wrap style={styles.heading}>
+        <View style={styles.heading}>
           <Text
             variant={isCurrent ? 'bodyStrong' : 'body'}
             color={isCurrent ? TONES[tone].text : inactiveColor}
@@ -54,7 +54,7 @@ function TimelineStep({ step, nextStep }) {
             {label}
           </Text>
           {time ? <Text variant="secondary">{time}</Text> : null}
-        </Row>
+        </View>
         {rejectReason ? <Text variant="secondary">{t(`invoices.rejectReason.${rejectReason}`)}</Text> : null}
       </Column>
     </Row>
@@ -80,6 +80,12 @@ const useStyles = createStyles((colors) => ({
   line: { flex: 1, width: 2, backgroundColor: colors.primary },
   upcomingLine: { backgroundColor: colors.divider },
   spacedText: { paddingBottom: spacing.md },
-  heading: { rowGap: 0 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   label: { flexShrink: 1 },
 }));

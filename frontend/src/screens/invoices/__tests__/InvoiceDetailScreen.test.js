@@ -63,7 +63,7 @@ it('shows the payment date of an invoice approved after the cut-off', async () =
   };
   await renderInvoice({ status: 'approved', payouts: [advance] });
 
-  expect(screen.getByText('Paid Fri, Jan 29 to account ••4417')).toBeOnTheScreen();
+  expect(screen.getByText('Pays Fri, Jan 29 to account ••4417')).toBeOnTheScreen();
 });
 
 it('shows the last day to submit a draft', async () => {

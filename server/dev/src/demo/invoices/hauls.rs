@@ -125,7 +125,7 @@ fn create_history_haul(index: usize) -> Haul {
     let step = index as i64;
     let age_days = HISTORY_DAYS - step * 2 - step * 5 % 3;
     let dollars = LANES[lane_index].2 + (step * 7 % 13 - 6) * 25 + step * 2 / 25 * 25;
-    let outcome = if index % 14 == 8 {
+    let outcome = if index % 13 == 4 {
         Outcome::BilledByCarrier
     } else {
         Outcome::Funded
