@@ -81,7 +81,7 @@ impl RejectReason {
     pub fn get_label(self) -> &'static str {
         match self {
             Self::DocumentUnreadable => "A paper is hard to read",
-            Self::SignatureMissing => "Signature is missing or cut off",
+            Self::SignatureMissing => "Signature cut off or missing",
             Self::DocumentMissing => "A paper or page is missing",
             Self::AmountMismatch => "Amount doesn't match the rate con",
             Self::LoadMismatch => "Papers are for a different load",

@@ -154,7 +154,7 @@ async fn rejection_is_mailed_to_the_owner() {
         .mailer
         .list_messages(&scenario.carrier.owner.email)[0];
     assert_eq!(mail.subject, "Invoice INV-1001 needs a fix");
-    assert!(mail.body.contains("Signature is missing or cut off"));
+    assert!(mail.body.contains("Signature cut off or missing"));
 }
 
 #[tokio::test]

@@ -32,16 +32,17 @@ export function Stat({ label, value, caption, valueColor, valueVariant, trailing
   );
 }
 
-/** `Stat`s side by side, with a rule between them. */
-export function StatRow({ onGradient = false, children }) {
+/** `Stat`s side by side, with a rule between them. With `shrinksLastOnly`, the others keep their width. */
+export function StatRow({ onGradient = false, shrinksLastOnly = false, children }) {
   const styles = useStyles();
+  const cells = Children.toArray(children);
 
   return (
-    <Row align="stretch">
-      {Children.toArray(children).map((child, index) => (
+    <Row align="stretch" gap={shrinksLastOnly ? 'sm' : 'md'}>
+      {cells.map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 ? <View style={onGradient ? styles.gradientRule : styles.rule} /> : null}
-          <View style={styles.cell}>{child}</View>
+          <View style={[styles.cell, shrinksLastOnly && child !== cells.at(-1) && styles.rigidCell]}>{child}</View>
         </Fragment>
       ))}
     </Row>
@@ -50,6 +51,7 @@ export function StatRow({ onGradient = false, children }) {
 
 const useStyles = createStyles((colors) => ({
   cell: { flexGrow: 1, flexShrink: 1 },
+  rigidCell: { flexShrink: 0 },
   rule: { width: 1, backgroundColor: colors.divider },
   gradientRule: { width: 1, backgroundColor: colors.onGradient, opacity: 0.2 },
 }));

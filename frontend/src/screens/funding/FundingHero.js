@@ -52,7 +52,7 @@ export function FundingHero({ funding }) {
     >
       {hasInvoices ? (
         <HeroPanel>
-          <StatRow onGradient>
+          <StatRow onGradient shrinksLastOnly>
             <PressableStat
               label={t('funding.pending', { invoiceCount: pendingCount })}
               value={formatCents(pendingCents)}

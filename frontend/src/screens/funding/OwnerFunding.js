@@ -68,5 +68,5 @@ export function OwnerFunding({ funding }) {
 }
 
 const styles = StyleSheet.create({
-  newInvoice: { flexGrow: 1, flexBasis: 160 },
+  newInvoice: { flexGrow: 1, minWidth: 160 },
 });
