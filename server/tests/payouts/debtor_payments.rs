@@ -267,6 +267,11 @@ async fn a_merged_debtors_payment_can_be_applied_to_the_surviving_debtors_invoic
     let scenario = Scenario::start().await;
     let merged_invoice_id = scenario.create_invoice(Funded, 100_000).await;
     let payment_id = scenario.record_payment("40117", 300_000).await.unwrap();
+    // Debtors with different numbers cannot be merged.
+    sqlx::raw_sql("UPDATE debtors SET mc_number = NULL, dot_number = NULL")
+        .execute(&scenario.app.state.pool)
+        .await
+        .unwrap();
     let target_id = create_approved_debtor(&scenario.app).await.id;
     let fixture = InvoiceFixture {
         debtor_id: Some(target_id),
