@@ -227,7 +227,9 @@ impl TestApp {
     async fn flush_events(&self) {
         let audience = Audience::User(Uuid::new_v4());
         let mut receiver = self.state.event_hub.subscribe(audience);
-        events::publish_event(&mut *self.acquire().await, audience, Topic::Heartbeat).await.unwrap();
+        events::publish_event(&mut *self.acquire().await, audience, Topic::Heartbeat)
+            .await
+            .unwrap();
         receiver.recv().await.unwrap();
     }
 

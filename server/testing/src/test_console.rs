@@ -91,6 +91,16 @@ impl TestConsole {
         Actor::Staff(self.id)
     }
 
+    /// The same session, for another server on this host and database.
+    pub fn with_base_url(&self, base_url: &str) -> Self {
+        Self {
+            id: self.id,
+            email: self.email.clone(),
+            base_url: base_url.to_owned(),
+            client: self.client.clone(),
+        }
+    }
+
     /// Completes the first two steps of signing in.
     pub async fn pass_email_code(&self, app: &TestApp) -> ConsoleResponse {
         self.post_form("/staff/sign-in", &[("email", &self.email)])
@@ -153,7 +163,7 @@ impl TestConsole {
         .await
     }
 
-    fn build_post(&self, path: &str) -> RequestBuilder {
+    pub fn build_post(&self, path: &str) -> RequestBuilder {
         self.build_request(Method::POST, path)
             .header(ORIGIN, &self.base_url)
     }

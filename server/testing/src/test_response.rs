@@ -14,21 +14,23 @@ pub struct TestResponse {
 
 impl TestResponse {
     pub async fn send(request: reqwest::RequestBuilder) -> Self {
-        let response = request.send().await.expect("the test server answers");
+        Self::try_send(request)
+            .await
+            .expect("the test server answers")
+    }
+
+    pub async fn try_send(request: reqwest::RequestBuilder) -> reqwest::Result<Self> {
+        let response = request.send().await?;
         let status = response.status().as_u16();
         let headers = response.headers().clone();
-        let bytes = response
-            .bytes()
-            .await
-            .expect("the response body is complete")
-            .to_vec();
+        let bytes = response.bytes().await?.to_vec();
         let json = serde_json::from_slice(&bytes).unwrap_or_default();
-        Self {
+        Ok(Self {
             status,
             headers,
             bytes,
             json,
-        }
+        })
     }
 
     pub fn get_text(&self) -> String {

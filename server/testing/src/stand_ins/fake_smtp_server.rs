@@ -7,6 +7,7 @@ struct ServerState {
     /// The client's lines of each accepted message, envelope included.
     transcripts: Vec<Vec<String>>,
     recipient_reply: &'static str,
+    is_stopped: bool,
 }
 
 /// An SMTP server on a loopback port that keeps what it receives.
@@ -22,6 +23,7 @@ impl FakeSmtpServer {
         let state = Arc::new(Mutex::new(ServerState {
             transcripts: Vec::new(),
             recipient_reply: "250 ok",
+            is_stopped: false,
         }));
         let server_state = state.clone();
         tokio::spawn(async move {
@@ -37,6 +39,11 @@ impl FakeSmtpServer {
         self.state.lock().unwrap().recipient_reply = reply;
     }
 
+    /// While stopped, the server drops every connection at its next command.
+    pub fn set_stopped(&self, is_stopped: bool) {
+        self.state.lock().unwrap().is_stopped = is_stopped;
+    }
+
     pub fn list_transcripts(&self) -> Vec<Vec<String>> {
         self.state.lock().unwrap().transcripts.clone()
     }
@@ -49,6 +56,9 @@ async fn serve_session(stream: TcpStream, state: Arc<Mutex<ServerState>>) -> std
     let mut is_reading_message = false;
     writer.write_all(b"220 localhost ESMTP\r\n").await?;
     while let Some(line) = lines.next_line().await? {
+        if state.lock().unwrap().is_stopped {
+            break;
+        }
         transcript.push(line.clone());
         let reply = match line.as_str() {
             "." => {
