@@ -14,7 +14,10 @@ async function renderInvoice(overrides) {
   return view;
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+// Does not return the handler's promise, which stays pending while a confirmation is open.
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 it('hides Withdraw when status is in_review', async () => {
   await renderInvoice({ status: 'in_review' });
