@@ -57,17 +57,18 @@ async function applyVariant(page, app, { width, height, colorScheme, language, t
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
+/** Runs an `AxeBuilder` against WCAG 2.1 AA. A violation fails the test when it ends. */
+export async function expectNoViolations(axe, label) {
+  const { violations } = await axe.withTags(WCAG_TAGS).setLegacyMode().analyze();
+  const problems = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  expect.soft(problems, `axe violations in ${label}`).toEqual([]);
+}
+
 async function checkAccessibility(page, label) {
   // What is dimmed behind a sheet or a dialog is not in use.
   const hasDialog = (await page.locator(DIALOG_SELECTOR).count()) > 0;
-  const { violations } = await new AxeBuilder({ page })
-    .include(hasDialog ? DIALOG_SELECTOR : '.phone')
-    .withTags(WCAG_TAGS)
-    .disableRules(INAPPLICABLE_RULES)
-    .setLegacyMode()
-    .analyze();
-  const problems = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
-  expect.soft(problems, `axe violations in ${label}`).toEqual([]);
+  const axe = new AxeBuilder({ page }).include(hasDialog ? DIALOG_SELECTOR : '.phone');
+  await expectNoViolations(axe.disableRules(INAPPLICABLE_RULES), label);
 }
 
 /**

@@ -164,6 +164,21 @@ async fn approval_goes_to_the_next_invoice_and_then_to_the_queue() {
 }
 
 #[tokio::test]
+async fn skip_goes_to_the_next_invoice() {
+    let app = TestApp::start().await;
+    let first = submit_in_zone(&app, "America/Chicago").await;
+    let second = submit_in_zone(&app, "America/Denver").await;
+
+    let response = app
+        .sign_in_staff()
+        .await
+        .get(&format!("/staff/invoices/{first}/next"))
+        .await;
+
+    assert_eq!(response.location, format!("/staff/invoices/{second}"));
+}
+
+#[tokio::test]
 async fn one_of_two_simultaneous_approvals_wins() {
     let app = TestApp::start().await;
     let invoice_id = submit_in_zone(&app, "America/Chicago").await;

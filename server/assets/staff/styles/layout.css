@@ -12,7 +12,6 @@
   gap: 16px;
   height: 100vh;
   padding: 20px 12px 12px;
-  overflow-y: auto;
   border-right: 1px solid var(--divider);
   background: var(--surface);
 }
@@ -38,6 +37,9 @@
 }
 .sidebar nav {
   flex: 1;
+  margin: -4px;
+  padding: 4px;
+  overflow-y: auto;
 }
 .sidebar nav .label {
   padding: 14px 10px 4px;

@@ -5,7 +5,6 @@ use askama::Template;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::queue::find_next_url;
 use crate::banking_calendar::{Cutoff, get_cutoff};
 use crate::carriers::{Carrier, get_carrier};
 use crate::documents::{Document, DocumentType, find_documents};
@@ -43,7 +42,6 @@ struct Review {
     blocker_codes: Vec<&'static str>,
     /// The total that the server read from the rate confirmation, if it could.
     confirmed_amount_cents: Option<i64>,
-    next_url: String,
 }
 
 impl InvoicePage {
@@ -146,6 +144,5 @@ async fn load_review(
         cutoff: get_cutoff(shell.now, &invoice.carrier.time_zone),
         blocker_codes: invoices::list_approval_blockers(invoice),
         confirmed_amount_cents: confirmed_amount_cents.flatten(),
-        next_url: find_next_url(connection, shell.now, invoice).await?,
     }))
 }

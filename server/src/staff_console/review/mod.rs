@@ -9,6 +9,7 @@ use actix_web::web;
 pub fn configure_routes(config: &mut web::ServiceConfig) {
     config
         .service(queue::show_queue)
+        .service(queue::skip_invoice)
         .service(invoice_page::show_invoice)
         .service(decisions::start_review)
         .service(decisions::confirm_remit_to)

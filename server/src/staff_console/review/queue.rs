@@ -11,9 +11,11 @@ use crate::banking_calendar::{Cutoff, get_cutoff};
 use crate::carriers::load_time_zone;
 use crate::debtors::CreditGrade;
 use crate::error::ApiResult;
-use crate::invoices::{InvoiceRecord, InvoiceStatus, ReviewFlag, list_review_flags};
+use crate::invoices::{
+    InvoiceRecord, InvoiceStatus, ReviewFlag, fetch_invoice_record, list_review_flags,
+};
 use crate::pagination::{Page, PageQuery};
-use crate::staff_console::{Section, Shell, Staff, filters, render_page};
+use crate::staff_console::{Section, Shell, Staff, filters, redirect_to, render_page};
 use crate::state::AppState;
 
 /// Cut-off, submission time and invoice id.
@@ -97,6 +99,18 @@ pub async fn show_queue(
         groups,
         rows,
     })
+}
+
+#[get("/invoices/{id}/next")]
+pub async fn skip_invoice(
+    state: web::Data<AppState>,
+    id: web::Path<Uuid>,
+) -> ApiResult<HttpResponse> {
+    let connection = &mut *state.pool.acquire().await?;
+    let invoice = fetch_invoice_record(connection, *id).await?;
+    Ok(redirect_to(
+        find_next_url(connection, state.clock.now(), &invoice).await?,
+    ))
 }
 
 /// Returns the address of the invoice after `invoice` in the queue or, at the end, of the queue.

@@ -11,13 +11,13 @@
 
 {% block actions %}
 <a class="button quiet" href="/staff/audit?subject={{ invoice.id }}">Audit log</a>
-{% if let Some(review) = review %}
+{% if review.is_some() %}
   {% if invoice.status == InvoiceStatus::Submitted %}
     <form method="post" action="{{ self.build_url("start-review") }}">
       <button class="button" name="version" value="{{ invoice.version }}">Start review</button>
     </form>
   {% endif %}
-  <a class="button" href="{{ review.next_url }}">Skip {{ ui::icon("chevron-forward") }}</a>
+  <a class="button" href="{{ self.build_url("next") }}">Skip {{ ui::icon("chevron-forward") }}</a>
 {% endif %}
 {% endblock %}
 
