@@ -98,7 +98,7 @@ test('calling the broker dials support and shows the reference of the relay requ
 
 test('starting an invoice fills in the load’s number and rate', async ({ app, loads, carrier }) => {
   await loads.open(carrier.email);
-  const rateDollars = /\$([\d,]+)/.exec(await loads.cards.first().innerText())[1];
+  const [rateDollars] = /\$[\d,]+/.exec(await loads.cards.first().innerText());
   await loads.openBestLoad();
   const reference = (await app.getText(/^Load \d+$/).innerText()).replace('Load ', '');
 

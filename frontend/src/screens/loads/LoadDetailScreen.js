@@ -45,7 +45,7 @@ export function LoadDetailScreen({ navigation, route }) {
       ) : null}
       <Button
         fill
-        icon="call-outline"
+        icon={isOwner ? undefined : 'call-outline'}
         label={t('loads.call.action')}
         loading={brokerCall.isPending}
         onPress={() => brokerCall.callBroker(load)}
