@@ -10,13 +10,13 @@ use sqlx::PgConnection;
 use super::posting::Equipment;
 use super::profit::calculate_rate_per_mile_cents;
 use crate::error::ApiResult;
-use crate::geo::{Coordinate, parse_state};
+use crate::geo::Coordinate;
 use crate::revision_cache::RevisionCache;
 
 pub struct IndexedLoad {
     pub id: Box<str>,
     pub destination: Coordinate,
-    pub destination_state: Option<&'static str>,
+    pub destination_state: Option<String>,
     pub miles: i32,
     pub rate_cents: i64,
     pub rate_per_mile_cents: i64,
@@ -66,7 +66,7 @@ async fn read_groups(connection: &mut PgConnection) -> ApiResult<Vec<OriginGroup
                 lat: row.destination_lat,
                 lng: row.destination_lng,
             },
-            destination_state: row.destination_state.as_deref().and_then(parse_state),
+            destination_state: row.destination_state,
             miles: row.miles,
             rate_cents: row.rate_cents,
             rate_per_mile_cents: calculate_rate_per_mile_cents(row.rate_cents, row.miles),

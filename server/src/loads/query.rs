@@ -74,7 +74,7 @@ impl DestinationArea {
     pub fn contains(&self, load: &IndexedLoad) -> bool {
         match self {
             Self::Anywhere => true,
-            Self::State(state) => load.destination_state == Some(state),
+            Self::State(state) => load.destination_state.as_deref() == Some(state),
             Self::Around(center) => {
                 center.calculate_distance_miles(load.destination) <= DESTINATION_RADIUS_MILES
             }

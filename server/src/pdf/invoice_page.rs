@@ -59,9 +59,11 @@ pub struct InvoicePage {
 /// A part of the invoice that is never split across pages.
 struct Block<'a> {
     height: f32,
-    /// Receives the y coordinate of the block's top edge.
-    draw: Box<dyn Fn(&mut Canvas, f32) + 'a>,
+    draw: DrawBlock<'a>,
 }
+
+/// Receives the y coordinate of the block's top edge.
+type DrawBlock<'a> = Box<dyn Fn(&mut Canvas, f32) + 'a>;
 
 type StyledLine = (String, TextStyle);
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { listLoads, requestBrokerCall, setLoadSaved } from '../../../services/loadService';
 import { getTruck } from '../../../services/truckService';
@@ -91,6 +92,6 @@ it('does not dial when the relay request fails', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Call Copperwick Freight' }));
 
-  expect(await screen.findByText('That load is no longer on offer.')).toBeOnTheScreen();
+  await waitFor(() => expect(toast.error).toHaveBeenCalledWith('That load is no longer on offer.', expect.anything()));
   expect(adapters.linking.dialNumber).not.toHaveBeenCalled();
 });
