@@ -32,7 +32,7 @@ function applyTextScale(scale) {
   document.getElementById('text-scale')?.remove();
   if (scale === 1) return;
 
-  const elements = [...document.querySelectorAll('.phone :is([dir="auto"], input, textarea)')].filter(
+  const elements = [...document.querySelectorAll('.phone :is([dir="auto"], span, input, textarea)')].filter(
     (element) => !element.closest('[role="tablist"], [aria-hidden="true"]'),
   );
   const rules = elements.map((element, index) => {

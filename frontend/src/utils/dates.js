@@ -24,7 +24,7 @@ function getZoneFormatter(timeZone) {
  *
  * @param {string | number} value A calendar date, an ISO timestamp, or epoch milliseconds.
  */
-export function convertToZonedTime(value, timeZone) {
+function convertToZonedTime(value, timeZone) {
   if (CALENDAR_DATE_PATTERN.test(value)) return dayjs.utc(value);
 
   const text = getZoneFormatter(timeZone).format(dayjs(value).toDate());

@@ -39,7 +39,7 @@ export function formatRate(rateBps) {
   return `${rateBps / 100}%`;
 }
 
-export function applyRate(amountCents, rateBps) {
+function applyRate(amountCents, rateBps) {
   return divideRoundingHalfUp(amountCents * rateBps, BASIS_POINTS_PER_WHOLE);
 }
 

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getBlockerMessage } from '../../components/BlockerList';
-import { Banner, ListCard, ListRow, Text } from '../../components/ui';
+import { Badge, Banner, ListCard, ListRow, Text } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
+import { spacing } from '../../theme';
 import { formatCents } from '../../utils/money';
 
 /** What became of each draft of a batch. */
@@ -23,23 +25,28 @@ export function BatchResults({ results }) {
       </Banner>
       <ListCard>
         {results.map(({ invoice, error }) => (
-          <ListRow
-            key={invoice.id}
-            icon={error ? 'alert-circle-outline' : 'checkmark'}
-            tone={error ? 'error' : 'success'}
-            title={invoice.debtorName}
-            subtitle={<Text variant="mono">{invoice.number}</Text>}
-            value={formatCents(invoice.amountCents)}
-            onPress={() => navigation.navigate(ROUTES.InvoiceDetail, { invoiceId: invoice.id })}
-          >
-            <Text variant="secondary" color={error ? 'error' : 'success'}>
-              {error
-                ? (error.details?.blockers ?? [error]).map(getBlockerMessage).join(' ')
-                : t('invoiceForm.batch.submitted')}
-            </Text>
-          </ListRow>
+          <View key={invoice.id}>
+            <ListRow
+              icon={error ? 'alert-circle-outline' : 'checkmark'}
+              tone={error ? 'error' : 'success'}
+              title={invoice.debtorName}
+              subtitle={<Text variant="mono">{invoice.number}</Text>}
+              value={formatCents(invoice.amountCents)}
+              trailing={error ? null : <Badge tone="success" label={t('invoiceForm.batch.submitted')} />}
+              onPress={() => navigation.navigate(ROUTES.InvoiceDetail, { invoiceId: invoice.id })}
+            />
+            {error ? (
+              <Text variant="secondary" color="error" style={styles.reasons}>
+                {(error.details?.blockers ?? [error]).map(getBlockerMessage).join(' ')}
+              </Text>
+            ) : null}
+          </View>
         ))}
       </ListCard>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reasons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, Stat, StatRow } from '../../components/ui';
+import { Row, Stat } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { calculateFees, formatCents, formatRate } from '../../utils/money';
 
@@ -10,21 +10,19 @@ export function FeePreview({ amountCents }) {
   const fees = calculateFees(amountCents, useAccount().carrier.company);
 
   return (
-    <Column role="group" aria-label={t('invoiceForm.preview.label')}>
-      <StatRow>
-        <Stat
-          label={t('invoiceForm.preview.advance', { rate: formatRate(fees.advanceRateBps) })}
-          value={formatCents(fees.advanceCents)}
-          valueVariant="amount"
-          valueColor="primary"
-        />
-        <Stat
-          label={t('invoiceForm.preview.fee', { rate: formatRate(fees.feeRateBps) })}
-          value={formatCents(fees.feeCents)}
-          valueVariant="amount"
-        />
-        <Stat label={t('invoiceForm.preview.reserve')} value={formatCents(fees.reserveCents)} valueVariant="amount" />
-      </StatRow>
-    </Column>
+    <Row wrap justify="space-between" role="group" aria-label={t('invoiceForm.preview.label')}>
+      <Stat
+        label={t('invoiceForm.preview.advance', { rate: formatRate(fees.advanceRateBps) })}
+        value={formatCents(fees.advanceCents)}
+        valueVariant="amount"
+        valueColor="primary"
+      />
+      <Stat
+        label={t('invoiceForm.preview.fee', { rate: formatRate(fees.feeRateBps) })}
+        value={formatCents(fees.feeCents)}
+        valueVariant="amount"
+      />
+      <Stat label={t('invoiceForm.preview.reserve')} value={formatCents(fees.reserveCents)} valueVariant="amount" />
+    </Row>
   );
 }
