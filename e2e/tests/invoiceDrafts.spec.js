@@ -97,7 +97,7 @@ for (const [buttonName, expectedCents, expectedText] of [
   ['Keep this phone’s', 210_000, '2100'],
   ['Keep the other one', 250_000, '$2,500.00'],
 ]) {
-  test(`after a conflicting edit, "${buttonName}" keeps ${expectedText}`, async ({ app, api, page }) => {
+  test(`after a conflicting edit, "${buttonName}" keeps ${expectedText}`, async ({ app, api }) => {
     const { owner, id } = await editDraftOffline({ app, api });
     await editElsewhere(owner, id, { amountCents: 250_000 });
     await app.setOffline(false);
