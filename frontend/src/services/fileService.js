@@ -58,11 +58,6 @@ export async function shareHtmlAsPdf(html, { fileName }) {
   }
 }
 
-/** `apiPath` must return a PDF. */
-export async function printDownload(apiPath, { fileName, params }) {
-  await getAdapters().printer.printPdf(await downloadFile(apiPath, { fileName, params }));
-}
-
 /** Deletes the page images and downloads of a user who signed out. Unsent uploads stay. */
 export function clearCachedFiles() {
   return Promise.allSettled([

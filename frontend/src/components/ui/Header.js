@@ -7,11 +7,11 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-function Header({ title, titleVariant, subtitle, leading, actions }) {
+function Header({ title, titleVariant, subtitle, leading, actions, wrapsActions = false }) {
   return (
-    <Row style={styles.header}>
+    <Row wrap={wrapsActions} justify="space-between" style={styles.header}>
       {leading}
-      <Column fill>
+      <Column fill={!wrapsActions}>
         <Text variant={titleVariant} role="heading">
           {title}
         </Text>
@@ -26,7 +26,7 @@ function Header({ title, titleVariant, subtitle, leading, actions }) {
   );
 }
 
-/** The header of a tab's root screen. */
+/** The header of a tab's root screen. With `wrapsActions`, actions that leave the title no room go under it. */
 export function TabHeader(props) {
   return <Header titleVariant="headline" {...props} />;
 }

@@ -106,6 +106,7 @@ export function DocumentsScreen({ navigation }) {
       header={
         <TabHeader
           title={t('common.tabs.Documents')}
+          wrapsActions
           actions={
             <>
               <IconButton icon="images-outline" label={t('documents.list.importLabel')} onPress={importDocument} />
@@ -117,6 +118,7 @@ export function DocumentsScreen({ navigation }) {
       toolbar={
         hasNoDocuments ? null : (
           <SearchField
+            aria-label={t('documents.list.searchLabel')}
             placeholder={t('documents.list.searchPlaceholder')}
             value={searchText}
             onChangeText={setSearchText}
