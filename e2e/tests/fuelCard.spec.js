@@ -122,7 +122,7 @@ test('a scanned receipt stays with its charge', async ({ app, api, page }) => {
   await app.pressButton(/Add the receipt/);
   await app.pressButton(/^Scan with the camera/);
   await chooseSample(page, 'Lumper receipt');
-  await app.pressButton(/^Save/);
+  await app.pressButton('Use this page');
 
   const owner = await api.signIn(email);
   const getReceiptId = async () => (await owner.get('/fuel/transactions')).items[0].receiptDocumentId;

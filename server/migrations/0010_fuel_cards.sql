@@ -128,6 +128,8 @@ CREATE TABLE card_statement_entries (
     last4 text NOT NULL,
     invoice_date date NOT NULL,
     invoice_number text NOT NULL,
+    -- Two cards with the same digits can get the same invoice number from different vendors.
+    station_name text NOT NULL,
     total_cents bigint NOT NULL,
     entry jsonb NOT NULL,
     file_name text NOT NULL,
@@ -138,7 +140,7 @@ CREATE TABLE card_statement_entries (
 );
 
 CREATE UNIQUE INDEX card_statement_entries_unique
-    ON card_statement_entries (last4, invoice_date, invoice_number, (total_cents < 0));
+    ON card_statement_entries (last4, invoice_date, invoice_number, lower(station_name), (total_cents < 0));
 CREATE INDEX card_statement_entries_unmatched ON card_statement_entries (imported_at, id)
     WHERE resolved_at IS NULL;
 

@@ -18,7 +18,7 @@ export function formatGallons(milligallons, decimalCount = 1) {
 }
 
 /** Cents a gallon, rounded; null unless both are positive. */
-export function calculateCentsPerGallon(cents, milligallons) {
+function calculateCentsPerGallon(cents, milligallons) {
   return cents > 0 && milligallons > 0 ? divideRoundingHalfUp(cents * MILLIGALLONS_PER_GALLON, milligallons) : null;
 }
 

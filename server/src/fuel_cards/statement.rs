@@ -18,7 +18,7 @@ use crate::carriers::lock_carrier;
 use crate::error::{ApiError, ApiResult};
 use crate::typed_values::parse_line;
 
-/// The rows of a statement that share a card, a date and an invoice number.
+/// The rows of a statement that share a card, a date, a station and an invoice number.
 #[derive(Debug, Clone, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
 pub struct StatementEntry {
@@ -65,9 +65,11 @@ pub(super) async fn record_entry(
     // The update changes nothing; it makes RETURNING give an existing row.
     let stored = sqlx::query!(
         "INSERT INTO card_statement_entries AS stored
-             (id, last4, invoice_date, invoice_number, total_cents, entry, file_name, imported_at, resolved_at, card_id)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
-         ON CONFLICT (last4, invoice_date, invoice_number, (total_cents < 0)) DO UPDATE SET file_name = stored.file_name
+             (id, last4, invoice_date, invoice_number, total_cents, entry, file_name, imported_at, resolved_at,
+              card_id, station_name)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+         ON CONFLICT (last4, invoice_date, invoice_number, lower(station_name), (total_cents < 0))
+         DO UPDATE SET file_name = stored.file_name
          RETURNING id, total_cents",
         entry_id,
         entry.last4,
@@ -79,6 +81,7 @@ pub(super) async fn record_entry(
         now.to_sqlx(),
         card.map(|_| now.to_sqlx()),
         card.map(|card| card.id),
+        entry.merchant.name,
     )
     .fetch_one(&mut *connection)
     .await?;

@@ -2,7 +2,6 @@
 
 use std::collections::{BTreeMap, HashMap};
 
-use jiff::civil::Date;
 use jiff::tz::TimeZone;
 use sqlx::{Connection, PgConnection};
 
@@ -48,9 +47,13 @@ pub async fn import_card_transactions(
                 );
             }
             EntryOutcome::Queued { card_count } => {
-                let cause = format!(
-                    "{card_count} cards end in {last4}; it waits under Fuel cards, Unmatched purchases"
-                );
+                let cards = if card_count == 0 {
+                    "No card ends".to_owned()
+                } else {
+                    format!("{card_count} cards end")
+                };
+                let cause =
+                    format!("{cards} in {last4}; it waits under Fuel cards, Unmatched purchases");
                 skip_rows(run, &row_numbers, &cause);
             }
         }
@@ -62,7 +65,7 @@ pub async fn import_card_transactions(
 /// would make the corrected file look like a repeat.
 fn group_rows(run: &mut ImportRun<'_>, table: &Table) -> Vec<GroupedRows> {
     let latest_date = get_local_date(run.now, &TimeZone::UTC);
-    let mut groups: BTreeMap<(Date, String, String), GroupedRows> = BTreeMap::new();
+    let mut groups: BTreeMap<_, GroupedRows> = BTreeMap::new();
     let mut faulty_row_numbers = HashMap::new();
     for row in table.rows() {
         match read_entry(&row, latest_date) {
@@ -71,6 +74,7 @@ fn group_rows(run: &mut ImportRun<'_>, table: &Table) -> Vec<GroupedRows> {
                     entry.invoice.date,
                     entry.last4.clone(),
                     entry.invoice.number.clone(),
+                    entry.merchant.name.to_lowercase(),
                 );
                 if let Some(group) = groups.get_mut(&key) {
                     group.entry.total_cents += entry.total_cents;
@@ -94,7 +98,7 @@ fn group_rows(run: &mut ImportRun<'_>, table: &Table) -> Vec<GroupedRows> {
     }
 
     let mut complete_groups = Vec::new();
-    for ((_, last4, invoice_number), group) in groups {
+    for ((_, last4, invoice_number, _), group) in groups {
         if let Some(faulty_row_number) = faulty_row_numbers.get(&(last4, invoice_number)) {
             skip_rows(
                 run,

@@ -270,3 +270,23 @@ async fn row_dated_in_the_future_is_skipped() {
         (3, 0, 1)
     );
 }
+
+#[tokio::test]
+async fn same_digits_date_and_invoice_number_at_two_stations_are_queued_apart() {
+    let test = CardTest::start().await;
+
+    import_statement(
+        &test,
+        &STATEMENT.replace("2027-01-07,77120", "2027-01-05,48213"),
+    )
+    .await;
+
+    let queue = test
+        .app
+        .sign_in_staff()
+        .await
+        .get_page("/staff/cards/unmatched")
+        .await;
+    assert!(queue.contains("$374.51 at Prairie Lantern"));
+    assert!(queue.contains("$212.64 at Wagonmark Plaza"));
+}

@@ -20,7 +20,7 @@ function buildBarPath(left, top, width, bottom) {
 
 /**
  * Positions the ticks, bars and labels of a column chart. Where labels would collide, only every
- * nth column keeps its axis label and only the selected one its value.
+ * nth column keeps its axis label and only the selected and the empty ones their value.
  */
 export function calculateColumnLayout(columns, { width, height, selectedIndex }) {
   const tickValues = calculateTicks(Math.max(...columns.map((column) => column.cents)), MIN_STEP_CENTS);
@@ -30,6 +30,7 @@ export function calculateColumnLayout(columns, { width, height, selectedIndex })
   const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
   const labelInterval = Math.ceil(Math.max(...columns.map((column) => estimateWidth(column.label) + 4)) / slotWidth);
   const doValuesFit = columns.every((column) => estimateWidth(formatDollars(column.cents)) <= slotWidth);
+  const doZerosFit = estimateWidth(formatDollars(0)) <= slotWidth;
 
   function placeText(text, centerX) {
     return { text, x: Math.min(centerX, width - estimateWidth(text) / 2) };
@@ -45,7 +46,10 @@ export function calculateColumnLayout(columns, { width, height, selectedIndex })
       top,
       path: buildBarPath(centerX - barWidth / 2, top, barWidth, baseline),
       axisLabel: Math.abs(index - selectedIndex) % labelInterval === 0 ? placeText(column.label, centerX) : null,
-      valueLabel: doValuesFit || isSelected ? placeText(formatDollars(column.cents), centerX) : null,
+      valueLabel:
+        doValuesFit || isSelected || (doZerosFit && column.cents === 0)
+          ? placeText(formatDollars(column.cents), centerX)
+          : null,
     };
   });
   return { bars, ticks: tickValues.map((cents) => ({ cents, y: getY(cents), text: formatCompactDollars(cents) })) };

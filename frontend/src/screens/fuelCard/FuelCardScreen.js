@@ -73,7 +73,7 @@ export function FuelCardScreen({ navigation, route }) {
         <CardNotice card={card} account={account} />
         {card.status === 'requested' ? <RequestProgress card={card} /> : null}
         {isOwner && isIssuedAndOpen(card) ? <LockControl card={card} /> : null}
-        {isIssuedAndOpen(card) ? <CardFigures card={card} /> : null}
+        {isIssuedAndOpen(card) ? <CardFigures card={card} isOneOfSeveral={cards.length > 1} /> : null}
         {card.last4 ? <LatestCharges card={card} /> : null}
         {account && hasIssuedCard ? <BalanceCard account={account} /> : null}
         <ListCard>

@@ -39,7 +39,7 @@ struct AccountPage {
 }
 
 fn redirect_to_account(carrier_id: Uuid, notice: &str) -> HttpResponse {
-    redirect_with_notice(&format!("/staff/cards/carriers/{carrier_id}"), notice)
+    redirect_with_notice(format!("/staff/cards/carriers/{carrier_id}"), notice)
 }
 
 #[get("/cards/carriers/{id}")]

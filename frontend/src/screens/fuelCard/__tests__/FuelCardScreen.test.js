@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as fuelCardService from '../../../services/fuelCardService';
 import { createAccount } from '../../../testing/createAccount';
@@ -15,8 +15,9 @@ function serveCard(overrides, overviewOverrides) {
   fuelCardService.getOverview.mockResolvedValue(createFuelCardOverview([createFuelCard(overrides)], overviewOverrides));
 }
 
-async function pressLockSwitch() {
-  fireEvent.press(await screen.findByRole('switch'));
+async function renderLoadedScreen(options) {
+  renderWithProviders(FuelCardScreen, options);
+  await screen.findByText('No charges yet');
 }
 
 beforeEach(() => {
@@ -25,7 +26,7 @@ beforeEach(() => {
 });
 
 it('shows the savings with their average per gallon', async () => {
-  renderWithProviders(FuelCardScreen);
+  await renderLoadedScreen();
 
   expect(await screen.findByText('$665.60')).toBeOnTheScreen();
   expect(screen.getByText('32¢ a gal on 2,080 gal')).toBeOnTheScreen();
@@ -34,9 +35,9 @@ it('shows the savings with their average per gallon', async () => {
 it('stays Active until the server confirms the lock', async () => {
   let confirmLock;
   fuelCardService.setCardLocked.mockReturnValue(new Promise((resolve) => (confirmLock = resolve)));
-  renderWithProviders(FuelCardScreen);
+  await renderLoadedScreen();
 
-  await pressLockSwitch();
+  fireEvent.press(screen.getByRole('switch'));
 
   expect(await screen.findByText('Locking…')).toBeOnTheScreen();
   expect(screen.getByText('Active')).toBeOnTheScreen();
@@ -47,9 +48,9 @@ it('stays Active until the server confirms the lock', async () => {
 
 it('says that the card still works when locking fails offline', async () => {
   fuelCardService.setCardLocked.mockRejectedValue(new ApiError({ code: 'offline' }));
-  renderWithProviders(FuelCardScreen);
+  await renderLoadedScreen();
 
-  await pressLockSwitch();
+  fireEvent.press(screen.getByRole('switch'));
 
   expect(await screen.findByText('Not locked. The card still works.')).toBeOnTheScreen();
   expect(screen.getByRole('switch')).not.toBeChecked();
@@ -57,9 +58,9 @@ it('says that the card still works when locking fails offline', async () => {
 
 it('says that the lock is unconfirmed when no answer arrives', async () => {
   fuelCardService.setCardLocked.mockRejectedValue(TIMEOUT_ERROR);
-  renderWithProviders(FuelCardScreen);
+  await renderLoadedScreen();
 
-  await pressLockSwitch();
+  fireEvent.press(screen.getByRole('switch'));
 
   expect(await screen.findByText('We couldn’t confirm the lock. The card may still work.')).toBeOnTheScreen();
 });
@@ -69,9 +70,9 @@ it('shows Locked with no warning when the lock applied but its answer was lost',
     serveCard({ status: 'locked' });
     throw TIMEOUT_ERROR;
   });
-  renderWithProviders(FuelCardScreen);
+  await renderLoadedScreen();
 
-  await pressLockSwitch();
+  fireEvent.press(screen.getByRole('switch'));
 
   expect(await screen.findByText('Locked')).toBeOnTheScreen();
   expect(screen.queryByText(/couldn’t confirm/)).toBeNull();
@@ -79,16 +80,14 @@ it('shows Locked with no warning when the lock applied but its answer was lost',
 
 it('names the credit limit when it is lower than what is left today', async () => {
   serveCard({ availableCents: 5_000 });
-  renderWithProviders(FuelCardScreen);
+  await renderLoadedScreen();
 
   expect(await screen.findByText('left on the credit limit')).toBeOnTheScreen();
 });
 
 it('shows a driver no lock, controls or balance', async () => {
   serveCard({}, { account: null, assignees: [] });
-  renderWithProviders(FuelCardScreen, { account: createAccount({ role: 'driver' }) });
-
-  await screen.findByText('No charges yet');
+  await renderLoadedScreen({ account: createAccount({ role: 'driver' }) });
 
   expect(screen.queryByRole('switch')).toBeNull();
   expect(screen.queryByRole('button', { name: 'Card controls' })).toBeNull();
@@ -100,6 +99,7 @@ it('shows no lock for a closed card', async () => {
   renderWithProviders(FuelCardScreen);
 
   await screen.findByText(/reported lost/);
+  await waitFor(() => expect(screen.queryByRole('progressbar', { name: 'Loading' })).toBeNull());
 
   expect(screen.queryByRole('switch')).toBeNull();
 });

@@ -3,13 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Row, Stat } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
+import { useDates } from '../../../hooks/useDates';
 import { spacing } from '../../../theme';
 import { describeSavingsRate, isLimitedByCredit } from '../../../utils/fuelCards';
 import { formatCents } from '../../../utils/money';
 
-export function CardFigures({ card }) {
+export function CardFigures({ card, isOneOfSeveral }) {
   const { t } = useTranslation();
   const { carrier } = useAccount();
+  const dates = useDates();
+  const month = dates.formatPattern(dates.today, 'MMM');
 
   function describeAvailability() {
     if (card.status === 'locked') return t('fuelCard.figures.whileLocked');
@@ -22,7 +25,7 @@ export function CardFigures({ card }) {
     <Row align="stretch" wrap style={styles.row}>
       <Card accessible style={styles.figure}>
         <Stat
-          label={t('fuelCard.figures.saved')}
+          label={t(isOneOfSeveral ? 'fuelCard.figures.savedOnCard' : 'fuelCard.figures.saved', { month })}
           value={formatCents(card.monthSavingsCents)}
           valueColor="success"
           caption={describeSavingsRate(card.monthSavingsCents, card.monthDieselMilligallons, t)}
@@ -41,5 +44,5 @@ export function CardFigures({ card }) {
 
 const styles = StyleSheet.create({
   row: { rowGap: spacing.md },
-  figure: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.md },
+  figure: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingVertical: spacing.md },
 });

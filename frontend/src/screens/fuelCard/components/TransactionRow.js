@@ -42,12 +42,13 @@ export function TransactionRow({ transaction, showsCard = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
+  const day = dates.toDate(transaction.at) === dates.today ? t('dates.today') : dates.formatDate(transaction.at);
 
   return (
     <ListRow
       {...TRANSACTION_STYLES[transaction.status]}
       title={transaction.stationName}
-      subtitle={joinParts(dates.formatDay(transaction.at), describeTransaction(transaction, t))}
+      subtitle={joinParts(day, describeTransaction(transaction, t))}
       trailing={
         <>
           <TransactionAmount transaction={transaction} />

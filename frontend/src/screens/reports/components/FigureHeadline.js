@@ -23,7 +23,9 @@ export function FigureHeadline({ title, value, variant = 'total', change, change
       <Text variant="label" role="heading">
         {title}
       </Text>
-      <Text variant={variant}>{value}</Text>
+      <Text variant={variant} adjustsFontSizeToFit numberOfLines={variant === 'hero' ? 1 : undefined}>
+        {value}
+      </Text>
       <Row gap="sm" wrap>
         {change === null ? null : (
           <Badge

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ColumnChart } from '../../../components/charts';
-import { Card, Column, KeyValueRow, Text } from '../../../components/ui';
+import { Card, Column, Divider, KeyValueRow, Text } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
 import { formatGallons } from '../../../utils/fuelCards';
 import { formatCents } from '../../../utils/money';
@@ -9,7 +9,7 @@ import { buildColumns, calculateChangePercent } from '../../../utils/reportFigur
 import { joinParts } from '../../../utils/text';
 import { FigureHeadline } from './FigureHeadline';
 
-const SMALL_CHART_HEIGHT = 132;
+const SMALL_CHART_HEIGHT = 144;
 
 /** One figure of the report: its total, its change, and its chart over time. */
 function TrendCard({ report, name, field, describeDetail, isMain = false, children }) {
@@ -50,7 +50,8 @@ export function RevenueCard({ report }) {
   return (
     <TrendCard report={report} name="revenue" field="revenueCents" describeDetail={describeDetail} isMain>
       {notFactoredCents > 0 ? (
-        <Column>
+        <Column gap="xs">
+          <Divider />
           <KeyValueRow label={t('reports.figure.factored')} value={formatCents(factoredCents)} />
           <KeyValueRow label={t('reports.figure.notFactored')} value={formatCents(notFactoredCents)} />
         </Column>
