@@ -5,12 +5,18 @@ const isDocumentsUrl = (url) => url.origin === serverUrl && url.pathname === '/d
 
 /** Takes a sample paper, such as "Bill of lading", in the open stand-in scanner or picker. */
 export function chooseSample(page, label) {
-  return page.getByRole('dialog', { name: /^Stand-in/ }).getByRole('button', { name: label }).click();
+  return page
+    .getByRole('dialog', { name: /^Stand-in/ })
+    .getByRole('button', { name: label })
+    .click();
 }
 
 /** Gives `files`, in the form of Playwright's `setInputFiles`, to the open stand-in scanner or picker. */
 export function chooseFiles(page, files) {
-  return page.getByRole('dialog', { name: /^Stand-in/ }).locator('input[type=file]').setInputFiles(files);
+  return page
+    .getByRole('dialog', { name: /^Stand-in/ })
+    .locator('input[type=file]')
+    .setInputFiles(files);
 }
 
 /** Scans a sample from the Documents tab and saves it as `typeLabel`, with no load. */
