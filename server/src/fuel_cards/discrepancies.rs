@@ -35,7 +35,7 @@ pub async fn find_discrepancies(connection: &mut PgConnection) -> ApiResult<Vec<
            )
            SELECT name AS "check!", id AS "subject_id!", expected::bigint AS "expected_cents!",
                   actual::bigint AS "actual_cents!"
-           FROM comparisons WHERE expected <> actual"#,
+           FROM comparisons WHERE expected <> actual LIMIT 1000"#,
     )
     .fetch_all(connection)
     .await?)

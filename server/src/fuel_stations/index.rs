@@ -6,6 +6,7 @@ use jiff::Timestamp;
 use sqlx::PgConnection;
 
 use super::station::{FuelStation, list_stations};
+use super::station_response::encode_details;
 use crate::{
     error::ApiResult,
     geo::{Coordinate, PointIndex, Route},
@@ -20,17 +21,21 @@ const MAX_NEARBY_COUNT: usize = 200;
 
 pub struct StationIndex {
     stations: Vec<FuelStation>,
+    /// In the order of `stations`.
+    details_json: Vec<Box<str>>,
     points: PointIndex,
 }
 
 pub struct NearbyStation<'a> {
     pub station: &'a FuelStation,
+    pub(super) details_json: &'a str,
     /// In a straight line.
     pub distance_miles: f64,
 }
 
 pub struct RouteStation<'a> {
     pub station: &'a FuelStation,
+    pub(super) details_json: &'a str,
     pub route_mile: f64,
     pub off_route_miles: f64,
 }
@@ -39,6 +44,7 @@ impl StationIndex {
     pub fn new(stations: Vec<FuelStation>) -> Self {
         Self {
             points: PointIndex::new(stations.iter().map(FuelStation::coordinate)),
+            details_json: stations.iter().map(encode_details).collect(),
             stations,
         }
     }
@@ -55,6 +61,7 @@ impl StationIndex {
             .take(MAX_NEARBY_COUNT)
             .map(|point| NearbyStation {
                 station: &self.stations[point.index],
+                details_json: &self.details_json[point.index],
                 distance_miles: point.distance_miles,
             })
             .collect()
@@ -67,6 +74,7 @@ impl StationIndex {
             .iter()
             .map(|point| RouteStation {
                 station: &self.stations[point.index],
+                details_json: &self.details_json[point.index],
                 route_mile: point.route_mile,
                 off_route_miles: point.off_route_miles,
             })

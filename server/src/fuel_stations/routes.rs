@@ -1,10 +1,11 @@
+use actix_web::http::header::ContentType;
 use actix_web::{HttpResponse, get, web};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::plan::{FuelPlan, create_fuel_plan};
-use super::station_response::StationResponse;
+use super::station_response::{StationResponse, encode_nearby_stations, encode_route_stations};
 use crate::auth::Member;
 use crate::error::{ApiError, ApiResult};
 use crate::geo::{RouteChoice, TripQuery};
@@ -39,15 +40,13 @@ async fn list_fuel_stations(
         .station_cache
         .get_index(&mut *state.pool.acquire().await?)
         .await?;
-    let stations: Vec<StationResponse> = match route {
-        Some(route) => index
-            .find_along_route(&route)
-            .iter()
-            .map(Into::into)
-            .collect(),
-        None => index.find_nearby(origin).iter().map(Into::into).collect(),
+    let json = match route {
+        Some(route) => encode_route_stations(&index.find_along_route(&route)),
+        None => encode_nearby_stations(&index.find_nearby(origin)),
     };
-    Ok(HttpResponse::Ok().json(stations))
+    Ok(HttpResponse::Ok()
+        .content_type(ContentType::json())
+        .body(json))
 }
 
 #[derive(Deserialize, IntoParams)]

@@ -15,6 +15,7 @@ pub(crate) async fn load_payouts(
     if payout_ids.is_empty() {
         return Ok(Vec::new());
     }
+    // The subquery around $1 hides the array's length, so PostgreSQL keeps one generic plan.
     Ok(sqlx::query!(
         r#"SELECT payout.id, payout.carrier_id, carrier.legal_name, payout.invoice_id,
                   invoice.number AS "invoice_number!", debtor.name AS debtor_name, payout.kind,
@@ -30,7 +31,7 @@ pub(crate) async fn load_payouts(
                       THEN (SELECT account_last4 FROM payout_destinations WHERE carrier_id = payout.carrier_id)
                       ELSE (SELECT last4 FROM bank_accounts WHERE id = payout.bank_account_id)
                   END AS account_last4
-           FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, position)
+           FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY AS requested (id, position)
            JOIN payouts payout ON payout.id = requested.id
            JOIN carriers carrier ON carrier.id = payout.carrier_id
            JOIN invoices invoice ON invoice.id = payout.invoice_id

@@ -24,7 +24,8 @@ pub struct Discrepancy {
     pub actual_cents: i64,
 }
 
-/// Runs every check. Call it in a repeatable-read transaction if writers can be active.
+/// Runs every check. Each group returns at most 1,000 rows, so that a fault in every record cannot
+/// exhaust memory. Call it in a repeatable-read transaction if writers can be active.
 pub async fn find_discrepancies(connection: &mut PgConnection) -> ApiResult<Vec<Discrepancy>> {
     let groups = [
         sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/ledger.sql")

@@ -19,7 +19,7 @@ pub struct Run {
     pub account_balances: Json<Vec<AccountBalance>>,
 }
 
-/// Checks one snapshot of the database, stores the result and returns every discrepancy.
+/// Checks one snapshot of the database, stores the result and returns the discrepancies.
 pub async fn run_reconciliation(pool: &PgPool, now: Timestamp) -> ApiResult<Vec<Discrepancy>> {
     let mut transaction = pool
         .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ")

@@ -18,3 +18,4 @@ FROM (
     LEFT JOIN ach_files file ON file.id = entry.file_id
 ) comparison (name, subject_id, expected, actual)
 WHERE expected <> actual
+LIMIT 1000

@@ -32,3 +32,4 @@ FROM (
     FROM payouts WHERE charges_cents > 0
 ) comparison (name, subject_id, expected, actual)
 WHERE expected <> actual
+LIMIT 1000

@@ -57,3 +57,4 @@ CROSS JOIN LATERAL (
 ) figure (name, expected_or_null, actual_or_null)
 CROSS JOIN LATERAL (SELECT coalesce(expected_or_null, 0), coalesce(actual_or_null, 0)) comparison (expected, actual)
 WHERE expected <> actual
+LIMIT 1000

@@ -15,3 +15,4 @@ FROM (
     WHERE account = 'cash' AND kind <> 'fuel_repayment'
 ) comparison (name, subject_id, expected, actual)
 WHERE expected <> actual
+LIMIT 1000

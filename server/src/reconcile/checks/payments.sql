@@ -19,3 +19,4 @@ CROSS JOIN LATERAL (
         ('payment_ledger_unapplied', payment.id, payment.unapplied_cents, coalesce(posted.unapplied_cents, 0))
 ) comparison (name, subject_id, expected, actual)
 WHERE expected <> actual
+LIMIT 1000
