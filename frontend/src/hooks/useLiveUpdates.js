@@ -5,14 +5,23 @@ import { openEventSocket } from '../services/eventSocket';
 import { revokeSession, useSessionStore } from '../stores/sessionStore';
 import { useIsOnline } from './useIsOnline';
 
-/** Invoices and the funding summary embed papers, payouts, debtors and the carrier's status and terms. */
-const TOPICS_EMBEDDED_IN_INVOICES = ['account', 'debtors', 'documents', 'payouts'];
+/** By topic, the key prefixes of other topics' queries whose responses embed its data. */
+const DEPENDENT_QUERY_KEYS = {
+  // The carrier's status and terms.
+  account: [['invoices'], ['loads'], ['fuelCards', 'overview']],
+  debtors: [['invoices'], ['loads']],
+  documents: [['invoices']],
+  fuelCards: [['payouts', 'openBalances']],
+  // A load's estimated profit uses today's diesel price.
+  fuelStations: [['loads']],
+  invoices: [['support', 'messages']],
+  payouts: [['invoices']],
+  // The members to whom a card can be assigned.
+  team: [['fuelCards', 'overview']],
+};
 
 function invalidateTopic(queryClient, topic) {
-  queryClient.invalidateQueries({ queryKey: [topic] });
-  if (TOPICS_EMBEDDED_IN_INVOICES.includes(topic)) queryClient.invalidateQueries({ queryKey: ['invoices'] });
-  // The deductions preview has the fuel balance.
-  if (topic === 'fuelCards') queryClient.invalidateQueries({ queryKey: ['payouts', 'openBalances'] });
+  for (const queryKey of [[topic], ...(DEPENDENT_QUERY_KEYS[topic] ?? [])]) queryClient.invalidateQueries({ queryKey });
 }
 
 const subscribeToFocus = (onChange) => focusManager.subscribe(onChange);

@@ -18,8 +18,7 @@ export function useUnreadSupportCount() {
 }
 
 export function useSupportMessages() {
-  // Messages show the present status of their invoices, which changes without a support event.
-  return usePagedQuery({ queryKey: MESSAGES_QUERY_KEY, fetchPage: supportService.listMessages, staleTime: 0 });
+  return usePagedQuery({ queryKey: MESSAGES_QUERY_KEY, fetchPage: supportService.listMessages });
 }
 
 /** Marks the replies among `messages` as read while the screen is in front. */
