@@ -114,22 +114,49 @@ test('a card reported lost is declined and gets a replacement', async ({ app, ap
   await expect(app.getText('Request sent')).toBeVisible();
 });
 
-test('a scanned receipt stays with its charge', async ({ app, api, page }) => {
+async function openNewCharge(app, api) {
   const { cardId, email } = await openOwnCard(app, api);
   await runPump(api, cardId);
   await app.pressButton(/Prairie Lantern/);
+  return api.signIn(email);
+}
 
+async function scanReceipt(app, page) {
   await app.pressButton(/Add the receipt/);
   await app.pressButton(/^Scan with the camera/);
   await chooseSample(page, 'Lumper receipt');
   await app.pressButton('Use this page');
-
-  const owner = await api.signIn(email);
-  const getReceiptId = async () => (await owner.get('/fuel/transactions')).items[0].receiptDocumentId;
   await expect(app.getText('Detach')).toBeVisible();
-  await expect(async () =>
-    expect(await owner.get(`/documents/${await getReceiptId()}`)).toMatchObject({ type: 'receipt' }),
-  ).toPass();
+}
+
+async function expectLinkedReceipt(ownerApi) {
+  await expect(async () => {
+    const [{ receiptDocumentId }] = (await ownerApi.get('/fuel/transactions')).items;
+    expect(await ownerApi.get(`/documents/${receiptDocumentId}`)).toMatchObject({ type: 'receipt' });
+  }).toPass();
+}
+
+test('a scanned receipt stays with its charge', async ({ app, api, page }) => {
+  const ownerApi = await openNewCharge(app, api);
+
+  await scanReceipt(app, page);
+
+  await expectLinkedReceipt(ownerApi);
+});
+
+test('a receipt scanned offline reaches its charge after a restart', async ({ app, api, page }) => {
+  const ownerApi = await openNewCharge(app, api);
+  await app.setOffline(true);
+  await scanReceipt(app, page);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('fuelReceipts');
+
+  await app.restart();
+  await app.openScreen('FuelCard');
+  await app.pressButton(/Prairie Lantern/);
+  await expect(app.getText('Detach')).toBeVisible();
+  await app.setOffline(false);
+
+  await expectLinkedReceipt(ownerApi);
 });
 
 test('the IFTA gallons are shared as CSV', async ({ app, api, page }) => {

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { getAdapters } from '../adapters/registry';
 import { showErrorToast } from '../components/ui';
@@ -99,18 +99,31 @@ export function useFuelTransaction(transactionId) {
   });
 }
 
-/** Links a receipt, or unlinks it with null. It moves no money, so offline it waits for a connection. */
-export function useSetReceipt(transactionId) {
-  const queryClient = useQueryClient();
+/** Linking a receipt moves no money, so offline it waits for a connection, across restarts too. */
+export const RECEIPT_MUTATION_OPTIONS = {
+  mutationKey: [...TOPIC_KEY, 'receipt'],
+  mutationFn: ({ transactionId, documentId }) => fuelCardService.setReceipt(transactionId, documentId),
+  networkMode: 'online',
+  scope: { id: 'fuelReceipts' },
+  meta: { persist: true },
+  retry: (retryCount, error) => error.isTransient && retryCount < MAX_RECEIPT_RETRY_COUNT,
+  onSuccess: (transaction, _variables, _onMutateResult, { client }) =>
+    client.setQueryData(getTransactionKey(transaction.id), transaction),
+  onError: (error) => showErrorToast(error),
+};
 
-  return useMutation({
-    mutationFn: (documentId) => fuelCardService.setReceipt(transactionId, documentId),
-    networkMode: 'online',
-    scope: { id: `fuel-receipt-${transactionId}` },
-    retry: (retryCount, error) => error.isTransient && retryCount < MAX_RECEIPT_RETRY_COUNT,
-    onSuccess: (transaction) => queryClient.setQueryData(getTransactionKey(transactionId), transaction),
-    onError: (error) => showErrorToast(error),
-  });
+/** The id of the transaction's receipt, unsent changes included. `setReceipt(null)` unlinks it. */
+export function useReceipt({ id: transactionId, receiptDocumentId }) {
+  const { mutate } = useMutation(RECEIPT_MUTATION_OPTIONS);
+  const unsentChange = useMutationState({
+    filters: { mutationKey: RECEIPT_MUTATION_OPTIONS.mutationKey, status: 'pending' },
+    select: (mutation) => mutation.state.variables,
+  }).findLast((change) => change.transactionId === transactionId);
+
+  return {
+    documentId: unsentChange ? unsentChange.documentId : receiptDocumentId,
+    setReceipt: (documentId) => mutate({ transactionId, documentId }),
+  };
 }
 
 export function useFuelSavings() {

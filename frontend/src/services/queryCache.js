@@ -43,7 +43,10 @@ function serializeCache(cache) {
   return JSON.stringify({ ...cache, clientState: { ...cache.clientState, queries } });
 }
 
-/** Stores one user's queries on the phone. A query opts out with `meta: { persist: false }`. */
+/**
+ * Stores one user's queries on the phone. A query opts out with `meta: { persist: false }`, and a
+ * paused mutation opts in with `meta: { persist: true }`.
+ */
 export function createPersistOptions(userId) {
   const storage = {
     getItem: (key) => AsyncStorage.getItem(key),
@@ -59,7 +62,7 @@ export function createPersistOptions(userId) {
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, although it still has data.
       shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
-      shouldDehydrateMutation: () => false,
+      shouldDehydrateMutation: (mutation) => mutation.state.isPaused && mutation.meta?.persist === true,
     },
   };
 }

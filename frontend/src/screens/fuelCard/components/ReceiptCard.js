@@ -6,25 +6,24 @@ import { LinkButton, ListCard, ListRow } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { useDocumentCapture } from '../../../hooks/useDocumentCapture';
 import { useDocumentsById } from '../../../hooks/useDocuments';
-import { useSetReceipt } from '../../../hooks/useFuelCards';
+import { useReceipt } from '../../../hooks/useFuelCards';
 
 export function ReceiptCard({ transaction }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const captureDocument = useDocumentCapture();
-  const setReceipt = useSetReceipt(transaction.id);
-  const documentId = setReceipt.isPending ? setReceipt.variables : transaction.receiptDocumentId;
+  const { documentId, setReceipt } = useReceipt(transaction);
   const [receipt] = useDocumentsById(documentId ? [documentId] : []);
 
   async function addReceipt() {
     const capturedId = await captureDocument({ type: 'receipt', allowsExisting: true });
-    if (capturedId) setReceipt.mutate(capturedId);
+    if (capturedId) setReceipt(capturedId);
   }
 
   return receipt ? (
     <ListCard
       title={t('fuelCard.receipt.title')}
-      trailing={<LinkButton label={t('fuelCard.receipt.unlink')} onPress={() => setReceipt.mutate(null)} />}
+      trailing={<LinkButton label={t('fuelCard.receipt.unlink')} onPress={() => setReceipt(null)} />}
     >
       <DocumentRow document={receipt} onPress={() => navigation.navigate(ROUTES.DocumentViewer, { documentId })} />
     </ListCard>
