@@ -39,11 +39,11 @@ async function signInAsInvitedUser({ app, api }) {
   const email = generateEmail();
   const ownerApi = await api.signIn((await api.createCarrier()).email);
   await ownerApi.post('/team/invitations', { email });
-  return app.signIn(email);
+  return { ownerApi, driverApi: await app.signIn(email) };
 }
 
 test('an invited user joins as a driver', async ({ app, api, page }) => {
-  const driverApi = await signInAsInvitedUser({ app, api });
+  const { driverApi } = await signInAsInvitedUser({ app, api });
 
   await app.pressButton('Join as a driver');
 
@@ -56,6 +56,16 @@ test('an invited user declines and gets the company form', async ({ app, api, pa
 
   await app.pressButton('Decline');
   await confirmDialog(page, 'Decline');
+
+  await expect(app.getField('Legal name')).toBeVisible();
+});
+
+test('a cancelled invitation leaves the recipient’s screen without a refresh', async ({ app, api }) => {
+  const { ownerApi } = await signInAsInvitedUser({ app, api });
+  await expect(app.getButton('Join as a driver')).toBeVisible();
+  const [invitation] = (await ownerApi.get('/team')).invitations;
+
+  await ownerApi.delete(`/team/invitations/${invitation.id}`);
 
   await expect(app.getField('Legal name')).toBeVisible();
 });

@@ -129,14 +129,18 @@ pub async fn cancel_invitation(
     owner: Owner,
     invitation_id: Uuid,
 ) -> ApiResult<()> {
-    sqlx::query!(
-        "DELETE FROM invitations WHERE id = $1 AND carrier_id = $2 RETURNING id",
+    let recipient_id = sqlx::query_scalar!(
+        "DELETE FROM invitations WHERE id = $1 AND carrier_id = $2
+         RETURNING (SELECT id FROM users WHERE users.email = invitations.email AND deleted_at IS NULL)",
         invitation_id,
         owner.carrier_id
     )
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| create_not_found_error(invitation_id))?;
+    if let Some(recipient_id) = recipient_id {
+        publish_event(connection, Audience::User(recipient_id), Topic::Team).await?;
+    }
     record_change(
         connection,
         now,
