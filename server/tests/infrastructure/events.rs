@@ -1,6 +1,8 @@
 use milecairn::events::{Audience, Topic, publish_event};
+use milecairn::invoices::InvoiceStatus;
+use milecairn_testing::fixtures::invoices::create_invoice_in_status;
 use milecairn_testing::{TestApp, TestSocket};
-use serde_json::json;
+use serde_json::{Value, json};
 
 async fn publish_committed_event(app: &TestApp, audience: Audience, topic: Topic) {
     publish_event(&mut *app.acquire().await, audience, topic)
@@ -8,17 +10,19 @@ async fn publish_committed_event(app: &TestApp, audience: Audience, topic: Topic
         .unwrap();
 }
 
-/// Publishes two marker events in turn, and asserts that no event with `topic` precedes the second.
-async fn assert_not_received(app: &TestApp, socket: &mut TestSocket, topic: &str) {
+/// Publishes two marker events in turn, and returns the events received up to the second.
+async fn drain_events(app: &TestApp, socket: &mut TestSocket) -> Vec<Value> {
+    let mut events = Vec::new();
     for _ in 0..2 {
         publish_committed_event(app, Audience::Everyone, Topic::Loads).await;
-        assert!(
-            !socket
-                .wait_for_topic("loads")
-                .await
-                .contains(&json!({ "topic": topic }))
-        );
+        events.extend(socket.wait_for_topic("loads").await);
     }
+    events
+}
+
+async fn assert_not_received(app: &TestApp, socket: &mut TestSocket, topic: &str) {
+    let events = drain_events(app, socket).await;
+    assert!(!events.contains(&json!({ "topic": topic })));
 }
 
 #[tokio::test]
@@ -34,6 +38,25 @@ async fn event_reaches_a_socket_on_another_server_and_carries_no_data() {
         socket.wait_for_topic("invoices").await.pop(),
         Some(json!({ "topic": "invoices" }))
     );
+}
+
+#[tokio::test]
+async fn staff_approval_on_one_server_reaches_a_socket_on_another() {
+    let app = TestApp::start().await;
+    let second_server = app.start_second_server().await;
+    let carrier = app.create_carrier().await;
+    let invoice_id = create_invoice_in_status(&app, &carrier, InvoiceStatus::Submitted).await;
+    let staff = app.sign_in_staff().await;
+    let mut socket = second_server.connect_socket(&carrier.owner).await;
+    drain_events(&app, &mut socket).await;
+
+    let approval_path = format!("/staff/invoices/{invoice_id}/approve");
+    staff.post_form(&approval_path, &[("version", "1")]).await;
+
+    socket.wait_for_topic("invoices").await;
+    let invoice_path = format!("/invoices/{invoice_id}");
+    let invoice = second_server.get(&carrier.owner, &invoice_path).await.json;
+    assert_eq!(invoice["status"], "approved");
 }
 
 #[tokio::test]
