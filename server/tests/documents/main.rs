@@ -1,5 +1,6 @@
 mod access;
 mod changes;
+mod held_out;
 mod helpers;
 mod listing;
 mod packet;

@@ -13,22 +13,30 @@ use milecairn_testing::create_proptest_config;
 use milecairn_testing::samples::{Shipment, write_layout, write_rate_confirmation};
 use proptest::prelude::*;
 
-type Fields = BTreeMap<String, String>;
+pub type Fields = BTreeMap<String, String>;
+
+const CARRIER_MC_NUMBER: &str = "9127740";
+
+fn create_carrier(mc_number: &str) -> CarrierIdentity {
+    CarrierIdentity {
+        legal_name: "Bramlett Ridge Hauling LLC".into(),
+        mc_number: Some(mc_number.into()),
+    }
+}
+
+fn extract_lines(pdf: Vec<u8>) -> Vec<TextLine> {
+    let reader = PdfReader::open(pdf).unwrap();
+    (0..reader.count_pages())
+        .flat_map(|index| reader.read_lines(index).unwrap())
+        .collect()
+}
 
 fn read_lines(lines: &[TextLine]) -> RateConfirmation {
-    let carrier = CarrierIdentity {
-        legal_name: "Bramlett Ridge Hauling LLC".into(),
-        mc_number: Some("9127740".into()),
-    };
-    read_rate_confirmation(lines, &carrier)
+    read_rate_confirmation(lines, &create_carrier(CARRIER_MC_NUMBER))
 }
 
 fn read_pdf(pdf: Vec<u8>) -> RateConfirmation {
-    let reader = PdfReader::open(pdf).unwrap();
-    let lines: Vec<_> = (0..reader.count_pages())
-        .flat_map(|index| reader.read_lines(index).unwrap())
-        .collect();
-    read_lines(&lines)
+    read_lines(&extract_lines(pdf))
 }
 
 fn read_sketch(sketch: &str) -> RateConfirmation {
@@ -68,7 +76,7 @@ fn list_fields(reading: RateConfirmation) -> Fields {
 }
 
 /// Returns the file's name, its expected fields and the fields read from it.
-fn read_layouts(directory: &str) -> Vec<(String, Fields, Fields)> {
+pub fn read_layouts(directory: &str, carrier_mc_number: &str) -> Vec<(String, Fields, Fields)> {
     let directory = Path::new(env!("CARGO_MANIFEST_DIR"))
         .join("tests/documents")
         .join(directory);
@@ -83,7 +91,10 @@ fn read_layouts(directory: &str) -> Vec<(String, Fields, Fields)> {
         (
             path.file_name().unwrap().display().to_string(),
             expected,
-            list_fields(read_sketch(sketch)),
+            list_fields(read_rate_confirmation(
+                &extract_lines(write_layout(sketch)),
+                &create_carrier(carrier_mc_number),
+            )),
         )
     };
     fs::read_dir(directory)
@@ -94,7 +105,7 @@ fn read_layouts(directory: &str) -> Vec<(String, Fields, Fields)> {
 
 #[test]
 fn reader_returns_the_expected_fields_of_every_layout() {
-    let layouts = read_layouts("layouts");
+    let layouts = read_layouts("layouts", CARRIER_MC_NUMBER);
 
     let mismatches: Vec<_> = layouts
         .iter()

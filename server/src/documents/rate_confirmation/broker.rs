@@ -112,7 +112,19 @@ pub fn find_broker_name(grid: Grid, carrier: &CarrierIdentity) -> Option<String>
                 .collect::<Vec<_>>()
         })
         .find(|names| !names.is_empty())?;
-    find_unanimous(names.iter().map(|name| normalize_name(name))).map(|_| names[0].to_owned())
+    find_unanimous(names.iter().map(|name| normalize_name(name)))?;
+    Some(find_full_name(grid, names[0]).to_owned())
+}
+
+/// A letterhead often omits the legal suffix that the document gives elsewhere.
+fn find_full_name<'a>(grid: Grid<'a>, name: &'a str) -> &'a str {
+    let name_key = normalize_name(name);
+    grid.iter_cells()
+        .flat_map(|cell| cell.text.split(": "))
+        .filter_map(parse_company)
+        .filter(|spelling| spelling.len() > name.len() && normalize_name(spelling) == name_key)
+        .max_by_key(|spelling| spelling.len())
+        .unwrap_or(name)
 }
 
 fn read_mc_numbers(cell: Cell<'_>) -> impl Iterator<Item = &str> {
