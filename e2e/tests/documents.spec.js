@@ -145,6 +145,20 @@ test('with the camera denied, Scan offers the photo library', async ({ app, api,
   await expect(getDocumentRow(page, 'Bill of lading')).toContainText('Done');
 });
 
+test('with the camera denied, the source sheet reopens with the reason', async ({ app, api, page }) => {
+  await app.signIn((await api.createCarrier()).email);
+  await app.openScreen('InvoiceForm');
+  await denyCamera(page);
+
+  await app.pressButton(/bill of lading/i);
+  await app.pressButton(/^Scan with the camera/);
+  await expect(app.getText('can’t use the camera')).toBeVisible();
+  await app.pressButton(/^Choose from photos/);
+  await chooseSample(page, 'Bill of lading');
+
+  await expect(app.getText('Check your scan')).toBeVisible();
+});
+
 test('a driver tags a scan with a load that the owner started', async ({ app, api, page }) => {
   const { email, driverEmail, carrierId } = await api.createCarrier();
   await api.post('/dev/fixtures/load-papers', { carrierId, loadRef: 'LD-48213', documentTypes: ['rate_confirmation'] });

@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -52,7 +52,8 @@ export function Sheet({ visible, onClose, title, subtitle, fullHeight = false, d
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const sheetRef = useRef(null);
-  const isPresentedRef = useRef(false);
+  const statusRef = useRef('closed');
+  const [dismissCount, setDismissCount] = useState(0);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -60,22 +61,29 @@ export function Sheet({ visible, onClose, title, subtitle, fullHeight = false, d
   });
 
   useEffect(() => {
-    if (!visible) {
-      if (isPresentedRef.current) sheetRef.current.dismiss();
-      return undefined;
+    // The library ignores `present` during its closing animation, so `dismissCount` reruns this afterwards.
+    if (visible && statusRef.current === 'closed') {
+      statusRef.current = 'open';
+      Keyboard.dismiss();
+      sheetRef.current.present();
+    } else if (!visible && statusRef.current === 'open') {
+      statusRef.current = 'closing';
+      sheetRef.current.dismiss();
     }
-    Keyboard.dismiss();
-    isPresentedRef.current = true;
-    sheetRef.current.present();
-    if (Platform.OS !== 'android') return undefined;
+  }, [visible, dismissCount]);
+
+  useEffect(() => {
+    if (!visible || Platform.OS !== 'android') return undefined;
 
     const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
     return () => subscription.remove();
   }, [visible]);
 
   function handleDismiss() {
-    isPresentedRef.current = false;
-    if (visible) onClose();
+    const wasClosedByUser = statusRef.current === 'open';
+    statusRef.current = 'closed';
+    if (wasClosedByUser) onClose();
+    else setDismissCount((count) => count + 1);
   }
 
   return (
