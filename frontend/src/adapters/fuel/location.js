@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 const MAX_CACHED_POSITION_AGE_MS = 5 * 60 * 1000;
 const POSITION_TIMEOUT_MS = 15_000;
 const WATCH_INTERVAL_METERS = 250;
+// Closing Android's "turn on location" dialog resumes the app, which reads the position and would reopen it.
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
 
 const toCoordinate = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
 
@@ -11,7 +13,7 @@ const toCoordinate = ({ coords }) => ({ lat: coords.latitude, lng: coords.longit
 function requestPosition() {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(reject, POSITION_TIMEOUT_MS, new Error(`No position within ${POSITION_TIMEOUT_MS} ms`));
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+    Location.getCurrentPositionAsync(POSITION_OPTIONS)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
@@ -23,9 +25,12 @@ export const location = {
     return (await Location.getForegroundPermissionsAsync()).status;
   },
 
-  /** Shows the system's prompt where the system still allows it. */
+  /** Shows the system's prompt where the system still allows it. Android then offers to turn location on, if it is off. */
   async requestPermission() {
-    return (await Location.requestForegroundPermissionsAsync()).status;
+    const { status } = await Location.requestForegroundPermissionsAsync();
+    // If the user declines, `getPosition` rejects.
+    if (status === 'granted') await Location.enableNetworkProviderAsync().catch(() => {});
+    return status;
   },
 
   /** Rejects when location services are off or the phone gets no fix. */
@@ -37,11 +42,7 @@ export const location = {
   /** Resolves to a function that stops watching. */
   async watchPosition(onPosition) {
     const subscription = await Location.watchPositionAsync(
-      {
-        accuracy: Location.Accuracy.Balanced,
-        distanceInterval: WATCH_INTERVAL_METERS,
-        mayShowUserSettingsDialog: false,
-      },
+      { ...POSITION_OPTIONS, distanceInterval: WATCH_INTERVAL_METERS },
       (position) => onPosition(toCoordinate(position)),
     );
     return () => subscription.remove();

@@ -7,6 +7,7 @@ jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
@@ -28,6 +29,14 @@ it('returns the answer to the prompt', async () => {
   expect(await location.requestPermission()).toBe('denied');
 });
 
+it('reports a granted permission although the user declines to turn location on', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  Location.enableNetworkProviderAsync.mockRejectedValue(new Error('Unsatisfied device settings'));
+
+  expect(await location.requestPermission()).toBe('granted');
+  expect(Location.enableNetworkProviderAsync).toHaveBeenCalled();
+});
+
 it('uses a recent position without waiting for a fix', async () => {
   Location.getLastKnownPositionAsync.mockResolvedValue(OMAHA_FIX);
   expect(await location.getPosition()).toEqual(OMAHA);
@@ -38,6 +47,15 @@ it('waits for a fix when there is no recent position', async () => {
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
   Location.getCurrentPositionAsync.mockResolvedValue(OMAHA_FIX);
   expect(await location.getPosition()).toEqual(OMAHA);
+});
+
+it('opens no settings dialog while it reads the position', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+  Location.getCurrentPositionAsync.mockResolvedValue(OMAHA_FIX);
+
+  await location.getPosition();
+
+  expect(Location.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
 });
 
 it('rejects when no fix arrives within the timeout', async () => {
