@@ -71,7 +71,8 @@ module.exports = {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        // Google's Android SDK crashes the app when the manifest has no key. An invalid key only leaves the map blank.
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY || 'unset',
         iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
       },
     ],

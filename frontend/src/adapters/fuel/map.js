@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { Children, Fragment, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { Marker as NativeMarker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -17,16 +17,48 @@ function getProvider() {
 }
 
 /**
+ * On Android, react-native-maps 1.27 overwrites a child when another is inserted before it, and later leaves that
+ * child on the map. So a change remounts every child from there on: all markers, or all lines and markers.
+ */
+function groupForRemounting(children) {
+  const features = Children.toArray(children);
+  const lines = features.filter((feature) => feature.type === Line);
+  const markers = features.filter((feature) => feature.type !== Line);
+  const joinKeys = (elements) => elements.map((element) => element.key).join();
+
+  return (
+    <Fragment key={joinKeys(lines)}>
+      {lines}
+      <Fragment key={joinKeys(markers)}>{markers}</Fragment>
+    </Fragment>
+  );
+}
+
+/**
  * The ref has `fitCoordinates(coordinates, edgePadding)`, usable after `onReady`.
  *
+ * @param {boolean} props.isVisible False while another screen covers the map.
  * @param {{ top: number, bottom: number }} props.padding What the screen's controls cover. The
  *   provider's logo stays clear of it, and `edgePadding` adds to it.
  * @param {(bounds: import('../../utils/mapGeometry').Bounds) => void} props.onBoundsChange Called when the map comes to rest.
+ * @param {React.ReactNode} props.children `Line` and `Marker` elements or arrays of them, with no wrapping component.
  */
-function MapView({ ref, label, isDark, padding, onReady, onBoundsChange, children }) {
-  const mapRef = useRef(null);
+function MapView({ isVisible, isDark, children, ...props }) {
+  const isAndroid = Platform.OS === 'android';
   const colorScheme = isDark ? 'dark' : 'light';
-  const [readyColorScheme, setReadyColorScheme] = useState(null);
+  // Android's map misses the removal of children while it is covered, and reads the color scheme only when created.
+  if (isAndroid && !isVisible) return null;
+
+  return (
+    <MapInstance key={colorScheme} colorScheme={colorScheme} {...props}>
+      {isAndroid ? groupForRemounting(children) : children}
+    </MapInstance>
+  );
+}
+
+function MapInstance({ ref, label, colorScheme, padding, onReady, onBoundsChange, children }) {
+  const mapRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
 
   useImperativeHandle(ref, () => ({
     fitCoordinates(coordinates, edgePadding) {
@@ -44,20 +76,18 @@ function MapView({ ref, label, isDark, padding, onReady, onBoundsChange, childre
   }
 
   function handleReady() {
-    setReadyColorScheme(colorScheme);
+    setIsReady(true);
     onReady();
   }
 
   return (
     <NativeMapView
-      // Android reads the color scheme only when the map is created.
-      key={colorScheme}
       ref={mapRef}
       aria-label={label}
       provider={getProvider()}
       initialRegion={LOWER_48_REGION}
       userInterfaceStyle={colorScheme}
-      mapPadding={readyColorScheme === colorScheme ? { left: 0, right: 0, ...padding } : undefined}
+      mapPadding={isReady ? { left: 0, right: 0, ...padding } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

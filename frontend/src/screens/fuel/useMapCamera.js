@@ -21,7 +21,7 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 export function useMapCamera(layout, overviewCoordinates, overviewKey) {
   const mapRef = useRef(null);
   const focusRef = useRef(null);
-  // The map is created anew when the theme changes, so this counts rather than flags.
+  // The adapter can create the map anew, such as when the theme changes, so this counts rather than flags.
   const [readyCount, setReadyCount] = useState(0);
   const [bounds, setBounds] = useState(null);
   const viewport = useMemo(
@@ -31,7 +31,7 @@ export function useMapCamera(layout, overviewCoordinates, overviewKey) {
 
   function fitCoordinates(coordinates, minSpanMiles, edgePadding) {
     if (readyCount === 0 || coordinates.length === 0) return;
-    mapRef.current.fitCoordinates(calculateCorners(coordinates, minSpanMiles), edgePadding);
+    mapRef.current?.fitCoordinates(calculateCorners(coordinates, minSpanMiles), edgePadding);
   }
 
   const showOverview = () => fitCoordinates(overviewCoordinates, OVERVIEW_MIN_SPAN_MILES, LABEL_PADDING);

@@ -29,8 +29,14 @@ const { MapView, Marker, Line } = map;
 const OMAHA = { lat: 41.26, lng: -95.94 };
 const OMAHA_LAT_LNG = { latitude: 41.26, longitude: -95.94 };
 
+const isAndroid = Platform.OS === 'android';
+
+const createMap = (props) => <MapView isVisible padding={{ top: 100, bottom: 300 }} onReady={jest.fn()} {...props} />;
+const createLine = (key) => <Line key={key} coordinates={[OMAHA]} />;
+const createMarker = (key) => <Marker key={key} coordinate={OMAHA} anchor="center" />;
+
 function renderMap(props) {
-  render(<MapView padding={{ top: 100, bottom: 300 }} onReady={jest.fn()} {...props} />);
+  render(createMap(props));
   return screen.getByTestId('map');
 }
 
@@ -80,6 +86,32 @@ describe('MapView', () => {
     renderMap({ ref });
     ref.current.fitCoordinates([OMAHA], edgePadding);
     expect(mockFitToCoordinates).toHaveBeenCalledWith([OMAHA_LAT_LNG], { edgePadding });
+  });
+});
+
+describe("Android's list of map children", () => {
+  it('remounts the markers, and not the lines, when a marker is inserted', () => {
+    renderMap({ children: [createLine('route'), createMarker('last')] });
+    const [line, marker] = [screen.getByTestId('line'), screen.getByTestId('marker')];
+
+    screen.rerender(createMap({ children: [createLine('route'), createMarker('first'), createMarker('last')] }));
+
+    expect(screen.getByTestId('line') === line).toBe(true);
+    expect(screen.getAllByTestId('marker').includes(marker)).toBe(!isAndroid);
+  });
+
+  it('remounts the markers when a line is inserted', () => {
+    renderMap({ children: [createMarker('station')] });
+    const marker = screen.getByTestId('marker');
+
+    screen.rerender(createMap({ children: [createLine('route'), createMarker('station')] }));
+
+    expect(screen.getByTestId('marker') === marker).toBe(!isAndroid);
+  });
+
+  it('unmounts the map while another screen covers it', () => {
+    render(createMap({ isVisible: false }));
+    expect(screen.queryAllByTestId('map')).toHaveLength(isAndroid ? 0 : 1);
   });
 });
 

@@ -1,4 +1,5 @@
-import { Fragment, useImperativeHandle, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useImperativeHandle, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAdapters } from '../../../adapters/registry';
@@ -6,8 +7,8 @@ import { selectRoute, useFuelTripStore } from '../../../stores/fuelTripStore';
 import { useTheme } from '../../../theme';
 import { decodeRouteLine, findRouteIndex, formatCity } from '../../../utils/fuelRoutes';
 import { useMapCamera } from '../useMapCamera';
+import { useStationMarkers } from '../useStationMarkers';
 import { PositionDot, WaypointRing } from './MapMarks';
-import { StationMarkers } from './StationMarkers';
 
 /** Without a route, the overview holds the origin and this many of the nearest stations. */
 const OVERVIEW_STATION_COUNT = 12;
@@ -33,6 +34,7 @@ function getOverviewKey(search, origin) {
 export function StationMap({ ref, layout, search, position, ...markerProps }) {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
+  const isFocused = useIsFocused();
   const { MapView, Marker, Line } = getAdapters().map;
   const { originCity, viaCity, destination, routeName } = useFuelTripStore();
   const routes = search?.routes;
@@ -44,15 +46,26 @@ export function StationMap({ ref, layout, search, position, ...markerProps }) {
   const overviewCoordinates = useMemo(() => listOverviewCoordinates(search, lines, origin), [search, lines, origin]);
   const camera = useMapCamera(layout, overviewCoordinates, getOverviewKey(search, origin));
   useImperativeHandle(ref, () => camera);
+  const stationMarkers = useStationMarkers({
+    ...markerProps,
+    viewport: camera.viewport,
+    onSelectCluster: camera.showCluster,
+  });
 
   return (
-    <MapView {...camera.mapProps} label={t('fuel.map.label')} isDark={dark} padding={layout.padding}>
+    <MapView
+      {...camera.mapProps}
+      label={t('fuel.map.label')}
+      isVisible={isFocused}
+      isDark={dark}
+      padding={layout.padding}
+    >
       {lines.map((line, index) =>
         index === selectedIndex ? (
-          <Fragment key={`selected ${index}`}>
-            <Line coordinates={line} color={colors.surface} width={8} zIndex={2} />
-            <Line coordinates={line} color={colors.accent} width={5} zIndex={3} />
-          </Fragment>
+          [
+            <Line key="casing" coordinates={line} color={colors.surface} width={8} zIndex={2} />,
+            <Line key="selected" coordinates={line} color={colors.accent} width={5} zIndex={3} />,
+          ]
         ) : (
           <Line
             key={index}
@@ -76,9 +89,7 @@ export function StationMap({ ref, layout, search, position, ...markerProps }) {
           <PositionDot />
         </Marker>
       ) : null}
-      {camera.viewport ? (
-        <StationMarkers {...markerProps} viewport={camera.viewport} onSelectCluster={camera.showCluster} />
-      ) : null}
+      {stationMarkers}
     </MapView>
   );
 }

@@ -2,22 +2,26 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getAdapters } from '../../../adapters/registry';
-import { spacing } from '../../../theme';
-import { formatAge } from '../../../utils/dates';
-import { arrangeMarkers } from '../../../utils/fuelMarkers';
-import { formatMills } from '../../../utils/money';
-import { joinParts } from '../../../utils/text';
-import { ClusterCircle, PriceBubble, PriceDot } from './MapMarks';
+import { getAdapters } from '../../adapters/registry';
+import { spacing } from '../../theme';
+import { formatAge } from '../../utils/dates';
+import { arrangeMarkers } from '../../utils/fuelMarkers';
+import { formatMills } from '../../utils/money';
+import { joinParts } from '../../utils/text';
+import { ClusterCircle, PriceBubble, PriceDot } from './components/MapMarks';
 
 const Z_INDEXES = { dot: 10, cluster: 11, price: 13, largePrice: 14 };
+const NO_MARKERS = { labelled: [], dotted: [], clusters: [] };
 
-/** A marker is drawn once, so each `key` holds everything that its appearance depends on. */
-export function StationMarkers({ stations, viewport, selectedId, nowMs, onSelectStation, onSelectCluster }) {
+/**
+ * Returns `Marker` elements, none until there is a `viewport`. A marker is drawn once, so each `key` holds
+ * everything that its appearance depends on.
+ */
+export function useStationMarkers({ stations, viewport, selectedId, nowMs, onSelectStation, onSelectCluster }) {
   const { t } = useTranslation();
   const { Marker } = getAdapters().map;
   const { labelled, dotted, clusters } = useMemo(
-    () => arrangeMarkers(stations, viewport, selectedId),
+    () => (viewport ? arrangeMarkers(stations, viewport, selectedId) : NO_MARKERS),
     [stations, viewport, selectedId],
   );
 
