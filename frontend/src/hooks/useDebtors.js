@@ -24,8 +24,9 @@ export function useCacheDebtor() {
   return (debtor) => queryClient.setQueryData(getDetailKey(debtor.id), debtor);
 }
 
+/** A new invoice changes the list without a `debtors` event, so every mount refetches it. */
 export function useRecentDebtors() {
-  return useQuery({ queryKey: RECENT_KEY, queryFn: debtorService.listRecentDebtors });
+  return useQuery({ queryKey: RECENT_KEY, queryFn: debtorService.listRecentDebtors, refetchOnMount: 'always' });
 }
 
 /** A query of the debtors that match `searchText`. With blank text or offline, it reads the recent ones. */
