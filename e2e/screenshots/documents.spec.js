@@ -129,6 +129,22 @@ test('upload states', async ({ app, api, page, capture }) => {
   await capture('document-viewer-unsent');
 });
 
+test('unsent papers of a removed driver', async ({ app, api, page, capture }) => {
+  const { email, driverEmail } = await api.createCarrier();
+  const ownerApi = await api.signIn(email);
+  const driverApi = await app.signIn(driverEmail);
+  await app.openScreen('Documents');
+  await app.setOffline(true);
+  await scanDocument(page, app);
+  await ownerApi.delete(`/team/members/${(await driverApi.get('/me')).user.id}`);
+  await app.setOffline(false);
+  await app.getField('Email').waitFor();
+
+  await app.signIn(driverEmail);
+  await app.getButton('Share Bill of lading').waitFor();
+  await capture('documents-removed-driver');
+});
+
 test('viewer', async ({ app, api, page, capture }) => {
   const { carrierId } = await openNewCarrier(app, api, LOADS);
   await api.post('/dev/fixtures/invoice', { carrierId, documentTypes: [] });

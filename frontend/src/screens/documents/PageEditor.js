@@ -37,8 +37,11 @@ function PageTile({ file, pageNumber, isSelected, onPress }) {
   );
 }
 
-/** Shows the pages of an upload, to rotate, reorder, remove and add. `onAddPages` resolves with whether it added any. */
-export function PageEditor({ upload: { id, files }, onAddPages, disabled, style }) {
+/**
+ * Shows the pages of an upload, to rotate, reorder, remove and add. `onAddPages` resolves with whether it added any.
+ * `isTall` moves the tools from beside the page to below it, which widens the page.
+ */
+export function PageEditor({ upload: { id, files }, onAddPages, disabled, isTall, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [chosenIndex, setChosenIndex] = useState(0);
@@ -66,38 +69,44 @@ export function PageEditor({ upload: { id, files }, onAddPages, disabled, style 
 
   return (
     <View style={[styles.editor, style]}>
-      <Column gap="sm">
-        <ToolButton
-          icon="refresh-outline"
-          label={t('documents.pages.rotate')}
-          disabled={disabled}
-          onPress={() => setUploadFiles(id, rotatePage(files, index))}
-        />
-        {files.length > 1 ? (
-          <>
-            <ToolButton
-              icon="arrow-up-outline"
-              label={t('documents.pages.moveEarlier')}
-              disabled={disabled || index === 0}
-              onPress={() => moveSelectedPage(index - 1)}
-            />
-            <ToolButton
-              icon="arrow-down-outline"
-              label={t('documents.pages.moveLater')}
-              disabled={disabled || pageNumber === files.length}
-              onPress={() => moveSelectedPage(index + 1)}
-            />
-            <ToolButton
-              icon="trash-outline"
-              label={t('documents.pages.remove')}
-              disabled={disabled}
-              onPress={removeSelectedPage}
-            />
-          </>
-        ) : null}
-      </Column>
-      <View style={styles.page}>
-        <StoredPage key={files[index].fileName} file={files[index]} label={t('documents.pages.page', { pageNumber })} />
+      <View style={[styles.pageArea, isTall && styles.tallPageArea]}>
+        <View style={[styles.tools, isTall && styles.toolRow]}>
+          <ToolButton
+            icon="refresh-outline"
+            label={t('documents.pages.rotate')}
+            disabled={disabled}
+            onPress={() => setUploadFiles(id, rotatePage(files, index))}
+          />
+          {files.length > 1 ? (
+            <>
+              <ToolButton
+                icon="arrow-up-outline"
+                label={t('documents.pages.moveEarlier')}
+                disabled={disabled || index === 0}
+                onPress={() => moveSelectedPage(index - 1)}
+              />
+              <ToolButton
+                icon="arrow-down-outline"
+                label={t('documents.pages.moveLater')}
+                disabled={disabled || pageNumber === files.length}
+                onPress={() => moveSelectedPage(index + 1)}
+              />
+              <ToolButton
+                icon="trash-outline"
+                label={t('documents.pages.remove')}
+                disabled={disabled}
+                onPress={removeSelectedPage}
+              />
+            </>
+          ) : null}
+        </View>
+        <View style={styles.page}>
+          <StoredPage
+            key={files[index].fileName}
+            file={files[index]}
+            label={t('documents.pages.page', { pageNumber })}
+          />
+        </View>
       </View>
       <Column gap="sm">
         <ScrollView nestedScrollEnabled style={styles.strip}>
@@ -139,6 +148,10 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.hero,
     backgroundColor: colors.stage,
   },
+  pageArea: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  tallPageArea: { flexDirection: 'column-reverse' },
+  tools: { gap: spacing.sm },
+  toolRow: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
   tool: { backgroundColor: colors.stageControl },
   page: { flex: 1 },
   strip: { flexGrow: 0, flexShrink: 1 },

@@ -121,6 +121,7 @@ function UploadEditor({ upload, hasFixedTags }) {
           upload={upload}
           onAddPages={capturePages}
           disabled={isBusy}
+          isTall={hasFixedTags}
           style={{ height: Math.max(EDITOR_HEIGHT, hasFixedTags ? windowHeight * TALL_EDITOR_RATIO : 0) }}
         />
       )}
