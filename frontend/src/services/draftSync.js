@@ -13,6 +13,7 @@ const FIRST_VERSION = 1;
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 const lastTaskById = new Map();
+const waitingSyncById = new Map();
 
 /** Runs the requests for one draft one at a time. */
 function enqueueTask(id, task) {
@@ -85,7 +86,16 @@ async function sendEdit(id, onSaved) {
  * @param {(invoice: object) => void} onSaved Receives the server's copy after each request.
  */
 export function syncDraft(id, onSaved) {
-  return enqueueTask(id, () => sendEdit(id, onSaved));
+  // Callers share a sync that has not started. Otherwise each pause in typing would queue one more
+  // timeout ahead of a submission or deletion while the server is unreachable.
+  if (!waitingSyncById.has(id)) {
+    const sync = enqueueTask(id, () => {
+      waitingSyncById.delete(id);
+      return sendEdit(id, onSaved);
+    });
+    waitingSyncById.set(id, sync);
+  }
+  return waitingSyncById.get(id);
 }
 
 /** Deletes a draft from the server and the phone. One that never left the phone needs no connection. */

@@ -74,6 +74,15 @@ it('sends one request for simultaneous syncs', async () => {
   expect(invoiceService.createDraft).toHaveBeenCalledTimes(1);
 });
 
+it('spends one attempt on all the syncs that wait for an unreachable server', async () => {
+  await createEdit({ amount: '2000' });
+  invoiceService.createDraft.mockRejectedValue(lostResponse);
+
+  await Promise.allSettled([sync(), sync(), sync()]);
+
+  expect(invoiceService.createDraft).toHaveBeenCalledTimes(1);
+});
+
 it('repeats a request whose response was lost before sending newer content', async () => {
   await createEdit({ amount: '2000' }, 3);
   invoiceService.updateDraft.mockRejectedValueOnce(lostResponse);
