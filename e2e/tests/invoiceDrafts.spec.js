@@ -182,3 +182,16 @@ test('a draft is deleted from the form, after a confirmation', async ({ app, api
   await expect(app.getText('No invoices yet')).toBeVisible();
   expect(await listInvoices(owner)).toEqual([]);
 });
+
+test('deleting a draft whose suggested value was cleared leaves no edit on the phone', async ({ app, api }) => {
+  const { owner, createInvoice } = await signInAsNewOwner({ app, api });
+  await app.openScreen('InvoiceForm', { invoiceId: (await createInvoice({ status: 'draft' })).id });
+  await app.getField('Invoice number').clear();
+  await expect.poll(() => listInvoices(owner)).toMatchObject([{ number: null }]);
+
+  await app.pressButton('Delete draft');
+  await app.pressButton('Delete');
+
+  await expect(app.getText('No invoices yet')).toBeVisible();
+  await expect(app.getText('Drafts on this phone')).toBeHidden();
+});

@@ -33,11 +33,14 @@ function InvoiceForm({ draft, title, params }) {
   const navigation = useNavigation();
   const scrollRef = useRef(null);
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false);
-  const { values, documents, suggestions, isReading, isAwaitingValues } = useFilledValues(draft, params);
+  const { keepDraft, deleteDraft, isDeleting } = useDraftExits(draft);
+  const { values, documents, suggestions, isReading, isAwaitingValues } = useFilledValues(draft, {
+    ...params,
+    isDeleting,
+  });
   const { debtor, blockers } = useDraftChecks({ values, documents, invoice: draft.invoice });
   const attachDocument = useAttachDocument(values, draft.saveValues);
   useInitialDocument(params.documentId, draft.values, draft.saveValues);
-  const { keepDraft, deleteDraft, isDeleting } = useDraftExits(draft);
   const amountCents = getAmountCents(values);
 
   function continueToChoice() {

@@ -31,5 +31,5 @@ export function useDraftExits(draft) {
       await deletion.mutateAsync(draft.id).then(() => leaveInvoiceFlow(navigation, draft.id), showErrorToast);
   }
 
-  return { keepDraft, deleteDraft, isDeleting: deletion.isPending };
+  return { keepDraft, deleteDraft, isDeleting: deletion.isPending || deletion.isSuccess };
 }

@@ -9,8 +9,10 @@ import { areFieldsEqual, buildDraftFields, getAmountCents } from '../../utils/dr
 /**
  * The draft's values, with empty fields filled from the route's params, the attached rate confirmation
  * and the next invoice number. Filling in alone creates no draft, but is saved to one that exists.
+ *
+ * @param {boolean} options.isDeleting Stops that saving, which would leave an edit of the deleted draft.
  */
-export function useFilledValues(draft, { readyLoad, prefill }) {
+export function useFilledValues(draft, { readyLoad, prefill, isDeleting }) {
   const attachedValues = attachSuggestedDocuments(draft.values, readyLoad?.documents);
   const documents = useDraftDocuments(attachedValues.documentIds, [
     ...(draft.invoice?.documents ?? []),
@@ -34,7 +36,7 @@ export function useFilledValues(draft, { readyLoad, prefill }) {
 
   const hasUnsavedValues = draft.isSaved && !areFieldsEqual(buildDraftFields(values), buildDraftFields(draft.values));
   useEffect(() => {
-    if (hasUnsavedValues) draft.saveValues(values);
+    if (hasUnsavedValues && !isDeleting) draft.saveValues(values);
   });
 
   const isReading = suggestionsQuery.isLoading;
