@@ -1,4 +1,5 @@
 import { addDays, countDays } from './dates';
+import { normalizeLoadRef } from './typedValues';
 
 /** The steps still ahead of an invoice, by status. */
 const UPCOMING_STEPS = {
@@ -22,6 +23,16 @@ export function sumCents(items, fieldName) {
 
 export function hasBlocker(invoice, code) {
   return invoice.blockers.some((blocker) => blocker.code === code);
+}
+
+/** Whether one of `uploads` is this paper of this load, on its way to the server. An unsaved or failed one is not. */
+export function hasQueuedScan(uploads, { documentType, loadRef }) {
+  return uploads.some(
+    (upload) =>
+      ['queued', 'uploading'].includes(upload.uploadState) &&
+      upload.type === documentType &&
+      normalizeLoadRef(upload.loadRef ?? '') === normalizeLoadRef(loadRef),
+  );
 }
 
 function getGroupKey(invoiceDate, today) {

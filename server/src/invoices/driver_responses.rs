@@ -77,7 +77,15 @@ pub(super) async fn fetch_driver_invoice_detail(
     driver: Member,
     record: &InvoiceRecord,
 ) -> ApiResult<DriverInvoiceDetail> {
-    let documents = find_visible_documents(connection, driver, &record.document_ids).await?;
+    let mut invoice = DriverInvoice::from(record);
+    let mut document_ids = record.document_ids.clone();
+    if let Some(bol_id) = find_unattached_bol_id(connection, record).await? {
+        document_ids.push(bol_id);
+        invoice
+            .missing_document_types
+            .retain(|missing_type| *missing_type != DocumentType::Bol);
+    }
+    let documents = find_visible_documents(connection, driver, &document_ids).await?;
     let replacement_id = find_replacement_id(connection, record).await?;
     let replacements =
         find_visible_documents(connection, driver, replacement_id.as_slice()).await?;
@@ -92,7 +100,7 @@ pub(super) async fn fetch_driver_invoice_detail(
             })
         });
     Ok(DriverInvoiceDetail {
-        invoice: record.into(),
+        invoice,
         reject_document_id: record
             .reject_document_id
             .filter(|id| documents.iter().any(|document| document.id == *id)),
@@ -100,6 +108,27 @@ pub(super) async fn fetch_driver_invoice_detail(
         documents,
         timeline: timeline.collect(),
     })
+}
+
+/// The load's newest bill of lading, for a draft that has none attached. Only the owner attaches
+/// documents, so without it the driver would be asked for a paper that they have already scanned.
+async fn find_unattached_bol_id(
+    connection: &mut PgConnection,
+    record: &InvoiceRecord,
+) -> ApiResult<Option<Uuid>> {
+    if record.document_types.contains(&DocumentType::Bol) {
+        return Ok(None);
+    }
+    Ok(sqlx::query_scalar!(
+        "SELECT scan.id
+         FROM invoices i
+         JOIN documents scan ON scan.carrier_id = i.carrier_id AND scan.load_key = i.load_key
+         WHERE i.id = $1 AND scan.type = 'bol' AND scan.id IS DISTINCT FROM i.reject_document_id
+         ORDER BY scan.created_at DESC, scan.id DESC LIMIT 1",
+        record.id,
+    )
+    .fetch_optional(connection)
+    .await?)
 }
 
 async fn find_visible_documents(

@@ -116,6 +116,25 @@ async fn draft_without_a_bol_is_listed_once() {
 }
 
 #[tokio::test]
+async fn draft_stops_asking_the_driver_for_a_bol_once_it_is_scanned() {
+    let (scenario, driver) = start_with_driver().await;
+    let id = scenario.create_draft(json!({ "documentIds": [] })).await;
+    let uploader = scenario.carrier.to_driver(&driver);
+    let bol_id = scenario
+        .upload_as(uploader, DocumentType::Bol, LOAD_REF)
+        .await;
+
+    let path = format!("/invoices/{id}");
+    let invoice = scenario.app.get(&driver, &path).await.json;
+
+    assert_eq!(
+        invoice["missingDocumentTypes"],
+        json!(["rate_confirmation"])
+    );
+    assert_eq!(invoice["documents"][0]["id"], json!(bol_id));
+}
+
+#[tokio::test]
 async fn rejected_bol_is_missing_paperwork_until_it_is_scanned_again() {
     let (scenario, driver) = start_with_driver().await;
     scenario.create_load_invoice(InvoiceStatus::Rejected).await;

@@ -5,13 +5,9 @@ import { Badge, Button, EmptyState, HeroCard, ListCard, ListRow } from '../../co
 import { useAccount } from '../../hooks/useAccount';
 import { useDocumentCapture } from '../../hooks/useDocumentCapture';
 import { useUploads } from '../../hooks/useUploadQueue';
+import { hasQueuedScan } from '../../utils/invoices';
 import { joinParts } from '../../utils/text';
-import { normalizeLoadRef } from '../../utils/typedValues';
 import { RecentInvoices } from './RecentInvoices';
-
-function isScanOf(upload, { documentType, loadRef }) {
-  return upload.type === documentType && normalizeLoadRef(upload.loadRef ?? '') === normalizeLoadRef(loadRef);
-}
 
 function PaperworkRow({ paperwork: { loadRef, debtorName, documentType, rejectReason, isScanned } }) {
   const { t } = useTranslation();
@@ -46,10 +42,7 @@ export function DriverFunding({ funding: { missingPaperwork, recentInvoices } })
   const captureDocument = useDocumentCapture();
   // Without signal the server still lists a paper that is already in the upload queue.
   const uploads = useUploads();
-  const paperwork = missingPaperwork.map((item) => ({
-    ...item,
-    isScanned: uploads.some((upload) => isScanOf(upload, item)),
-  }));
+  const paperwork = missingPaperwork.map((item) => ({ ...item, isScanned: hasQueuedScan(uploads, item) }));
   const count = paperwork.filter(({ isScanned }) => !isScanned).length;
   const name = carrier.ownerName?.split(' ')[0] ?? carrier.legalName;
 

@@ -4,6 +4,8 @@ import { InvoiceStatusBadge } from '../../components/InvoiceStatusBadge';
 import { Banner, Button, ListCard, ListRow } from '../../components/ui';
 import { useDates } from '../../hooks/useDates';
 import { useDocumentCapture } from '../../hooks/useDocumentCapture';
+import { useUploads } from '../../hooks/useUploadQueue';
+import { hasQueuedScan } from '../../utils/invoices';
 import { PapersCard } from './PapersCard';
 import { RejectionCard } from './RejectionCard';
 import { Timeline } from './Timeline';
@@ -15,12 +17,34 @@ function getTypeToScan({ loadRef, documents, rejectDocumentId, replacementDocume
   return rejectedDocument?.type ?? missingDocumentTypes.find((type) => type === 'bol');
 }
 
+function ScanPrompt({ invoice }) {
+  const { t } = useTranslation();
+  const captureDocument = useDocumentCapture();
+  const uploads = useUploads();
+  const { loadRef, missingDocumentTypes } = invoice;
+  const type = getTypeToScan(invoice);
+
+  if (type && hasQueuedScan(uploads, { documentType: type, loadRef })) {
+    return <Banner tone="success">{t('invoices.detail.scanQueued')}</Banner>;
+  }
+  return (
+    <>
+      {missingDocumentTypes.includes('bol') ? <Banner tone="warning">{t('invoices.detail.missingBol')}</Banner> : null}
+      {type ? (
+        <Button
+          label={t('invoices.detail.scanPaper')}
+          icon="scan-outline"
+          onPress={() => captureDocument({ type, loadRef, source: 'scanner' })}
+        />
+      ) : null}
+    </>
+  );
+}
+
 export function DriverInvoice({ invoice }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const captureDocument = useDocumentCapture();
-  const { loadRef, invoiceDate, missingDocumentTypes } = invoice;
-  const type = getTypeToScan(invoice);
+  const { loadRef, invoiceDate } = invoice;
 
   return (
     <>
@@ -33,14 +57,7 @@ export function DriverInvoice({ invoice }) {
         />
       </ListCard>
       <RejectionCard invoice={invoice} />
-      {missingDocumentTypes.includes('bol') ? <Banner tone="warning">{t('invoices.detail.missingBol')}</Banner> : null}
-      {type ? (
-        <Button
-          label={t('invoices.detail.scanPaper')}
-          icon="scan-outline"
-          onPress={() => captureDocument({ type, loadRef, source: 'scanner' })}
-        />
-      ) : null}
+      <ScanPrompt invoice={invoice} />
       <Timeline invoice={invoice} />
       <PapersCard invoice={invoice} />
     </>

@@ -1,5 +1,11 @@
 import { createInvoice } from '../../testing/createInvoice';
-import { buildInvoiceListItems, buildTimelineSteps, getShortNumber, summarizePayouts } from '../invoices';
+import {
+  buildInvoiceListItems,
+  buildTimelineSteps,
+  getShortNumber,
+  hasQueuedScan,
+  summarizePayouts,
+} from '../invoices';
 
 const today = '2027-01-28';
 
@@ -82,4 +88,15 @@ describe('summarizePayouts', () => {
 
     expect(summarizePayouts([{ ...advance, status: 'paid' }, release], today).amountCents).toBe(195_000);
   });
+});
+
+it.each([
+  ['queued', true],
+  ['uploading', true],
+  ['editing', false],
+  ['failed', false],
+])('hasQueuedScan for an upload in state %s is %s', (uploadState, expected) => {
+  const uploads = [{ type: 'bol', loadRef: 'ld 48213', uploadState }];
+
+  expect(hasQueuedScan(uploads, { documentType: 'bol', loadRef: 'LD-48213' })).toBe(expected);
 });
