@@ -1,7 +1,7 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -32,26 +32,45 @@ export function Stat({ label, value, caption, valueColor, valueVariant, trailing
   );
 }
 
-/** `Stat`s side by side, with a rule between them. With `shrinksLastOnly`, the others keep their width. */
-export function StatRow({ onGradient = false, shrinksLastOnly = false, children }) {
+/** `Stat`s side by side, with a rule between them. With `wrap`, one that does not fit goes on the next line. */
+export function StatRow({ onGradient = false, wrap = false, children }) {
   const styles = useStyles();
   const cells = Children.toArray(children);
+  const rule = <View style={onGradient ? styles.gradientRule : styles.rule} />;
 
+  if (wrap) {
+    return (
+      <View style={styles.clip}>
+        <Row align="stretch" gap="sm" wrap style={styles.wrappedRow}>
+          {cells.map((child) => (
+            <Row key={child.key} align="stretch" gap="sm" style={styles.cell}>
+              {rule}
+              <View style={styles.cell}>{child}</View>
+            </Row>
+          ))}
+        </Row>
+      </View>
+    );
+  }
   return (
-    <Row align="stretch" gap={shrinksLastOnly ? 'sm' : 'md'}>
+    <Row align="stretch">
       {cells.map((child, index) => (
         <Fragment key={child.key}>
-          {index > 0 ? <View style={onGradient ? styles.gradientRule : styles.rule} /> : null}
-          <View style={[styles.cell, shrinksLastOnly && child !== cells.at(-1) && styles.rigidCell]}>{child}</View>
+          {index > 0 ? rule : null}
+          <View style={styles.cell}>{child}</View>
         </Fragment>
       ))}
     </Row>
   );
 }
 
+const RULE_WIDTH = 1;
+
 const useStyles = createStyles((colors) => ({
   cell: { flexGrow: 1, flexShrink: 1 },
-  rigidCell: { flexShrink: 0 },
-  rule: { width: 1, backgroundColor: colors.divider },
-  gradientRule: { width: 1, backgroundColor: colors.onGradient, opacity: 0.2 },
+  // The rule that starts each line lies outside the clip. The padding leaves room for a cell's touch target.
+  clip: { overflow: 'hidden', marginVertical: -spacing.xs, paddingVertical: spacing.xs },
+  wrappedRow: { marginLeft: -(RULE_WIDTH + spacing.sm) },
+  rule: { width: RULE_WIDTH, backgroundColor: colors.divider },
+  gradientRule: { width: RULE_WIDTH, backgroundColor: colors.onGradient, opacity: 0.2 },
 }));

@@ -52,7 +52,7 @@ export function FundingHero({ funding }) {
     >
       {hasInvoices ? (
         <HeroPanel>
-          <StatRow onGradient shrinksLastOnly>
+          <StatRow onGradient wrap>
             <PressableStat
               label={t('funding.pending', { invoiceCount: pendingCount })}
               value={formatCents(pendingCents)}
