@@ -10,6 +10,7 @@ import { useBackgroundDraftSync } from '../hooks/useDraftSync';
 import { useNextNumber } from '../hooks/useInvoiceSubmission';
 import { useLoadChoices } from '../hooks/useDocuments';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useOpenBalances } from '../hooks/usePayouts';
 import { useSupportOutboxSender } from '../hooks/useSupportOutbox';
 import { useUploadRunner } from '../hooks/useUploadRunner';
 import { useMailLanguageSync } from '../hooks/useProfile';
@@ -31,6 +32,7 @@ function OwnerTasks() {
   useBackgroundDraftSync();
   useNextNumber();
   useRecentDebtors();
+  useOpenBalances();
   return null;
 }
 
