@@ -1,3 +1,4 @@
+import { sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { signInAsNewOwner } from '../support/invoices';
 
@@ -99,4 +100,17 @@ test('the list filters by status and by search', async ({ app, api, page }) => {
   await app.pressButton('Search');
   await app.getField('Number, load or broker').fill('ld 600');
   await expect(rows).toHaveText(['A-2']);
+});
+
+test('a message to support from an invoice names that invoice', async ({ app, api }) => {
+  const carrier = await signInAsNewOwner({ app, api });
+  const invoice = await carrier.openInvoice({ status: 'in_review' });
+
+  await app.pressButton('Ask support about this invoice');
+  await expect(app.getText(invoice.number)).toBeVisible();
+  await sendMessage(app, 'When is this one paid?');
+
+  await expect
+    .poll(() => carrier.owner.get('/support/messages'))
+    .toMatchObject({ items: [{ body: 'When is this one paid?', invoice: { id: invoice.id } }] });
 });

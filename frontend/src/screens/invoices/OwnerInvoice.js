@@ -4,6 +4,7 @@ import { FeeTable } from '../../components/FeeTable';
 import { PayoutRow } from '../../components/PayoutRow';
 import { Banner, KeyValueTable, ListCard } from '../../components/ui';
 import { UnsyncedDraftsCard } from '../../components/UnsyncedDraftsCard';
+import { getSignedCents } from '../../utils/draftValues';
 import { formatCents } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import { AmountCard } from './AmountCard';
@@ -19,9 +20,9 @@ function ChargesTable({ invoice: { charges } }) {
   const { t } = useTranslation();
   if (charges.length === 0) return null;
 
-  const rows = charges.map(({ kind, description, amountCents }) => ({
-    label: joinParts(t(`invoiceForm.chargeKinds.${kind}`), description),
-    value: formatCents(kind === 'broker_advance' ? -amountCents : amountCents),
+  const rows = charges.map((charge) => ({
+    label: joinParts(t(`invoiceForm.chargeKinds.${charge.kind}`), charge.description),
+    value: formatCents(getSignedCents(charge)),
   }));
   return <KeyValueTable title={t('invoices.detail.charges')} rows={rows} />;
 }
