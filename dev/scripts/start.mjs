@@ -27,7 +27,8 @@ async function waitUntilServerIsReady() {
 }
 
 function printSummary() {
-  const accounts = JSON.parse(readFileSync(new URL('../accounts.json', import.meta.url), 'utf8'));
+  const readJson = (path) => JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'));
+  const accounts = [...readJson('../accounts.json'), readJson('../staffAccount.json')];
   const lines = [
     'Milecairn is ready.',
     `  ${isPhone ? 'Metro:  ' : 'Preview:'}       http://${host}:${previewPort}`,
