@@ -4,6 +4,7 @@ import {
   denyCamera,
   getDocumentRow,
   interceptUploads,
+  removeDriverWithUnsentScan,
   scanDocument,
 } from '../support/documents';
 import { expect, getDemoEmail, test } from '../support/fixtures';
@@ -130,17 +131,7 @@ test('upload states', async ({ app, api, page, capture }) => {
 });
 
 test('unsent papers of a removed driver', async ({ app, api, page, capture }) => {
-  const { email, driverEmail } = await api.createCarrier();
-  const ownerApi = await api.signIn(email);
-  const driverApi = await app.signIn(driverEmail);
-  await app.openScreen('Documents');
-  await app.setOffline(true);
-  await scanDocument(page, app);
-  await ownerApi.delete(`/team/members/${(await driverApi.get('/me')).user.id}`);
-  await app.setOffline(false);
-  await app.getField('Email').waitFor();
-
-  await app.signIn(driverEmail);
+  await removeDriverWithUnsentScan(page, app, api);
   await app.getButton('Share Bill of lading').waitFor();
   await capture('documents-removed-driver');
 });

@@ -28,6 +28,22 @@ export async function scanDocument(page, app, { sample = 'Bill of lading', typeL
   await app.getText('Tag your scan').waitFor({ state: 'hidden' });
 }
 
+/** A new carrier's driver scans offline, is removed, and signs in again. Resolves with the owner's API client. */
+export async function removeDriverWithUnsentScan(page, app, api) {
+  const { email, driverEmail } = await api.createCarrier();
+  const ownerApi = await api.signIn(email);
+  const driverApi = await app.signIn(driverEmail);
+  await app.openScreen('Documents');
+  await app.setOffline(true);
+  await scanDocument(page, app);
+  await ownerApi.delete(`/team/members/${(await driverApi.get('/me')).user.id}`);
+  await app.setOffline(false);
+  await app.getField('Email').waitFor();
+
+  await app.signIn(driverEmail);
+  return ownerApi;
+}
+
 /** The row of the Documents list that starts with `typeLabel`. */
 export function getDocumentRow(page, typeLabel) {
   return page.getByRole('button', { name: new RegExp(`^${typeLabel}`) });

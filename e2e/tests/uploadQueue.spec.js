@@ -5,6 +5,7 @@ import {
   interceptUploads,
   listDocuments,
   listStoredFileNames,
+  removeDriverWithUnsentScan,
   scanDocument,
 } from '../support/documents';
 import { expect, test } from '../support/fixtures';
@@ -115,16 +116,8 @@ test('a full queue waits for its own user and is never sent under another accoun
 });
 
 test('a removed driver keeps unsent pages to share, and they are not sent', async ({ app, api, page }) => {
-  const { email, driverEmail } = await api.createCarrier();
-  const ownerApi = await api.signIn(email);
-  const driverApi = await openDocuments(app, driverEmail);
-  await app.setOffline(true);
-  await scanDocument(page, app);
-  await ownerApi.delete(`/team/members/${(await driverApi.get('/me')).user.id}`);
-  await app.setOffline(false);
-  await app.getField('Email').waitFor();
+  const ownerApi = await removeDriverWithUnsentScan(page, app, api);
 
-  await app.signIn(driverEmail);
   await app.pressButton('Share Bill of lading');
 
   await expect.poll(() => app.getHandOffs()).toEqual([{ kind: 'share', target: 'Bill of lading.jpg' }]);
