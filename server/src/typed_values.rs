@@ -9,6 +9,7 @@ use regex::Regex;
 pub type ParseResult<T> = Result<T, &'static str>;
 
 const MAX_EMAIL_LENGTH: usize = 254;
+const MAX_BANK_REFERENCE_LENGTH: usize = 80;
 
 static AMOUNT_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     compile_pattern(r"^\$? *([0-9]{1,12}|[1-9][0-9]{0,2}(?:,[0-9]{3}){1,3})?(?:\.([0-9]{0,2}))?$")
@@ -124,6 +125,11 @@ pub fn parse_time_zone(text: &str) -> ParseResult<TimeZone> {
         .ok()
         .filter(|zone| zone.iana_name().is_some())
         .ok_or("time_zone_invalid")
+}
+
+/// Parses a check number, or a bank's reference for a transfer.
+pub fn parse_bank_reference(text: &str) -> ParseResult<String> {
+    parse_line(text, MAX_BANK_REFERENCE_LENGTH)
 }
 
 /// Returns required single-line text with its white space collapsed.

@@ -5,11 +5,10 @@ use serde_json::json;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::Payment;
 use super::allocation_targets::{apply_to_invoice, credit_carrier, refund_debtor};
 use super::payment::lock_payment;
 use super::receivable::lock_receivables;
-use super::{NewPayment, Payment, PaymentMethod, get_receivable, record_payment};
-use crate::ach::get_eastern_date;
 use crate::audit::{Actor, record_audit};
 use crate::error::{ApiError, ApiResult};
 use crate::money::format_cents;
@@ -110,41 +109,6 @@ pub async fn allocate_payment(
         details,
     )
     .await
-}
-
-/// Records a check, received today, for what is outstanding on the invoice, and applies it.
-pub async fn record_payment_in_full(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    actor: Actor,
-    invoice_id: Uuid,
-    reference: &str,
-) -> ApiResult<Uuid> {
-    let receivable = get_receivable(connection, invoice_id).await?;
-    receivable.check_open()?;
-    let amount_cents = receivable.outstanding_cents;
-    let payment = NewPayment {
-        debtor_id: receivable.debtor_id,
-        method: PaymentMethod::Check,
-        reference,
-        received_on: get_eastern_date(now),
-        amount_cents,
-    };
-    let payment_id = record_payment(connection, now, actor, &payment).await?;
-    let allocations = [Allocation::Invoice {
-        invoice_id,
-        amount_cents,
-    }];
-    allocate_payment(
-        connection,
-        now,
-        actor,
-        payment_id,
-        amount_cents,
-        &allocations,
-    )
-    .await?;
-    Ok(payment_id)
 }
 
 /// Returns the sum of `allocations`.

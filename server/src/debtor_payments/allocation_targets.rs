@@ -6,14 +6,14 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::closure::close_paid_receivable;
-use super::payment::{MAX_REFERENCE_LENGTH, post_for_payment};
+use super::payment::post_for_payment;
 use super::{Allocation, AllocationKind, Payment, Receivable, get_receivable};
 use crate::audit::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::ledger::{Account, Entry, TransactionKind};
 use crate::money::format_cents;
 use crate::payouts;
-use crate::typed_values::parse_line;
+use crate::typed_values::parse_bank_reference;
 
 /// The same-day ACH limit for one payment.
 const MAX_CREDIT_CENTS: i64 = 100_000_000;
@@ -93,7 +93,7 @@ pub(super) async fn refund_debtor(
     reference: &str,
     amount_cents: i64,
 ) -> ApiResult<()> {
-    let reference = &parse_line(reference, MAX_REFERENCE_LENGTH)
+    let reference = &parse_bank_reference(reference)
         .map_err(|code| ApiError::invalid_field("reference", code))?;
     insert_allocation(
         connection,

@@ -12,7 +12,7 @@ mod receivable;
 mod reversal;
 
 pub use aging::{AgingBuckets, DebtorAging, get_aging_totals, list_debtor_aging};
-pub use allocation::{Allocation, AllocationKind, allocate_payment, record_payment_in_full};
+pub use allocation::{Allocation, AllocationKind, allocate_payment};
 pub use closure::{ShortfallDisposition, close_invoice_short};
 pub use payment::{NewPayment, PaymentMethod, reassign_debtor, record_payment};
 pub use queries::{
@@ -21,4 +21,5 @@ pub use queries::{
 pub use receivable::{Receivable, get_receivable, list_open_receivables, search_receivables};
 pub use reversal::reverse_payment;
 
+pub(crate) use payment::lock_debtor_payments;
 pub(crate) use receivable::load_receivables;

@@ -10,9 +10,8 @@ use crate::ach::get_eastern_date;
 use crate::audit::{Actor, record_audit};
 use crate::error::{ApiError, ApiResult, FieldErrors};
 use crate::ledger::{self, Account, Entry, Posting, TransactionKind};
-use crate::typed_values::parse_line;
+use crate::typed_values::parse_bank_reference;
 
-pub(super) const MAX_REFERENCE_LENGTH: usize = 80;
 const MAX_PAYMENT_CENTS: i64 = 1_000_000_000;
 const MAX_PAYMENT_AGE_DAYS: i64 = 366;
 
@@ -42,10 +41,9 @@ pub async fn record_payment(
     payment: &NewPayment<'_>,
 ) -> ApiResult<Uuid> {
     let reference = validate_payment(now, payment)?;
-    // The advisory lock serializes the duplicate check, and the row lock excludes a merge.
+    lock_payment_recording(connection, payment.debtor_id).await?;
     sqlx::query!(
-        "SELECT id FROM debtors, pg_advisory_xact_lock(hashtext('debtor payment ' || $1::uuid))
-         WHERE id = $1 AND merged_into_id IS NULL FOR KEY SHARE OF debtors",
+        "SELECT id FROM debtors WHERE id = $1 AND merged_into_id IS NULL FOR KEY SHARE",
         payment.debtor_id
     )
     .fetch_optional(&mut *connection)
@@ -109,10 +107,7 @@ pub async fn record_payment(
 /// Returns the normalized reference.
 fn validate_payment(now: Timestamp, payment: &NewPayment) -> ApiResult<String> {
     let mut errors = FieldErrors::default();
-    let reference = errors.check(
-        "reference",
-        parse_line(payment.reference, MAX_REFERENCE_LENGTH),
-    );
+    let reference = errors.check("reference", parse_bank_reference(payment.reference));
     if !(1..=MAX_PAYMENT_CENTS).contains(&payment.amount_cents) {
         errors.add("amount", "payment_amount_out_of_range");
     }
@@ -122,6 +117,32 @@ fn validate_payment(now: Timestamp, payment: &NewPayment) -> ApiResult<String> {
     }
     errors.into_result()?;
     Ok(reference.unwrap_or_default())
+}
+
+/// Serializes the duplicate checks of one debtor's new payments, and excludes its merge.
+async fn lock_payment_recording(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        "SELECT FROM pg_advisory_xact_lock(hashtext('debtor payment ' || $1::uuid))",
+        debtor_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Locks the debtor's payments and excludes new ones. Call it before locking any carrier.
+pub(crate) async fn lock_debtor_payments(
+    connection: &mut PgConnection,
+    debtor_id: Uuid,
+) -> ApiResult<()> {
+    lock_payment_recording(connection, debtor_id).await?;
+    sqlx::query!(
+        "SELECT FROM debtor_payments WHERE debtor_id = $1 ORDER BY id FOR NO KEY UPDATE",
+        debtor_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 /// Locks a payment that has not bounced, and returns it.
@@ -163,7 +184,8 @@ pub(super) async fn post_for_payment(
     ledger::post_transaction(connection, now, posting).await
 }
 
-/// Moves the payments and receivables of a debtor that is merged into another.
+/// Moves the payments and receivables of a debtor that is merged into another. The caller holds
+/// the locks of `lock_debtor_payments` and of the carriers.
 pub async fn reassign_debtor(
     connection: &mut PgConnection,
     source_id: Uuid,

@@ -26,6 +26,7 @@ pub async fn merge_debtors(
             "a debtor cannot be merged into itself",
         ));
     }
+    debtor_payments::lock_debtor_payments(connection, source_id).await?;
     let carrier_ids = lock_carriers(connection, source_id).await?;
     // FOR UPDATE waits for the transactions that are adding a reference to either debtor.
     sqlx::query!(

@@ -69,7 +69,6 @@ async fn import_and_store(
     Ok((import_id, run.report))
 }
 
-#[allow(unused_variables)]
 async fn call_importer(
     connection: &mut PgConnection,
     kind: ImportKind,

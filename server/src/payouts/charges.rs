@@ -14,9 +14,7 @@ use crate::audit::{Actor, record_audit};
 use crate::error::{ApiError, ApiResult};
 use crate::ledger::{self, Account, Entry, Posting, TransactionKind};
 use crate::money::format_cents;
-use crate::typed_values::parse_line;
-
-const MAX_REFERENCE_LENGTH: usize = 80;
+use crate::typed_values::parse_bank_reference;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -140,7 +138,7 @@ pub async fn record_charge_repayment(
     amount_cents: i64,
     reference: &str,
 ) -> ApiResult<()> {
-    let reference = parse_line(reference, MAX_REFERENCE_LENGTH)
+    let reference = parse_bank_reference(reference)
         .map_err(|code| ApiError::invalid_field("reference", code))?;
     lock_carriers(connection, &[carrier_id]).await?;
     let is_recorded = sqlx::query_scalar!(

@@ -16,9 +16,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::events::{Audience, Topic, publish_event};
 use crate::invoices;
 use crate::ledger::{self, Account, Entry, Posting, TransactionKind};
-use crate::typed_values::parse_line;
-
-const MAX_REFERENCE_LENGTH: usize = 80;
+use crate::typed_values::parse_bank_reference;
 
 /// A way to send one payout outside an ACH file.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -36,11 +34,12 @@ pub async fn record_transfer(
     method: TransferMethod,
     reference: &str,
 ) -> ApiResult<()> {
-    let reference = parse_line(reference, MAX_REFERENCE_LENGTH)
+    let reference = parse_bank_reference(reference)
         .map_err(|code| ApiError::invalid_field("reference", code))?;
     let payout = lock_payout(connection, payout_id).await?;
     if payout.status == PayoutStatus::InTransit {
-        let message = "the payout is in an ACH file; void the file before sending it another way";
+        let message = "the payout is in an ACH file; if it was also sent another way, \
+                       void the file before it is uploaded or it is paid twice";
         return Err(ApiError::conflict("payout_in_ach_file", message));
     }
     if payout.status != PayoutStatus::Pending {

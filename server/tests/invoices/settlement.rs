@@ -1,8 +1,7 @@
 use milecairn::audit::Actor;
-use milecairn::debtor_payments::{
-    ShortfallDisposition, close_invoice_short, record_payment_in_full,
-};
+use milecairn::debtor_payments::{ShortfallDisposition, close_invoice_short};
 use milecairn::invoices::{InvoiceStatus, mark_funded, reverse_debtor_payment, revert_funding};
+use milecairn_testing::fixtures::payouts::pay_invoice;
 use serde_json::json;
 
 use crate::scenario::{Scenario, list_field};
@@ -114,7 +113,7 @@ async fn reversed_payment_reopens_as_approved_while_the_advance_is_unpaid() {
     let scenario = Scenario::start().await;
     let id = scenario.create_invoice(InvoiceStatus::Approved).await;
     let (mut connection, now) = (scenario.app.acquire().await, scenario.app.now());
-    record_payment_in_full(&mut connection, now, Actor::System, id, "Check 881")
+    pay_invoice(&mut connection, now, id, 200_000)
         .await
         .unwrap();
     reverse_debtor_payment(&mut connection, now, Actor::System, id)

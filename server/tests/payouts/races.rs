@@ -5,11 +5,13 @@ use std::time::Duration;
 use jiff::Timestamp;
 use milecairn::ach::{self, ExportScope};
 use milecairn::debtor_payments::{self, ShortfallDisposition};
+use milecairn::debtors::merge_debtors;
 use milecairn::error::ApiResult;
 use milecairn::invoices::{self, InvoiceStatus};
 use milecairn::payouts::{self, PayoutStatus, TransferMethod};
 use milecairn::{bank_accounts, carriers};
 use milecairn_testing::fixtures::carriers::create_bank_account;
+use milecairn_testing::fixtures::debtors::create_approved_debtor;
 use milecairn_testing::fixtures::invoices::create_invoice_in_status;
 use milecairn_testing::fixtures::payouts::{pay_invoice, pay_payout};
 use sqlx::PgConnection;
@@ -313,4 +315,41 @@ async fn two_entries_of_one_check_record_one_payment() {
         run_race(&scenario, first, scenario.record_payment("40117", 200_000)).await,
         "payment_duplicate",
     );
+}
+
+#[tokio::test]
+async fn a_merge_and_a_bounce_do_not_deadlock() {
+    let scenario = Scenario::start().await;
+    let invoice_id = scenario
+        .create_invoice(InvoiceStatus::Funded, 200_000)
+        .await;
+    let payment_id = scenario.pay_invoice(invoice_id, 200_000).await.unwrap();
+    // Debtors with different numbers cannot be merged.
+    sqlx::raw_sql("UPDATE debtors SET mc_number = NULL, dot_number = NULL")
+        .execute(&scenario.app.state.pool)
+        .await
+        .unwrap();
+    let target_id = create_approved_debtor(&scenario.app).await.id;
+    // The bounce has locked its payment, and not yet its carrier, when the merge starts.
+    let mut transaction = scenario.app.begin().await;
+    sqlx::raw_sql("SELECT FROM debtor_payments FOR NO KEY UPDATE")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+
+    let merge = scenario.commit(async |connection, now| {
+        merge_debtors(connection, now, ACTOR, scenario.debtor_id, target_id).await
+    });
+    let bounce = async {
+        wait_until_blocked(&scenario).await;
+        let now = scenario.app.now();
+        debtor_payments::reverse_payment(&mut transaction, now, ACTOR, payment_id, "NSF")
+            .await
+            .unwrap();
+        transaction.commit().await.unwrap();
+    };
+    let (merge_result, ()) = tokio::join!(merge, bounce);
+
+    assert!(merge_result.is_ok(), "{merge_result:?}");
+    scenario.assert_reconciled().await;
 }
