@@ -88,11 +88,46 @@ async fn verify_makes_a_pending_carrier_verified() {
     let app = TestApp::start().await;
     let carrier = app.create_carrier_with_status(CarrierStatus::Pending).await;
 
-    post_action(&app, &carrier, "verify", &[]).await;
+    post_action(&app, &carrier, "verify", &[("version", "0")]).await;
 
     assert_eq!(
         fetch_carrier(&app, &carrier).await.status,
         CarrierStatus::Verified
+    );
+}
+
+#[tokio::test]
+async fn verify_is_refused_after_the_owner_corrects_the_details() {
+    let app = TestApp::start().await;
+    let carrier = app.create_carrier_with_status(CarrierStatus::Pending).await;
+    let details = json!({
+        "legalName": "Another Company LLC", "dotNumber": "7002", "ein": "01-2345678", "timeZone": "America/Chicago",
+    });
+    app.put(&carrier.owner, "/carrier", details)
+        .await
+        .assert_success();
+
+    let page = post_action(&app, &carrier, "verify", &[("version", "0")]).await;
+
+    assert_eq!(
+        fetch_carrier(&app, &carrier).await.status,
+        CarrierStatus::Pending
+    );
+    assert_contains(&page, "changed after you opened it");
+    assert_contains(&page, r#"name="version" value="1""#);
+}
+
+#[tokio::test]
+async fn verify_does_not_undo_a_suspension_made_after_the_page_loaded() {
+    let app = TestApp::start().await;
+    let carrier = app.create_carrier_with_status(CarrierStatus::Pending).await;
+    post_action(&app, &carrier, "suspend", &[("reason", "Stolen identity")]).await;
+
+    post_action(&app, &carrier, "verify", &[("version", "0")]).await;
+
+    assert_eq!(
+        fetch_carrier(&app, &carrier).await.status,
+        CarrierStatus::Suspended
     );
 }
 

@@ -3,7 +3,8 @@
 use actix_web::{HttpResponse, post, web};
 use uuid::Uuid;
 
-use crate::error::ApiResult;
+use super::version::get_carrier_version;
+use crate::error::{ApiError, ApiResult};
 use crate::money::Terms;
 use crate::staff_console::{Form, Staff, redirect_with_notice};
 use crate::state::AppState;
@@ -15,8 +16,16 @@ pub async fn verify_carrier(
     state: web::Data<AppState>,
     staff: Staff,
     id: web::Path<Uuid>,
+    form: Form,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
+    carriers::lock_carrier(&mut transaction, *id).await?;
+    if get_carrier_version(&mut transaction, *id).await? != form.require::<i64>("version")? {
+        return Err(ApiError::conflict(
+            "carrier_changed",
+            "This carrier's details or status changed after you opened it, so nothing was done. Check it again.",
+        ));
+    }
     carriers::verify_carrier(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
     Ok(redirect_to_carrier(

@@ -4,6 +4,7 @@ use secrecy::{ExposeSecret, SecretString};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::version::get_carrier_version;
 use crate::bank_accounts::{
     BankAccount, BankAccountStatus, BankNumbers, find_current_bank_account, reveal_bank_numbers,
 };
@@ -43,6 +44,7 @@ struct TeamMember {
 struct CarrierPage {
     shell: Shell,
     carrier: Carrier,
+    version: i64,
     duplicates: Vec<(Uuid, String)>,
     bank_account: Option<BankAccount>,
     members: Vec<TeamMember>,
@@ -132,6 +134,8 @@ async fn load_page(
     query: ListQuery,
     page: &PageQuery,
 ) -> ApiResult<CarrierPage> {
+    // Read first, so that it is never newer than the details on the page.
+    let version = get_carrier_version(connection, carrier_id).await?;
     let carrier = get_carrier(connection, carrier_id).await?;
     let members = sqlx::query_as!(
         TeamMember,
@@ -152,6 +156,7 @@ async fn load_page(
         balances: get_carrier_balances(connection, carrier_id).await?,
         invoices: list_carrier_invoices(connection, carrier_id, &query.search_text, page).await?,
         carrier,
+        version,
         members,
         query,
         revealed_ein: None,

@@ -3,6 +3,7 @@
 mod actions;
 mod detail;
 mod list;
+mod version;
 
 use actix_web::web;
 

@@ -17,7 +17,7 @@
     <div class="row">
       {% if account.status == BankAccountStatus::Unverified %}
         {% call(_form) ui::dialog("/staff/bank-accounts/{}/verify"|format(account.id), "Verify account", "Verify the account ending {}?"|format(account.last4), "Allow payouts", "primary") %}
-          <p>Confirm with the bank, or with the owner on a number already on file, that it belongs to {{ carrier.legal_name }}. Held payouts then go to it.</p>
+          <p>Confirm with the bank, or with the owner on the company's FMCSA-registered number, that it belongs to {{ carrier.legal_name }}. Whoever changed the account could also change the phone number on this page. Held payouts then go to it.</p>
         {% endcall %}
       {% endif %}
       {% if revealed_bank_numbers.is_none() %}

@@ -17,6 +17,7 @@
   {% if carrier.status == CarrierStatus::Pending %}{% let label = "Verify carrier" %}{% else %}{% let label = "Reinstate carrier" %}{% endif %}
   {% call(form) ui::dialog(self.build_url("verify"), label, "Open factoring to this carrier?", "Open factoring", "primary") %}
     <p>Check its authority, EIN and owner first. It can then submit invoices, and the owner is told.</p>
+    <input type="hidden" name="version" value="{{ version }}">
     {% if !duplicates.is_empty() %}
       {{ ui::checkbox(form, "duplicateChecked", "I have checked why another account has this USDOT number.", is_required = true) }}
     {% endif %}
