@@ -92,6 +92,23 @@ pub async fn list_file_payouts(
     payouts::load_payouts(connection, &payout_ids).await
 }
 
+/// Counts the file's payouts in transit that would now be held, or sent to another account.
+pub async fn count_outdated_entries(
+    connection: &mut PgConnection,
+    file_id: Uuid,
+) -> ApiResult<i64> {
+    Ok(sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM ach_entries entry
+           JOIN payouts payout ON payout.id = entry.payout_id
+           JOIN payout_destinations destination ON destination.carrier_id = payout.carrier_id
+           WHERE entry.file_id = $1 AND NOT entry.is_voided AND payout.status = 'in_transit'
+               AND (destination.hold_reason IS NOT NULL OR destination.bank_account_id <> payout.bank_account_id)"#,
+        file_id,
+    )
+    .fetch_one(connection)
+    .await?)
+}
+
 /// Ignores voided files.
 pub async fn find_payout_file_id(
     connection: &mut PgConnection,

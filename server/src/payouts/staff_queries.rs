@@ -8,6 +8,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{Payout, load_payouts};
+use crate::ach::AchWindow;
 use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
 
@@ -27,8 +28,10 @@ pub enum PayoutFilter {
 pub struct PayoutTotals {
     pub due_count: i64,
     pub due_cents: i64,
-    /// Due payouts promised for a date before the next ACH file's effective date.
-    pub late_count: i64,
+    /// Due payouts whose promised date only a wire or instant payment can still keep.
+    pub wire_count: i64,
+    /// Due payouts promised for a date before today. The next ACH file takes them.
+    pub overdue_count: i64,
     pub held_count: i64,
     pub held_cents: i64,
     pub returned_count: i64,
@@ -37,13 +40,14 @@ pub struct PayoutTotals {
 
 pub async fn get_payout_totals(
     connection: &mut PgConnection,
-    ach_effective_date: Date,
+    window: AchWindow,
 ) -> ApiResult<PayoutTotals> {
     Ok(sqlx::query_as!(
         PayoutTotals,
         r#"SELECT count(*) FILTER (WHERE state = 'due') AS "due_count!",
                   coalesce(sum(amount_cents) FILTER (WHERE state = 'due'), 0)::bigint AS "due_cents!",
-                  count(*) FILTER (WHERE state = 'due' AND payment_date < $1) AS "late_count!",
+                  count(*) FILTER (WHERE state = 'due' AND payment_date >= $1 AND payment_date < $2) AS "wire_count!",
+                  count(*) FILTER (WHERE state = 'due' AND payment_date < $1) AS "overdue_count!",
                   count(*) FILTER (WHERE state = 'held') AS "held_count!",
                   coalesce(sum(amount_cents) FILTER (WHERE state = 'held'), 0)::bigint AS "held_cents!",
                   count(*) FILTER (WHERE state = 'returned') AS "returned_count!",
@@ -54,7 +58,8 @@ pub async fn get_payout_totals(
                UNION ALL
                SELECT amount_cents, payment_date, 'returned' FROM payouts WHERE is_awaiting_replacement
            ) open_payout"#,
-        ach_effective_date.to_sqlx(),
+        window.today.to_sqlx(),
+        window.effective_date.to_sqlx(),
     )
     .fetch_one(connection)
     .await?)

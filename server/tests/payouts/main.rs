@@ -3,6 +3,7 @@ mod advances;
 mod aging;
 mod bounces;
 mod console;
+mod console_warnings;
 mod debtor_payments;
 mod ledger;
 mod model;

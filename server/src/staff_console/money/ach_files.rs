@@ -37,6 +37,7 @@ struct FilePage {
     payouts: Vec<Payout>,
     /// Payouts promised for a date before the file's effective date.
     late_count: usize,
+    outdated_count: i64,
 }
 
 #[get("/ach-files")]
@@ -98,6 +99,7 @@ async fn show_file(
             .iter()
             .filter(|payout| payout.payment_date < file.effective_date)
             .count(),
+        outdated_count: ach::count_outdated_entries(&mut connection, *id).await?,
         file,
         payouts,
     })

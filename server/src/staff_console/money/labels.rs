@@ -1,6 +1,6 @@
 //! The staff's words for the money types. A badge is a tone and a label.
 
-use crate::ach::{AchFile, AchFileStatus, AchWindow, DeliveryAdvice, Notice};
+use crate::ach::{AchFile, AchFileStatus, AchWindow, DeliveryAdvice, Notice, NoticeOutcome};
 use crate::debtor_payments::{Payment, PaymentMethod};
 use crate::ledger::Account;
 use crate::payouts::{
@@ -150,6 +150,22 @@ impl AchFile {
 impl Notice {
     pub(super) fn describe_code(&self) -> String {
         describe_ach_code(&self.code)
+    }
+
+    pub(super) fn get_advice(&self) -> &'static str {
+        match self.outcome {
+            NoticeOutcome::Change => "Ask the owner to enter the corrected account in the app.",
+            NoticeOutcome::UnknownTrace | NoticeOutcome::AmountMismatch => {
+                "If the return belongs to a payout, open that payout and record the return there."
+            }
+            NoticeOutcome::VoidedFile => {
+                "Do not record this return on the payout: that would send it once more. \
+                 Ask the bank which other payouts of the voided file it paid."
+            }
+            NoticeOutcome::Returned | NoticeOutcome::AlreadyReturned => {
+                "Ask the bank whether the money came back once or twice."
+            }
+        }
     }
 }
 

@@ -66,7 +66,7 @@ async fn show_payouts(
         filter: query.filter,
         window,
         same_day_deadline,
-        totals: payouts::get_payout_totals(&mut connection, window.effective_date).await?,
+        totals: payouts::get_payout_totals(&mut connection, window).await?,
         payouts: payouts::list_staff_payouts(&mut connection, query.filter, &page).await?,
         shell: Shell::load(&mut connection, &staff, Section::Payouts).await?,
     })

@@ -29,6 +29,12 @@
 {% endblock %}
 
 {% block content %}
+{% if outdated_count > 0 %}
+  {% call ui::banner("error") %}
+    <strong>The carrier was suspended or its account changed for {{ outdated_count }} payout{{ outdated_count|pluralize }} of this file.</strong>
+    The file still pays the accounts below. If you have not uploaded it, void it and create another.
+  {% endcall %}
+{% endif %}
 {% if let Some(reason) = file.void_reason %}
   {% call ui::banner("neutral") %}<strong>Voided: {{ reason }}</strong><br>The payouts below are shown as they stand now.{% endcall %}
 {% else if file.status == AchFileStatus::Exported && late_count > 0 %}

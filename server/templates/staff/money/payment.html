@@ -22,7 +22,7 @@
   {% endcall %}
   {% if !credit_options.is_empty() %}
     {% call(form) ui::dialog("/staff/payments/{}/credit"|format(payment.id), "Credit carrier", "Credit a carrier", "Credit") %}
-      <p>The money settles the carrier's open charges first, and the rest becomes a payout.</p>
+      <p>The money settles the carrier's open charges first, and the rest becomes a payout. Do not credit money that covers a write-off: the carrier was already paid for it.</p>
       <input type="hidden" name="unappliedCents" value="{{ payment.unapplied_cents }}">
       {{ ui::select(form, "invoiceId", "Carrier and closed invoice", credit_options) }}
       {{ ui::field(form, "amount", "Amount", payment.unapplied_cents|dollars) }}

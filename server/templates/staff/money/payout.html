@@ -22,6 +22,9 @@
 {% else if payout.is_awaiting_replacement && payout.hold_reason.is_none() %}
   {% call(_form) ui::dialog("/staff/payouts/{}/resend"|format(payout.id), "Send again", "Send to the same account again?", "Create replacement", "primary") %}
     <p>Continue only if you have verified with the owner that the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }} can take <strong>{{ payout.amount_cents|dollars }}</strong> now.</p>
+    {% if payout.return_code.as_deref() == Some("R24") %}
+      {% call ui::banner("warning") %}The bank returned this as a duplicate. If the carrier kept another copy of the payment, a replacement pays it twice.{% endcall %}
+    {% endif %}
   {% endcall %}
 {% endif %}
 {% endblock %}

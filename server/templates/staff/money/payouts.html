@@ -11,7 +11,7 @@
 {% if totals.due_count > 0 %}
   {% call(form) ui::dialog("/staff/ach-files", "Create ACH file", "Create an ACH file", "Create file", "primary") %}
     <p>The file takes the payouts that are due by its effective date, <strong>{{ window.effective_date|date }}</strong>, and not held. After that they can leave no other way, unless you void the file.</p>
-    {% if !window.is_same_day() && totals.late_count > 0 %}
+    {% if totals.wire_count > 0 %}
       {{ ui::checkbox(form, "includesWirePayouts", "Include the payouts marked for wire or instant payment. They will miss their promised date.") }}
     {% endif %}
   {% endcall %}
@@ -19,10 +19,16 @@
 {% endblock %}
 
 {% block content %}
-{% if totals.late_count > 0 %}
+{% if totals.wire_count > 0 %}
   {% call ui::banner("warning") %}
-    <strong>ACH is too late for {{ totals.late_count|thousands }} payout{{ totals.late_count|pluralize }}.</strong>
+    <strong>ACH is too late for {{ totals.wire_count|thousands }} payout{{ totals.wire_count|pluralize }}.</strong>
     Send each by wire or instant payment, then open it and record the reference.
+  {% endcall %}
+{% endif %}
+{% if totals.overdue_count > 0 %}
+  {% call ui::banner("error") %}
+    <strong>The promised date has passed for {{ totals.overdue_count|thousands }} payout{{ totals.overdue_count|pluralize }}.</strong>
+    The next ACH file takes each one. If one was already sent by wire or instant payment, record that first, or it is paid twice.
   {% endcall %}
 {% endif %}
 

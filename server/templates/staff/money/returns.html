@@ -43,8 +43,7 @@
         <td class="number">
           {% call(form) ui::dialog("/staff/returns/{}/resolve"|format(notice.id), "Resolve", "Resolve this notice", "Save", "small") %}
             <p>
-              {% if notice.masked_corrected_data.is_some() %}Ask the owner to enter the corrected account in the app.
-              {% else %}If the return belongs to a payout, open that payout and record the return there.{% endif %}
+              {{ notice.get_advice() }}
               Resolving moves no money.
             </p>
             {{ ui::field(form, "resolution", "What you did") }}
