@@ -1,5 +1,6 @@
 import { getDemoEmail, test } from '../support/fixtures';
 import { isolatedTest } from '../support/isolatedServer';
+import { suspendCarrier } from '../support/payouts';
 
 const CREDIT_FILE = [
   'Name,MC,Grade,Days to pay,Approved',
@@ -29,7 +30,6 @@ test('lists', async ({ staff }) => {
     'carriers-needing-action': 'carriers',
     'carriers-all': 'carriers?tab=all',
     'carriers-no-match': 'carriers?q=zzzz',
-    'debtors-to-review': 'debtors',
     'debtors-all': 'debtors?tab=all',
     'debtors-no-match': 'debtors?q=zzzz',
     'audit-log': 'audit?everyone=true',
@@ -44,7 +44,11 @@ isolatedTest('empty lists', async ({ staff }) => {
     'review-queue-empty': 'review',
     'support-empty': 'support',
     'carriers-empty': 'carriers?tab=all',
+    'debtors-to-review-empty': 'debtors',
     'debtors-empty': 'debtors?tab=all',
+    'cards-requests-empty': 'cards',
+    'cards-issued-empty': 'cards/issued',
+    'cards-unmatched-empty': 'cards/unmatched',
     'imports-empty': 'imports',
     'failed-jobs-empty': 'jobs',
     'audit-log-empty': `audit?subject=${crypto.randomUUID()}`,
@@ -70,10 +74,7 @@ test('invoice', async ({ api, staff }) => {
   await staff.capture('invoice-reject-refused');
 
   await createInvoice(otherCarrier, { loadRef: 'LD-48213' });
-  await staff.page.request.post(`/staff/carriers/${carrier.carrierId}/suspend`, {
-    form: { reason: 'Insurance lapsed' },
-    headers: { 'Sec-Fetch-Site': 'same-origin' },
-  });
+  await suspendCarrier(staff, carrier.carrierId);
   await capturePages(staff, { 'invoice-flagged': `invoices/${invoice.id}` });
 });
 
@@ -99,6 +100,7 @@ test('debtor', async ({ api, staff }) => {
   });
   await staff.signIn();
   await capturePages(staff, {
+    'debtors-to-review': 'debtors',
     'debtor-unreviewed': `debtors/${duplicate.id}`,
     'debtor-merge': `debtors/${duplicate.id}/merge`,
   });

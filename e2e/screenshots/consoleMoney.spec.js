@@ -4,8 +4,11 @@ import {
   createAchFile,
   createPayoutScenario,
   importReturnFile,
+  payInvoiceInFull,
   recordDebtorPayment,
+  reverseDebtorPayment,
   settleAchFile,
+  suspendCarrier,
 } from '../support/payouts';
 
 const LIST_PATHS = ['payouts', 'ach-files', 'returns', 'payments', 'aging', 'reconciliation'];
@@ -51,10 +54,14 @@ test('payouts, ACH files and returns', async ({ api, staff }) => {
 
   await third.createPayout('approved', { amountCents: 97_500 });
   await createAchFile(staff);
+  await suspendCarrier(staff, third.carrierId);
+  await staff.page.reload();
+  await staff.capture('ach-file-outdated');
   await staff.pressButton('Void');
   await staff.page.getByLabel('Why the bank did not take it').fill('Rejected at upload: over the daily limit');
   await staff.capture('ach-file-void-dialog');
   await staff.pressButton('Void file');
+  await staff.capture('ach-file-voided');
   await capturePage(staff, 'ach-files', 'ach-files-full');
 
   await second.createPayout('approved', { amountCents: 320_000 });
@@ -65,6 +72,10 @@ test('payouts, ACH files and returns', async ({ api, staff }) => {
   await capturePage(staff, 'payouts', 'payouts-due');
   await capturePage(staff, 'payouts?filter=all', 'payouts-all');
   await capturePage(staff, `payouts/${due.id}`, 'payout-pending');
+  await capturePage(staff, 'payouts?filter=held', 'payouts-held');
+  await api.put('/dev/clock', { now: '2027-01-13T15:00:00Z' });
+  await staff.signIn();
+  await capturePage(staff, 'payouts', 'payouts-overdue');
 });
 
 test('debtor payments, aging and reconciliation', async ({ api, staff }) => {
@@ -103,4 +114,18 @@ test('debtor payments, aging and reconciliation', async ({ api, staff }) => {
     await expect(staff.page.getByText('Fee income')).toBeVisible({ timeout: 500 });
   }).toPass();
   await staff.capture('reconciliation-passed');
+});
+
+test('failures', async ({ api, staff }) => {
+  const carrier = await createPayoutScenario(api, { terms: TERMS });
+  const invoice = await carrier.createInvoice('funded');
+  await staff.signIn();
+  await payInvoiceInFull(staff, invoice);
+  await reverseDebtorPayment(staff);
+  await staff.capture('payment-bounced');
+
+  await api.post('/dev/fixtures/failed-job');
+  await capturePage(staff, 'jobs', 'failed-jobs-full');
+  await api.post(`/dev/carriers/${carrier.carrierId}/discrepancy`);
+  await capturePage(staff, 'reconciliation', 'reconciliation-failed');
 });

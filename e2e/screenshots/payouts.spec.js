@@ -1,5 +1,5 @@
 import { expect, getDemoEmail, test } from '../support/fixtures';
-import { createPayoutScenario } from '../support/payouts';
+import { createPayoutScenario, payInvoiceInFull, reverseDebtorPayment } from '../support/payouts';
 
 async function captureStatement(app, capture, payout, state) {
   await app.openScreen('Payouts');
@@ -71,4 +71,24 @@ test('returned and held payouts', async ({ api, app, capture }) => {
   await capture('payouts-returned');
   await captureStatement(app, capture, returned, 'returned');
   await captureStatement(app, capture, held, 'held');
+});
+
+test('replaced and cancelled payouts', async ({ api, app, capture, staff }) => {
+  const scenario = await createPayoutScenario(api, { terms: { advanceRateBps: 9000, feeRateBps: 250 } });
+  const debtor = await api.post('/dev/fixtures/debtor', { name: `Marrowgate ${crypto.randomUUID().slice(0, 8)}` });
+  await staff.signIn();
+  await payInvoiceInFull(staff, await scenario.createInvoice('funded', { debtorId: debtor.id }));
+  await reverseDebtorPayment(staff);
+  const cancelled = await scenario.getLastPayout();
+  const replaced = await scenario.createPayout('funded');
+  await api.post(`/dev/payouts/${replaced.id}/return`, { code: 'R16' });
+  await staff.page.goto(`/staff/payouts/${replaced.id}`);
+  await staff.pressButton('Send again');
+  await staff.pressButton('Create replacement');
+  await staff.page.getByText('This replacement is ready').waitFor();
+  await app.signIn(scenario.email);
+
+  await captureStatement(app, capture, cancelled, 'cancelled');
+  await captureStatement(app, capture, replaced, 'replaced');
+  await captureStatement(app, capture, await scenario.getLastPayout(), 'replacement');
 });

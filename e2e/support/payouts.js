@@ -60,3 +60,26 @@ export async function recordDebtorPayment(staff, { debtorName, amount, reference
   await staff.pressButton('Record payment');
   await staff.page.getByText('The payment is recorded').waitFor();
 }
+
+/** Records and applies a check for an invoice of $2,000.00, and leaves the console on the payment's page. */
+export async function payInvoiceInFull(staff, invoice) {
+  await recordDebtorPayment(staff, { debtorName: invoice.debtorName, amount: '2,000', reference: '40117' });
+  await staff.page.getByLabel(`Pay ${invoice.number} in full`).check();
+  await staff.pressButton('Apply payment');
+  await staff.page.getByText('The payment is applied').waitFor();
+}
+
+/** The console must be on the payment's page. */
+export async function reverseDebtorPayment(staff) {
+  await staff.pressButton('Reverse');
+  await staff.page.getByLabel('Reason').fill('Insufficient funds');
+  await staff.pressButton('Reverse payment');
+  await staff.page.getByText('The payment is reversed').waitFor();
+}
+
+export async function suspendCarrier(staff, carrierId) {
+  await staff.page.request.post(`/staff/carriers/${carrierId}/suspend`, {
+    form: { reason: 'Insurance lapsed' },
+    headers: { 'Sec-Fetch-Site': 'same-origin' },
+  });
+}

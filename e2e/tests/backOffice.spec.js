@@ -7,7 +7,7 @@ import {
   createAchFile,
   createPayoutScenario,
   importReturnFile,
-  recordDebtorPayment,
+  payInvoiceInFull,
   settleAchFile,
 } from '../support/payouts';
 
@@ -44,9 +44,7 @@ test('staff take an invoice from submitted to paid by the debtor, and the app sh
   });
 
   await test.step('apply the debtor’s check', async () => {
-    await recordDebtorPayment(staff, { debtorName: invoice.debtorName, amount: '2,000', reference: '40117' });
-    await staff.page.getByLabel(`Pay ${invoice.number} in full`).check();
-    await staff.pressButton('Apply payment');
+    await payInvoiceInFull(staff, invoice);
     await expectInApp('Reserve release');
     await expectInApp('Broker paid');
   });

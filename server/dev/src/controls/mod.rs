@@ -3,6 +3,7 @@
 mod carriers;
 mod debtors;
 mod documents;
+mod failures;
 mod fuel_cards;
 mod fuel_stations;
 mod invoices;
@@ -18,6 +19,7 @@ pub fn configure_routes(config: &mut web::ServiceConfig) {
         .configure(carriers::configure_routes)
         .configure(debtors::configure_routes)
         .configure(documents::configure_routes)
+        .configure(failures::configure_routes)
         .configure(fuel_cards::configure_routes)
         .configure(fuel_stations::configure_routes)
         .configure(invoices::configure_routes)
