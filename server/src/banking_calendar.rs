@@ -36,9 +36,7 @@ pub fn get_payment_date(approved_at: Timestamp, time_zone: &TimeZone) -> Date {
 pub fn get_cutoff(now: Timestamp, time_zone: &TimeZone) -> Cutoff {
     let payment_date = get_payment_date(now, time_zone);
     Cutoff {
-        closes_at: time_zone
-            .to_timestamp(payment_date.to_datetime(CUTOFF_TIME))
-            .unwrap_or(Timestamp::MAX),
+        closes_at: time_zone.to_timestamp(payment_date.to_datetime(CUTOFF_TIME)).unwrap_or(Timestamp::MAX),
         payment_date,
         is_today: payment_date == get_local_date(now, time_zone),
     }
@@ -46,10 +44,7 @@ pub fn get_cutoff(now: Timestamp, time_zone: &TimeZone) -> Cutoff {
 
 /// Returns the first banking day after `date`.
 pub fn get_next_banking_day(date: Date) -> Date {
-    date.series(1.day())
-        .skip(1)
-        .find(|day| is_banking_day(*day))
-        .unwrap_or(Date::MAX)
+    date.series(1.day()).skip(1).find(|day| is_banking_day(*day)).unwrap_or(Date::MAX)
 }
 
 /// A holiday on a Sunday closes the Monday. One on a Saturday closes nothing.
@@ -63,10 +58,7 @@ pub fn is_banking_day(date: Date) -> bool {
 
 /// New Year's Day, Juneteenth, Independence Day, Veterans Day and Christmas.
 fn is_fixed_holiday(date: Date) -> bool {
-    matches!(
-        (date.month(), date.day()),
-        (1, 1) | (6, 19) | (7, 4) | (11, 11) | (12, 25)
-    )
+    matches!((date.month(), date.day()), (1, 1) | (6, 19) | (7, 4) | (11, 11) | (12, 25))
 }
 
 fn is_floating_holiday(date: Date) -> bool {

@@ -47,15 +47,8 @@ impl FileStoreConfig {
         if let Some(directory) = &self.file_store_directory {
             return open_directory_store(directory);
         }
-        let bucket = self
-            .file_store_bucket
-            .as_ref()
-            .context("FILE_STORE_BUCKET is not set")?;
-        Ok(Arc::new(
-            AmazonS3Builder::from_env()
-                .with_bucket_name(bucket)
-                .build()?,
-        ))
+        let bucket = self.file_store_bucket.as_ref().context("FILE_STORE_BUCKET is not set")?;
+        Ok(Arc::new(AmazonS3Builder::from_env().with_bucket_name(bucket).build()?))
     }
 }
 
@@ -63,9 +56,7 @@ impl FileStoreConfig {
 pub fn open_directory_store(directory: &std::path::Path) -> anyhow::Result<Arc<dyn ObjectStore>> {
     std::fs::create_dir_all(directory)
         .with_context(|| format!("cannot create file store directory {}", directory.display()))?;
-    Ok(Arc::new(
-        LocalFileSystem::new_with_prefix(directory)?.with_fsync(true),
-    ))
+    Ok(Arc::new(LocalFileSystem::new_with_prefix(directory)?.with_fsync(true)))
 }
 
 /// The settings that request handlers and jobs read.

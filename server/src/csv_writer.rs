@@ -14,8 +14,7 @@ impl CsvCell {
     /// A text cell. An apostrophe is put before text that would start a formula.
     pub fn text(value: impl ToString) -> Self {
         let text = value.to_string();
-        let is_formula =
-            text.starts_with(['\t', '\r']) || text.trim_start().starts_with(FORMULA_PREFIXES);
+        let is_formula = text.starts_with(['\t', '\r']) || text.trim_start().starts_with(FORMULA_PREFIXES);
         Self(if is_formula { format!("'{text}") } else { text })
     }
 
@@ -27,11 +26,7 @@ impl CsvCell {
         let sign = if value < 0 { "-" } else { "" };
         let (magnitude, divisor) = (value.unsigned_abs(), 10_u64.pow(scale));
         let width = scale as usize;
-        Self(format!(
-            "{sign}{}.{:0width$}",
-            magnitude / divisor,
-            magnitude % divisor
-        ))
+        Self(format!("{sign}{}.{:0width$}", magnitude / divisor, magnitude % divisor))
     }
 
     /// A numeric cell in dollars.
@@ -56,9 +51,7 @@ impl CsvWriter {
     }
 
     pub fn write_row(&mut self, cells: &[CsvCell]) {
-        self.0
-            .write_record(cells.iter().map(|cell| &cell.0))
-            .expect("writing to a Vec cannot fail");
+        self.0.write_record(cells.iter().map(|cell| &cell.0)).expect("writing to a Vec cannot fail");
     }
 
     pub fn into_bytes(self) -> Vec<u8> {

@@ -40,11 +40,10 @@ pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
 
 /// Fails unless every migration of this build has been applied.
 pub async fn check_migrations(pool: &PgPool) -> anyhow::Result<()> {
-    let applied_versions: Vec<i64> =
-        sqlx::query_scalar("SELECT version FROM _sqlx_migrations WHERE success")
-            .fetch_all(pool)
-            .await
-            .context("cannot read the applied migrations; run `milecairn migrate`")?;
+    let applied_versions: Vec<i64> = sqlx::query_scalar("SELECT version FROM _sqlx_migrations WHERE success")
+        .fetch_all(pool)
+        .await
+        .context("cannot read the applied migrations; run `milecairn migrate`")?;
     for migration in MIGRATOR.iter() {
         ensure!(
             applied_versions.contains(&migration.version),

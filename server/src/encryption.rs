@@ -25,10 +25,7 @@ impl Cipher {
     /// copied into another row does not decrypt.
     pub fn encrypt(&self, row_id: Uuid, plaintext: &[u8]) -> anyhow::Result<Vec<u8>> {
         let nonce: [u8; NONCE_LENGTH] = rand::random();
-        let payload = Payload {
-            msg: plaintext,
-            aad: row_id.as_bytes(),
-        };
+        let payload = Payload { msg: plaintext, aad: row_id.as_bytes() };
         let ciphertext = self
             .0
             .encrypt(&Nonce::from(nonce), payload)
@@ -40,10 +37,7 @@ impl Cipher {
         let (nonce, ciphertext) = encrypted
             .split_first_chunk::<NONCE_LENGTH>()
             .with_context(|| format!("the encrypted value of row {row_id} is truncated"))?;
-        let payload = Payload {
-            msg: ciphertext,
-            aad: row_id.as_bytes(),
-        };
+        let payload = Payload { msg: ciphertext, aad: row_id.as_bytes() };
         self.0
             .decrypt(&Nonce::from(*nonce), payload)
             .map_err(|_| anyhow!("cannot decrypt the value of row {row_id}; check ENCRYPTION_KEY"))

@@ -35,13 +35,7 @@ pub struct ErrorResponse<'a> {
 
 impl ApiError {
     pub fn new(status: StatusCode, code: &'static str, message: impl Into<String>) -> Self {
-        Self {
-            status,
-            code,
-            message: message.into(),
-            details: Value::Null,
-            cause: None,
-        }
+        Self { status, code, message: message.into(), details: Value::Null, cause: None }
     }
 
     pub fn bad_request(code: &'static str, message: impl Into<String>) -> Self {
@@ -49,11 +43,7 @@ impl ApiError {
     }
 
     pub fn unauthorized() -> Self {
-        Self::new(
-            StatusCode::UNAUTHORIZED,
-            "unauthorized",
-            "the session token is missing, invalid or revoked",
-        )
+        Self::new(StatusCode::UNAUTHORIZED, "unauthorized", "the session token is missing, invalid or revoked")
     }
 
     pub fn forbidden(code: &'static str, message: impl Into<String>) -> Self {
@@ -90,12 +80,7 @@ impl ApiError {
     }
 
     pub fn internal(cause: impl Into<anyhow::Error>) -> Self {
-        Self::new(
-            StatusCode::INTERNAL_SERVER_ERROR,
-            "internal_error",
-            "internal server error",
-        )
-        .with_cause(cause)
+        Self::new(StatusCode::INTERNAL_SERVER_ERROR, "internal_error", "internal server error").with_cause(cause)
     }
 
     /// A 422 for one field, in the format of [`FieldErrors`].
@@ -108,10 +93,7 @@ impl ApiError {
     }
 
     pub fn with_cause(self, cause: impl Into<anyhow::Error>) -> Self {
-        Self {
-            cause: Some(cause.into()),
-            ..self
-        }
+        Self { cause: Some(cause.into()), ..self }
     }
 }
 
@@ -146,8 +128,7 @@ impl From<sqlx::Error> for ApiError {
             // datetime_field_overflow
             (_, Some("22008")) => Self::bad_request("malformed_request", "a date is out of range"),
             (sqlx::Error::PoolTimedOut | sqlx::Error::Io(_), _) => {
-                Self::service_unavailable("service_unavailable", "the database is unavailable")
-                    .with_cause(error)
+                Self::service_unavailable("service_unavailable", "the database is unavailable").with_cause(error)
             }
             _ => Self::internal(error),
         }
@@ -156,28 +137,14 @@ impl From<sqlx::Error> for ApiError {
 
 /// Turns the violation of a named constraint into a client error.
 pub trait MapConstraint<T> {
-    fn map_constraint(
-        self,
-        constraint_name: &str,
-        create_error: impl FnOnce() -> ApiError,
-    ) -> ApiResult<T>;
+    fn map_constraint(self, constraint_name: &str, create_error: impl FnOnce() -> ApiError) -> ApiResult<T>;
 }
 
 impl<T> MapConstraint<T> for Result<T, sqlx::Error> {
-    fn map_constraint(
-        self,
-        constraint_name: &str,
-        create_error: impl FnOnce() -> ApiError,
-    ) -> ApiResult<T> {
+    fn map_constraint(self, constraint_name: &str, create_error: impl FnOnce() -> ApiError) -> ApiResult<T> {
         self.map_err(|error| {
-            let violated_name = error
-                .as_database_error()
-                .and_then(|error| error.constraint());
-            if violated_name == Some(constraint_name) {
-                create_error()
-            } else {
-                error.into()
-            }
+            let violated_name = error.as_database_error().and_then(|error| error.constraint());
+            if violated_name == Some(constraint_name) { create_error() } else { error.into() }
         })
     }
 }
@@ -202,24 +169,14 @@ impl FieldErrors {
     }
 
     pub fn into_result(self) -> ApiResult<()> {
-        if self.0.is_empty() {
-            Ok(())
-        } else {
-            Err(self.into())
-        }
+        if self.0.is_empty() { Ok(()) } else { Err(self.into()) }
     }
 }
 
 impl From<FieldErrors> for ApiError {
     fn from(FieldErrors(fields): FieldErrors) -> Self {
-        let descriptions: Vec<_> = fields
-            .iter()
-            .map(|(field, code)| format!("{field} ({code})"))
-            .collect();
-        Self::unprocessable(
-            "validation_failed",
-            format!("invalid fields: {}", descriptions.join(", ")),
-        )
-        .with_details(json!({ "fields": fields }))
+        let descriptions: Vec<_> = fields.iter().map(|(field, code)| format!("{field} ({code})")).collect();
+        Self::unprocessable("validation_failed", format!("invalid fields: {}", descriptions.join(", ")))
+            .with_details(json!({ "fields": fields }))
     }
 }

@@ -17,10 +17,7 @@ pub struct LocalPeriod {
 impl LocalPeriod {
     pub fn from_dates(first_date: Date, last_date: Date, time_zone: &TimeZone) -> ApiResult<Self> {
         let end_date = last_date.tomorrow().map_err(ApiError::internal)?;
-        Ok(Self {
-            start: get_day_start(first_date, time_zone)?,
-            end: get_day_start(end_date, time_zone)?,
-        })
+        Ok(Self { start: get_day_start(first_date, time_zone)?, end: get_day_start(end_date, time_zone)? })
     }
 
     pub fn from_day_of(time: Timestamp, time_zone: &TimeZone) -> ApiResult<Self> {
@@ -35,7 +32,5 @@ impl LocalPeriod {
 }
 
 fn get_day_start(date: Date, time_zone: &TimeZone) -> ApiResult<Timestamp> {
-    time_zone
-        .to_timestamp(date.into())
-        .map_err(ApiError::internal)
+    time_zone.to_timestamp(date.into()).map_err(ApiError::internal)
 }

@@ -16,9 +16,7 @@ pub struct Terms {
 impl Terms {
     /// The advance must be positive, and advance and fee together at most 100%.
     pub fn is_valid(self) -> bool {
-        self.advance_rate_bps > 0
-            && self.fee_rate_bps >= 0
-            && self.fee_rate_bps <= BPS_PER_UNIT - self.advance_rate_bps
+        self.advance_rate_bps > 0 && self.fee_rate_bps >= 0 && self.fee_rate_bps <= BPS_PER_UNIT - self.advance_rate_bps
     }
 }
 
@@ -40,13 +38,7 @@ pub fn calculate_fees(amount_cents: i64, terms: Terms) -> Fees {
     // Advance and fee can both round up, which leaves the reserve one cent short of the fee.
     // The factor absorbs that cent.
     let release_cents = (reserve_cents - fee_cents).max(0);
-    Fees {
-        advance_cents,
-        reserve_cents,
-        fee_cents,
-        release_cents,
-        net_cents: advance_cents + release_cents,
-    }
+    Fees { advance_cents, reserve_cents, fee_cents, release_cents, net_cents: advance_cents + release_cents }
 }
 
 /// Returns `amount_cents` times `rate_bps`, rounded half-up to the cent.
@@ -67,11 +59,7 @@ pub fn multiply_and_round(value: i64, numerator: i64, denominator: i64) -> i64 {
 pub fn format_cents(amount_cents: i64) -> String {
     let sign = if amount_cents < 0 { "-" } else { "" };
     let magnitude = amount_cents.unsigned_abs();
-    format!(
-        "{sign}${}.{:02}",
-        format_thousands(magnitude / 100),
-        magnitude % 100
-    )
+    format!("{sign}${}.{:02}", format_thousands(magnitude / 100), magnitude % 100)
 }
 
 /// Formats 1234567 as `1,234,567`.

@@ -22,13 +22,8 @@ pub enum NotificationKind {
 }
 
 impl NotificationKind {
-    pub const MUTABLE: [Self; 5] = [
-        Self::InvoiceFunded,
-        Self::InvoiceRejected,
-        Self::PayoutReturned,
-        Self::CardDeclined,
-        Self::SupportReply,
-    ];
+    pub const MUTABLE: [Self; 5] =
+        [Self::InvoiceFunded, Self::InvoiceRejected, Self::PayoutReturned, Self::CardDeclined, Self::SupportReply];
 
     /// The value stored in `users.muted_notifications`.
     pub fn as_str(self) -> &'static str {
@@ -50,18 +45,11 @@ pub struct MailText {
 
 impl MailText {
     pub fn new(subject: impl Into<String>, body: impl Into<String>) -> Self {
-        Self {
-            subject: subject.into(),
-            body: body.into(),
-        }
+        Self { subject: subject.into(), body: body.into() }
     }
 
     pub fn into_mail(self, to: &str) -> Mail {
-        Mail {
-            to: to.to_owned(),
-            subject: self.subject,
-            body: format!("{}\n\nMilecairn\n", self.body.trim_end()),
-        }
+        Mail { to: to.to_owned(), subject: self.subject, body: format!("{}\n\nMilecairn\n", self.body.trim_end()) }
     }
 }
 
@@ -81,9 +69,7 @@ pub async fn notify_user(
     .fetch_optional(&mut *connection)
     .await?;
     match recipient {
-        Some(user) => {
-            enqueue_mail(connection, write_text(user.language).into_mail(&user.email)).await
-        }
+        Some(user) => enqueue_mail(connection, write_text(user.language).into_mail(&user.email)).await,
         None => Ok(()),
     }
 }
@@ -95,12 +81,9 @@ pub async fn notify_owner(
     kind: NotificationKind,
     write_text: impl FnOnce(Language) -> MailText,
 ) -> ApiResult<()> {
-    let owner_id = sqlx::query_scalar!(
-        "SELECT id FROM users WHERE carrier_id = $1 AND role = 'owner'",
-        carrier_id
-    )
-    .fetch_optional(&mut *connection)
-    .await?;
+    let owner_id = sqlx::query_scalar!("SELECT id FROM users WHERE carrier_id = $1 AND role = 'owner'", carrier_id)
+        .fetch_optional(&mut *connection)
+        .await?;
     match owner_id {
         Some(owner_id) => notify_user(connection, owner_id, kind, write_text).await,
         None => Ok(()),

@@ -29,9 +29,7 @@ pub struct Page<T> {
 
 impl PageQuery {
     fn get_page_size(&self) -> u16 {
-        self.limit
-            .unwrap_or(DEFAULT_PAGE_SIZE)
-            .clamp(1, MAX_PAGE_SIZE)
+        self.limit.unwrap_or(DEFAULT_PAGE_SIZE).clamp(1, MAX_PAGE_SIZE)
     }
 
     /// The SQL `LIMIT`: one row more than the page, which shows whether another page follows.
@@ -49,35 +47,24 @@ impl PageQuery {
             .ok()
             .and_then(|json| serde_json::from_slice(&json).ok())
             .map(Some)
-            .ok_or_else(|| {
-                ApiError::bad_request(
-                    "malformed_request",
-                    "cursor is not a nextCursor of this list",
-                )
-            })
+            .ok_or_else(|| ApiError::bad_request("malformed_request", "cursor is not a nextCursor of this list"))
     }
 
     /// Builds the page from up to [`Self::get_row_limit`] items in sort order.
-    pub fn build_page<T, Key: Serialize>(
-        &self,
-        mut items: Vec<T>,
-        get_sort_key: impl FnOnce(&T) -> Key,
-    ) -> Page<T> {
+    pub fn build_page<T, Key: Serialize>(&self, mut items: Vec<T>, get_sort_key: impl FnOnce(&T) -> Key) -> Page<T> {
         let page_size = usize::from(self.get_page_size());
         let has_next_page = items.len() > page_size;
         items.truncate(page_size);
-        let next_cursor = items.last().filter(|_| has_next_page).map(|item| {
-            BASE64_URL_SAFE_NO_PAD.encode(serde_json::json!(get_sort_key(item)).to_string())
-        });
+        let next_cursor = items
+            .last()
+            .filter(|_| has_next_page)
+            .map(|item| BASE64_URL_SAFE_NO_PAD.encode(serde_json::json!(get_sort_key(item)).to_string()));
         Page { items, next_cursor }
     }
 }
 
 impl<T> Page<T> {
     pub fn map<U>(self, convert_item: impl FnMut(T) -> U) -> Page<U> {
-        Page {
-            items: self.items.into_iter().map(convert_item).collect(),
-            next_cursor: self.next_cursor,
-        }
+        Page { items: self.items.into_iter().map(convert_item).collect(), next_cursor: self.next_cursor }
     }
 }

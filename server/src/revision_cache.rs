@@ -13,20 +13,14 @@ pub struct RevisionCache<T> {
 
 impl<T> Default for RevisionCache<T> {
     fn default() -> Self {
-        Self {
-            loaded: Mutex::default(),
-        }
+        Self { loaded: Mutex::default() }
     }
 }
 
 impl<T> RevisionCache<T> {
     /// Awaits `reload` only when `revision` is new. Read `revision` first: a change in between
     /// then only causes one more reload.
-    pub async fn get_or_reload(
-        &self,
-        revision: Uuid,
-        reload: impl Future<Output = ApiResult<T>>,
-    ) -> ApiResult<Arc<T>> {
+    pub async fn get_or_reload(&self, revision: Uuid, reload: impl Future<Output = ApiResult<T>>) -> ApiResult<Arc<T>> {
         // The lock is held during a reload, so concurrent requests share one.
         let mut loaded = self.loaded.lock().await;
         if let Some((loaded_revision, value)) = &*loaded

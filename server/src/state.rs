@@ -44,11 +44,7 @@ pub struct AppState {
 
 impl AppState {
     /// Fails when a secret in `settings` is malformed or too short.
-    pub fn new(
-        pool: PgPool,
-        settings: Settings,
-        dependencies: Dependencies,
-    ) -> anyhow::Result<Self> {
+    pub fn new(pool: PgPool, settings: Settings, dependencies: Dependencies) -> anyhow::Result<Self> {
         Ok(Self {
             pool,
             clock: dependencies.clock,

@@ -27,12 +27,7 @@ pub struct Truck {
 
 impl Default for Truck {
     fn default() -> Self {
-        Self {
-            tank_gallons: 150,
-            miles_per_gallon: 6.5,
-            reserve_gallons: 25,
-            other_cost_per_mile_cents: 100,
-        }
+        Self { tank_gallons: 150, miles_per_gallon: 6.5, reserve_gallons: 25, other_cost_per_mile_cents: 100 }
     }
 }
 
@@ -68,11 +63,7 @@ pub async fn get_truck(connection: &mut PgConnection, user_id: Uuid) -> ApiResul
     Ok(truck.unwrap_or_default())
 }
 
-pub async fn save_truck(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    truck: Truck,
-) -> ApiResult<()> {
+pub async fn save_truck(connection: &mut PgConnection, user_id: Uuid, truck: Truck) -> ApiResult<()> {
     truck.validate()?;
     sqlx::query!(
         "INSERT INTO trucks (user_id, tank_gallons, miles_per_gallon, reserve_gallons, other_cost_per_mile_cents)
@@ -99,9 +90,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 #[utoipa::path(tag = "account", responses((status = 200, body = Truck)))]
 #[get("/me/truck")]
 async fn get_own_truck(state: web::Data<AppState>, member: Member) -> ApiResult<web::Json<Truck>> {
-    Ok(web::Json(
-        get_truck(&mut *state.pool.acquire().await?, member.user_id).await?,
-    ))
+    Ok(web::Json(get_truck(&mut *state.pool.acquire().await?, member.user_id).await?))
 }
 
 /// Saves the user's truck figures.

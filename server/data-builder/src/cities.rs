@@ -61,10 +61,7 @@ fn parse_populated_places(text: &str) -> Result<BTreeMap<PlaceKey, Place>> {
             zip_codes: Vec::new(),
         };
         let key = build_place_key(&place.name, columns[10]);
-        if places
-            .get(&key)
-            .is_none_or(|other| other.population < place.population)
-        {
+        if places.get(&key).is_none_or(|other| other.population < place.population) {
             places.insert(key, place);
         }
     }
@@ -77,10 +74,7 @@ fn add_zip_code_places(places: &mut BTreeMap<PlaceKey, Place>, text: &str) -> Re
     let mut time_zones_by_state = BTreeMap::<String, Vec<(f64, f64, String)>>::new();
     for ((_, state), place) in places.iter() {
         let sample = (place.lat, place.lng, place.time_zone.clone());
-        time_zones_by_state
-            .entry(state.clone())
-            .or_default()
-            .push(sample);
+        time_zones_by_state.entry(state.clone()).or_default().push(sample);
     }
 
     for line in text.lines() {
@@ -114,12 +108,7 @@ fn find_nearest_time_zone(samples: &[(f64, f64, String)], lat: f64, lng: f64) ->
     let lng_scale = lat.to_radians().cos();
     samples
         .iter()
-        .map(|sample| {
-            (
-                (sample.0 - lat).hypot((sample.1 - lng) * lng_scale),
-                &sample.2,
-            )
-        })
+        .map(|sample| ((sample.0 - lat).hypot((sample.1 - lng) * lng_scale), &sample.2))
         .min_by(|left, right| left.0.total_cmp(&right.0))
         .map(|(_, time_zone)| time_zone.clone())
         .context("the state has no populated place")

@@ -30,12 +30,7 @@ pub fn build_edge_table(pieces: Vec<Road>) -> Result<String> {
         *node_numbers.entry(node).or_insert(next_number)
     };
     let mut table = String::new();
-    for Edge {
-        from_node,
-        to_node,
-        road,
-    } in edges
-    {
+    for Edge { from_node, to_node, road } in edges {
         let points = road.line.coords().map(|&point| unproject(point));
         writeln!(
             table,
@@ -76,18 +71,9 @@ fn connect_pieces(pieces: Vec<Road>, nodes: &mut NodeIndex) -> Vec<Edge> {
         let to_node = snap_to_node(nodes, &mut road.line.0[last_index]);
         road.line.0.dedup();
         let key = (from_node.min(to_node), from_node.max(to_node));
-        let is_cheapest = edges
-            .get(&key)
-            .is_none_or(|other| calculate_cost(&road) < calculate_cost(&other.road));
+        let is_cheapest = edges.get(&key).is_none_or(|other| calculate_cost(&road) < calculate_cost(&other.road));
         if from_node != to_node && is_cheapest {
-            edges.insert(
-                key,
-                Edge {
-                    from_node,
-                    to_node,
-                    road,
-                },
-            );
+            edges.insert(key, Edge { from_node, to_node, road });
         }
     }
     edges.into_values().collect()
@@ -103,9 +89,7 @@ fn keep_largest_component(mut edges: Vec<Edge>, node_count: usize) -> Result<Vec
     for &label in &labels {
         sizes[label] += 1;
     }
-    let largest = (0..node_count)
-        .max_by_key(|&label| sizes[label])
-        .context("no road was read")?;
+    let largest = (0..node_count).max_by_key(|&label| sizes[label]).context("no road was read")?;
     edges.retain(|edge| labels[edge.from_node] == largest);
     Ok(edges)
 }

@@ -68,10 +68,7 @@ fn index_segments(roads: &[Road]) -> RTree<IndexedSegment> {
         for (segment_index, line) in road.line.lines().enumerate() {
             segments.push(IndexedSegment::new(
                 primitives::Line::new(line.start.into(), line.end.into()),
-                SegmentId {
-                    road_index,
-                    segment_index,
-                },
+                SegmentId { road_index, segment_index },
             ));
         }
     }
@@ -94,14 +91,8 @@ fn find_crossings(segments: &RTree<IndexedSegment>) -> Vec<Cut> {
                 None => continue,
             };
             for point in points {
-                cuts.push(Cut {
-                    segment: segment.data,
-                    point,
-                });
-                cuts.push(Cut {
-                    segment: other.data,
-                    point,
-                });
+                cuts.push(Cut { segment: segment.data, point });
+                cuts.push(Cut { segment: other.data, point });
             }
         }
     }
@@ -114,19 +105,12 @@ fn find_joins(segments: &RTree<IndexedSegment>, road_index: usize, endpoint: Coo
     let mut joins = BTreeMap::new();
     for segment in segments.nearest_neighbor_iter(endpoint.into()) {
         let point = segment.geom().nearest_point(&endpoint.into()).into();
-        let radius_meters = if joins.is_empty() {
-            JOIN_NEAREST_RADIUS_METERS
-        } else {
-            JOIN_ALL_RADIUS_METERS
-        };
+        let radius_meters = if joins.is_empty() { JOIN_NEAREST_RADIUS_METERS } else { JOIN_ALL_RADIUS_METERS };
         if calculate_distance_meters(endpoint, point) > radius_meters {
             break;
         }
         if segment.data.road_index != road_index {
-            joins.entry(segment.data.road_index).or_insert(Cut {
-                segment: segment.data,
-                point,
-            });
+            joins.entry(segment.data.road_index).or_insert(Cut { segment: segment.data, point });
         }
     }
     joins.into_values().collect()
@@ -157,10 +141,6 @@ fn split_road(road: &Road, mut cuts: Vec<Cut>) -> Vec<Road> {
 
     lines
         .into_iter()
-        .map(|line| Road {
-            name: road.name.clone(),
-            speed_mph: road.speed_mph,
-            line: LineString(line),
-        })
+        .map(|line| Road { name: road.name.clone(), speed_mph: road.speed_mph, line: LineString(line) })
         .collect()
 }

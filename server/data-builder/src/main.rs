@@ -22,8 +22,7 @@ fn main() -> Result<()> {
         fs::read_to_string(&path).with_context(|| format!("cannot read {}", path.display()))
     };
 
-    let city_table =
-        cities::build_city_table(&read_source("cities500.txt")?, &read_source("US.txt")?)?;
+    let city_table = cities::build_city_table(&read_source("cities500.txt")?, &read_source("US.txt")?)?;
     fs::write(output_directory.join("cities.tsv"), &city_table)?;
     println!("cities.tsv: {} places", city_table.lines().count());
 

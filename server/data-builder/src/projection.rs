@@ -10,14 +10,10 @@ const AREA_CONSTANT: f64 = 1.351_221_325_4;
 
 /// Converts longitude (`x`) and latitude (`y`) to meters from the apex of the cone.
 pub fn project(degrees: Coord) -> Coord {
-    let radius = EARTH_RADIUS_METERS
-        * (AREA_CONSTANT - 2.0 * CONE_CONSTANT * degrees.y.to_radians().sin()).sqrt()
+    let radius = EARTH_RADIUS_METERS * (AREA_CONSTANT - 2.0 * CONE_CONSTANT * degrees.y.to_radians().sin()).sqrt()
         / CONE_CONSTANT;
     let angle = CONE_CONSTANT * (degrees.x - CENTRAL_MERIDIAN).to_radians();
-    Coord {
-        x: radius * angle.sin(),
-        y: -radius * angle.cos(),
-    }
+    Coord { x: radius * angle.sin(), y: -radius * angle.cos() }
 }
 
 /// The inverse of [`project`].

@@ -24,34 +24,21 @@ pub struct Road {
 }
 
 pub fn read_roads(path: &Path) -> Result<Vec<Road>> {
-    let mut reader =
-        Reader::from_path(path).with_context(|| format!("cannot read {}", path.display()))?;
+    let mut reader = Reader::from_path(path).with_context(|| format!("cannot read {}", path.display()))?;
     let mut roads = Vec::new();
     for row in reader.iter_shapes_and_records_as::<Polyline, Record>() {
         let (shape, record) = row?;
-        let is_in_lower_48 = get_text(&record, "country") == "United States"
-            && !EXCLUDED_STATES.contains(&get_text(&record, "state"));
+        let is_in_lower_48 =
+            get_text(&record, "country") == "United States" && !EXCLUDED_STATES.contains(&get_text(&record, "state"));
         let Some(speed_mph) = get_speed_mph(&record).filter(|_| is_in_lower_48) else {
             continue;
         };
         for part in shape.parts() {
-            let mut points: Vec<Coord> = part
-                .iter()
-                .map(|point| {
-                    project(Coord {
-                        x: point.x,
-                        y: point.y,
-                    })
-                })
-                .collect();
+            let mut points: Vec<Coord> = part.iter().map(|point| project(Coord { x: point.x, y: point.y })).collect();
             points.dedup();
             let line = LineString(points).simplify(SIMPLIFY_TOLERANCE_METERS);
             if line.0.len() >= 2 {
-                roads.push(Road {
-                    name: format_name(&record),
-                    speed_mph,
-                    line,
-                });
+                roads.push(Road { name: format_name(&record), speed_mph, line });
             }
         }
     }

@@ -10,12 +10,9 @@ struct TestAccount {
 }
 
 pub fn get_account_email(key: &str) -> anyhow::Result<String> {
-    let accounts: Vec<TestAccount> =
-        serde_json::from_str(include_str!("../../../dev/accounts.json"))?;
+    let accounts: Vec<TestAccount> = serde_json::from_str(include_str!("../../../dev/accounts.json"))?;
     let account = accounts.into_iter().find(|account| account.key == key);
-    Ok(account
-        .with_context(|| format!("dev/accounts.json has no account with key {key}"))?
-        .email)
+    Ok(account.with_context(|| format!("dev/accounts.json has no account with key {key}"))?.email)
 }
 
 #[derive(Deserialize)]
@@ -25,7 +22,5 @@ pub struct StaffAccount {
 }
 
 pub fn get_staff_account() -> anyhow::Result<StaffAccount> {
-    Ok(serde_json::from_str(include_str!(
-        "../../../dev/staffAccount.json"
-    ))?)
+    Ok(serde_json::from_str(include_str!("../../../dev/staffAccount.json"))?)
 }

@@ -15,11 +15,8 @@ pub async fn prepare_database(should_reset: bool) -> anyhow::Result<PgPool> {
         "cannot reach PostgreSQL. Start it, and set DATABASE_URL to a user who can create databases, \
          such as DATABASE_URL=postgres://user:password@localhost:5432/milecairn_dev",
     )?;
-    let pool = database::connect_pool(&DatabaseConfig {
-        database_url: url.into(),
-        database_pool_size: POOL_SIZE,
-    })
-    .await?;
+    let pool =
+        database::connect_pool(&DatabaseConfig { database_url: url.into(), database_pool_size: POOL_SIZE }).await?;
     database::run_migrations(&pool).await?;
     Ok(pool)
 }

@@ -63,14 +63,8 @@ async fn main() -> anyhow::Result<()> {
         file_store: open_directory_store(&arguments.data_directory)?,
         credit_source: stand_ins.credit_source.clone(),
     };
-    let public_url = arguments
-        .public_url
-        .unwrap_or_else(|| format!("http://localhost:{}", arguments.port));
-    let state = web::Data::new(AppState::new(
-        pool,
-        create_settings(&public_url),
-        dependencies,
-    )?);
+    let public_url = arguments.public_url.unwrap_or_else(|| format!("http://localhost:{}", arguments.port));
+    let state = web::Data::new(AppState::new(pool, create_settings(&public_url), dependencies)?);
     if !arguments.no_demo_data {
         demo::load_demo_data(&state, &stand_ins).await?;
     }
@@ -85,12 +79,7 @@ async fn main() -> anyhow::Result<()> {
     .disable_signals()
     .shutdown_timeout(1)
     .bind((arguments.bind_address, arguments.port))
-    .with_context(|| {
-        format!(
-            "cannot listen on port {}; set PORT to a free one",
-            arguments.port
-        )
-    })?
+    .with_context(|| format!("cannot listen on port {}; set PORT to a free one", arguments.port))?
     .run();
     tracing::info!("server listening at {public_url}");
     http::run_until_shutdown(state, server).await

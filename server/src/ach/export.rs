@@ -44,23 +44,12 @@ pub async fn export_file(
     scope: ExportScope,
 ) -> ApiResult<Uuid> {
     // One export at a time: each takes the day's next file id modifier.
-    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtext('ach export'))")
-        .execute(&mut *connection)
-        .await?;
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtext('ach export'))").execute(&mut *connection).await?;
     let window = get_ach_window(now, settings.ach.same_day_deadline);
     let payout_ids = lock_due_payouts(connection, window, scope).await?;
-    let payouts = build_credits(
-        connection,
-        &settings.ach.bank_routing_number,
-        cipher,
-        &payout_ids,
-    )
-    .await?;
+    let payouts = build_credits(connection, &settings.ach.bank_routing_number, cipher, &payout_ids).await?;
     if payouts.is_empty() {
-        return Err(ApiError::conflict(
-            "no_payouts_due",
-            "no payout is ready for an ACH file",
-        ));
+        return Err(ApiError::conflict("no_payouts_due", "no payout is ready for an ACH file"));
     }
 
     let credits: Vec<Credit> = payouts.iter().map(|payout| payout.credit.clone()).collect();
@@ -172,22 +161,14 @@ async fn build_credits(
 }
 
 async fn get_next_file_id_modifier(connection: &mut PgConnection, today: Date) -> ApiResult<char> {
-    let file_count = sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM ach_files WHERE created_on = $1"#,
-        today.to_sqlx()
-    )
-    .fetch_one(connection)
-    .await?;
-    FILE_ID_MODIFIERS
-        .chars()
-        .nth(file_count as usize)
-        .ok_or_else(|| {
-            let message = format!(
-                "a bank takes at most {} ACH files a day",
-                FILE_ID_MODIFIERS.len()
-            );
-            ApiError::conflict("too_many_ach_files", message)
-        })
+    let file_count =
+        sqlx::query_scalar!(r#"SELECT count(*) AS "count!" FROM ach_files WHERE created_on = $1"#, today.to_sqlx())
+            .fetch_one(connection)
+            .await?;
+    FILE_ID_MODIFIERS.chars().nth(file_count as usize).ok_or_else(|| {
+        let message = format!("a bank takes at most {} ACH files a day", FILE_ID_MODIFIERS.len());
+        ApiError::conflict("too_many_ach_files", message)
+    })
 }
 
 async fn insert_file(
@@ -216,23 +197,11 @@ async fn insert_file(
     .execute(&mut *connection)
     .await?;
     let details = json!({ "entryCount": file.credits.len(), "amountCents": total_cents });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "ach_file.exported",
-        file_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, actor, "ach_file.exported", file_id, details).await?;
     Ok(file_id)
 }
 
-async fn mark_in_transit(
-    connection: &mut PgConnection,
-    file_id: Uuid,
-    payouts: &[ExportedPayout],
-) -> ApiResult<()> {
+async fn mark_in_transit(connection: &mut PgConnection, file_id: Uuid, payouts: &[ExportedPayout]) -> ApiResult<()> {
     for payout in payouts {
         sqlx::query!(
             "WITH entered AS (INSERT INTO ach_entries (file_id, payout_id, trace_number) VALUES ($1, $2, $3))

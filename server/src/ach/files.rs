@@ -57,13 +57,8 @@ pub async fn get_file(connection: &mut PgConnection, file_id: Uuid) -> ApiResult
 }
 
 /// Newest first.
-pub async fn list_files(
-    connection: &mut PgConnection,
-    page: &PageQuery,
-) -> ApiResult<Page<AchFile>> {
-    let (created_at, id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::MAX, Uuid::max()));
+pub async fn list_files(connection: &mut PgConnection, page: &PageQuery) -> ApiResult<Page<AchFile>> {
+    let (created_at, id) = page.decode_cursor()?.unwrap_or((Timestamp::MAX, Uuid::max()));
     let files = sqlx::query_as!(
         AchFile,
         "SELECT id, status, created_on, file_id_modifier, effective_date, entry_count, total_cents, created_at,
@@ -79,24 +74,16 @@ pub async fn list_files(
 }
 
 /// In the file's order.
-pub async fn list_file_payouts(
-    connection: &mut PgConnection,
-    file_id: Uuid,
-) -> ApiResult<Vec<Payout>> {
-    let payout_ids = sqlx::query_scalar!(
-        "SELECT payout_id FROM ach_entries WHERE file_id = $1 ORDER BY trace_number",
-        file_id
-    )
-    .fetch_all(&mut *connection)
-    .await?;
+pub async fn list_file_payouts(connection: &mut PgConnection, file_id: Uuid) -> ApiResult<Vec<Payout>> {
+    let payout_ids =
+        sqlx::query_scalar!("SELECT payout_id FROM ach_entries WHERE file_id = $1 ORDER BY trace_number", file_id)
+            .fetch_all(&mut *connection)
+            .await?;
     payouts::load_payouts(connection, &payout_ids).await
 }
 
 /// Counts the file's payouts in transit that would now be held, or sent to another account.
-pub async fn count_outdated_entries(
-    connection: &mut PgConnection,
-    file_id: Uuid,
-) -> ApiResult<i64> {
+pub async fn count_outdated_entries(connection: &mut PgConnection, file_id: Uuid) -> ApiResult<i64> {
     Ok(sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM ach_entries entry
            JOIN payouts payout ON payout.id = entry.payout_id
@@ -110,16 +97,10 @@ pub async fn count_outdated_entries(
 }
 
 /// Ignores voided files.
-pub async fn find_payout_file_id(
-    connection: &mut PgConnection,
-    payout_id: Uuid,
-) -> ApiResult<Option<Uuid>> {
-    Ok(sqlx::query_scalar!(
-        "SELECT file_id FROM ach_entries WHERE payout_id = $1 AND NOT is_voided",
-        payout_id
-    )
-    .fetch_optional(connection)
-    .await?)
+pub async fn find_payout_file_id(connection: &mut PgConnection, payout_id: Uuid) -> ApiResult<Option<Uuid>> {
+    Ok(sqlx::query_scalar!("SELECT file_id FROM ach_entries WHERE payout_id = $1 AND NOT is_voided", payout_id)
+        .fetch_optional(connection)
+        .await?)
 }
 
 /// Returns the bytes written at export, and records who took them. A voided file is refused,
@@ -131,46 +112,23 @@ pub async fn download_file(
     cipher: &Cipher,
     file: &AchFile,
 ) -> ApiResult<Vec<u8>> {
-    let encrypted_content = sqlx::query_scalar!(
-        "SELECT encrypted_content FROM ach_files WHERE id = $1 AND status <> 'voided'",
-        file.id
-    )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or_else(|| ApiError::conflict("ach_file_voided", "a voided file cannot be downloaded"))?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "ach_file.downloaded",
-        file.id,
-        json!({}),
-    )
-    .await?;
+    let encrypted_content =
+        sqlx::query_scalar!("SELECT encrypted_content FROM ach_files WHERE id = $1 AND status <> 'voided'", file.id)
+            .fetch_optional(&mut *connection)
+            .await?
+            .ok_or_else(|| ApiError::conflict("ach_file_voided", "a voided file cannot be downloaded"))?;
+    record_audit(connection, now, actor, "ach_file.downloaded", file.id, json!({})).await?;
     Ok(cipher.decrypt(file.id, &encrypted_content)?)
 }
 
 /// Marks the file's payouts as paid, except any that the bank has already returned.
-pub async fn settle_file(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    actor: Actor,
-    file_id: Uuid,
-) -> ApiResult<()> {
+pub async fn settle_file(connection: &mut PgConnection, now: Timestamp, actor: Actor, file_id: Uuid) -> ApiResult<()> {
     for payout in close_file(connection, now, file_id, AchFileStatus::Settled, None).await? {
         if payout.status == PayoutStatus::InTransit {
             payouts::complete_payout(connection, now, actor, &payout).await?;
         }
     }
-    record_audit(
-        connection,
-        now,
-        actor,
-        "ach_file.settled",
-        file_id,
-        json!({}),
-    )
-    .await
+    record_audit(connection, now, actor, "ach_file.settled", file_id, json!({})).await
 }
 
 /// Sets the payouts of a file that the bank did not take back to `pending`.
@@ -181,22 +139,10 @@ pub async fn void_file(
     file_id: Uuid,
     reason: &str,
 ) -> ApiResult<()> {
-    let reason = parse_line(reason, MAX_REASON_LENGTH)
-        .map_err(|code| ApiError::invalid_field("reason", code))?;
-    let file_payouts = close_file(
-        connection,
-        now,
-        file_id,
-        AchFileStatus::Voided,
-        Some(&reason),
-    )
-    .await?;
-    if file_payouts
-        .iter()
-        .any(|payout| payout.status != PayoutStatus::InTransit)
-    {
-        let message =
-            "the bank has returned a payout of this file, so it took the file; mark it settled";
+    let reason = parse_line(reason, MAX_REASON_LENGTH).map_err(|code| ApiError::invalid_field("reason", code))?;
+    let file_payouts = close_file(connection, now, file_id, AchFileStatus::Voided, Some(&reason)).await?;
+    if file_payouts.iter().any(|payout| payout.status != PayoutStatus::InTransit) {
+        let message = "the bank has returned a payout of this file, so it took the file; mark it settled";
         return Err(ApiError::conflict("ach_file_accepted", message));
     }
     sqlx::query!(
@@ -210,15 +156,7 @@ pub async fn void_file(
     for payout in &file_payouts {
         payouts::publish_payout_change(connection, payout.carrier_id).await?;
     }
-    record_audit(
-        connection,
-        now,
-        actor,
-        "ach_file.voided",
-        file_id,
-        json!({ "reason": reason }),
-    )
-    .await
+    record_audit(connection, now, actor, "ach_file.voided", file_id, json!({ "reason": reason })).await
 }
 
 /// Moves an `exported` file to `status`, locks its carriers and returns its payouts.

@@ -59,9 +59,7 @@ pub async fn list_notices(
     is_resolved: bool,
     page: &PageQuery,
 ) -> ApiResult<Page<Notice>> {
-    let (created_at, id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::MAX, Uuid::max()));
+    let (created_at, id) = page.decode_cursor()?.unwrap_or((Timestamp::MAX, Uuid::max()));
     let notices = sqlx::query_as!(
         Notice,
         "SELECT id, code, original_trace_number, amount_cents, receiver_name, masked_corrected_data, outcome,
@@ -86,8 +84,8 @@ pub async fn resolve_notice(
     notice_id: Uuid,
     resolution: &str,
 ) -> ApiResult<()> {
-    let resolution = parse_line(resolution, MAX_RESOLUTION_LENGTH)
-        .map_err(|code| ApiError::invalid_field("resolution", code))?;
+    let resolution =
+        parse_line(resolution, MAX_RESOLUTION_LENGTH).map_err(|code| ApiError::invalid_field("resolution", code))?;
     sqlx::query!(
         "UPDATE ach_notices SET resolution = $2 WHERE id = $1 AND NOT is_resolved RETURNING id",
         notice_id,
@@ -96,13 +94,5 @@ pub async fn resolve_notice(
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| ApiError::conflict("notice_resolved", "the notice is not waiting for staff"))?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "ach_notice.resolved",
-        notice_id,
-        json!({ "resolution": resolution }),
-    )
-    .await
+    record_audit(connection, now, actor, "ach_notice.resolved", notice_id, json!({ "resolution": resolution })).await
 }

@@ -19,30 +19,17 @@ static LONG_VALUE_PATTERN: LazyLock<Regex> =
 
 /// Fails each payout that a return matches by trace number and amount. Notifications of change and
 /// other returns are stored for staff. An entry seen before changes nothing.
-pub async fn import_returns(
-    connection: &mut PgConnection,
-    run: &mut ImportRun<'_>,
-) -> ApiResult<()> {
+pub async fn import_returns(connection: &mut PgConnection, run: &mut ImportRun<'_>) -> ApiResult<()> {
     let (text, _, _) = encoding_rs::UTF_8.decode(run.bytes());
-    let batches = nacha::parse_file(&text).map_err(|error| {
-        ApiError::unprocessable(
-            "import_unreadable",
-            format!("not a valid NACHA file: {error}"),
-        )
-    })?;
-    let entries: Vec<Entry> = batches
-        .into_iter()
-        .flat_map(|batch| batch.entries)
-        .collect();
+    let batches = nacha::parse_file(&text)
+        .map_err(|error| ApiError::unprocessable("import_unreadable", format!("not a valid NACHA file: {error}")))?;
+    let entries: Vec<Entry> = batches.into_iter().flat_map(|batch| batch.entries).collect();
     lock_affected_carriers(connection, &entries).await?;
 
     let mut change_count = 0;
     for entry in &entries {
         let Some(addenda) = &entry.addenda else {
-            run.skip_row(
-                entry.line_number,
-                "Not a return or a notification of change",
-            );
+            run.skip_row(entry.line_number, "Not a return or a notification of change");
             continue;
         };
         let (outcome, payout_id) = match_payout(connection, entry, addenda).await?;
@@ -50,34 +37,25 @@ pub async fn import_returns(
         match (outcome, payout_id) {
             _ if !is_new => run.record_unchanged(1),
             (NoticeOutcome::Returned, Some(payout_id)) => {
-                payouts::return_payout(connection, run.now, run.actor, payout_id, &addenda.code)
-                    .await?;
+                payouts::return_payout(connection, run.now, run.actor, payout_id, &addenda.code).await?;
                 run.record_changed(1);
             }
             (NoticeOutcome::Change, _) => {
                 change_count += 1;
                 run.record_added(1);
             }
-            _ => run.skip_row(
-                entry.line_number,
-                format!("{}; see Returns", outcome.get_description()),
-            ),
+            _ => run.skip_row(entry.line_number, format!("{}; see Returns", outcome.get_description())),
         }
     }
     if change_count > 0 {
-        run.add_note(format!(
-            "Notifications of change to review under Returns: {change_count}."
-        ));
+        run.add_note(format!("Notifications of change to review under Returns: {change_count}."));
     }
     Ok(())
 }
 
 async fn lock_affected_carriers(connection: &mut PgConnection, entries: &[Entry]) -> ApiResult<()> {
-    let trace_numbers: Vec<String> = entries
-        .iter()
-        .flat_map(|entry| &entry.addenda)
-        .map(|addenda| addenda.original_trace_number.clone())
-        .collect();
+    let trace_numbers: Vec<String> =
+        entries.iter().flat_map(|entry| &entry.addenda).map(|addenda| addenda.original_trace_number.clone()).collect();
     let carrier_ids = sqlx::query_scalar!(
         "SELECT carrier_id FROM ach_entries JOIN payouts ON payouts.id = payout_id WHERE trace_number = ANY($1)",
         &trace_numbers,
@@ -120,10 +98,8 @@ async fn insert_notice(
     outcome: NoticeOutcome,
     payout_id: Option<Uuid>,
 ) -> ApiResult<bool> {
-    let masked_corrected_data = addenda
-        .corrected_data
-        .as_ref()
-        .map(|data| LONG_VALUE_PATTERN.replace_all(data, "••$1"));
+    let masked_corrected_data =
+        addenda.corrected_data.as_ref().map(|data| LONG_VALUE_PATTERN.replace_all(data, "••$1"));
     let insertion = sqlx::query!(
         "INSERT INTO ach_notices (id, code, original_trace_number, amount_cents, receiver_name,
                                   masked_corrected_data, outcome, payout_id, created_at)

@@ -8,9 +8,8 @@ use jiff::tz::TimeZone;
 
 use crate::banking_calendar::{get_next_banking_day, is_banking_day};
 
-static EASTERN_TIME_ZONE: LazyLock<TimeZone> = LazyLock::new(|| {
-    TimeZone::get("America/New_York").expect("the time zone database has America/New_York")
-});
+static EASTERN_TIME_ZONE: LazyLock<TimeZone> =
+    LazyLock::new(|| TimeZone::get("America/New_York").expect("the time zone database has America/New_York"));
 
 #[derive(Clone, Copy, Debug)]
 pub struct AchWindow {
@@ -51,14 +50,7 @@ pub fn get_ach_window(now: Timestamp, same_day_deadline: Time) -> AchWindow {
     let eastern_time = get_eastern_time(now);
     let today = eastern_time.date();
     let is_open = is_banking_day(today) && eastern_time.time() < same_day_deadline;
-    AchWindow {
-        today,
-        effective_date: if is_open {
-            today
-        } else {
-            get_next_banking_day(today)
-        },
-    }
+    AchWindow { today, effective_date: if is_open { today } else { get_next_banking_day(today) } }
 }
 
 /// The factor's books and its bank both keep Eastern time.

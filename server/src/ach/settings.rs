@@ -18,18 +18,11 @@ pub struct AchSettings {
     #[arg(long = "ach-company-id", env = "ACH_COMPANY_ID", value_parser = parse_identifier)]
     pub company_id: String,
     /// The bank's last same-day deadline, in Eastern time
-    #[arg(
-        long = "ach-same-day-deadline",
-        env = "ACH_SAME_DAY_DEADLINE",
-        default_value = "16:45"
-    )]
+    #[arg(long = "ach-same-day-deadline", env = "ACH_SAME_DAY_DEADLINE", default_value = "16:45")]
     pub same_day_deadline: Time,
 }
 
 fn parse_identifier(text: &str) -> Result<String, &'static str> {
-    let is_valid =
-        (9..=10).contains(&text.len()) && text.bytes().all(|byte| byte.is_ascii_alphanumeric());
-    is_valid
-        .then(|| text.to_owned())
-        .ok_or("expected 9 or 10 letters or digits")
+    let is_valid = (9..=10).contains(&text.len()) && text.bytes().all(|byte| byte.is_ascii_alphanumeric());
+    is_valid.then(|| text.to_owned()).ok_or("expected 9 or 10 letters or digits")
 }

@@ -22,14 +22,9 @@ impl ClientRateLimiter {
     }
 
     pub fn check_request(&self, request: &HttpRequest) -> ApiResult<()> {
-        let client_ip = self
-            .read_forwarded_ip(request)
-            .or_else(|| request.peer_addr().map(|address| address.ip()));
+        let client_ip = self.read_forwarded_ip(request).or_else(|| request.peer_addr().map(|address| address.ip()));
         self.limiter.check_key(&client_ip).map_err(|_| {
-            ApiError::too_many_requests(
-                "too_many_requests",
-                "too many sign-in requests from this IP address",
-            )
+            ApiError::too_many_requests("too_many_requests", "too many sign-in requests from this IP address")
         })
     }
 
@@ -39,17 +34,7 @@ impl ClientRateLimiter {
 
     /// Only the last entry is the proxy's own; the client controls the earlier ones.
     fn read_forwarded_ip(&self, request: &HttpRequest) -> Option<IpAddr> {
-        let header_value = request
-            .headers()
-            .get_all(self.client_ip_header.as_ref()?)
-            .last()?;
-        header_value
-            .to_str()
-            .ok()?
-            .rsplit(',')
-            .next()?
-            .trim()
-            .parse()
-            .ok()
+        let header_value = request.headers().get_all(self.client_ip_header.as_ref()?).last()?;
+        header_value.to_str().ok()?.rsplit(',').next()?.trim().parse().ok()
     }
 }

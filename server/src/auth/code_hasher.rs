@@ -18,17 +18,12 @@ pub struct CodeHasher {
 
 impl CodeHasher {
     pub fn new(secret: SecretString) -> Self {
-        Self {
-            secret,
-            permits: Semaphore::new(MAX_CONCURRENT_HASHES),
-        }
+        Self { secret, permits: Semaphore::new(MAX_CONCURRENT_HASHES) }
     }
 
     pub async fn hash_code(&self, code: String) -> anyhow::Result<String> {
         self.run_blocking(move |argon2| {
-            let hash = argon2
-                .hash_password(code.as_bytes())
-                .map_err(|error| anyhow!("cannot hash a code: {error}"))?;
+            let hash = argon2.hash_password(code.as_bytes()).map_err(|error| anyhow!("cannot hash a code: {error}"))?;
             Ok(hash.to_string())
         })
         .await
@@ -36,8 +31,7 @@ impl CodeHasher {
 
     pub async fn is_matching_code(&self, code: String, code_hash: String) -> anyhow::Result<bool> {
         self.run_blocking(move |argon2| {
-            let hash = PasswordHash::new(&code_hash)
-                .map_err(|error| anyhow!("cannot parse code_hash: {error}"))?;
+            let hash = PasswordHash::new(&code_hash).map_err(|error| anyhow!("cannot parse code_hash: {error}"))?;
             Ok(argon2.verify_password(code.as_bytes(), &hash).is_ok())
         })
         .await
@@ -51,9 +45,8 @@ impl CodeHasher {
         let secret = self.secret.clone();
         tokio::task::spawn_blocking(move || {
             let key = secret.expose_secret().as_bytes();
-            let argon2 =
-                Argon2::new_with_secret(key, Algorithm::Argon2id, Version::V0x13, Params::DEFAULT)
-                    .map_err(|error| anyhow!("cannot key Argon2 with SESSION_SECRET: {error}"))?;
+            let argon2 = Argon2::new_with_secret(key, Algorithm::Argon2id, Version::V0x13, Params::DEFAULT)
+                .map_err(|error| anyhow!("cannot key Argon2 with SESSION_SECRET: {error}"))?;
             operation(argon2)
         })
         .await?

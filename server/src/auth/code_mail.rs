@@ -7,17 +7,14 @@ use crate::state::AppState;
 use crate::users::Language;
 
 /// Creates a code and sends it directly. The outbox would store it in plain text.
-pub async fn send_code(
-    state: &AppState,
-    email: &str,
-    purpose: CodePurpose,
-    language: Language,
-) -> ApiResult<()> {
+pub async fn send_code(state: &AppState, email: &str, purpose: CodePurpose, language: Language) -> ApiResult<()> {
     let code = create_code(state, email, purpose).await?;
     let mail = write_code_text(&code, purpose, language).into_mail(email);
-    state.mailer.send_mail(&mail, None).await.map_err(|error| {
-        ApiError::service_unavailable("mail_unavailable", "cannot send the code").with_cause(error)
-    })
+    state
+        .mailer
+        .send_mail(&mail, None)
+        .await
+        .map_err(|error| ApiError::service_unavailable("mail_unavailable", "cannot send the code").with_cause(error))
 }
 
 fn write_code_text(code: &str, purpose: CodePurpose, language: Language) -> MailText {
@@ -28,9 +25,7 @@ fn write_code_text(code: &str, purpose: CodePurpose, language: Language) -> Mail
         (CodePurpose::StaffSignIn, Language::En) => "sign in to the staff console",
         (CodePurpose::StaffSignIn, Language::Es) => "iniciar sesión en la consola",
         (CodePurpose::BankChange, Language::En) => "change the bank account that gets your payouts",
-        (CodePurpose::BankChange, Language::Es) => {
-            "cambiar la cuenta bancaria que recibe tus pagos"
-        }
+        (CodePurpose::BankChange, Language::Es) => "cambiar la cuenta bancaria que recibe tus pagos",
     };
     match language {
         Language::En => MailText::new(

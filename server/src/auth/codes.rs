@@ -14,8 +14,7 @@ pub const CODE_LIFETIME: SignedDuration = SignedDuration::from_mins(10);
 
 /// The most events allowed within each window. They apply to code requests and to attempts
 /// separately, and only a correct code resets them.
-const RATE_LIMITS: [(usize, SignedDuration); 2] =
-    [(5, SignedDuration::from_mins(15)), (20, LONGEST_WINDOW)];
+const RATE_LIMITS: [(usize, SignedDuration); 2] = [(5, SignedDuration::from_mins(15)), (20, LONGEST_WINDOW)];
 const LONGEST_WINDOW: SignedDuration = SignedDuration::from_hours(24);
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
@@ -46,20 +45,11 @@ pub async fn create_code(state: &AppState, email: &str, purpose: CodePurpose) ->
 
 /// Consumes the code. Fails with 400 when it is wrong or expired, and with 429 from the fifth
 /// wrong attempt on.
-pub async fn verify_code(
-    state: &AppState,
-    email: &str,
-    purpose: CodePurpose,
-    code: &str,
-) -> ApiResult<()> {
+pub async fn verify_code(state: &AppState, email: &str, purpose: CodePurpose, code: &str) -> ApiResult<()> {
     let now = state.clock.now();
     let (code_hash, attempt_times) = count_attempt(state, now, email, purpose).await?;
     let typed_code = code.replace([' ', '-'], "");
-    if !state
-        .code_hasher
-        .is_matching_code(typed_code, code_hash.clone())
-        .await?
-    {
+    if !state.code_hasher.is_matching_code(typed_code, code_hash.clone()).await? {
         check_rate_limits(now, &attempt_times, "too_many_attempts")?;
         return Err(ApiError::bad_request("code_invalid", "code does not match"));
     }
@@ -75,12 +65,7 @@ pub async fn verify_code(
     Ok(())
 }
 
-async fn count_request(
-    state: &AppState,
-    now: Timestamp,
-    email: &str,
-    purpose: CodePurpose,
-) -> ApiResult<()> {
+async fn count_request(state: &AppState, now: Timestamp, email: &str, purpose: CodePurpose) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     // The update changes nothing; it locks an existing row.
     let stored_times = sqlx::query_scalar!(
@@ -123,10 +108,7 @@ async fn count_attempt(
     .await?
     .ok_or_else(create_expired_error)?;
     check_rate_limits(now, &row.attempt_times, "too_many_attempts")?;
-    let code_hash = row
-        .code_hash
-        .filter(|_| row.expires_at.to_jiff() > now)
-        .ok_or_else(create_expired_error)?;
+    let code_hash = row.code_hash.filter(|_| row.expires_at.to_jiff() > now).ok_or_else(create_expired_error)?;
     let attempt_times = append_time(row.attempt_times, now);
     store_attempt_times(&mut transaction, email, purpose, &attempt_times).await?;
     transaction.commit().await?;
@@ -151,32 +133,22 @@ async fn store_attempt_times(
 }
 
 /// Fails with 429 `error_code` when `event_times`, oldest first, leave no room for another event.
-fn check_rate_limits(
-    now: Timestamp,
-    event_times: &[jiff_sqlx::Timestamp],
-    error_code: &'static str,
-) -> ApiResult<()> {
+fn check_rate_limits(now: Timestamp, event_times: &[jiff_sqlx::Timestamp], error_code: &'static str) -> ApiResult<()> {
     let blocked_until = RATE_LIMITS
         .iter()
-        .filter_map(|(max_count, window)| {
-            Some(event_times.iter().nth_back(max_count - 1)?.to_jiff() + *window)
-        })
+        .filter_map(|(max_count, window)| Some(event_times.iter().nth_back(max_count - 1)?.to_jiff() + *window))
         .max()
         .filter(|blocked_until| *blocked_until > now);
     match blocked_until {
-        Some(time) => Err(ApiError::too_many_requests(
-            error_code,
-            format!("this address is rate limited until {time}"),
-        )
-        .with_details(json!({ "retryAfterSeconds": time.duration_since(now).as_secs() }))),
+        Some(time) => {
+            Err(ApiError::too_many_requests(error_code, format!("this address is rate limited until {time}"))
+                .with_details(json!({ "retryAfterSeconds": time.duration_since(now).as_secs() })))
+        }
         None => Ok(()),
     }
 }
 
-fn append_time(
-    mut event_times: Vec<jiff_sqlx::Timestamp>,
-    now: Timestamp,
-) -> Vec<jiff_sqlx::Timestamp> {
+fn append_time(mut event_times: Vec<jiff_sqlx::Timestamp>, now: Timestamp) -> Vec<jiff_sqlx::Timestamp> {
     event_times.retain(|time| time.to_jiff() + LONGEST_WINDOW > now);
     event_times.push(now.to_sqlx());
     event_times

@@ -53,11 +53,7 @@ impl Owner {
     }
 
     pub fn to_member(self) -> Member {
-        Member {
-            user_id: self.user_id,
-            carrier_id: self.carrier_id,
-            role: Role::Owner,
-        }
+        Member { user_id: self.user_id, carrier_id: self.carrier_id, role: Role::Owner }
     }
 }
 
@@ -65,14 +61,10 @@ impl TryFrom<SignedIn> for Member {
     type Error = ApiError;
 
     fn try_from(user: SignedIn) -> ApiResult<Self> {
-        let carrier_id = user.carrier_id.ok_or_else(|| {
-            ApiError::forbidden("onboarding_required", "the user belongs to no carrier")
-        })?;
-        Ok(Self {
-            user_id: user.user_id,
-            carrier_id,
-            role: user.role,
-        })
+        let carrier_id = user
+            .carrier_id
+            .ok_or_else(|| ApiError::forbidden("onboarding_required", "the user belongs to no carrier"))?;
+        Ok(Self { user_id: user.user_id, carrier_id, role: user.role })
     }
 }
 
@@ -82,22 +74,14 @@ impl TryFrom<SignedIn> for Owner {
     fn try_from(user: SignedIn) -> ApiResult<Self> {
         let member = Member::try_from(user)?;
         if !member.is_owner() {
-            return Err(ApiError::forbidden(
-                "owner_only",
-                "this route requires the role owner",
-            ));
+            return Err(ApiError::forbidden("owner_only", "this route requires the role owner"));
         }
-        Ok(Self {
-            user_id: member.user_id,
-            carrier_id: member.carrier_id,
-        })
+        Ok(Self { user_id: member.user_id, carrier_id: member.carrier_id })
     }
 }
 
 async fn authenticate_request(request: HttpRequest) -> ApiResult<SignedIn> {
-    let state = request
-        .app_data::<web::Data<AppState>>()
-        .context("AppState is not registered")?;
+    let state = request.app_data::<web::Data<AppState>>().context("AppState is not registered")?;
     let token = request
         .headers()
         .get(header::AUTHORIZATION)

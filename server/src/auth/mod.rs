@@ -14,6 +14,4 @@ pub use code_mail::send_code;
 pub use codes::{CodePurpose, create_code, verify_code};
 pub use extractors::{Member, Owner, SignedIn};
 pub use routes::{SignInResponse, configure_routes};
-pub use sessions::{
-    SESSION_LIFETIME, TokenKeys, authenticate_token, create_session, delete_user_sessions,
-};
+pub use sessions::{SESSION_LIFETIME, TokenKeys, authenticate_token, create_session, delete_user_sessions};

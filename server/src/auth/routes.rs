@@ -4,21 +4,14 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::sessions::delete_session;
-use super::{
-    CodePurpose, SESSION_LIFETIME, SignedIn, create_session, delete_user_sessions, send_code,
-    verify_code,
-};
+use super::{CodePurpose, SESSION_LIFETIME, SignedIn, create_session, delete_user_sessions, send_code, verify_code};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 use crate::typed_values::parse_email;
 use crate::users::{Language, Role, User, get_or_create_user};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(request_code)
-        .service(sign_in)
-        .service(sign_out)
-        .service(sign_out_everywhere);
+    config.service(request_code).service(sign_in).service(sign_out).service(sign_out_everywhere);
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -58,13 +51,7 @@ async fn request_code(
     body: web::Json<CodeRequest>,
 ) -> ApiResult<HttpResponse> {
     state.client_rate_limiter.check_request(&request)?;
-    send_code(
-        &state,
-        &parse_email_field(&body.email)?,
-        CodePurpose::SignIn,
-        body.language,
-    )
-    .await?;
+    send_code(&state, &parse_email_field(&body.email)?, CodePurpose::SignIn, body.language).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -83,19 +70,9 @@ async fn sign_in(
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     let user = get_or_create_user(&mut transaction, now, &email, body.language).await?;
-    let token = create_session(
-        &mut transaction,
-        &state.token_keys,
-        user.id,
-        now + SESSION_LIFETIME,
-    )
-    .await?;
+    let token = create_session(&mut transaction, &state.token_keys, user.id, now + SESSION_LIFETIME).await?;
     transaction.commit().await?;
-    Ok(web::Json(SignInResponse {
-        token,
-        role: user.role,
-        user,
-    }))
+    Ok(web::Json(SignInResponse { token, role: user.role, user }))
 }
 
 /// Ends this session.
@@ -111,10 +88,7 @@ async fn sign_out(state: web::Data<AppState>, user: SignedIn) -> ApiResult<HttpR
 /// Ends every session of the user.
 #[utoipa::path(tag = "auth", responses((status = 204, description = "Signed out")))]
 #[post("/auth/sign-out-everywhere")]
-async fn sign_out_everywhere(
-    state: web::Data<AppState>,
-    user: SignedIn,
-) -> ApiResult<HttpResponse> {
+async fn sign_out_everywhere(state: web::Data<AppState>, user: SignedIn) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     delete_user_sessions(&mut transaction, user.user_id).await?;
     transaction.commit().await?;

@@ -61,10 +61,7 @@ pub async fn create_session(
     user_id: Uuid,
     expires_at: Timestamp,
 ) -> ApiResult<String> {
-    let claims = Claims {
-        sub: user_id,
-        sid: Uuid::new_v4(),
-    };
+    let claims = Claims { sub: user_id, sid: Uuid::new_v4() };
     sqlx::query!(
         "INSERT INTO sessions (id, user_id, expires_at) VALUES ($1, $2, $3)",
         claims.sid,
@@ -73,22 +70,12 @@ pub async fn create_session(
     )
     .execute(connection)
     .await?;
-    jsonwebtoken::encode(
-        &Header::new(Algorithm::HS256),
-        &claims,
-        &token_keys.encoding_key,
-    )
-    .map_err(ApiError::internal)
+    jsonwebtoken::encode(&Header::new(Algorithm::HS256), &claims, &token_keys.encoding_key).map_err(ApiError::internal)
 }
 
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<SignedIn> {
     let session_id = state.token_keys.decode_session_id(token)?;
-    get_session_user(
-        &mut *state.pool.acquire().await?,
-        state.clock.now(),
-        session_id,
-    )
-    .await
+    get_session_user(&mut *state.pool.acquire().await?, state.clock.now(), session_id).await
 }
 
 pub(super) async fn get_session_user(
@@ -109,13 +96,8 @@ pub(super) async fn get_session_user(
     .ok_or_else(ApiError::unauthorized)
 }
 
-pub(super) async fn delete_session(
-    connection: &mut PgConnection,
-    user: &SignedIn,
-) -> ApiResult<()> {
-    sqlx::query!("DELETE FROM sessions WHERE id = $1", user.session_id)
-        .execute(&mut *connection)
-        .await?;
+pub(super) async fn delete_session(connection: &mut PgConnection, user: &SignedIn) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM sessions WHERE id = $1", user.session_id).execute(&mut *connection).await?;
     publish_event(connection, Audience::User(user.user_id), Topic::Account).await
 }
 

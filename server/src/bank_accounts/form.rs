@@ -16,15 +16,10 @@ use crate::typed_values::{parse_account_number, parse_line, parse_routing_number
 use crate::users::{Language, get_user};
 
 const MAX_HOLDER_NAME_LENGTH: usize = 120;
-const CONTENT_SECURITY_POLICY: &str =
-    "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'";
+const CONTENT_SECURITY_POLICY: &str = "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'";
 
 pub fn configure_form_routes(config: &mut web::ServiceConfig) {
-    config
-        .service(get_form_style)
-        .service(get_form_script)
-        .service(show_form)
-        .service(submit_form);
+    config.service(get_form_style).service(get_form_script).service(show_form).service(submit_form);
 }
 
 #[derive(Template)]
@@ -54,20 +49,10 @@ struct FormValues {
 impl FormValues {
     fn validate(&self) -> ApiResult<NewBankAccount> {
         let mut errors = FieldErrors::default();
-        let holder_name = errors.check(
-            "holderName",
-            parse_line(&self.holder_name, MAX_HOLDER_NAME_LENGTH),
-        );
-        let routing_number = errors.check(
-            "routingNumber",
-            parse_routing_number(self.routing_number.expose_secret()),
-        );
-        let account_number = errors.check(
-            "accountNumber",
-            parse_account_number(self.account_number.expose_secret()),
-        );
-        let confirmation =
-            parse_account_number(self.account_number_confirmation.expose_secret()).ok();
+        let holder_name = errors.check("holderName", parse_line(&self.holder_name, MAX_HOLDER_NAME_LENGTH));
+        let routing_number = errors.check("routingNumber", parse_routing_number(self.routing_number.expose_secret()));
+        let account_number = errors.check("accountNumber", parse_account_number(self.account_number.expose_secret()));
+        let confirmation = parse_account_number(self.account_number_confirmation.expose_secret()).ok();
         if account_number.is_some() && account_number != confirmation {
             errors.add("accountNumberConfirmation", "account_number_mismatch");
         }
@@ -86,16 +71,12 @@ impl FormValues {
 
 #[get("/bank-form/style.css")]
 async fn get_form_style() -> HttpResponse {
-    HttpResponse::Ok()
-        .content_type("text/css; charset=utf-8")
-        .body(include_str!("../../assets/bank_form/style.css"))
+    HttpResponse::Ok().content_type("text/css; charset=utf-8").body(include_str!("../../assets/bank_form/style.css"))
 }
 
 #[get("/bank-form/submit.js")]
 async fn get_form_script() -> HttpResponse {
-    HttpResponse::Ok()
-        .content_type("text/javascript")
-        .body(include_str!("../../assets/bank_form/submit.js"))
+    HttpResponse::Ok().content_type("text/javascript").body(include_str!("../../assets/bank_form/submit.js"))
 }
 
 #[get("/bank-form/{token}")]
@@ -106,18 +87,11 @@ async fn show_form(
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     let Some(owner) = lock_link(&mut connection, state.clock.now(), &token).await? else {
-        return render_page(
-            StatusCode::GONE,
-            &ExpiredPage {
-                text: get_form_text(read_browser_language(&request)),
-            },
-        );
+        return render_page(StatusCode::GONE, &ExpiredPage { text: get_form_text(read_browser_language(&request)) });
     };
     let page = FormPage {
         text: get_form_text(get_user(&mut connection, owner.user_id).await?.language),
-        holder_name: get_carrier(&mut connection, owner.carrier_id)
-            .await?
-            .legal_name,
+        holder_name: get_carrier(&mut connection, owner.carrier_id).await?.legal_name,
     };
     render_page(StatusCode::OK, &page)
 }
@@ -132,22 +106,9 @@ async fn submit_form(
     let mut transaction = state.pool.begin().await?;
     let owner = lock_link(&mut transaction, now, &token)
         .await?
-        .ok_or_else(|| {
-            ApiError::new(
-                StatusCode::GONE,
-                "link_expired",
-                "the link is used, expired or unknown",
-            )
-        })?;
-    replace_bank_account(
-        &mut transaction,
-        now,
-        owner.to_actor(),
-        &state.cipher,
-        owner.carrier_id,
-        &body.validate()?,
-    )
-    .await?;
+        .ok_or_else(|| ApiError::new(StatusCode::GONE, "link_expired", "the link is used, expired or unknown"))?;
+    replace_bank_account(&mut transaction, now, owner.to_actor(), &state.cipher, owner.carrier_id, &body.validate()?)
+        .await?;
     delete_link(&mut transaction, owner).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())

@@ -16,11 +16,7 @@ fn hash_token(token: &str) -> Vec<u8> {
 }
 
 /// Returns the token of a new link, which replaces the carrier's previous one.
-pub async fn create_link(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    owner: Owner,
-) -> ApiResult<String> {
+pub async fn create_link(connection: &mut PgConnection, now: Timestamp, owner: Owner) -> ApiResult<String> {
     let token = BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
     sqlx::query!(
         "INSERT INTO bank_form_links (carrier_id, token_hash, user_id, expires_at) VALUES ($1, $2, $3, $4)
@@ -36,11 +32,7 @@ pub async fn create_link(
 }
 
 /// Returns the owner who opened an unexpired link, and locks the link until the transaction ends.
-pub async fn lock_link(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    token: &str,
-) -> ApiResult<Option<Owner>> {
+pub async fn lock_link(connection: &mut PgConnection, now: Timestamp, token: &str) -> ApiResult<Option<Owner>> {
     Ok(sqlx::query_as!(
         Owner,
         "SELECT user_id, carrier_id FROM bank_form_links WHERE token_hash = $1 AND expires_at > $2 FOR UPDATE",
@@ -52,11 +44,6 @@ pub async fn lock_link(
 }
 
 pub async fn delete_link(connection: &mut PgConnection, owner: Owner) -> ApiResult<()> {
-    sqlx::query!(
-        "DELETE FROM bank_form_links WHERE carrier_id = $1",
-        owner.carrier_id
-    )
-    .execute(connection)
-    .await?;
+    sqlx::query!("DELETE FROM bank_form_links WHERE carrier_id = $1", owner.carrier_id).execute(connection).await?;
     Ok(())
 }

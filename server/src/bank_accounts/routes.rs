@@ -13,9 +13,7 @@ use crate::state::AppState;
 use crate::users::get_user;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(request_bank_change_code)
-        .service(create_bank_form_link);
+    config.service(request_bank_change_code).service(create_bank_form_link);
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -35,10 +33,7 @@ struct BankFormLink {
 /// Sends the owner the code that a change of bank account needs.
 #[utoipa::path(tag = "carrier", responses((status = 204, description = "Sent")))]
 #[post("/carrier/bank-code")]
-async fn request_bank_change_code(
-    state: web::Data<AppState>,
-    owner: Owner,
-) -> ApiResult<HttpResponse> {
+async fn request_bank_change_code(state: web::Data<AppState>, owner: Owner) -> ApiResult<HttpResponse> {
     let user = get_user(&mut *state.pool.acquire().await?, owner.user_id).await?;
     send_code(&state, &user.email, CodePurpose::BankChange, user.language).await?;
     Ok(HttpResponse::NoContent().finish())
@@ -61,15 +56,8 @@ async fn create_bank_form_link(
     let token = create_link(&mut transaction, now, owner).await?;
     // The lock makes this check see an account that the form is saving at the same time.
     lock_carrier(&mut transaction, owner.carrier_id).await?;
-    if body.code.is_none()
-        && find_current_bank_account(&mut transaction, owner.carrier_id)
-            .await?
-            .is_some()
-    {
-        return Err(ApiError::forbidden(
-            "code_required",
-            "changing the bank account requires code",
-        ));
+    if body.code.is_none() && find_current_bank_account(&mut transaction, owner.carrier_id).await?.is_some() {
+        return Err(ApiError::forbidden("code_required", "changing the bank account requires code"));
     }
     transaction.commit().await?;
     Ok(web::Json(BankFormLink {

@@ -45,10 +45,7 @@ pub struct NewBankAccount {
     pub numbers: BankNumbers,
 }
 
-pub async fn get_bank_account(
-    connection: &mut PgConnection,
-    bank_account_id: Uuid,
-) -> ApiResult<BankAccount> {
+pub async fn get_bank_account(connection: &mut PgConnection, bank_account_id: Uuid) -> ApiResult<BankAccount> {
     sqlx::query_as!(
         BankAccount,
         "SELECT id, carrier_id, holder_name, holder_type, account_type, last4, status FROM bank_accounts WHERE id = $1",
@@ -56,7 +53,9 @@ pub async fn get_bank_account(
     )
     .fetch_optional(connection)
     .await?
-    .ok_or_else(|| ApiError::not_found("bank_account_not_found", format!("bank account {bank_account_id} does not exist")))
+    .ok_or_else(|| {
+        ApiError::not_found("bank_account_not_found", format!("bank account {bank_account_id} does not exist"))
+    })
 }
 
 pub async fn find_current_bank_account(
@@ -113,13 +112,8 @@ pub async fn replace_bank_account(
     .await?;
 
     if replaced_count > 0 {
-        notify_owner(
-            connection,
-            carrier_id,
-            NotificationKind::Account,
-            |language| write_change_text(last4, language),
-        )
-        .await?;
+        notify_owner(connection, carrier_id, NotificationKind::Account, |language| write_change_text(last4, language))
+            .await?;
     }
     let account = get_bank_account(connection, bank_account_id).await?;
     record_change(connection, now, actor, "bank_account.added", &account).await?;
@@ -161,12 +155,9 @@ pub async fn disable_bank_account(
 ) -> ApiResult<()> {
     let account = get_bank_account(connection, bank_account_id).await?;
     lock_carrier(connection, account.carrier_id).await?;
-    sqlx::query!(
-        "UPDATE bank_accounts SET status = 'disabled' WHERE id = $1",
-        bank_account_id
-    )
-    .execute(&mut *connection)
-    .await?;
+    sqlx::query!("UPDATE bank_accounts SET status = 'disabled' WHERE id = $1", bank_account_id)
+        .execute(&mut *connection)
+        .await?;
     record_change(connection, now, actor, "bank_account.disabled", &account).await
 }
 
@@ -186,12 +177,7 @@ pub async fn reveal_bank_numbers(
     .fetch_one(&mut *connection)
     .await?;
     record_account_audit(connection, now, actor, "bank_account.revealed", &account).await?;
-    BankNumbers::decrypt(
-        cipher,
-        bank_account_id,
-        &row.routing_number_encrypted,
-        &row.account_number_encrypted,
-    )
+    BankNumbers::decrypt(cipher, bank_account_id, &row.routing_number_encrypted, &row.account_number_encrypted)
 }
 
 async fn record_change(
@@ -202,18 +188,8 @@ async fn record_change(
     account: &BankAccount,
 ) -> ApiResult<()> {
     record_account_audit(connection, now, actor, action, account).await?;
-    publish_event(
-        connection,
-        Audience::CarrierOwner(account.carrier_id),
-        Topic::Account,
-    )
-    .await?;
-    publish_event(
-        connection,
-        Audience::CarrierOwner(account.carrier_id),
-        Topic::Payouts,
-    )
-    .await
+    publish_event(connection, Audience::CarrierOwner(account.carrier_id), Topic::Account).await?;
+    publish_event(connection, Audience::CarrierOwner(account.carrier_id), Topic::Payouts).await
 }
 
 async fn record_account_audit(

@@ -19,64 +19,29 @@ use crate::team::{delete_user, detach_user};
 use crate::users::{Language, Role};
 
 /// Locks every card and files the request with support.
-pub async fn request_closure(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    owner: Owner,
-) -> ApiResult<()> {
-    if lock_carrier(connection, owner.carrier_id)
-        .await?
-        .closure_requested_at
-        .is_some()
-    {
+pub async fn request_closure(connection: &mut PgConnection, now: Timestamp, owner: Owner) -> ApiResult<()> {
+    if lock_carrier(connection, owner.carrier_id).await?.closure_requested_at.is_some() {
         return Ok(());
     }
     lock_carrier_cards(connection, now, owner.to_actor(), owner.carrier_id).await?;
     support::request_account_closure(
         connection,
         now,
-        Requester {
-            carrier_id: owner.carrier_id,
-            user_id: owner.user_id,
-        },
+        Requester { carrier_id: owner.carrier_id, user_id: owner.user_id },
     )
     .await?;
     set_closure_request(connection, owner.carrier_id, Some(now)).await?;
-    record_audit(
-        connection,
-        now,
-        owner.to_actor(),
-        "carrier.closure_requested",
-        owner.carrier_id,
-        json!({}),
-    )
-    .await
+    record_audit(connection, now, owner.to_actor(), "carrier.closure_requested", owner.carrier_id, json!({})).await
 }
 
 /// The cards stay locked until the owner unlocks them.
-pub async fn cancel_closure_request(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    owner: Owner,
-) -> ApiResult<()> {
-    if lock_carrier(connection, owner.carrier_id)
-        .await?
-        .closure_requested_at
-        .is_none()
-    {
+pub async fn cancel_closure_request(connection: &mut PgConnection, now: Timestamp, owner: Owner) -> ApiResult<()> {
+    if lock_carrier(connection, owner.carrier_id).await?.closure_requested_at.is_none() {
         return Ok(());
     }
     support::resolve_closure_requests(connection, now, owner.carrier_id).await?;
     set_closure_request(connection, owner.carrier_id, None).await?;
-    record_audit(
-        connection,
-        now,
-        owner.to_actor(),
-        "carrier.closure_cancelled",
-        owner.carrier_id,
-        json!({}),
-    )
-    .await
+    record_audit(connection, now, owner.to_actor(), "carrier.closure_cancelled", owner.carrier_id, json!({})).await
 }
 
 /// Removes the drivers and erases the owner. Invoices, documents and the ledger are kept.
@@ -88,16 +53,10 @@ pub async fn close_carrier(
 ) -> ApiResult<()> {
     let carrier = lock_carrier(connection, carrier_id).await?;
     if carrier.closed_at.is_some() {
-        return Err(ApiError::conflict(
-            "carrier_closed",
-            format!("carrier {carrier_id} is already closed"),
-        ));
+        return Err(ApiError::conflict("carrier_closed", format!("carrier {carrier_id} is already closed")));
     }
     if carrier.closure_requested_at.is_none() {
-        return Err(ApiError::conflict(
-            "closure_not_requested",
-            "the owner has not asked to close this account",
-        ));
+        return Err(ApiError::conflict("closure_not_requested", "the owner has not asked to close this account"));
     }
     let open_items = list_open_items(connection, carrier_id).await?;
     if !open_items.is_empty() {
@@ -109,13 +68,7 @@ pub async fn close_carrier(
 
     lock_carrier_cards(connection, now, actor, carrier_id).await?;
     support::resolve_closure_requests(connection, now, carrier_id).await?;
-    notify_owner(
-        connection,
-        carrier_id,
-        NotificationKind::Account,
-        write_closure_text,
-    )
-    .await?;
+    notify_owner(connection, carrier_id, NotificationKind::Account, write_closure_text).await?;
     let members = sqlx::query!(
         "WITH deleted_invitations AS (DELETE FROM invitations WHERE carrier_id = $1),
               closed_carrier AS (UPDATE carriers SET status = 'suspended', closed_at = $2 WHERE id = $1)
@@ -131,22 +84,11 @@ pub async fn close_carrier(
             delete_user(connection, now, actor, member.id).await?;
         }
     }
-    record_audit(
-        connection,
-        now,
-        actor,
-        "carrier.closed",
-        carrier_id,
-        json!({}),
-    )
-    .await
+    record_audit(connection, now, actor, "carrier.closed", carrier_id, json!({})).await
 }
 
 /// Names each kind of thing that is still owed, or may become so, in either direction.
-async fn list_open_items(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<Vec<&'static str>> {
+async fn list_open_items(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<Vec<&'static str>> {
     let balances = get_carrier_balances(connection, carrier_id).await?;
     let row = sqlx::query!(
         r#"SELECT EXISTS (SELECT FROM invoices WHERE carrier_id = $1
@@ -165,10 +107,7 @@ async fn list_open_items(
         (balances.fuel_cents != 0, "a fuel balance"),
         (balances.charges_cents != 0, "open charges"),
     ];
-    Ok(items
-        .into_iter()
-        .filter_map(|(is_open, name)| is_open.then_some(name))
-        .collect())
+    Ok(items.into_iter().filter_map(|(is_open, name)| is_open.then_some(name)).collect())
 }
 
 async fn set_closure_request(
@@ -183,12 +122,7 @@ async fn set_closure_request(
     )
     .execute(&mut *connection)
     .await?;
-    publish_event(
-        connection,
-        Audience::CarrierOwner(carrier_id),
-        Topic::Account,
-    )
-    .await
+    publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Account).await
 }
 
 fn write_closure_text(language: Language) -> MailText {

@@ -16,8 +16,7 @@ pub use closure::close_carrier;
 pub use onboarding::{CompanyDetails, ContactDetails, create_carrier, set_contact_details};
 pub use routes::configure_routes;
 pub use staff_actions::{
-    list_carriers_sharing_dot_number, reveal_ein, set_terms, set_time_zone, suspend_carrier,
-    verify_carrier,
+    list_carriers_sharing_dot_number, reveal_ein, set_terms, set_time_zone, suspend_carrier, verify_carrier,
 };
 
 use crate::error::{ApiError, ApiResult};
@@ -107,12 +106,8 @@ pub fn load_time_zone(name: &str) -> ApiResult<TimeZone> {
 }
 
 fn convert_row(carrier_id: Uuid, row: Option<CarrierRow>) -> ApiResult<Carrier> {
-    let row = row.ok_or_else(|| {
-        ApiError::not_found(
-            "carrier_not_found",
-            format!("carrier {carrier_id} does not exist"),
-        )
-    })?;
+    let row =
+        row.ok_or_else(|| ApiError::not_found("carrier_not_found", format!("carrier {carrier_id} does not exist")))?;
     Ok(Carrier {
         id: row.id,
         legal_name: row.legal_name,
@@ -123,10 +118,7 @@ fn convert_row(carrier_id: Uuid, row: Option<CarrierRow>) -> ApiResult<Carrier> 
         phone: row.phone,
         time_zone: load_time_zone(&row.time_zone)?,
         status: row.status,
-        terms: Terms {
-            advance_rate_bps: row.advance_rate_bps,
-            fee_rate_bps: row.fee_rate_bps,
-        },
+        terms: Terms { advance_rate_bps: row.advance_rate_bps, fee_rate_bps: row.fee_rate_bps },
         created_at: row.created_at,
         closure_requested_at: row.closure_requested_at.map(Into::into),
         closed_at: row.closed_at.map(Into::into),

@@ -16,8 +16,7 @@ use crate::encryption::Cipher;
 use crate::error::{ApiError, ApiResult, FieldErrors};
 use crate::events::{Audience, Topic, publish_event};
 use crate::typed_values::{
-    parse_dot_number, parse_ein, parse_line, parse_mc_number, parse_optional, parse_phone,
-    parse_time_zone,
+    parse_dot_number, parse_ein, parse_line, parse_mc_number, parse_optional, parse_phone, parse_time_zone,
 };
 use crate::users::{MAX_NAME_LENGTH, Role, join_carrier};
 
@@ -59,30 +58,16 @@ struct ValidCompanyDetails {
 impl CompanyDetails {
     fn validate(&self) -> ApiResult<ValidCompanyDetails> {
         let mut errors = FieldErrors::default();
-        let owner_name = parse_optional(self.owner_name.as_deref(), |name| {
-            parse_line(name, MAX_NAME_LENGTH)
-        });
+        let owner_name = parse_optional(self.owner_name.as_deref(), |name| parse_line(name, MAX_NAME_LENGTH));
         let time_zone = parse_time_zone(&self.time_zone).map(|_| self.time_zone.trim().to_owned());
         let details = ValidCompanyDetails {
             owner_name: errors.check("ownerName", owner_name).flatten(),
             legal_name: errors
-                .check(
-                    "legalName",
-                    parse_line(&self.legal_name, MAX_LEGAL_NAME_LENGTH),
-                )
+                .check("legalName", parse_line(&self.legal_name, MAX_LEGAL_NAME_LENGTH))
                 .unwrap_or_default(),
-            mc_number: errors
-                .check(
-                    "mcNumber",
-                    parse_optional(self.mc_number.as_deref(), parse_mc_number),
-                )
-                .flatten(),
-            dot_number: errors
-                .check("dotNumber", parse_dot_number(&self.dot_number))
-                .unwrap_or_default(),
-            ein: errors
-                .check("ein", parse_ein(self.ein.expose_secret()))
-                .unwrap_or_default(),
+            mc_number: errors.check("mcNumber", parse_optional(self.mc_number.as_deref(), parse_mc_number)).flatten(),
+            dot_number: errors.check("dotNumber", parse_dot_number(&self.dot_number)).unwrap_or_default(),
+            ein: errors.check("ein", parse_ein(self.ein.expose_secret())).unwrap_or_default(),
             time_zone: errors.check("timeZone", time_zone).unwrap_or_default(),
         };
         errors.into_result().map(|()| details)
@@ -119,23 +104,8 @@ pub async fn create_carrier(
     )
     .execute(&mut *connection)
     .await?;
-    join_carrier(
-        connection,
-        user_id,
-        carrier_id,
-        Role::Owner,
-        details.owner_name.as_deref(),
-    )
-    .await?;
-    record_audit(
-        connection,
-        now,
-        Actor::User(user_id),
-        "carrier.created",
-        carrier_id,
-        json!({}),
-    )
-    .await?;
+    join_carrier(connection, user_id, carrier_id, Role::Owner, details.owner_name.as_deref()).await?;
+    record_audit(connection, now, Actor::User(user_id), "carrier.created", carrier_id, json!({})).await?;
     Ok(carrier_id)
 }
 
@@ -149,10 +119,7 @@ pub async fn correct_company_details(
 ) -> ApiResult<()> {
     let details = details.validate()?;
     if lock_carrier(connection, owner.carrier_id).await?.status != CarrierStatus::Pending {
-        return Err(ApiError::conflict(
-            "carrier_not_pending",
-            "company details can be changed only in status pending",
-        ));
+        return Err(ApiError::conflict("carrier_not_pending", "company details can be changed only in status pending"));
     }
     sqlx::query!(
         "WITH renamed_owner AS (UPDATE users SET name = coalesce($9, name) WHERE id = $8)
@@ -171,21 +138,8 @@ pub async fn correct_company_details(
     )
     .execute(&mut *connection)
     .await?;
-    record_audit(
-        connection,
-        now,
-        owner.to_actor(),
-        "carrier.corrected",
-        owner.carrier_id,
-        json!({}),
-    )
-    .await?;
-    publish_event(
-        connection,
-        Audience::Carrier(owner.carrier_id),
-        Topic::Account,
-    )
-    .await
+    record_audit(connection, now, owner.to_actor(), "carrier.corrected", owner.carrier_id, json!({})).await?;
+    publish_event(connection, Audience::Carrier(owner.carrier_id), Topic::Account).await
 }
 
 pub async fn set_contact_details(
@@ -194,29 +148,12 @@ pub async fn set_contact_details(
     details: &ContactDetails,
 ) -> ApiResult<()> {
     let mut errors = FieldErrors::default();
-    let address_line = parse_optional(details.address_line.as_deref(), |line| {
-        parse_line(line, MAX_ADDRESS_LENGTH)
-    });
+    let address_line = parse_optional(details.address_line.as_deref(), |line| parse_line(line, MAX_ADDRESS_LENGTH));
     let address_line = errors.check("addressLine", address_line).flatten();
-    let phone = errors
-        .check(
-            "phone",
-            parse_optional(details.phone.as_deref(), parse_phone),
-        )
-        .flatten();
+    let phone = errors.check("phone", parse_optional(details.phone.as_deref(), parse_phone)).flatten();
     errors.into_result()?;
-    sqlx::query!(
-        "UPDATE carriers SET address_line = $2, phone = $3 WHERE id = $1",
-        carrier_id,
-        address_line,
-        phone
-    )
-    .execute(&mut *connection)
-    .await?;
-    publish_event(
-        connection,
-        Audience::CarrierOwner(carrier_id),
-        Topic::Account,
-    )
-    .await
+    sqlx::query!("UPDATE carriers SET address_line = $2, phone = $3 WHERE id = $1", carrier_id, address_line, phone)
+        .execute(&mut *connection)
+        .await?;
+    publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Account).await
 }

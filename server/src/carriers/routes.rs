@@ -2,9 +2,7 @@ use actix_web::{HttpResponse, delete, post, put, web};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::closure;
-use super::onboarding::{
-    CompanyDetails, ContactDetails, correct_company_details, create_carrier, set_contact_details,
-};
+use super::onboarding::{CompanyDetails, ContactDetails, correct_company_details, create_carrier, set_contact_details};
 use crate::auth::{Owner, SignedIn};
 use crate::error::ApiResult;
 use crate::state::AppState;
@@ -27,14 +25,7 @@ async fn onboard_carrier(
     body: web::Json<CompanyDetails>,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    create_carrier(
-        &mut transaction,
-        state.clock.now(),
-        &state.cipher,
-        user.user_id,
-        &body,
-    )
-    .await?;
+    create_carrier(&mut transaction, state.clock.now(), &state.cipher, user.user_id, &body).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
@@ -48,14 +39,7 @@ async fn correct_carrier(
     body: web::Json<CompanyDetails>,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    correct_company_details(
-        &mut transaction,
-        state.clock.now(),
-        &state.cipher,
-        owner,
-        &body,
-    )
-    .await?;
+    correct_company_details(&mut transaction, state.clock.now(), &state.cipher, owner, &body).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
@@ -87,10 +71,7 @@ async fn request_closure(state: web::Data<AppState>, owner: Owner) -> ApiResult<
 /// Withdraws the request to close the account.
 #[utoipa::path(tag = "carrier", responses((status = 204, description = "Withdrawn")))]
 #[delete("/carrier/closure-request")]
-async fn cancel_closure_request(
-    state: web::Data<AppState>,
-    owner: Owner,
-) -> ApiResult<HttpResponse> {
+async fn cancel_closure_request(state: web::Data<AppState>, owner: Owner) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     closure::cancel_closure_request(&mut transaction, state.clock.now(), owner).await?;
     transaction.commit().await?;

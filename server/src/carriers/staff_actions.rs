@@ -26,15 +26,7 @@ pub async fn verify_carrier(
     carrier_id: Uuid,
 ) -> ApiResult<()> {
     change_status(connection, carrier_id, CarrierStatus::Verified).await?;
-    record_change(
-        connection,
-        now,
-        actor,
-        "carrier.verified",
-        carrier_id,
-        json!({}),
-    )
-    .await?;
+    record_change(connection, now, actor, "carrier.verified", carrier_id, json!({})).await?;
     notify_owner(connection, carrier_id, NotificationKind::Account, |language| match language {
         Language::En => MailText::new(
             "Your Milecairn account is verified",
@@ -56,18 +48,9 @@ pub async fn suspend_carrier(
     carrier_id: Uuid,
     reason: &str,
 ) -> ApiResult<()> {
-    let reason = parse_line(reason, MAX_REASON_LENGTH)
-        .map_err(|code| ApiError::invalid_field("reason", code))?;
+    let reason = parse_line(reason, MAX_REASON_LENGTH).map_err(|code| ApiError::invalid_field("reason", code))?;
     change_status(connection, carrier_id, CarrierStatus::Suspended).await?;
-    record_change(
-        connection,
-        now,
-        actor,
-        "carrier.suspended",
-        carrier_id,
-        json!({ "reason": reason }),
-    )
-    .await?;
+    record_change(connection, now, actor, "carrier.suspended", carrier_id, json!({ "reason": reason })).await?;
     notify_owner(connection, carrier_id, NotificationKind::Account, |language| match language {
         Language::En => MailText::new(
             "Your Milecairn account is on hold",
@@ -105,15 +88,7 @@ pub async fn set_terms(
     .execute(&mut *connection)
     .await?;
     let details = json!({ "from": previous_terms, "to": terms });
-    record_change(
-        connection,
-        now,
-        actor,
-        "carrier.terms_changed",
-        carrier_id,
-        details,
-    )
-    .await
+    record_change(connection, now, actor, "carrier.terms_changed", carrier_id, details).await
 }
 
 pub async fn set_time_zone(
@@ -123,26 +98,13 @@ pub async fn set_time_zone(
     carrier_id: Uuid,
     time_zone_name: &str,
 ) -> ApiResult<()> {
-    let time_zone = parse_time_zone(time_zone_name)
-        .map_err(|code| ApiError::invalid_field("timeZone", code))?;
+    let time_zone = parse_time_zone(time_zone_name).map_err(|code| ApiError::invalid_field("timeZone", code))?;
     let carrier = lock_carrier(connection, carrier_id).await?;
-    sqlx::query!(
-        "UPDATE carriers SET time_zone = $2 WHERE id = $1",
-        carrier_id,
-        time_zone.iana_name()
-    )
-    .execute(&mut *connection)
-    .await?;
+    sqlx::query!("UPDATE carriers SET time_zone = $2 WHERE id = $1", carrier_id, time_zone.iana_name())
+        .execute(&mut *connection)
+        .await?;
     let details = json!({ "from": carrier.get_time_zone_name(), "to": time_zone.iana_name() });
-    record_change(
-        connection,
-        now,
-        actor,
-        "carrier.time_zone_changed",
-        carrier_id,
-        details,
-    )
-    .await
+    record_change(connection, now, actor, "carrier.time_zone_changed", carrier_id, details).await
 }
 
 /// Decrypts the EIN, and records who saw it.
@@ -154,21 +116,10 @@ pub async fn reveal_ein(
     carrier_id: Uuid,
 ) -> ApiResult<SecretString> {
     get_carrier(connection, carrier_id).await?;
-    let ein_encrypted = sqlx::query_scalar!(
-        "SELECT ein_encrypted FROM carriers WHERE id = $1",
-        carrier_id
-    )
-    .fetch_one(&mut *connection)
-    .await?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "carrier.ein_revealed",
-        carrier_id,
-        json!({}),
-    )
-    .await?;
+    let ein_encrypted = sqlx::query_scalar!("SELECT ein_encrypted FROM carriers WHERE id = $1", carrier_id)
+        .fetch_one(&mut *connection)
+        .await?;
+    record_audit(connection, now, actor, "carrier.ein_revealed", carrier_id, json!({})).await?;
     Ok(cipher.decrypt_text(carrier_id, &ein_encrypted)?)
 }
 
@@ -184,23 +135,13 @@ pub async fn list_carriers_sharing_dot_number(
     )
     .fetch_all(connection)
     .await?;
-    Ok(rows
-        .into_iter()
-        .map(|row| (row.id, row.legal_name))
-        .collect())
+    Ok(rows.into_iter().map(|row| (row.id, row.legal_name)).collect())
 }
 
-async fn change_status(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-    status: CarrierStatus,
-) -> ApiResult<()> {
+async fn change_status(connection: &mut PgConnection, carrier_id: Uuid, status: CarrierStatus) -> ApiResult<()> {
     let carrier = lock_carrier(connection, carrier_id).await?;
     if carrier.closed_at.is_some() {
-        return Err(ApiError::conflict(
-            "carrier_closed",
-            format!("carrier {carrier_id} is closed"),
-        ));
+        return Err(ApiError::conflict("carrier_closed", format!("carrier {carrier_id} is closed")));
     }
     if carrier.status == status {
         return Err(ApiError::conflict(
@@ -208,20 +149,9 @@ async fn change_status(
             format!("carrier {carrier_id} is already {status:?}"),
         ));
     }
-    sqlx::query!(
-        "UPDATE carriers SET status = $2 WHERE id = $1",
-        carrier_id,
-        status
-    )
-    .execute(&mut *connection)
-    .await?;
+    sqlx::query!("UPDATE carriers SET status = $2 WHERE id = $1", carrier_id, status).execute(&mut *connection).await?;
     // Whether a payout is held follows from the status.
-    publish_event(
-        connection,
-        Audience::CarrierOwner(carrier_id),
-        Topic::Payouts,
-    )
-    .await
+    publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Payouts).await
 }
 
 async fn record_change(

@@ -36,12 +36,8 @@ impl Cli {
         init_logging("info");
         match self.command {
             Command::Serve(arguments) => serve::run_server(*arguments).await,
-            Command::Migrate(config) => {
-                database::run_migrations(&database::connect_pool(&config).await?).await
-            }
-            Command::CreateStaffUser(arguments) => {
-                staff::run_create_staff_user_command(arguments).await
-            }
+            Command::Migrate(config) => database::run_migrations(&database::connect_pool(&config).await?).await,
+            Command::CreateStaffUser(arguments) => staff::run_create_staff_user_command(arguments).await,
             Command::Import(arguments) => imports::run_import_command(arguments).await,
             Command::Reconcile(config) => crate::reconcile::run_reconcile_command(&config).await,
             Command::Openapi => {
@@ -54,8 +50,7 @@ impl Cli {
 
 /// Logs to standard error. `RUST_LOG` overrides `default_filter`.
 pub fn init_logging(default_filter: &str) {
-    let filter =
-        EnvFilter::try_from_default_env().unwrap_or_else(|_| EnvFilter::new(default_filter));
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| EnvFilter::new(default_filter));
     tracing_subscriber::fmt()
         .with_env_filter(filter)
         .with_ansi(std::io::IsTerminal::is_terminal(&std::io::stderr()))

@@ -42,8 +42,7 @@ pub async fn run_server(arguments: ServeArguments) -> anyhow::Result<()> {
     };
     let state = web::Data::new(AppState::new(pool, arguments.settings, dependencies)?);
     let address = (arguments.bind_address, arguments.port);
-    let listener =
-        TcpListener::bind(address).with_context(|| format!("cannot bind {address:?}"))?;
+    let listener = TcpListener::bind(address).with_context(|| format!("cannot bind {address:?}"))?;
     let server = http::create_server(state.clone(), listener)?;
     http::run_until_shutdown(state, server).await
 }

@@ -90,12 +90,10 @@ pub async fn list_debtor_aging(
     )
     .fetch_all(connection)
     .await?;
-    Ok(page
-        .build_page(rows, |row| (row.normalized_name.clone(), row.id))
-        .map(|row| DebtorAging {
-            debtor_id: row.id,
-            debtor_name: row.name,
-            invoice_count: row.invoice_count,
-            buckets: AgingBuckets::from_sums(&row.indexes, &row.amounts_cents),
-        }))
+    Ok(page.build_page(rows, |row| (row.normalized_name.clone(), row.id)).map(|row| DebtorAging {
+        debtor_id: row.id,
+        debtor_name: row.name,
+        invoice_count: row.invoice_count,
+        buckets: AgingBuckets::from_sums(&row.indexes, &row.amounts_cents),
+    }))
 }

@@ -26,10 +26,7 @@ pub enum Allocation<'a> {
     /// Pays all or part of an open invoice.
     Invoice { invoice_id: Uuid, amount_cents: i64 },
     /// Records that staff sent the money back to the debtor.
-    Refund {
-        reference: &'a str,
-        amount_cents: i64,
-    },
+    Refund { reference: &'a str, amount_cents: i64 },
     /// Pays the money to the carrier of a closed invoice.
     Credit { invoice_id: Uuid, amount_cents: i64 },
 }
@@ -62,31 +59,18 @@ pub async fn allocate_payment(
 ) -> ApiResult<()> {
     let payment = lock_payment(connection, payment_id).await?;
     let total_cents = check_amounts(&payment, expected_unapplied_cents, allocations)?;
-    let invoice_ids: Vec<Uuid> = allocations
-        .iter()
-        .filter_map(Allocation::get_invoice_id)
-        .collect();
+    let invoice_ids: Vec<Uuid> = allocations.iter().filter_map(Allocation::get_invoice_id).collect();
     lock_receivables(connection, &invoice_ids).await?;
 
     for allocation in allocations {
         match *allocation {
-            Allocation::Invoice {
-                invoice_id,
-                amount_cents,
-            } => {
-                apply_to_invoice(connection, now, actor, &payment, invoice_id, amount_cents)
-                    .await?;
+            Allocation::Invoice { invoice_id, amount_cents } => {
+                apply_to_invoice(connection, now, actor, &payment, invoice_id, amount_cents).await?;
             }
-            Allocation::Refund {
-                reference,
-                amount_cents,
-            } => {
+            Allocation::Refund { reference, amount_cents } => {
                 refund_debtor(connection, now, &payment, reference, amount_cents).await?;
             }
-            Allocation::Credit {
-                invoice_id,
-                amount_cents,
-            } => {
+            Allocation::Credit { invoice_id, amount_cents } => {
                 credit_carrier(connection, now, actor, &payment, invoice_id, amount_cents).await?;
             }
         }
@@ -100,51 +84,23 @@ pub async fn allocate_payment(
     .execute(&mut *connection)
     .await?;
     let details = json!({ "amountCents": total_cents, "invoiceIds": invoice_ids });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "debtor_payment.allocated",
-        payment_id,
-        details,
-    )
-    .await
+    record_audit(connection, now, actor, "debtor_payment.allocated", payment_id, details).await
 }
 
 /// Returns the sum of `allocations`.
-fn check_amounts(
-    payment: &Payment,
-    expected_unapplied_cents: i64,
-    allocations: &[Allocation],
-) -> ApiResult<i64> {
+fn check_amounts(payment: &Payment, expected_unapplied_cents: i64, allocations: &[Allocation]) -> ApiResult<i64> {
     let unapplied = format_cents(payment.unapplied_cents);
     if payment.unapplied_cents != expected_unapplied_cents {
         let message = format!("the payment has changed: {unapplied} is unapplied now");
         return Err(ApiError::conflict("payment_changed", message));
     }
-    if allocations.is_empty()
-        || allocations
-            .iter()
-            .any(|allocation| allocation.get_amount_cents() <= 0)
-    {
-        return Err(ApiError::unprocessable(
-            "allocation_empty",
-            "enter an amount above zero",
-        ));
+    if allocations.is_empty() || allocations.iter().any(|allocation| allocation.get_amount_cents() <= 0) {
+        return Err(ApiError::unprocessable("allocation_empty", "enter an amount above zero"));
     }
-    let total_cents = allocations
-        .iter()
-        .map(Allocation::get_amount_cents)
-        .fold(0, i64::saturating_add);
+    let total_cents = allocations.iter().map(Allocation::get_amount_cents).fold(0, i64::saturating_add);
     if total_cents > payment.unapplied_cents {
-        let message = format!(
-            "the total, {}, is more than the unapplied {unapplied}",
-            format_cents(total_cents)
-        );
-        return Err(ApiError::unprocessable(
-            "allocation_exceeds_payment",
-            message,
-        ));
+        let message = format!("the total, {}, is more than the unapplied {unapplied}", format_cents(total_cents));
+        return Err(ApiError::unprocessable("allocation_exceeds_payment", message));
     }
     Ok(total_cents)
 }

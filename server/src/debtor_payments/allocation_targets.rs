@@ -25,10 +25,7 @@ async fn get_payable_receivable(
 ) -> ApiResult<Receivable> {
     let receivable = get_receivable(connection, invoice_id).await?;
     if receivable.debtor_id != payment.debtor_id {
-        let message = format!(
-            "invoice {} is not billed to {}",
-            receivable.invoice_number, payment.debtor_name
-        );
+        let message = format!("invoice {} is not billed to {}", receivable.invoice_number, payment.debtor_name);
         return Err(ApiError::unprocessable("debtor_mismatch", message));
     }
     Ok(receivable)
@@ -46,40 +43,17 @@ pub(super) async fn apply_to_invoice(
     receivable.check_open()?;
     if amount_cents > receivable.outstanding_cents {
         let outstanding = format_cents(receivable.outstanding_cents);
-        let message = format!(
-            "invoice {} has only {outstanding} outstanding",
-            receivable.invoice_number
-        );
-        return Err(ApiError::unprocessable(
-            "allocation_exceeds_invoice",
-            message,
-        ));
+        let message = format!("invoice {} has only {outstanding} outstanding", receivable.invoice_number);
+        return Err(ApiError::unprocessable("allocation_exceeds_invoice", message));
     }
 
-    insert_allocation(
-        connection,
-        now,
-        payment.id,
-        Allocation::Invoice {
-            invoice_id,
-            amount_cents,
-        },
-    )
-    .await?;
+    insert_allocation(connection, now, payment.id, Allocation::Invoice { invoice_id, amount_cents }).await?;
     receivable.add_paid_cents(connection, amount_cents).await?;
     let entries = [
         Entry::debit(Account::UnappliedPayments, amount_cents),
         Entry::credit(Account::DebtorReceivable, amount_cents),
     ];
-    receivable
-        .post_entries(
-            connection,
-            now,
-            TransactionKind::PaymentApplication,
-            payment.id,
-            &entries,
-        )
-        .await?;
+    receivable.post_entries(connection, now, TransactionKind::PaymentApplication, payment.id, &entries).await?;
     if amount_cents == receivable.outstanding_cents {
         close_paid_receivable(connection, now, actor, invoice_id).await?;
     }
@@ -93,30 +67,10 @@ pub(super) async fn refund_debtor(
     reference: &str,
     amount_cents: i64,
 ) -> ApiResult<()> {
-    let reference = &parse_bank_reference(reference)
-        .map_err(|code| ApiError::invalid_field("reference", code))?;
-    insert_allocation(
-        connection,
-        now,
-        payment.id,
-        Allocation::Refund {
-            reference,
-            amount_cents,
-        },
-    )
-    .await?;
-    let entries = [
-        Entry::debit(Account::UnappliedPayments, amount_cents),
-        Entry::credit(Account::Cash, amount_cents),
-    ];
-    post_for_payment(
-        connection,
-        now,
-        TransactionKind::PaymentRefund,
-        payment.id,
-        &entries,
-    )
-    .await
+    let reference = &parse_bank_reference(reference).map_err(|code| ApiError::invalid_field("reference", code))?;
+    insert_allocation(connection, now, payment.id, Allocation::Refund { reference, amount_cents }).await?;
+    let entries = [Entry::debit(Account::UnappliedPayments, amount_cents), Entry::credit(Account::Cash, amount_cents)];
+    post_for_payment(connection, now, TransactionKind::PaymentRefund, payment.id, &entries).await
 }
 
 pub(super) async fn credit_carrier(
@@ -129,10 +83,7 @@ pub(super) async fn credit_carrier(
 ) -> ApiResult<()> {
     let receivable = get_payable_receivable(connection, payment, invoice_id).await?;
     if receivable.outstanding_cents > 0 {
-        let message = format!(
-            "invoice {} is still open; apply the money to it first",
-            receivable.invoice_number
-        );
+        let message = format!("invoice {} is still open; apply the money to it first", receivable.invoice_number);
         return Err(ApiError::conflict("invoice_open", message));
     }
     if amount_cents > MAX_CREDIT_CENTS {
@@ -140,39 +91,15 @@ pub(super) async fn credit_carrier(
         return Err(ApiError::unprocessable("credit_too_large", message));
     }
 
-    insert_allocation(
-        connection,
-        now,
-        payment.id,
-        Allocation::Credit {
-            invoice_id,
-            amount_cents,
-        },
-    )
-    .await?;
-    let deductions = payouts::create_credit(
-        connection,
-        now,
-        actor,
-        receivable.get_owner(),
-        payment.id,
-        amount_cents,
-    )
-    .await?;
+    insert_allocation(connection, now, payment.id, Allocation::Credit { invoice_id, amount_cents }).await?;
+    let deductions =
+        payouts::create_credit(connection, now, actor, receivable.get_owner(), payment.id, amount_cents).await?;
     let entries = [
         Entry::debit(Account::UnappliedPayments, amount_cents),
         Entry::credit(Account::CarrierCharges, deductions.charges_cents),
         Entry::credit(Account::PayoutsPayable, deductions.payout_cents),
     ];
-    receivable
-        .post_entries(
-            connection,
-            now,
-            TransactionKind::PaymentCredit,
-            payment.id,
-            &entries,
-        )
-        .await
+    receivable.post_entries(connection, now, TransactionKind::PaymentCredit, payment.id, &entries).await
 }
 
 async fn insert_allocation(

@@ -37,10 +37,7 @@ pub async fn close_invoice_short(
     receivable.check_open()?;
     if receivable.outstanding_cents != expected_shortfall_cents {
         let outstanding = format_cents(receivable.outstanding_cents);
-        let message = format!(
-            "invoice {} has changed: {outstanding} is outstanding now",
-            receivable.invoice_number
-        );
+        let message = format!("invoice {} has changed: {outstanding} is outstanding now", receivable.invoice_number);
         return Err(ApiError::conflict("receivable_changed", message));
     }
 
@@ -60,11 +57,7 @@ pub async fn close_invoice_short(
     .await?;
     let charge = NewCharge {
         owner: receivable.get_owner(),
-        reason: if receivable.paid_cents == 0 {
-            ChargeReason::UnpaidInvoice
-        } else {
-            ChargeReason::ShortPay
-        },
+        reason: if receivable.paid_cents == 0 { ChargeReason::UnpaidInvoice } else { ChargeReason::ShortPay },
         amount_cents: charged_cents,
     };
     payouts::insert_charge(connection, now, charge).await?;
@@ -74,30 +67,14 @@ pub async fn close_invoice_short(
         Entry::debit(Account::WriteOffs, written_off_cents),
         Entry::credit(Account::DebtorReceivable, receivable.outstanding_cents),
     ];
-    receivable
-        .post_entries(
-            connection,
-            now,
-            TransactionKind::Shortfall,
-            invoice_id,
-            &entries,
-        )
-        .await?;
+    receivable.post_entries(connection, now, TransactionKind::Shortfall, invoice_id, &entries).await?;
 
     let details = json!({
         "shortfallCents": receivable.outstanding_cents,
         "chargedCents": charged_cents,
         "writtenOffCents": written_off_cents,
     });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "invoice.shortfall_settled",
-        invoice_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, actor, "invoice.shortfall_settled", invoice_id, details).await?;
     close_paid_receivable(connection, now, actor, invoice_id).await
 }
 
@@ -109,26 +86,13 @@ pub(super) async fn close_paid_receivable(
     invoice_id: Uuid,
 ) -> ApiResult<()> {
     let receivable = get_receivable(connection, invoice_id).await?;
-    let Receivable {
-        fee_cents,
-        release_cents,
-        withheld_cents,
-        ..
-    } = receivable;
+    let Receivable { fee_cents, release_cents, withheld_cents, .. } = receivable;
     let entries = [
         Entry::debit(Account::ReserveHeld, fee_cents + release_cents),
         Entry::credit(Account::FeeIncome, fee_cents),
         Entry::credit(Account::PayoutsPayable, release_cents),
     ];
-    receivable
-        .post_entries(
-            connection,
-            now,
-            TransactionKind::InvoiceClosure,
-            invoice_id,
-            &entries,
-        )
-        .await?;
+    receivable.post_entries(connection, now, TransactionKind::InvoiceClosure, invoice_id, &entries).await?;
 
     let last_payment_date = sqlx::query_scalar!(
         r#"SELECT coalesce(max(received_on), $2) AS "received_on!"
@@ -140,23 +104,7 @@ pub(super) async fn close_paid_receivable(
     .fetch_one(&mut *connection)
     .await?;
     let paid_on = last_payment_date.to_jiff().max(receivable.invoice_date);
-    invoices::mark_paid_by_debtor(
-        connection,
-        now,
-        actor,
-        invoice_id,
-        paid_on,
-        receivable.shortfall_cents,
-    )
-    .await?;
-    payouts::create_release(
-        connection,
-        now,
-        actor,
-        receivable.get_owner(),
-        release_cents,
-        withheld_cents,
-    )
-    .await?;
+    invoices::mark_paid_by_debtor(connection, now, actor, invoice_id, paid_on, receivable.shortfall_cents).await?;
+    payouts::create_release(connection, now, actor, receivable.get_owner(), release_cents, withheld_cents).await?;
     payouts::publish_payout_change(connection, receivable.carrier_id).await
 }

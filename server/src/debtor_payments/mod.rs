@@ -15,9 +15,7 @@ pub use aging::{AgingBuckets, DebtorAging, get_aging_totals, list_debtor_aging};
 pub use allocation::{Allocation, AllocationKind, allocate_payment};
 pub use closure::{ShortfallDisposition, close_invoice_short};
 pub use payment::{NewPayment, PaymentMethod, reassign_debtor, record_payment};
-pub use queries::{
-    AllocationRecord, Payment, get_payment, get_unapplied_cents, list_allocations, list_payments,
-};
+pub use queries::{AllocationRecord, Payment, get_payment, get_unapplied_cents, list_allocations, list_payments};
 pub use receivable::{Receivable, get_receivable, list_open_receivables, search_receivables};
 pub use reversal::reverse_payment;
 

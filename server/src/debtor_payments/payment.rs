@@ -42,18 +42,12 @@ pub async fn record_payment(
 ) -> ApiResult<Uuid> {
     let reference = validate_payment(now, payment)?;
     lock_payment_recording(connection, payment.debtor_id).await?;
-    sqlx::query!(
-        "SELECT id FROM debtors WHERE id = $1 AND merged_into_id IS NULL FOR KEY SHARE",
-        payment.debtor_id
-    )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or_else(|| {
-        ApiError::not_found(
-            "debtor_not_found",
-            format!("debtor {} does not exist", payment.debtor_id),
-        )
-    })?;
+    sqlx::query!("SELECT id FROM debtors WHERE id = $1 AND merged_into_id IS NULL FOR KEY SHARE", payment.debtor_id)
+        .fetch_optional(&mut *connection)
+        .await?
+        .ok_or_else(|| {
+            ApiError::not_found("debtor_not_found", format!("debtor {} does not exist", payment.debtor_id))
+        })?;
 
     let payment_id = sqlx::query_scalar!(
         "INSERT INTO debtor_payments
@@ -83,24 +77,9 @@ pub async fn record_payment(
         Entry::debit(Account::Cash, payment.amount_cents),
         Entry::credit(Account::UnappliedPayments, payment.amount_cents),
     ];
-    post_for_payment(
-        connection,
-        now,
-        TransactionKind::PaymentReceipt,
-        payment_id,
-        &entries,
-    )
-    .await?;
+    post_for_payment(connection, now, TransactionKind::PaymentReceipt, payment_id, &entries).await?;
     let details = json!({ "amountCents": payment.amount_cents, "reference": reference });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "debtor_payment.recorded",
-        payment_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, actor, "debtor_payment.recorded", payment_id, details).await?;
     Ok(payment_id)
 }
 
@@ -121,47 +100,29 @@ fn validate_payment(now: Timestamp, payment: &NewPayment) -> ApiResult<String> {
 
 /// Serializes the duplicate checks of one debtor's new payments, and excludes its merge.
 async fn lock_payment_recording(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<()> {
-    sqlx::query!(
-        "SELECT FROM pg_advisory_xact_lock(hashtext('debtor payment ' || $1::uuid))",
-        debtor_id
-    )
-    .execute(connection)
-    .await?;
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtext('debtor payment ' || $1::uuid))", debtor_id)
+        .execute(connection)
+        .await?;
     Ok(())
 }
 
 /// Locks the debtor's payments and excludes new ones. Call it before locking any carrier.
-pub(crate) async fn lock_debtor_payments(
-    connection: &mut PgConnection,
-    debtor_id: Uuid,
-) -> ApiResult<()> {
+pub(crate) async fn lock_debtor_payments(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<()> {
     lock_payment_recording(connection, debtor_id).await?;
-    sqlx::query!(
-        "SELECT FROM debtor_payments WHERE debtor_id = $1 ORDER BY id FOR NO KEY UPDATE",
-        debtor_id
-    )
-    .execute(connection)
-    .await?;
+    sqlx::query!("SELECT FROM debtor_payments WHERE debtor_id = $1 ORDER BY id FOR NO KEY UPDATE", debtor_id)
+        .execute(connection)
+        .await?;
     Ok(())
 }
 
 /// Locks a payment that has not bounced, and returns it.
-pub(super) async fn lock_payment(
-    connection: &mut PgConnection,
-    payment_id: Uuid,
-) -> ApiResult<Payment> {
-    sqlx::query!(
-        "SELECT FROM debtor_payments WHERE id = $1 FOR NO KEY UPDATE",
-        payment_id
-    )
-    .execute(&mut *connection)
-    .await?;
+pub(super) async fn lock_payment(connection: &mut PgConnection, payment_id: Uuid) -> ApiResult<Payment> {
+    sqlx::query!("SELECT FROM debtor_payments WHERE id = $1 FOR NO KEY UPDATE", payment_id)
+        .execute(&mut *connection)
+        .await?;
     let payment = get_payment(connection, payment_id).await?;
     if payment.reversal_reason.is_some() {
-        return Err(ApiError::conflict(
-            "payment_reversed",
-            "the payment has been reversed",
-        ));
+        return Err(ApiError::conflict("payment_reversed", "the payment has been reversed"));
     }
     Ok(payment)
 }
@@ -174,23 +135,13 @@ pub(super) async fn post_for_payment(
     payment_id: Uuid,
     entries: &[Entry],
 ) -> ApiResult<()> {
-    let posting = Posting {
-        kind,
-        reference_id: payment_id,
-        carrier_id: None,
-        invoice_id: None,
-        entries,
-    };
+    let posting = Posting { kind, reference_id: payment_id, carrier_id: None, invoice_id: None, entries };
     ledger::post_transaction(connection, now, posting).await
 }
 
 /// Moves the payments and receivables of a debtor that is merged into another. The caller holds
 /// the locks of `lock_debtor_payments` and of the carriers.
-pub async fn reassign_debtor(
-    connection: &mut PgConnection,
-    source_id: Uuid,
-    target_id: Uuid,
-) -> ApiResult<()> {
+pub async fn reassign_debtor(connection: &mut PgConnection, source_id: Uuid, target_id: Uuid) -> ApiResult<()> {
     sqlx::query!(
         "WITH moved AS (UPDATE debtor_payments SET debtor_id = $2 WHERE debtor_id = $1)
          UPDATE receivables SET debtor_id = $2 WHERE debtor_id = $1",

@@ -35,10 +35,7 @@ pub struct AllocationRecord {
 }
 
 /// Newest first.
-async fn load_payments(
-    connection: &mut PgConnection,
-    payment_ids: &[Uuid],
-) -> ApiResult<Vec<Payment>> {
+async fn load_payments(connection: &mut PgConnection, payment_ids: &[Uuid]) -> ApiResult<Vec<Payment>> {
     Ok(sqlx::query_as!(
         Payment,
         "SELECT payment.id, payment.debtor_id, debtor.name AS debtor_name, payment.method, payment.reference,
@@ -57,12 +54,7 @@ pub async fn get_payment(connection: &mut PgConnection, payment_id: Uuid) -> Api
     load_payments(connection, &[payment_id])
         .await?
         .pop()
-        .ok_or_else(|| {
-            ApiError::not_found(
-                "payment_not_found",
-                format!("payment {payment_id} does not exist"),
-            )
-        })
+        .ok_or_else(|| ApiError::not_found("payment_not_found", format!("payment {payment_id} does not exist")))
 }
 
 pub async fn list_payments(
@@ -70,9 +62,7 @@ pub async fn list_payments(
     is_unapplied_only: bool,
     page: &PageQuery,
 ) -> ApiResult<Page<Payment>> {
-    let (created_at, id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::MAX, Uuid::max()));
+    let (created_at, id) = page.decode_cursor()?.unwrap_or((Timestamp::MAX, Uuid::max()));
     // Two branches, so that a generic plan still has the partial index for the first.
     let payment_ids = sqlx::query_scalar!(
         r#"SELECT id AS "id!" FROM (
@@ -101,10 +91,7 @@ pub async fn get_unapplied_cents(connection: &mut PgConnection) -> ApiResult<i64
     .await?)
 }
 
-pub async fn list_allocations(
-    connection: &mut PgConnection,
-    payment_id: Uuid,
-) -> ApiResult<Vec<AllocationRecord>> {
+pub async fn list_allocations(connection: &mut PgConnection, payment_id: Uuid) -> ApiResult<Vec<AllocationRecord>> {
     Ok(sqlx::query_as!(
         AllocationRecord,
         "SELECT kind, invoice_id, refund_reference, amount_cents, created_at,

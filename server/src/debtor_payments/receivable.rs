@@ -34,10 +34,7 @@ pub struct Receivable {
 
 impl Receivable {
     pub(super) fn get_owner(&self) -> InvoiceOwner {
-        InvoiceOwner {
-            carrier_id: self.carrier_id,
-            invoice_id: self.invoice_id,
-        }
+        InvoiceOwner { carrier_id: self.carrier_id, invoice_id: self.invoice_id }
     }
 
     /// The part of the outstanding amount that the release covers if the invoice is closed now.
@@ -59,11 +56,7 @@ impl Receivable {
     }
 
     /// Updates the row, not `self`. `amount_cents` is negative for a bounced payment.
-    pub(super) async fn add_paid_cents(
-        &self,
-        connection: &mut PgConnection,
-        amount_cents: i64,
-    ) -> ApiResult<()> {
+    pub(super) async fn add_paid_cents(&self, connection: &mut PgConnection, amount_cents: i64) -> ApiResult<()> {
         sqlx::query!(
             "UPDATE receivables SET paid_cents = paid_cents + $2 WHERE invoice_id = $1",
             self.invoice_id,
@@ -117,32 +110,17 @@ pub(crate) async fn load_receivables(
     .await?)
 }
 
-pub async fn get_receivable(
-    connection: &mut PgConnection,
-    invoice_id: Uuid,
-) -> ApiResult<Receivable> {
-    load_receivables(connection, &[invoice_id])
-        .await?
-        .pop()
-        .ok_or_else(|| {
-            ApiError::not_found(
-                "receivable_not_found",
-                format!("invoice {invoice_id} has not been approved"),
-            )
-        })
+pub async fn get_receivable(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<Receivable> {
+    load_receivables(connection, &[invoice_id]).await?.pop().ok_or_else(|| {
+        ApiError::not_found("receivable_not_found", format!("invoice {invoice_id} has not been approved"))
+    })
 }
 
 /// Locks the carriers of these invoices, in id order.
-pub(super) async fn lock_receivables(
-    connection: &mut PgConnection,
-    invoice_ids: &[Uuid],
-) -> ApiResult<()> {
-    let carrier_ids = sqlx::query_scalar!(
-        "SELECT carrier_id FROM receivables WHERE invoice_id = ANY($1)",
-        invoice_ids
-    )
-    .fetch_all(&mut *connection)
-    .await?;
+pub(super) async fn lock_receivables(connection: &mut PgConnection, invoice_ids: &[Uuid]) -> ApiResult<()> {
+    let carrier_ids = sqlx::query_scalar!("SELECT carrier_id FROM receivables WHERE invoice_id = ANY($1)", invoice_ids)
+        .fetch_all(&mut *connection)
+        .await?;
     lock_carriers(connection, &carrier_ids).await
 }
 
@@ -165,9 +143,7 @@ pub async fn list_open_receivables(
     .fetch_all(&mut *connection)
     .await?;
     let receivables = load_receivables(connection, &invoice_ids).await?;
-    Ok(page.build_page(receivables, |receivable| {
-        (receivable.invoice_date, receivable.invoice_id)
-    }))
+    Ok(page.build_page(receivables, |receivable| (receivable.invoice_date, receivable.invoice_id)))
 }
 
 /// Finds the debtor's open and closed invoices whose number or load reference equals `query`, as a

@@ -26,8 +26,7 @@ pub async fn reverse_payment(
     payment_id: Uuid,
     reason: &str,
 ) -> ApiResult<()> {
-    let reason = parse_line(reason, MAX_REASON_LENGTH)
-        .map_err(|code| ApiError::invalid_field("reason", code))?;
+    let reason = parse_line(reason, MAX_REASON_LENGTH).map_err(|code| ApiError::invalid_field("reason", code))?;
     let payment = lock_payment(connection, payment_id).await?;
     let allocations = sqlx::query!(
         r#"SELECT kind, invoice_id, sum(amount_cents)::bigint AS "amount_cents!"
@@ -36,10 +35,7 @@ pub async fn reverse_payment(
     )
     .fetch_all(&mut *connection)
     .await?;
-    let invoice_ids: Vec<Uuid> = allocations
-        .iter()
-        .filter_map(|allocation| allocation.invoice_id)
-        .collect();
+    let invoice_ids: Vec<Uuid> = allocations.iter().filter_map(|allocation| allocation.invoice_id).collect();
     lock_receivables(connection, &invoice_ids).await?;
 
     let mut refunded_cents = 0;
@@ -50,44 +46,19 @@ pub async fn reverse_payment(
         };
         let receivable = get_receivable(connection, invoice_id).await?;
         if allocation.kind == AllocationKind::Credit {
-            reverse_credit(
-                connection,
-                now,
-                payment_id,
-                &receivable,
-                allocation.amount_cents,
-            )
-            .await?;
+            reverse_credit(connection, now, payment_id, &receivable, allocation.amount_cents).await?;
         } else {
-            reverse_application(
-                connection,
-                now,
-                actor,
-                payment_id,
-                &receivable,
-                allocation.amount_cents,
-            )
-            .await?;
+            reverse_application(connection, now, actor, payment_id, &receivable, allocation.amount_cents).await?;
         }
         payouts::publish_payout_change(connection, receivable.carrier_id).await?;
     }
 
     let entries = [
-        Entry::debit(
-            Account::UnappliedPayments,
-            payment.amount_cents - refunded_cents,
-        ),
+        Entry::debit(Account::UnappliedPayments, payment.amount_cents - refunded_cents),
         Entry::debit(Account::WriteOffs, refunded_cents),
         Entry::credit(Account::Cash, payment.amount_cents),
     ];
-    post_for_payment(
-        connection,
-        now,
-        TransactionKind::PaymentReversal,
-        payment_id,
-        &entries,
-    )
-    .await?;
+    post_for_payment(connection, now, TransactionKind::PaymentReversal, payment_id, &entries).await?;
     sqlx::query!(
         "UPDATE debtor_payments SET unapplied_cents = 0, reversed_at = $2, reversal_reason = $3 WHERE id = $1",
         payment_id,
@@ -97,15 +68,7 @@ pub async fn reverse_payment(
     .execute(&mut *connection)
     .await?;
     let details = json!({ "amountCents": payment.amount_cents, "reason": reason });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "debtor_payment.reversed",
-        payment_id,
-        details,
-    )
-    .await
+    record_audit(connection, now, actor, "debtor_payment.reversed", payment_id, details).await
 }
 
 async fn reverse_credit(
@@ -116,18 +79,8 @@ async fn reverse_credit(
     amount_cents: i64,
 ) -> ApiResult<()> {
     let mut entries = vec![Entry::credit(Account::UnappliedPayments, amount_cents)];
-    entries.extend(
-        payouts::recall_releases(connection, now, receivable.get_owner(), Some(payment_id)).await?,
-    );
-    receivable
-        .post_entries(
-            connection,
-            now,
-            TransactionKind::PaymentReversal,
-            payment_id,
-            &entries,
-        )
-        .await
+    entries.extend(payouts::recall_releases(connection, now, receivable.get_owner(), Some(payment_id)).await?);
+    receivable.post_entries(connection, now, TransactionKind::PaymentReversal, payment_id, &entries).await
 }
 
 async fn reverse_application(
@@ -146,21 +99,9 @@ async fn reverse_application(
     let was_closed = receivable.outstanding_cents == 0;
     if was_closed {
         entries.push(Entry::debit(Account::FeeIncome, receivable.fee_cents));
-        entries.push(Entry::credit(
-            Account::ReserveHeld,
-            receivable.fee_cents + receivable.release_cents,
-        ));
-        entries
-            .extend(payouts::recall_releases(connection, now, receivable.get_owner(), None).await?);
+        entries.push(Entry::credit(Account::ReserveHeld, receivable.fee_cents + receivable.release_cents));
+        entries.extend(payouts::recall_releases(connection, now, receivable.get_owner(), None).await?);
         invoices::reverse_debtor_payment(connection, now, actor, receivable.invoice_id).await?;
     }
-    receivable
-        .post_entries(
-            connection,
-            now,
-            TransactionKind::PaymentReversal,
-            payment_id,
-            &entries,
-        )
-        .await
+    receivable.post_entries(connection, now, TransactionKind::PaymentReversal, payment_id, &entries).await
 }

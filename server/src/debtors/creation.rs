@@ -40,9 +40,7 @@ pub async fn create_private_debtor(
 
     lock_carrier(connection, owner.carrier_id).await?;
     if let Some(existing) = find_duplicate(connection, &record).await? {
-        if existing.private_carrier_id.is_some()
-            && existing.normalized_name == record.normalized_name
-        {
+        if existing.private_carrier_id.is_some() && existing.normalized_name == record.normalized_name {
             return Ok(existing.into());
         }
         let message = format!("debtor {} has the same MC or USDOT number", existing.id);
@@ -51,12 +49,7 @@ pub async fn create_private_debtor(
     }
 
     insert_debtor(connection, now, owner.to_actor(), &record).await?;
-    publish_event(
-        connection,
-        Audience::CarrierOwner(owner.carrier_id),
-        Topic::Debtors,
-    )
-    .await?;
+    publish_event(connection, Audience::CarrierOwner(owner.carrier_id), Topic::Debtors).await?;
     Ok(record.into())
 }
 
@@ -81,22 +74,11 @@ async fn insert_debtor(
     record: &DebtorRecord,
 ) -> ApiResult<()> {
     save_debtor(connection, record).await?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "debtor.created",
-        record.id,
-        json!({ "name": record.name }),
-    )
-    .await
+    record_audit(connection, now, actor, "debtor.created", record.id, json!({ "name": record.name })).await
 }
 
 /// Finds a visible debtor with one of the numbers or, given no number, the carrier's own of that name.
-async fn find_duplicate(
-    connection: &mut PgConnection,
-    record: &DebtorRecord,
-) -> ApiResult<Option<DebtorRecord>> {
+async fn find_duplicate(connection: &mut PgConnection, record: &DebtorRecord) -> ApiResult<Option<DebtorRecord>> {
     let duplicate = sqlx::query_as!(
         DebtorRecord,
         "SELECT * FROM debtors

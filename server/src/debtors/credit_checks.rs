@@ -55,20 +55,9 @@ pub async fn run_credit_check(
     owner: Owner,
     debtor_id: Uuid,
 ) -> ApiResult<CreditCheck> {
-    let debtor = get_visible_record(
-        &mut *state.pool.acquire().await?,
-        owner.carrier_id,
-        debtor_id,
-    )
-    .await?;
-    let is_cached = debtor
-        .checked_at
-        .is_some_and(|checked_at| now < checked_at.to_jiff() + CACHE_LIFETIME);
-    let report = if is_cached {
-        None
-    } else {
-        Some(fetch_report(&*state.credit_source, now, debtor.id).await?)
-    };
+    let debtor = get_visible_record(&mut *state.pool.acquire().await?, owner.carrier_id, debtor_id).await?;
+    let is_cached = debtor.checked_at.is_some_and(|checked_at| now < checked_at.to_jiff() + CACHE_LIFETIME);
+    let report = if is_cached { None } else { Some(fetch_report(&*state.credit_source, now, debtor.id).await?) };
 
     let mut transaction = state.pool.begin().await?;
     let debtor = match report {
@@ -79,12 +68,7 @@ pub async fn run_credit_check(
     if check.grade == CreditGrade::Unknown {
         request_review_once(&mut transaction, now, owner, &check).await?;
     }
-    publish_event(
-        &mut transaction,
-        Audience::CarrierOwner(owner.carrier_id),
-        Topic::Debtors,
-    )
-    .await?;
+    publish_event(&mut transaction, Audience::CarrierOwner(owner.carrier_id), Topic::Debtors).await?;
     transaction.commit().await?;
     Ok(check)
 }
@@ -95,9 +79,7 @@ pub(super) async fn list_credit_checks(
     carrier_id: Uuid,
     page: &PageQuery,
 ) -> ApiResult<Page<CreditCheck>> {
-    let (before_time, before_id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::MAX, Uuid::max()));
+    let (before_time, before_id) = page.decode_cursor()?.unwrap_or((Timestamp::MAX, Uuid::max()));
     let checks = sqlx::query_as!(
         CreditCheck,
         "SELECT c.id, c.carrier_id, c.debtor_id, d.name AS debtor_name, d.mc_number, d.dot_number, d.city, d.state,
@@ -116,20 +98,13 @@ pub(super) async fn list_credit_checks(
     Ok(page.build_page(checks, |check| (check.created_at, check.id)))
 }
 
-async fn fetch_report(
-    source: &dyn CreditSource,
-    now: Timestamp,
-    debtor_id: Uuid,
-) -> ApiResult<CreditReport> {
+async fn fetch_report(source: &dyn CreditSource, now: Timestamp, debtor_id: Uuid) -> ApiResult<CreditReport> {
     tokio::time::timeout(SOURCE_TIMEOUT, source.fetch_report(now, debtor_id))
         .await
         .unwrap_or_else(|timeout| Err(timeout.into()))
         .map_err(|cause| {
-            ApiError::service_unavailable(
-                "credit_source_unavailable",
-                "the credit source failed or timed out",
-            )
-            .with_cause(cause)
+            ApiError::service_unavailable("credit_source_unavailable", "the credit source failed or timed out")
+                .with_cause(cause)
         })
 }
 
@@ -141,9 +116,7 @@ async fn cache_report(
     report: &CreditReport,
 ) -> ApiResult<DebtorRecord> {
     let mut debtor = lock_debtor(connection, previous.id).await?;
-    if (debtor.file_grade, debtor.file_days_to_pay)
-        == (previous.file_grade, previous.file_days_to_pay)
-    {
+    if (debtor.file_grade, debtor.file_days_to_pay) == (previous.file_grade, previous.file_days_to_pay) {
         debtor.apply_report(report);
         debtor.checked_at = Some(now.to_sqlx());
         save_debtor(connection, &debtor).await?;
@@ -169,18 +142,8 @@ async fn request_review_once(
     if insertion.rows_affected() == 0 {
         return Ok(());
     }
-    let requester = Requester {
-        carrier_id: owner.carrier_id,
-        user_id: owner.user_id,
-    };
-    request_debtor_review(
-        connection,
-        now,
-        requester,
-        check.debtor_id,
-        &check.debtor_name,
-    )
-    .await
+    let requester = Requester { carrier_id: owner.carrier_id, user_id: owner.user_id };
+    request_debtor_review(connection, now, requester, check.debtor_id, &check.debtor_name).await
 }
 
 async fn insert_check(
@@ -202,11 +165,7 @@ async fn insert_check(
         grade: debtor.credit_grade,
         avg_days_to_pay: debtor.avg_days_to_pay,
         grade_basis: debtor.grade_basis,
-        paid_invoice_count: if uses_history {
-            debtor.paid_invoice_count
-        } else {
-            0
-        },
+        paid_invoice_count: if uses_history { debtor.paid_invoice_count } else { 0 },
         approved: debtor.approved,
         checked_at: debtor.checked_at.map_or(now, Into::into),
         created_at: now,

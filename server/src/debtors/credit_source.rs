@@ -28,10 +28,7 @@ impl DatabaseCreditSource {
 #[async_trait]
 impl CreditSource for DatabaseCreditSource {
     async fn fetch_report(&self, now: Timestamp, debtor_id: Uuid) -> anyhow::Result<CreditReport> {
-        let year_start = TimeZone::UTC
-            .to_datetime(now)
-            .date()
-            .checked_sub(1.year())?;
+        let year_start = TimeZone::UTC.to_datetime(now).date().checked_sub(1.year())?;
         // An invoice that was closed with nothing paid is no payment.
         let report = sqlx::query_as!(
             CreditReport,

@@ -22,10 +22,7 @@ struct ImportProgress {
     kept_email_count: usize,
 }
 
-pub async fn import_debtors(
-    connection: &mut PgConnection,
-    run: &mut ImportRun<'_>,
-) -> ApiResult<()> {
+pub async fn import_debtors(connection: &mut PgConnection, run: &mut ImportRun<'_>) -> ApiResult<()> {
     let table = run.read_table(&COLUMNS).await?;
     let mut table_rows: Vec<_> = table.rows().collect();
     // Of several rows for one debtor the last counts, so the file is read backwards.
@@ -35,11 +32,7 @@ pub async fn import_debtors(
     for batch in table_rows.chunks(BATCH_SIZE) {
         let rows = batch
             .iter()
-            .filter_map(|&row| {
-                CreditFileRow::parse(row)
-                    .map_err(|error| run.skip_row(row.number(), error))
-                    .ok()
-            })
+            .filter_map(|&row| CreditFileRow::parse(row).map_err(|error| run.skip_row(row.number(), error)).ok())
             .collect();
         import_batch(connection, run, &mut progress, rows).await?;
     }
@@ -75,9 +68,7 @@ async fn import_batch(
         };
         let create_debtor = || DebtorRecord::new(Uuid::now_v7(), run.now, row.identity.clone());
         let mut debtor = stored.clone().unwrap_or_else(create_debtor);
-        progress
-            .row_numbers_by_debtor_id
-            .insert(debtor.id, row.number);
+        progress.row_numbers_by_debtor_id.insert(debtor.id, row.number);
         apply_row(&mut debtor, row, progress);
 
         match stored {
@@ -94,17 +85,10 @@ async fn import_batch(
     save_debtors(connection, &changed_debtors).await
 }
 
-async fn lock_matching_debtors(
-    connection: &mut PgConnection,
-    rows: &[CreditFileRow],
-) -> ApiResult<Vec<DebtorRecord>> {
+async fn lock_matching_debtors(connection: &mut PgConnection, rows: &[CreditFileRow]) -> ApiResult<Vec<DebtorRecord>> {
     let identities = || rows.iter().map(|row| &row.identity);
-    let mc_numbers: Vec<_> = identities()
-        .filter_map(|identity| identity.mc_number.clone())
-        .collect();
-    let dot_numbers: Vec<_> = identities()
-        .filter_map(|identity| identity.dot_number.clone())
-        .collect();
+    let mc_numbers: Vec<_> = identities().filter_map(|identity| identity.mc_number.clone()).collect();
+    let dot_numbers: Vec<_> = identities().filter_map(|identity| identity.dot_number.clone()).collect();
     let names: Vec<_> = identities()
         .filter(|identity| identity.mc_number.is_none() && identity.dot_number.is_none())
         .map(|identity| normalize_name(&identity.name))
@@ -141,30 +125,18 @@ fn find_stored_debtor<'a>(
     progress: &ImportProgress,
     row: &CreditFileRow,
 ) -> Result<Option<&'a DebtorRecord>, String> {
-    let matches: Vec<_> = row
-        .list_keys()
-        .iter()
-        .filter_map(|key| debtors_by_key.get(key))
-        .collect();
+    let matches: Vec<_> = row.list_keys().iter().filter_map(|key| debtors_by_key.get(key)).collect();
     let Some(&debtor) = matches.first() else {
         return Ok(None);
     };
     if let Some(other) = matches.iter().find(|other| other.id != debtor.id) {
-        return Err(format!(
-            "The MC number belongs to {} and the USDOT number to {}",
-            debtor.name, other.name
-        ));
+        return Err(format!("The MC number belongs to {} and the USDOT number to {}", debtor.name, other.name));
     }
     if debtor.has_conflicting_number(&row.identity.mc_number, &row.identity.dot_number) {
-        return Err(format!(
-            "{} has one of these numbers, but its other number differs",
-            debtor.name
-        ));
+        return Err(format!("{} has one of these numbers, but its other number differs", debtor.name));
     }
     match progress.row_numbers_by_debtor_id.get(&debtor.id) {
-        Some(row_number) => Err(format!(
-            "Row {row_number} is the same debtor, and the later row counts"
-        )),
+        Some(row_number) => Err(format!("Row {row_number} is the same debtor, and the later row counts")),
         None => Ok(Some(debtor)),
     }
 }
@@ -178,10 +150,7 @@ fn apply_row(debtor: &mut DebtorRecord, row: CreditFileRow, progress: &mut Impor
         state: row.identity.state.or(debtor.state.take()),
     };
     debtor.set_identity(identity);
-    debtor.set_file_rating(
-        row.grade.unwrap_or(debtor.file_grade),
-        row.days_to_pay.or(debtor.file_days_to_pay),
-    );
+    debtor.set_file_rating(row.grade.unwrap_or(debtor.file_grade), row.days_to_pay.or(debtor.file_days_to_pay));
     debtor.approved = row.is_approved.unwrap_or(debtor.approved);
 
     if row.billing_email.is_some() && row.billing_email != debtor.billing_email {

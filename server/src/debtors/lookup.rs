@@ -9,14 +9,8 @@ use crate::error::ApiResult;
 
 /// Returns the debtor or, if it was merged, its successor, whose id the caller should store.
 /// The debtor cannot be merged until the transaction ends.
-pub async fn get_visible_debtor(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-    debtor_id: Uuid,
-) -> ApiResult<Debtor> {
-    Ok(get_visible_record(connection, carrier_id, debtor_id)
-        .await?
-        .into())
+pub async fn get_visible_debtor(connection: &mut PgConnection, carrier_id: Uuid, debtor_id: Uuid) -> ApiResult<Debtor> {
+    Ok(get_visible_record(connection, carrier_id, debtor_id).await?.into())
 }
 
 pub(super) async fn get_visible_record(
@@ -68,8 +62,6 @@ pub async fn find_matching_debtor(
     let is_only_candidate = candidates.len() == 1;
     let best_candidate = candidates.into_iter().next();
     Ok(best_candidate
-        .filter(|record| {
-            is_only_candidate || (mc_number.is_some() && record.mc_number.as_deref() == mc_number)
-        })
+        .filter(|record| is_only_candidate || (mc_number.is_some() && record.mc_number.as_deref() == mc_number))
         .map(Debtor::from))
 }

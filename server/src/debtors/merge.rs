@@ -21,35 +21,22 @@ pub async fn merge_debtors(
     target_id: Uuid,
 ) -> ApiResult<()> {
     if source_id == target_id {
-        return Err(ApiError::unprocessable(
-            "merge_into_self",
-            "a debtor cannot be merged into itself",
-        ));
+        return Err(ApiError::unprocessable("merge_into_self", "a debtor cannot be merged into itself"));
     }
     debtor_payments::lock_debtor_payments(connection, source_id).await?;
     let carrier_ids = lock_carriers(connection, source_id).await?;
     // FOR UPDATE waits for the transactions that are adding a reference to either debtor.
-    sqlx::query!(
-        "SELECT id FROM debtors WHERE id IN ($1, $2) ORDER BY id FOR UPDATE",
-        source_id,
-        target_id
-    )
-    .fetch_all(&mut *connection)
-    .await?;
+    sqlx::query!("SELECT id FROM debtors WHERE id IN ($1, $2) ORDER BY id FOR UPDATE", source_id, target_id)
+        .fetch_all(&mut *connection)
+        .await?;
     let mut source = lock_debtor(connection, source_id).await?;
     let mut target = lock_debtor(connection, target_id).await?;
-    if target.private_carrier_id.is_some() && target.private_carrier_id != source.private_carrier_id
-    {
-        return Err(ApiError::conflict(
-            "debtor_not_reviewed",
-            "review the target debtor before merging into it",
-        ));
+    if target.private_carrier_id.is_some() && target.private_carrier_id != source.private_carrier_id {
+        return Err(ApiError::conflict("debtor_not_reviewed", "review the target debtor before merging into it"));
     }
 
     // Loads and credit files name a shared debtor by its numbers, so the target must be able to inherit them.
-    if source.private_carrier_id.is_none()
-        && target.has_conflicting_number(&source.mc_number, &source.dot_number)
-    {
+    if source.private_carrier_id.is_none() && target.has_conflicting_number(&source.mc_number, &source.dot_number) {
         return Err(ApiError::conflict(
             "debtor_numbers_differ",
             "the debtors have different MC or USDOT numbers; correct one first",
@@ -83,28 +70,19 @@ pub async fn merge_debtors(
 /// Every change to an invoice or its money locks its carrier first; so does the merge, to avoid a deadlock.
 async fn lock_carriers(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<Vec<Uuid>> {
     let carrier_ids = list_carrier_ids(connection, debtor_id).await?;
-    sqlx::query!(
-        "SELECT id FROM carriers WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE",
-        &carrier_ids
-    )
-    .fetch_all(connection)
-    .await?;
+    sqlx::query!("SELECT id FROM carriers WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE", &carrier_ids)
+        .fetch_all(connection)
+        .await?;
     Ok(carrier_ids)
 }
 
 async fn list_carrier_ids(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<Vec<Uuid>> {
-    let query = sqlx::query_scalar!(
-        "SELECT DISTINCT carrier_id FROM invoices WHERE debtor_id = $1 ORDER BY 1",
-        debtor_id
-    );
+    let query =
+        sqlx::query_scalar!("SELECT DISTINCT carrier_id FROM invoices WHERE debtor_id = $1 ORDER BY 1", debtor_id);
     Ok(query.fetch_all(connection).await?)
 }
 
-async fn move_references(
-    connection: &mut PgConnection,
-    source_id: Uuid,
-    target_id: Uuid,
-) -> ApiResult<()> {
+async fn move_references(connection: &mut PgConnection, source_id: Uuid, target_id: Uuid) -> ApiResult<()> {
     invoices::reassign_debtor(connection, source_id, target_id).await?;
     debtor_payments::reassign_debtor(connection, source_id, target_id).await?;
     sqlx::query!(

@@ -28,6 +28,6 @@ pub use record::{Debtor, DebtorRecord, get_debtor_record};
 pub use routes::configure_routes;
 pub use search::{list_debtors_awaiting_review, search_debtor_records};
 pub use staff_actions::{
-    BillingAddress, review_debtor, set_billing_address, set_debtor_approval, set_debtor_grade,
-    update_debtor_identity, verify_billing_address,
+    BillingAddress, review_debtor, set_billing_address, set_debtor_approval, set_debtor_grade, update_debtor_identity,
+    verify_billing_address,
 };

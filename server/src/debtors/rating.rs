@@ -32,9 +32,7 @@ impl CreditGrade {
     }
 
     pub fn parse(text: &str) -> Option<Self> {
-        Self::ALL
-            .into_iter()
-            .find(|grade| grade.as_str().eq_ignore_ascii_case(text.trim()))
+        Self::ALL.into_iter().find(|grade| grade.as_str().eq_ignore_ascii_case(text.trim()))
     }
 
     fn from_days_to_pay(days_to_pay: i32) -> Self {
@@ -86,9 +84,7 @@ pub fn is_payment_history_sufficient(paid_invoice_count: i32) -> bool {
 
 /// With a sufficient payment history, days to pay come from it and the grade is the worse of the two.
 pub fn calculate_rating(report: &CreditReport) -> Rating {
-    let paid_days_to_pay = report
-        .paid_days_to_pay
-        .filter(|_| is_payment_history_sufficient(report.paid_invoice_count));
+    let paid_days_to_pay = report.paid_days_to_pay.filter(|_| is_payment_history_sufficient(report.paid_invoice_count));
     let (grade, basis) = match paid_days_to_pay.map(CreditGrade::from_days_to_pay) {
         Some(history_grade) if !report.file_grade.is_worse_than(history_grade) => {
             (history_grade, GradeBasis::PaymentHistory)
@@ -96,9 +92,5 @@ pub fn calculate_rating(report: &CreditReport) -> Rating {
         _ if report.file_grade == CreditGrade::Unknown => (CreditGrade::Unknown, GradeBasis::None),
         _ => (report.file_grade, GradeBasis::CreditFile),
     };
-    Rating {
-        grade,
-        avg_days_to_pay: paid_days_to_pay.or(report.file_days_to_pay),
-        basis,
-    }
+    Rating { grade, avg_days_to_pay: paid_days_to_pay.or(report.file_days_to_pay), basis }
 }

@@ -106,11 +106,7 @@ impl DebtorRecord {
     }
 
     /// Whether one of these numbers differs from the debtor's own. An absent number differs from none.
-    pub(super) fn has_conflicting_number(
-        &self,
-        mc_number: &Option<String>,
-        dot_number: &Option<String>,
-    ) -> bool {
+    pub(super) fn has_conflicting_number(&self, mc_number: &Option<String>, dot_number: &Option<String>) -> bool {
         [(&self.mc_number, mc_number), (&self.dot_number, dot_number)]
             .into_iter()
             .any(|(own, other)| own.is_some() && other.is_some() && own != other)
@@ -160,47 +156,29 @@ impl From<DebtorRecord> for Debtor {
     }
 }
 
-pub async fn get_debtor_record(
-    connection: &mut PgConnection,
-    debtor_id: Uuid,
-) -> ApiResult<DebtorRecord> {
-    sqlx::query_as!(
-        DebtorRecord,
-        "SELECT * FROM debtors WHERE id = $1",
-        debtor_id
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| create_not_found_error(debtor_id))
+pub async fn get_debtor_record(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<DebtorRecord> {
+    sqlx::query_as!(DebtorRecord, "SELECT * FROM debtors WHERE id = $1", debtor_id)
+        .fetch_optional(connection)
+        .await?
+        .ok_or_else(|| create_not_found_error(debtor_id))
 }
 
 /// Locks a debtor for a change. Fails with 409 `debtor_merged` if it was merged into another.
-pub(super) async fn lock_debtor(
-    connection: &mut PgConnection,
-    debtor_id: Uuid,
-) -> ApiResult<DebtorRecord> {
-    let record = sqlx::query_as!(
-        DebtorRecord,
-        "SELECT * FROM debtors WHERE id = $1 FOR NO KEY UPDATE",
-        debtor_id
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| create_not_found_error(debtor_id))?;
+pub(super) async fn lock_debtor(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<DebtorRecord> {
+    let record = sqlx::query_as!(DebtorRecord, "SELECT * FROM debtors WHERE id = $1 FOR NO KEY UPDATE", debtor_id)
+        .fetch_optional(connection)
+        .await?
+        .ok_or_else(|| create_not_found_error(debtor_id))?;
     match record.merged_into_id {
         None => Ok(record),
-        Some(target_id) => Err(ApiError::conflict(
-            "debtor_merged",
-            format!("debtor {debtor_id} was merged into debtor {target_id}"),
-        )),
+        Some(target_id) => {
+            Err(ApiError::conflict("debtor_merged", format!("debtor {debtor_id} was merged into debtor {target_id}")))
+        }
     }
 }
 
 /// Inserts or overwrites `records`. The caller holds the lock of each one that exists.
-pub(super) async fn save_debtors(
-    connection: &mut PgConnection,
-    records: &[DebtorRecord],
-) -> ApiResult<()> {
+pub(super) async fn save_debtors(connection: &mut PgConnection, records: &[DebtorRecord]) -> ApiResult<()> {
     sqlx::query!(
         "INSERT INTO debtors SELECT * FROM jsonb_populate_recordset(NULL::debtors, $1)
          ON CONFLICT (id) DO UPDATE SET
@@ -222,40 +200,26 @@ pub(super) async fn save_debtors(
     Ok(())
 }
 
-pub(super) async fn save_debtor(
-    connection: &mut PgConnection,
-    record: &DebtorRecord,
-) -> ApiResult<()> {
+pub(super) async fn save_debtor(connection: &mut PgConnection, record: &DebtorRecord) -> ApiResult<()> {
     save_debtors(connection, std::slice::from_ref(record)).await
 }
 
 pub(super) fn create_not_found_error(debtor_id: Uuid) -> ApiError {
-    ApiError::not_found(
-        "debtor_not_found",
-        format!("debtor {debtor_id} does not exist"),
-    )
+    ApiError::not_found("debtor_not_found", format!("debtor {debtor_id} does not exist"))
 }
 
 fn convert_save_error(error: sqlx::Error) -> ApiError {
-    let number_name = match error
-        .as_database_error()
-        .and_then(|error| error.constraint())
-    {
+    let number_name = match error.as_database_error().and_then(|error| error.constraint()) {
         Some("debtors_shared_mc_number_key") => "MC",
         Some("debtors_shared_dot_number_key") => "USDOT",
         _ => return error.into(),
     };
-    ApiError::conflict(
-        "debtor_number_taken",
-        format!("another debtor has this {number_name} number; merge the two"),
-    )
+    ApiError::conflict("debtor_number_taken", format!("another debtor has this {number_name} number; merge the two"))
 }
 
 fn serialize_timestamp<S: Serializer>(
     timestamp: &Option<jiff_sqlx::Timestamp>,
     serializer: S,
 ) -> Result<S::Ok, S::Error> {
-    timestamp
-        .map(jiff_sqlx::Timestamp::to_jiff)
-        .serialize(serializer)
+    timestamp.map(jiff_sqlx::Timestamp::to_jiff).serialize(serializer)
 }

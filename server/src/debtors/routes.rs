@@ -42,25 +42,16 @@ async fn search_debtors(
 ) -> ApiResult<web::Json<Page<Debtor>>> {
     let mut connection = state.pool.acquire().await?;
     let items = search_visible_debtors(&mut connection, owner.carrier_id, &query.q).await?;
-    Ok(web::Json(Page {
-        items,
-        next_cursor: None,
-    }))
+    Ok(web::Json(Page { items, next_cursor: None }))
 }
 
 /// Returns the 30 debtors that the carrier used last as a single page.
 #[utoipa::path(tag = "debtors", responses((status = 200, body = Page<Debtor>)))]
 #[get("/debtors/recent")]
-async fn get_recent_debtors(
-    state: web::Data<AppState>,
-    owner: Owner,
-) -> ApiResult<web::Json<Page<Debtor>>> {
+async fn get_recent_debtors(state: web::Data<AppState>, owner: Owner) -> ApiResult<web::Json<Page<Debtor>>> {
     let mut connection = state.pool.acquire().await?;
     let items = list_recent_debtors(&mut connection, owner.carrier_id).await?;
-    Ok(web::Json(Page {
-        items,
-        next_cursor: None,
-    }))
+    Ok(web::Json(Page { items, next_cursor: None }))
 }
 
 /// Lists the carrier's credit checks, newest first.
@@ -72,9 +63,7 @@ async fn get_credit_check_history(
     page: web::Query<PageQuery>,
 ) -> ApiResult<web::Json<Page<CreditCheck>>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        list_credit_checks(&mut connection, owner.carrier_id, &page).await?,
-    ))
+    Ok(web::Json(list_credit_checks(&mut connection, owner.carrier_id, &page).await?))
 }
 
 /// Creates a debtor that only this carrier sees until staff review it.
@@ -100,15 +89,9 @@ async fn create_debtor(
 /// Returns the debtor or, if it was merged, its successor.
 #[utoipa::path(tag = "debtors", responses((status = 200, body = Debtor)))]
 #[get("/debtors/{id}")]
-async fn get_debtor(
-    state: web::Data<AppState>,
-    owner: Owner,
-    id: web::Path<Uuid>,
-) -> ApiResult<web::Json<Debtor>> {
+async fn get_debtor(state: web::Data<AppState>, owner: Owner, id: web::Path<Uuid>) -> ApiResult<web::Json<Debtor>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        get_visible_debtor(&mut connection, owner.carrier_id, *id).await?,
-    ))
+    Ok(web::Json(get_visible_debtor(&mut connection, owner.carrier_id, *id).await?))
 }
 
 /// Checks the debtor's credit and saves the result to history. Ratings are cached for 24 hours.
@@ -125,7 +108,5 @@ async fn check_debtor_credit(
     owner: Owner,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<CreditCheck>> {
-    Ok(web::Json(
-        run_credit_check(&state, state.clock.now(), owner, *id).await?,
-    ))
+    Ok(web::Json(run_credit_check(&state, state.clock.now(), owner, *id).await?))
 }

@@ -25,10 +25,7 @@ pub(super) async fn search_visible_debtors(
 }
 
 /// The same search for staff, every carrier's private debtors included.
-pub async fn search_debtor_records(
-    connection: &mut PgConnection,
-    text: &str,
-) -> ApiResult<Vec<DebtorRecord>> {
+pub async fn search_debtor_records(connection: &mut PgConnection, text: &str) -> ApiResult<Vec<DebtorRecord>> {
     search_records(connection, None, text).await
 }
 
@@ -66,10 +63,7 @@ async fn search_records(
 }
 
 /// Lists the debtors of the carrier's latest invoices and those that it created, most recently used first.
-pub(super) async fn list_recent_debtors(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<Vec<Debtor>> {
+pub(super) async fn list_recent_debtors(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<Vec<Debtor>> {
     let records = sqlx::query_as!(
         DebtorRecord,
         "SELECT debtors.* FROM debtors JOIN (
@@ -97,9 +91,7 @@ pub async fn list_debtors_awaiting_review(
     connection: &mut PgConnection,
     page: &PageQuery,
 ) -> ApiResult<Page<DebtorRecord>> {
-    let (after_time, after_id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::UNIX_EPOCH, Uuid::nil()));
+    let (after_time, after_id) = page.decode_cursor()?.unwrap_or((Timestamp::UNIX_EPOCH, Uuid::nil()));
     let records = sqlx::query_as!(
         DebtorRecord,
         "SELECT * FROM debtors

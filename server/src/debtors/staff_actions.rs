@@ -34,15 +34,7 @@ pub async fn review_debtor(
     let Some(carrier_id) = debtor.private_carrier_id.take() else {
         return Ok(());
     };
-    save_change(
-        connection,
-        now,
-        actor,
-        "debtor.reviewed",
-        &debtor,
-        json!({ "carrierId": carrier_id }),
-    )
-    .await
+    save_change(connection, now, actor, "debtor.reviewed", &debtor, json!({ "carrierId": carrier_id })).await
 }
 
 pub async fn update_debtor_identity(
@@ -89,17 +81,10 @@ pub async fn set_debtor_approval(
 ) -> ApiResult<()> {
     let mut debtor = lock_debtor(connection, debtor_id).await?;
     if is_approved && debtor.private_carrier_id.is_some() {
-        return Err(ApiError::conflict(
-            "debtor_not_reviewed",
-            "review or merge the debtor before approving it",
-        ));
+        return Err(ApiError::conflict("debtor_not_reviewed", "review or merge the debtor before approving it"));
     }
     debtor.approved = is_approved;
-    let action = if is_approved {
-        "debtor.approved"
-    } else {
-        "debtor.unapproved"
-    };
+    let action = if is_approved { "debtor.approved" } else { "debtor.unapproved" };
     save_change(connection, now, actor, action, &debtor, json!({})).await
 }
 
@@ -113,9 +98,7 @@ pub async fn set_billing_address(
 ) -> ApiResult<()> {
     let mut errors = FieldErrors::default();
     let email = errors.check("billingEmail", parse_email(&address.email));
-    let postal_address = parse_optional(address.postal_address.as_deref(), |text| {
-        parse_line(text, MAX_ADDRESS_LENGTH)
-    });
+    let postal_address = parse_optional(address.postal_address.as_deref(), |text| parse_line(text, MAX_ADDRESS_LENGTH));
     let postal_address = errors.check("billingAddress", postal_address).flatten();
     errors.into_result()?;
 
@@ -127,15 +110,7 @@ pub async fn set_billing_address(
     debtor.billing_email = email;
     debtor.billing_address = postal_address;
     debtor.billing_verified_at = None;
-    save_change(
-        connection,
-        now,
-        actor,
-        "debtor.billing_address_changed",
-        &debtor,
-        details,
-    )
-    .await
+    save_change(connection, now, actor, "debtor.billing_address_changed", &debtor, details).await
 }
 
 /// `expected_email` is the address that staff saw, so that a concurrent change is not verified unseen.
@@ -155,15 +130,7 @@ pub async fn verify_billing_address(
     }
     debtor.billing_verified_at = Some(now.to_sqlx());
     let details = json!({ "email": expected_email });
-    save_change(
-        connection,
-        now,
-        actor,
-        "debtor.billing_address_verified",
-        &debtor,
-        details,
-    )
-    .await
+    save_change(connection, now, actor, "debtor.billing_address_verified", &debtor, details).await
 }
 
 pub(super) async fn save_change(
@@ -176,8 +143,6 @@ pub(super) async fn save_change(
 ) -> ApiResult<()> {
     save_debtor(connection, debtor).await?;
     record_audit(connection, now, actor, action, debtor.id, details).await?;
-    let audience = debtor
-        .private_carrier_id
-        .map_or(Audience::Everyone, Audience::CarrierOwner);
+    let audience = debtor.private_carrier_id.map_or(Audience::Everyone, Audience::CarrierOwner);
     publish_event(connection, audience, Topic::Debtors).await
 }

@@ -28,10 +28,8 @@ pub struct DocumentTags {
 
 impl DocumentTags {
     pub(super) fn validate(self) -> ApiResult<Self> {
-        let load_ref = parse_optional(self.load_ref.as_deref(), |text| {
-            parse_line(text, MAX_LOAD_REF_LENGTH)
-        })
-        .map_err(|code| ApiError::invalid_field("loadRef", code))?;
+        let load_ref = parse_optional(self.load_ref.as_deref(), |text| parse_line(text, MAX_LOAD_REF_LENGTH))
+            .map_err(|code| ApiError::invalid_field("loadRef", code))?;
         Ok(Self { load_ref, ..self })
     }
 }
@@ -71,39 +69,21 @@ pub async fn delete_document(
     document_id: Uuid,
 ) -> ApiResult<Document> {
     let document = lock_editable_document(connection, member, document_id).await?;
-    sqlx::query!("DELETE FROM documents WHERE id = $1", document_id)
-        .execute(&mut *connection)
-        .await
-        .map_err(|error| match error.as_database_error() {
+    sqlx::query!("DELETE FROM documents WHERE id = $1", document_id).execute(&mut *connection).await.map_err(
+        |error| match error.as_database_error() {
             Some(cause) if cause.is_foreign_key_violation() => create_attached_error(document_id),
             _ => error.into(),
-        })?;
-    enqueue_job(
-        connection,
-        Job::DeleteDocumentFiles {
-            storage_key: document.storage_key.clone(),
         },
-    )
-    .await?;
+    )?;
+    enqueue_job(connection, Job::DeleteDocumentFiles { storage_key: document.storage_key.clone() }).await?;
     let details = json!({ "type": document.document_type, "loadRef": document.load_ref });
-    record_audit(
-        connection,
-        now,
-        member.to_actor(),
-        "document.deleted",
-        document_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, member.to_actor(), "document.deleted", document_id, details).await?;
     publish_change(connection, member.carrier_id).await?;
     Ok(document)
 }
 
 /// Documents also decide which loads are ready to invoice.
-pub(super) async fn publish_change(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<()> {
+pub(super) async fn publish_change(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<()> {
     publish_event(connection, Audience::Carrier(carrier_id), Topic::Documents).await?;
     publish_event(connection, Audience::Carrier(carrier_id), Topic::Invoices).await
 }
@@ -122,10 +102,7 @@ async fn lock_editable_document(
     .await?;
     let document = get_visible_document(connection, member, document_id).await?;
     if !document.is_editable_by(member) {
-        return Err(ApiError::forbidden(
-            "owner_only",
-            "a driver can change only the documents that they uploaded",
-        ));
+        return Err(ApiError::forbidden("owner_only", "a driver can change only the documents that they uploaded"));
     }
     Ok(document)
 }

@@ -64,8 +64,7 @@ pub struct Document {
 impl Document {
     /// A driver sees their own uploads and the carrier's bills of lading.
     pub fn is_visible_to(&self, member: &Member) -> bool {
-        self.carrier_id == member.carrier_id
-            && (self.is_editable_by(member) || self.document_type == DocumentType::Bol)
+        self.carrier_id == member.carrier_id && (self.is_editable_by(member) || self.document_type == DocumentType::Bol)
     }
 
     pub(super) fn is_editable_by(&self, member: &Member) -> bool {
@@ -74,10 +73,7 @@ impl Document {
 }
 
 /// Returns the documents that exist, in the order of `document_ids`. Does not check access.
-pub async fn find_documents(
-    connection: &mut PgConnection,
-    document_ids: &[Uuid],
-) -> ApiResult<Vec<Document>> {
+pub async fn find_documents(connection: &mut PgConnection, document_ids: &[Uuid]) -> ApiResult<Vec<Document>> {
     let documents = sqlx::query_as!(
         Document,
         r#"SELECT d.id, d.carrier_id, invoice.id AS "invoice_id?", invoice.number AS "invoice_number?",
@@ -101,10 +97,7 @@ pub async fn find_documents(
 
 /// Does not check access.
 pub async fn get_document(connection: &mut PgConnection, document_id: Uuid) -> ApiResult<Document> {
-    find_documents(connection, &[document_id])
-        .await?
-        .pop()
-        .ok_or_else(|| create_not_found_error(document_id))
+    find_documents(connection, &[document_id]).await?.pop().ok_or_else(|| create_not_found_error(document_id))
 }
 
 pub async fn get_visible_document(
@@ -118,8 +111,5 @@ pub async fn get_visible_document(
 }
 
 pub(super) fn create_not_found_error(document_id: Uuid) -> ApiError {
-    ApiError::not_found(
-        "document_not_found",
-        format!("document {document_id} does not exist"),
-    )
+    ApiError::not_found("document_not_found", format!("document {document_id} does not exist"))
 }

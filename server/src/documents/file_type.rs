@@ -19,23 +19,13 @@ impl FileType {
         if bytes.is_empty() {
             return Err(Refusal::Empty);
         }
-        if let Ok(format @ (ImageFormat::Jpeg | ImageFormat::Png | ImageFormat::WebP)) =
-            image::guess_format(bytes)
-        {
+        if let Ok(format @ (ImageFormat::Jpeg | ImageFormat::Png | ImageFormat::WebP)) = image::guess_format(bytes) {
             return Ok(Self::Image(format));
         }
-        if bytes.get(4..8) == Some(b"ftyp")
-            && bytes
-                .get(8..12)
-                .is_some_and(|brand| HEIF_BRANDS.contains(&brand))
-        {
+        if bytes.get(4..8) == Some(b"ftyp") && bytes.get(8..12).is_some_and(|brand| HEIF_BRANDS.contains(&brand)) {
             return Err(Refusal::Heic);
         }
-        if bytes
-            .windows(5)
-            .take(PDF_HEADER_SEARCH_BYTES)
-            .any(|window| window == b"%PDF-")
-        {
+        if bytes.windows(5).take(PDF_HEADER_SEARCH_BYTES).any(|window| window == b"%PDF-") {
             return Ok(Self::Pdf);
         }
         Err(Refusal::UnsupportedType)

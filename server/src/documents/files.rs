@@ -45,26 +45,16 @@ impl PageSize {
     }
 }
 
-pub(super) async fn put_files(
-    store: &dyn ObjectStore,
-    storage_key: &str,
-    files: Vec<Vec<u8>>,
-) -> ApiResult<()> {
+pub(super) async fn put_files(store: &dyn ObjectStore, storage_key: &str, files: Vec<Vec<u8>>) -> ApiResult<()> {
     for (file_number, file) in (1..).zip(files) {
-        store
-            .put(&build_file_path(storage_key, file_number), file.into())
-            .await
-            .map_err(convert_store_error)?;
+        store.put(&build_file_path(storage_key, file_number), file.into()).await.map_err(convert_store_error)?;
     }
     Ok(())
 }
 
 /// Deletes the uploaded files and the page images. Does nothing when they are already gone.
 pub async fn delete_files(store: &dyn ObjectStore, storage_key: &str) -> object_store::Result<()> {
-    let paths = store
-        .list(Some(&Path::from(storage_key)))
-        .map_ok(|object| object.location)
-        .boxed();
+    let paths = store.list(Some(&Path::from(storage_key))).map_ok(|object| object.location).boxed();
     let mut results = store.delete_stream(paths);
     while let Some(result) = results.next().await {
         match result {
@@ -80,28 +70,12 @@ pub async fn get_document_file(store: &dyn ObjectStore, document: &Document) -> 
     if document.file_count == 1 {
         return read_uploaded_file(store, document, 1).await;
     }
-    write_pdf(
-        store,
-        document.document_type.get_label().to_owned(),
-        None,
-        std::slice::from_ref(document),
-    )
-    .await
+    write_pdf(store, document.document_type.get_label().to_owned(), None, std::slice::from_ref(document)).await
 }
 
 /// Returns one PDF: the invoice, then every page of `documents` in order.
-pub async fn build_packet(
-    store: &dyn ObjectStore,
-    invoice: InvoicePage,
-    documents: &[Document],
-) -> ApiResult<Vec<u8>> {
-    write_pdf(
-        store,
-        format!("Invoice {}", invoice.number),
-        Some(invoice),
-        documents,
-    )
-    .await
+pub async fn build_packet(store: &dyn ObjectStore, invoice: InvoicePage, documents: &[Document]) -> ApiResult<Vec<u8>> {
+    write_pdf(store, format!("Invoice {}", invoice.number), Some(invoice), documents).await
 }
 
 /// Returns an upright JPEG of a page, counted from 1. It is rendered once and then kept.
@@ -121,21 +95,14 @@ pub async fn get_page_image(
     }
     let permit = ProcessingPermit::acquire().await?;
     let file = read_uploaded_file(store, document, page_number.min(document.file_count)).await?;
-    let jpeg = permit
-        .run_blocking(move || render_page(file, page_number as usize - 1, size.get_long_edge()))
-        .await?;
-    store
-        .put(&path, jpeg.clone().into())
-        .await
-        .map_err(convert_store_error)?;
+    let jpeg = permit.run_blocking(move || render_page(file, page_number as usize - 1, size.get_long_edge())).await?;
+    store.put(&path, jpeg.clone().into()).await.map_err(convert_store_error)?;
     Ok(jpeg)
 }
 
 fn render_page(file: Vec<u8>, page_index: usize, long_edge: u16) -> ApiResult<Vec<u8>> {
     let image = match FileType::detect(&file)? {
-        FileType::Pdf => PdfReader::open(file)
-            .map_err(Refusal::from)?
-            .render_page(page_index, long_edge)?,
+        FileType::Pdf => PdfReader::open(file).map_err(Refusal::from)?.render_page(page_index, long_edge)?,
         FileType::Image(format) => {
             let uploaded = UploadedImage::open(&file, format)?;
             if uploaded.is_plain_jpeg_within(long_edge) && file.len() <= MAX_UNCHANGED_JPEG_BYTES {
@@ -157,8 +124,7 @@ async fn write_pdf(
     let mut page_images = Vec::new();
     for document in documents {
         for page_number in 1..=document.pages {
-            page_images
-                .push(get_page_image(store, document, page_number, PageSize::Preview).await?);
+            page_images.push(get_page_image(store, document, page_number, PageSize::Preview).await?);
         }
     }
     let write = move || {
@@ -174,11 +140,7 @@ async fn write_pdf(
     ProcessingPermit::acquire().await?.run_blocking(write).await
 }
 
-async fn read_uploaded_file(
-    store: &dyn ObjectStore,
-    document: &Document,
-    file_number: i32,
-) -> ApiResult<Vec<u8>> {
+async fn read_uploaded_file(store: &dyn ObjectStore, document: &Document, file_number: i32) -> ApiResult<Vec<u8>> {
     read_object(store, &build_file_path(&document.storage_key, file_number))
         .await?
         .ok_or_else(|| create_not_found_error(document.id))
@@ -186,9 +148,7 @@ async fn read_uploaded_file(
 
 async fn read_object(store: &dyn ObjectStore, path: &Path) -> ApiResult<Option<Vec<u8>>> {
     match store.get(path).await {
-        Ok(object) => Ok(Some(
-            object.bytes().await.map_err(convert_store_error)?.into(),
-        )),
+        Ok(object) => Ok(Some(object.bytes().await.map_err(convert_store_error)?.into())),
         Err(object_store::Error::NotFound { .. }) => Ok(None),
         Err(error) => Err(convert_store_error(error)),
     }
@@ -199,6 +159,5 @@ fn build_file_path(storage_key: &str, file_number: i32) -> Path {
 }
 
 fn convert_store_error(error: object_store::Error) -> ApiError {
-    ApiError::service_unavailable("service_unavailable", "the file store is unavailable")
-        .with_cause(error)
+    ApiError::service_unavailable("service_unavailable", "the file store is unavailable").with_cause(error)
 }

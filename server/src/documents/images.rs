@@ -32,9 +32,8 @@ pub struct UploadedImage<'a> {
 
 impl<'a> UploadedImage<'a> {
     pub fn open(bytes: &'a [u8], format: ImageFormat) -> Result<Self, Refusal> {
-        let mut decoder = ImageReader::with_format(Cursor::new(bytes), format)
-            .into_decoder()
-            .map_err(|_| Refusal::Corrupt)?;
+        let mut decoder =
+            ImageReader::with_format(Cursor::new(bytes), format).into_decoder().map_err(|_| Refusal::Corrupt)?;
         let (width, height) = decoder.dimensions();
         let pixel_count = u64::from(width) * u64::from(height);
         if pixel_count > MAX_PIXEL_COUNT || decoder.total_bytes() > MAX_DECODED_BYTES {
@@ -65,30 +64,21 @@ impl<'a> UploadedImage<'a> {
     }
 
     fn decode_with<T>(&self, reduce: impl FnOnce(DynamicImage) -> T) -> Result<T, Refusal> {
-        let _guard = self
-            .is_large
-            .then(|| LARGE_DECODE.lock().unwrap_or_else(PoisonError::into_inner));
-        image::load_from_memory_with_format(self.bytes, self.format)
-            .map(reduce)
-            .map_err(|_| Refusal::Corrupt)
+        let _guard = self.is_large.then(|| LARGE_DECODE.lock().unwrap_or_else(PoisonError::into_inner));
+        image::load_from_memory_with_format(self.bytes, self.format).map(reduce).map_err(|_| Refusal::Corrupt)
     }
 
     /// Decodes the image upright, reduced to at most `long_edge` pixels a side.
     pub fn render(&self, long_edge: u16) -> Result<DynamicImage, Refusal> {
         let long_edge = u32::from(long_edge);
-        let mut image = self.decode_with(|image| {
-            if self.long_edge > long_edge {
-                image.thumbnail(long_edge, long_edge)
-            } else {
-                image
-            }
-        })?;
+        let mut image =
+            self.decode_with(
+                |image| {
+                    if self.long_edge > long_edge { image.thumbnail(long_edge, long_edge) } else { image }
+                },
+            )?;
         image.apply_orientation(self.orientation);
-        Ok(if image.has_alpha() {
-            flatten_on_white(image)
-        } else {
-            image
-        })
+        Ok(if image.has_alpha() { flatten_on_white(image) } else { image })
     }
 }
 
@@ -115,18 +105,16 @@ fn check_jpeg(bytes: &[u8], pixel_count: u64) -> Result<(), Refusal> {
     let mut remainder = bytes.get(2..).unwrap_or_default();
     loop {
         remainder = match remainder {
-            [0xFF, JPEG_START_OF_SCAN, scan @ ..]
-                if scan.windows(2).rev().any(|pair| pair == JPEG_END_OF_IMAGE) =>
-            {
+            [0xFF, JPEG_START_OF_SCAN, scan @ ..] if scan.windows(2).rev().any(|pair| pair == JPEG_END_OF_IMAGE) => {
                 return Ok(());
             }
             [0xFF, JPEG_START_OF_SCAN, ..] | [] => return Err(Refusal::Corrupt),
             [0xFF, JPEG_PROGRESSIVE_FRAME, ..] if pixel_count > MAX_PROGRESSIVE_PIXEL_COUNT => {
                 return Err(Refusal::ImageTooLarge);
             }
-            [0xFF, 0x01..=0xFE, high, low, ..] => remainder
-                .get(2 + usize::from(u16::from_be_bytes([*high, *low]))..)
-                .unwrap_or_default(),
+            [0xFF, 0x01..=0xFE, high, low, ..] => {
+                remainder.get(2 + usize::from(u16::from_be_bytes([*high, *low]))..).unwrap_or_default()
+            }
             [_padding, rest @ ..] => rest,
         };
     }

@@ -28,10 +28,7 @@ pub fn inspect_files(files: &[Vec<u8>]) -> Result<Inspection, Refusal> {
     if files.len() > MAX_PAGE_COUNT {
         return Err(Refusal::TooManyPages);
     }
-    let file_types: Vec<FileType> = files
-        .iter()
-        .map(|file| FileType::detect(file))
-        .collect::<Result<_, _>>()?;
+    let file_types: Vec<FileType> = files.iter().map(|file| FileType::detect(file)).collect::<Result<_, _>>()?;
     let (page_count, lines) = match file_types[..] {
         [] => return Err(Refusal::Empty),
         [FileType::Pdf] => inspect_pdf(&files[0])?,
@@ -41,18 +38,8 @@ pub fn inspect_files(files: &[Vec<u8>]) -> Result<Inspection, Refusal> {
         [file_type] => file_type.get_media_type(),
         _ => PDF_MEDIA_TYPE,
     };
-    let content_hash = files
-        .iter()
-        .fold(Sha256::new(), Sha256::chain_update)
-        .finalize()
-        .to_vec();
-    Ok(Inspection {
-        media_type,
-        page_count,
-        byte_count,
-        content_hash,
-        lines,
-    })
+    let content_hash = files.iter().fold(Sha256::new(), Sha256::chain_update).finalize().to_vec();
+    Ok(Inspection { media_type, page_count, byte_count, content_hash, lines })
 }
 
 fn inspect_pdf(file: &[u8]) -> Result<(usize, Vec<TextLine>), Refusal> {
@@ -66,11 +53,7 @@ fn inspect_pdf(file: &[u8]) -> Result<(usize, Vec<TextLine>), Refusal> {
     }
     let mut lines = Vec::new();
     for page_index in 0..page_count.min(MAX_TEXT_PAGE_COUNT) {
-        lines.extend(
-            reader
-                .read_lines(page_index)
-                .map_err(|_| Refusal::Corrupt)?,
-        );
+        lines.extend(reader.read_lines(page_index).map_err(|_| Refusal::Corrupt)?);
     }
     Ok((page_count, lines))
 }

@@ -98,9 +98,7 @@ pub async fn list_document_groups(
     Ok(groups.map(|mut group| {
         group.documents.retain(|document| {
             document.is_visible_to(member)
-                && search
-                    .document_type
-                    .is_none_or(|document_type| document.document_type == document_type)
+                && search.document_type.is_none_or(|document_type| document.document_type == document_type)
         });
         group
     }))
@@ -111,26 +109,16 @@ pub async fn list_load_choices(
     member: &Member,
     search: &DocumentSearch,
 ) -> ApiResult<Vec<LoadChoice>> {
-    let page = PageQuery {
-        cursor: None,
-        limit: Some(LOAD_CHOICE_COUNT),
-    };
+    let page = PageQuery { cursor: None, limit: Some(LOAD_CHOICE_COUNT) };
     let groups = list_groups(connection, member, Scope::AllLoads, search, &page).await?;
-    let choices = groups
-        .items
-        .into_iter()
-        .map(|DocumentGroup { title, documents }| {
-            let has_type = |document_type| {
-                documents
-                    .iter()
-                    .any(|document| document.document_type == document_type)
-            };
-            LoadChoice {
-                title,
-                has_rate_confirmation: has_type(DocumentType::RateConfirmation),
-                has_bol: has_type(DocumentType::Bol),
-            }
-        });
+    let choices = groups.items.into_iter().map(|DocumentGroup { title, documents }| {
+        let has_type = |document_type| documents.iter().any(|document| document.document_type == document_type);
+        LoadChoice {
+            title,
+            has_rate_confirmation: has_type(DocumentType::RateConfirmation),
+            has_bol: has_type(DocumentType::Bol),
+        }
+    });
     Ok(choices.collect())
 }
 
@@ -144,22 +132,11 @@ async fn list_groups(
 ) -> ApiResult<Page<DocumentGroup>> {
     let rows = find_group_rows(connection, member, scope, search, page).await?;
     let rows = page.build_page(rows, |row| (row.created_at, row.id));
-    let document_ids: Vec<Uuid> = rows
-        .items
-        .iter()
-        .flat_map(|row| row.document_ids.iter().copied())
-        .collect();
-    let mut documents_by_id: HashMap<Uuid, Document> = find_documents(connection, &document_ids)
-        .await?
-        .into_iter()
-        .map(|document| (document.id, document))
-        .collect();
+    let document_ids: Vec<Uuid> = rows.items.iter().flat_map(|row| row.document_ids.iter().copied()).collect();
+    let mut documents_by_id: HashMap<Uuid, Document> =
+        find_documents(connection, &document_ids).await?.into_iter().map(|document| (document.id, document)).collect();
     Ok(rows.map(|row| DocumentGroup {
-        documents: row
-            .document_ids
-            .iter()
-            .filter_map(|id| documents_by_id.remove(id))
-            .collect(),
+        documents: row.document_ids.iter().filter_map(|id| documents_by_id.remove(id)).collect(),
         title: row.into_title(member),
     }))
 }
@@ -174,19 +151,10 @@ async fn find_group_rows(
     search: &DocumentSearch,
     page: &PageQuery,
 ) -> ApiResult<Vec<GroupRow>> {
-    let (before_time, before_id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::MAX, Uuid::max()));
-    let text = search
-        .q
-        .as_deref()
-        .map(str::trim)
-        .filter(|text| !text.is_empty());
-    let driver_id =
-        (!member.is_owner() && scope == Scope::VisibleDocuments).then_some(member.user_id);
-    let details_pattern = text
-        .filter(|_| member.is_owner())
-        .map(|text| format!("%{}%", escape_like_pattern(text)));
+    let (before_time, before_id) = page.decode_cursor()?.unwrap_or((Timestamp::MAX, Uuid::max()));
+    let text = search.q.as_deref().map(str::trim).filter(|text| !text.is_empty());
+    let driver_id = (!member.is_owner() && scope == Scope::VisibleDocuments).then_some(member.user_id);
+    let details_pattern = text.filter(|_| member.is_owner()).map(|text| format!("%{}%", escape_like_pattern(text)));
     let rows = sqlx::query_as!(
         GroupRow,
         r#"WITH matching_attachments AS MATERIALIZED (

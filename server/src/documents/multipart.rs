@@ -36,31 +36,21 @@ pub struct UploadForm {
     pub files: Vec<File>,
 }
 
-pub async fn read_upload_form(
-    request: &HttpRequest,
-    mut multipart: Multipart,
-) -> ApiResult<UploadForm> {
-    let declared_byte_count = request
-        .headers()
-        .get(CONTENT_LENGTH)
-        .and_then(|value| value.to_str().ok()?.parse::<usize>().ok());
+pub async fn read_upload_form(request: &HttpRequest, mut multipart: Multipart) -> ApiResult<UploadForm> {
+    let declared_byte_count =
+        request.headers().get(CONTENT_LENGTH).and_then(|value| value.to_str().ok()?.parse::<usize>().ok());
     if declared_byte_count.is_some_and(|byte_count| byte_count > MAX_REQUEST_BYTES) {
         return Err(Refusal::TooLarge.into());
     }
     let mut form = UploadForm::default();
     let mut remaining_byte_count = MAX_DOCUMENT_BYTES;
     let mut text_part_count = 0;
-    while let Some(mut field) = multipart
-        .try_next()
-        .await
-        .map_err(convert_multipart_error)?
-    {
+    while let Some(mut field) = multipart.try_next().await.map_err(convert_multipart_error)? {
         if field.name() == Some("file") {
             if form.files.len() == MAX_PAGE_COUNT {
                 return Err(Refusal::TooManyPages.into());
             }
-            form.files
-                .push(spool_file(&mut field, &mut remaining_byte_count).await?);
+            form.files.push(spool_file(&mut field, &mut remaining_byte_count).await?);
             continue;
         }
         text_part_count += 1;
@@ -85,9 +75,7 @@ async fn spool_file(field: &mut Field, remaining_byte_count: &mut usize) -> ApiR
     let file = tokio::fs::File::from_std(tempfile::tempfile().map_err(ApiError::internal)?);
     let mut writer = BufWriter::with_capacity(WRITE_BUFFER_BYTES, file);
     while let Some(chunk) = field.try_next().await.map_err(convert_multipart_error)? {
-        *remaining_byte_count = remaining_byte_count
-            .checked_sub(chunk.len())
-            .ok_or(Refusal::TooLarge)?;
+        *remaining_byte_count = remaining_byte_count.checked_sub(chunk.len()).ok_or(Refusal::TooLarge)?;
         writer.write_all(&chunk).await.map_err(ApiError::internal)?;
     }
     writer.flush().await.map_err(ApiError::internal)?;
@@ -96,10 +84,8 @@ async fn spool_file(field: &mut Field, remaining_byte_count: &mut usize) -> ApiR
 }
 
 async fn read_text(field: &mut Field) -> ApiResult<String> {
-    let message = format!(
-        "part {:?} must be UTF-8 text of at most {MAX_TEXT_BYTES} bytes",
-        field.name().unwrap_or_default()
-    );
+    let message =
+        format!("part {:?} must be UTF-8 text of at most {MAX_TEXT_BYTES} bytes", field.name().unwrap_or_default());
     let create_error = || ApiError::bad_request("malformed_request", &message);
     let mut bytes = Vec::new();
     while let Some(chunk) = field.try_next().await.map_err(convert_multipart_error)? {
@@ -116,8 +102,5 @@ fn parse_text<T: DeserializeOwned>(field_name: &'static str, text: String) -> Ap
 }
 
 fn convert_multipart_error(error: MultipartError) -> ApiError {
-    ApiError::bad_request(
-        "malformed_request",
-        format!("cannot read the multipart body: {error}"),
-    )
+    ApiError::bad_request("malformed_request", format!("cannot read the multipart body: {error}"))
 }

@@ -13,9 +13,7 @@ pub struct ProcessingPermit(Arc<SemaphorePermit<'static>>);
 
 impl ProcessingPermit {
     pub async fn acquire() -> ApiResult<Self> {
-        Ok(Self(Arc::new(
-            PERMITS.acquire().await.map_err(ApiError::internal)?,
-        )))
+        Ok(Self(Arc::new(PERMITS.acquire().await.map_err(ApiError::internal)?)))
     }
 
     /// Runs `task` on a blocking thread, which keeps the permit even if the request is cancelled.
@@ -29,8 +27,6 @@ impl ProcessingPermit {
             let _permit = permit;
             task()
         });
-        handle
-            .await
-            .map_err(|error| ApiError::from(Refusal::Corrupt).with_cause(error))?
+        handle.await.map_err(|error| ApiError::from(Refusal::Corrupt).with_cause(error))?
     }
 }

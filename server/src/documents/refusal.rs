@@ -47,9 +47,7 @@ impl From<Refusal> for ApiError {
         match refusal {
             Refusal::TooLarge => Self::payload_too_large("document_too_large", message),
             Refusal::Heic => Self::unsupported_media_type("file_heic", message),
-            Refusal::UnsupportedType => {
-                Self::unsupported_media_type("file_type_unsupported", message)
-            }
+            Refusal::UnsupportedType => Self::unsupported_media_type("file_type_unsupported", message),
             Refusal::TooManyPages => Self::unprocessable("too_many_pages", message),
             Refusal::ImageTooLarge => Self::unprocessable("image_too_large", message),
             Refusal::Empty => Self::unprocessable("file_empty", message),

@@ -10,9 +10,7 @@ use uuid::Uuid;
 use super::changes::{DocumentTags, delete_document, retag_document};
 use super::document::{Document, get_visible_document};
 use super::files::{PageSize, delete_files, get_document_file, get_page_image};
-use super::listing::{
-    DocumentGroup, DocumentSearch, LoadChoice, list_document_groups, list_load_choices,
-};
+use super::listing::{DocumentGroup, DocumentSearch, LoadChoice, list_document_groups, list_load_choices};
 use super::multipart::{UploadForm, read_upload_form};
 use super::suggestions::{DocumentSuggestions, get_suggestions};
 use super::upload::{NewDocument, save_document};
@@ -56,16 +54,11 @@ async fn upload_document(
     multipart: Multipart,
 ) -> ApiResult<HttpResponse> {
     let form = read_upload_form(&request, multipart).await?;
-    let document_type = form
-        .document_type
-        .ok_or_else(|| ApiError::invalid_field("type", "required"))?;
+    let document_type = form.document_type.ok_or_else(|| ApiError::invalid_field("type", "required"))?;
     let new_document = NewDocument {
         id: form.id.unwrap_or_else(Uuid::now_v7),
         uploader: member,
-        tags: DocumentTags {
-            document_type,
-            load_ref: form.load_ref,
-        },
+        tags: DocumentTags { document_type, load_ref: form.load_ref },
     };
     let document = save_document(&state, state.clock.now(), new_document, form.files).await?;
     Ok(HttpResponse::Created().json(document))
@@ -80,9 +73,7 @@ async fn list_documents(
     search: web::Query<DocumentSearch>,
     page: web::Query<PageQuery>,
 ) -> ApiResult<web::Json<Page<DocumentGroup>>> {
-    Ok(web::Json(
-        list_document_groups(&mut *state.pool.acquire().await?, &member, &search, &page).await?,
-    ))
+    Ok(web::Json(list_document_groups(&mut *state.pool.acquire().await?, &member, &search, &page).await?))
 }
 
 /// The carrier's 20 most recent loads that have documents.
@@ -93,9 +84,7 @@ async fn list_document_loads(
     member: Member,
     search: web::Query<DocumentSearch>,
 ) -> ApiResult<web::Json<Vec<LoadChoice>>> {
-    Ok(web::Json(
-        list_load_choices(&mut *state.pool.acquire().await?, &member, &search).await?,
-    ))
+    Ok(web::Json(list_load_choices(&mut *state.pool.acquire().await?, &member, &search).await?))
 }
 
 /// One document.
@@ -106,9 +95,7 @@ async fn show_document(
     member: Member,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<Document>> {
-    Ok(web::Json(
-        get_visible_document(&mut *state.pool.acquire().await?, &member, *id).await?,
-    ))
+    Ok(web::Json(get_visible_document(&mut *state.pool.acquire().await?, &member, *id).await?))
 }
 
 /// Sets the type and the load. 409 `document_attached` for a type change on a submitted invoice.
@@ -129,11 +116,7 @@ async fn update_document_tags(
 /// Deletes a document and its files. 409 `document_attached` when anything refers to it.
 #[utoipa::path(tag = "documents", responses((status = 204)))]
 #[delete("/documents/{id}")]
-async fn remove_document(
-    state: web::Data<AppState>,
-    member: Member,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn remove_document(state: web::Data<AppState>, member: Member, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let document = delete_document(&mut transaction, state.clock.now(), &member, *id).await?;
     transaction.commit().await?;
@@ -146,11 +129,7 @@ async fn remove_document(
 /// A single upload as it came, or several images as one PDF.
 #[utoipa::path(tag = "documents", responses((status = 200, description = "The file, of the document's mediaType", content_type = "*/*")))]
 #[get("/documents/{id}/file")]
-async fn download_document(
-    state: web::Data<AppState>,
-    member: Member,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn download_document(state: web::Data<AppState>, member: Member, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let document = get_visible_document(&mut *state.pool.acquire().await?, &member, *id).await?;
     build_file_response(&state.file_store, &document).await
 }
@@ -177,22 +156,15 @@ async fn show_document_suggestions(
     owner: Owner,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<DocumentSuggestions>> {
-    Ok(web::Json(
-        get_suggestions(&mut *state.pool.acquire().await?, owner, *id).await?,
-    ))
+    Ok(web::Json(get_suggestions(&mut *state.pool.acquire().await?, owner, *id).await?))
 }
 
 /// The caller has checked access to `document`.
-pub async fn build_file_response(
-    store: &dyn ObjectStore,
-    document: &Document,
-) -> ApiResult<HttpResponse> {
+pub async fn build_file_response(store: &dyn ObjectStore, document: &Document) -> ApiResult<HttpResponse> {
     let extension = document.media_type.rsplit('/').next().unwrap_or_default();
     let file_name = format!("{}.{extension}", document.document_type.get_label());
     let file = get_document_file(store, document).await?;
-    Ok(start_private_response(&document.media_type)
-        .insert_header(ContentDisposition::attachment(file_name))
-        .body(file))
+    Ok(start_private_response(&document.media_type).insert_header(ContentDisposition::attachment(file_name)).body(file))
 }
 
 /// The caller has checked access to `document`.

@@ -58,10 +58,7 @@ async fn match_debtor(
     carrier_id: Uuid,
     reading: &RateConfirmation,
 ) -> ApiResult<Option<Debtor>> {
-    let (mc_number, name) = (
-        reading.broker_mc_number.as_deref(),
-        reading.broker_name.as_deref(),
-    );
+    let (mc_number, name) = (reading.broker_mc_number.as_deref(), reading.broker_name.as_deref());
     if mc_number.is_some() || name.is_some() {
         return find_matching_debtor(connection, carrier_id, mc_number, name).await;
     }

@@ -40,10 +40,7 @@ pub async fn save_document(
     new_document: NewDocument,
     files: Vec<impl Read + Send + 'static>,
 ) -> ApiResult<Document> {
-    let new_document = NewDocument {
-        tags: new_document.tags.validate()?,
-        ..new_document
-    };
+    let new_document = NewDocument { tags: new_document.tags.validate()?, ..new_document };
     let upload = store_upload(state, new_document.uploader.carrier_id, files).await?;
 
     let mut transaction = state.pool.begin().await?;
@@ -63,18 +60,12 @@ async fn store_upload(
     sources: Vec<impl Read + Send + 'static>,
 ) -> ApiResult<StoredUpload> {
     let carrier = get_carrier(&mut *state.pool.acquire().await?, carrier_id).await?;
-    let identity = CarrierIdentity {
-        legal_name: carrier.legal_name,
-        mc_number: carrier.mc_number,
-    };
+    let identity = CarrierIdentity { legal_name: carrier.legal_name, mc_number: carrier.mc_number };
 
     let permit = ProcessingPermit::acquire().await?;
     let (files, inspection, reading) = permit
         .run_blocking(move || {
-            let files: Vec<_> = sources
-                .into_iter()
-                .map(read_source)
-                .collect::<ApiResult<_>>()?;
+            let files: Vec<_> = sources.into_iter().map(read_source).collect::<ApiResult<_>>()?;
             let inspection = inspect_files(&files)?;
             let reading = read_rate_confirmation(&inspection.lines, &identity);
             Ok((files, inspection, reading))
@@ -85,12 +76,7 @@ async fn store_upload(
     let storage_key = format!("documents/{carrier_id}/{}", Uuid::now_v7());
     let file_count = files.len();
     put_files(&state.file_store, &storage_key, files).await?;
-    Ok(StoredUpload {
-        storage_key,
-        file_count,
-        inspection,
-        reading,
-    })
+    Ok(StoredUpload { storage_key, file_count, inspection, reading })
 }
 
 fn read_source(mut source: impl Read) -> ApiResult<Vec<u8>> {
@@ -107,12 +93,8 @@ async fn insert_document(
     upload: &StoredUpload,
 ) -> ApiResult<bool> {
     let NewDocument { id, uploader, tags } = new_document;
-    let suggestions =
-        build_suggestions(connection, uploader.carrier_id, upload.reading.clone()).await?;
-    let read_load_ref = suggestions
-        .load_ref
-        .as_ref()
-        .filter(|_| tags.document_type == DocumentType::RateConfirmation);
+    let suggestions = build_suggestions(connection, uploader.carrier_id, upload.reading.clone()).await?;
+    let read_load_ref = suggestions.load_ref.as_ref().filter(|_| tags.document_type == DocumentType::RateConfirmation);
     let result = sqlx::query!(
         "INSERT INTO documents (
              id, carrier_id, uploaded_by, type, load_ref, storage_key, media_type, file_count, page_count,

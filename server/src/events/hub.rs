@@ -18,18 +18,12 @@ impl EventHub {
     /// The receiver reports an error when it may have missed an event; reload and subscribe again.
     pub fn subscribe(&self, audience: Audience) -> broadcast::Receiver<Topic> {
         let mut senders = self.lock_senders();
-        senders
-            .entry(audience)
-            .or_insert_with(|| broadcast::Sender::new(BUFFERED_EVENT_COUNT))
-            .subscribe()
+        senders.entry(audience).or_insert_with(|| broadcast::Sender::new(BUFFERED_EVENT_COUNT)).subscribe()
     }
 
     pub(super) fn dispatch_event(&self, audience: Audience, topic: Topic) {
         let mut senders = self.lock_senders();
-        if senders
-            .get(&audience)
-            .is_some_and(|sender| sender.send(topic).is_err())
-        {
+        if senders.get(&audience).is_some_and(|sender| sender.send(topic).is_err()) {
             senders.remove(&audience);
         }
     }

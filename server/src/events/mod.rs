@@ -56,17 +56,10 @@ pub struct EventMessage {
 }
 
 /// The event is delivered only if the surrounding transaction commits.
-pub async fn publish_event(
-    connection: &mut PgConnection,
-    audience: Audience,
-    topic: Topic,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "INSERT INTO pending_events (payload) VALUES ($1)",
-        encode_event(audience, topic)
-    )
-    .execute(connection)
-    .await?;
+pub async fn publish_event(connection: &mut PgConnection, audience: Audience, topic: Topic) -> ApiResult<()> {
+    sqlx::query!("INSERT INTO pending_events (payload) VALUES ($1)", encode_event(audience, topic))
+        .execute(connection)
+        .await?;
     Ok(())
 }
 

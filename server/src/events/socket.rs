@@ -35,11 +35,7 @@ async fn open_event_socket(
     request: HttpRequest,
     payload: web::Payload,
 ) -> ApiResult<HttpResponse> {
-    let socket = EventSocket {
-        state,
-        has_token: false,
-        last_received_at: Instant::now(),
-    };
+    let socket = EventSocket { state, has_token: false, last_received_at: Instant::now() };
     ws::WsResponseBuilder::new(socket, &request, payload)
         .frame_size(MAX_FRAME_BYTES)
         .start()
@@ -67,30 +63,20 @@ impl EventSocket {
         self.has_token = true;
         let opening = Subscription::open(self.state.clone(), token).into_actor(self);
         context.spawn(opening.map(|result, socket, context| {
-            socket.forward_result(
-                result.map(|subscription| (Topic::Ready, subscription)),
-                context,
-            );
+            socket.forward_result(result.map(|subscription| (Topic::Ready, subscription)), context);
         }));
     }
 
     /// Sends the topic and waits for the next one, or closes the socket.
-    fn forward_result(
-        &mut self,
-        result: Result<(Topic, Subscription), SubscriptionEnd>,
-        context: &mut Context,
-    ) {
+    fn forward_result(&mut self, result: Result<(Topic, Subscription), SubscriptionEnd>, context: &mut Context) {
         let (topic, mut subscription) = match result {
             Ok(received) => received,
             Err(end) => return close_socket(context, end),
         };
         context.text(serde_json::json!(EventMessage { topic }).to_string());
         let next_result = async move { Ok((subscription.receive_topic().await?, subscription)) };
-        context.spawn(
-            next_result
-                .into_actor(self)
-                .map(|result, socket, context| socket.forward_result(result, context)),
-        );
+        context
+            .spawn(next_result.into_actor(self).map(|result, socket, context| socket.forward_result(result, context)));
     }
 }
 
@@ -126,9 +112,7 @@ impl StreamHandler<Result<ws::Message, ws::ProtocolError>> for EventSocket {
     fn handle(&mut self, message: Result<ws::Message, ws::ProtocolError>, context: &mut Context) {
         self.last_received_at = Instant::now();
         match message {
-            Ok(ws::Message::Text(text)) if !self.has_token => {
-                self.authenticate_client(&text, context)
-            }
+            Ok(ws::Message::Text(text)) if !self.has_token => self.authenticate_client(&text, context),
             Ok(ws::Message::Ping(payload)) => context.pong(&payload),
             Ok(ws::Message::Close(reason)) => {
                 context.close(reason);

@@ -21,11 +21,7 @@ pub enum SubscriptionEnd {
 
 impl From<ApiError> for SubscriptionEnd {
     fn from(error: ApiError) -> Self {
-        if error.status.is_client_error() {
-            Self::SessionEnded
-        } else {
-            Self::ReconnectRequired
-        }
+        if error.status.is_client_error() { Self::SessionEnded } else { Self::ReconnectRequired }
     }
 }
 
@@ -40,26 +36,13 @@ pub struct Subscription {
 impl Subscription {
     pub async fn open(state: web::Data<AppState>, token: String) -> Result<Self, SubscriptionEnd> {
         let user = authenticate_token(&state, &token).await?;
-        let receivers = list_audiences(&user)
-            .into_iter()
-            .map(|audience| state.event_hub.subscribe(audience))
-            .collect();
+        let receivers = list_audiences(&user).into_iter().map(|audience| state.event_hub.subscribe(audience)).collect();
         let heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
-        Ok(Self {
-            state,
-            token,
-            user,
-            receivers,
-            heartbeat,
-        })
+        Ok(Self { state, token, user, receivers, heartbeat })
     }
 
     pub async fn receive_topic(&mut self) -> Result<Topic, SubscriptionEnd> {
-        let next_event = select_all(
-            self.receivers
-                .iter_mut()
-                .map(|receiver| Box::pin(receiver.recv())),
-        );
+        let next_event = select_all(self.receivers.iter_mut().map(|receiver| Box::pin(receiver.recv())));
         let topic = tokio::select! {
             (result, ..) = next_event => result.map_err(|_| SubscriptionEnd::ReconnectRequired)?,
             _ = self.heartbeat.tick() => Topic::Heartbeat,

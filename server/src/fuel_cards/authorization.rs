@@ -7,10 +7,7 @@ use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{
-    Authorization, DeclineReason, Product, SpendingControls, TransactionStatus, mail,
-    publish_change,
-};
+use super::{Authorization, DeclineReason, Product, SpendingControls, TransactionStatus, mail, publish_change};
 use crate::carriers::{CarrierStatus, load_time_zone, lock_carrier};
 use crate::error::ApiResult;
 use crate::events::{Audience, Topic, encode_event};
@@ -48,12 +45,7 @@ pub struct AuthorizationResponse {
 
 impl From<Refusal> for AuthorizationResponse {
     fn from(refusal: Refusal) -> Self {
-        Self {
-            approved: false,
-            approved_cents: 0,
-            allowed_products: Vec::new(),
-            decline_reason: Some(refusal),
-        }
+        Self { approved: false, approved_cents: 0, allowed_products: Vec::new(), decline_reason: Some(refusal) }
     }
 }
 
@@ -118,11 +110,7 @@ pub async fn authorize_purchase(
     .fetch_one(&mut *connection)
     .await?;
 
-    if let Some(decision) = row
-        .earlier_decline_reason
-        .map(Err)
-        .or(row.earlier_cents.map(Ok))
-    {
+    if let Some(decision) = row.earlier_decline_reason.map(Err).or(row.earlier_cents.map(Ok)) {
         return Ok(build_response(decision, row.allowed_products));
     }
     if row.is_completed {
@@ -141,27 +129,15 @@ pub async fn authorize_purchase(
         notify_owner_of_decline(connection, now, &card, request, reason).await?;
     }
     let blocked_product = controls.find_blocked_product(&request.products);
-    insert_authorization(
-        connection,
-        now,
-        event_id,
-        &card,
-        request,
-        decision,
-        blocked_product,
-    )
-    .await?;
+    insert_authorization(connection, now, event_id, &card, request, decision, blocked_product).await?;
     Ok(build_response(decision, controls.allowed_products))
 }
 
 fn build_response(decision: Decision, allowed_products: Vec<Product>) -> AuthorizationResponse {
     match decision {
-        Ok(approved_cents) => AuthorizationResponse {
-            approved: true,
-            approved_cents,
-            allowed_products,
-            decline_reason: None,
-        },
+        Ok(approved_cents) => {
+            AuthorizationResponse { approved: true, approved_cents, allowed_products, decline_reason: None }
+        }
         Err(reason) => Refusal::Declined(reason).into(),
     }
 }
@@ -177,11 +153,7 @@ async fn insert_authorization(
     blocked_product: Option<Product>,
 ) -> ApiResult<()> {
     let (status, authorized_cents, hold_expires_at) = match decision {
-        Ok(hold_cents) => (
-            TransactionStatus::Pending,
-            Some(hold_cents),
-            Some((now + HOLD_LIFETIME).to_sqlx()),
-        ),
+        Ok(hold_cents) => (TransactionStatus::Pending, Some(hold_cents), Some((now + HOLD_LIFETIME).to_sqlx())),
         Err(_) => (TransactionStatus::Declined, request.amount_cents, None),
     };
     let invoice = request.invoice.as_ref();
@@ -233,12 +205,9 @@ async fn notify_owner_of_decline(
     if is_repeat {
         return Ok(());
     }
-    notify_owner(
-        connection,
-        card.carrier_id,
-        NotificationKind::CardDeclined,
-        |language| mail::write_decline_text(language, &card.last4, request, reason),
-    )
+    notify_owner(connection, card.carrier_id, NotificationKind::CardDeclined, |language| {
+        mail::write_decline_text(language, &card.last4, request, reason)
+    })
     .await
 }
 

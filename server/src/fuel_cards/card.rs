@@ -45,10 +45,7 @@ impl CardRecord {
             CardStatus::Active | CardStatus::Locked => "card_already_issued",
             CardStatus::Closed => "card_closed",
         };
-        let message = format!(
-            "card {} is {:?}, expected one of {expected_statuses:?}",
-            self.id, self.status
-        );
+        let message = format!("card {} is {:?}, expected one of {expected_statuses:?}", self.id, self.status);
         Err(ApiError::conflict(code, message))
     }
 
@@ -65,12 +62,7 @@ impl CardRecord {
         publish_change(connection, self.carrier_id).await
     }
 
-    pub async fn mark_closed(
-        &self,
-        connection: &mut PgConnection,
-        now: Timestamp,
-        is_lost: bool,
-    ) -> ApiResult<()> {
+    pub async fn mark_closed(&self, connection: &mut PgConnection, now: Timestamp, is_lost: bool) -> ApiResult<()> {
         sqlx::query!(
             "UPDATE fuel_cards SET status = 'closed', closed_at = $2, is_lost = $3 WHERE id = $1",
             self.id,
@@ -93,12 +85,11 @@ pub(super) async fn get_card_for_update(
     carrier_id: Option<Uuid>,
     card_id: Uuid,
 ) -> ApiResult<CardRecord> {
-    let owning_carrier_id =
-        sqlx::query_scalar!("SELECT carrier_id FROM fuel_cards WHERE id = $1", card_id)
-            .fetch_optional(&mut *connection)
-            .await?
-            .filter(|id| carrier_id.is_none_or(|expected_id| expected_id == *id))
-            .ok_or_else(|| create_card_not_found(card_id))?;
+    let owning_carrier_id = sqlx::query_scalar!("SELECT carrier_id FROM fuel_cards WHERE id = $1", card_id)
+        .fetch_optional(&mut *connection)
+        .await?
+        .filter(|id| carrier_id.is_none_or(|expected_id| expected_id == *id))
+        .ok_or_else(|| create_card_not_found(card_id))?;
     lock_carrier(connection, owning_carrier_id).await?;
     Ok(sqlx::query_as!(
         CardRecord,
@@ -162,20 +153,8 @@ async fn stop_cards(
     .fetch_all(&mut *connection)
     .await?;
     for card in cards {
-        let action = if card.status == CardStatus::Locked {
-            "fuel_card.locked"
-        } else {
-            "fuel_card.closed"
-        };
-        record_audit(
-            connection,
-            now,
-            actor,
-            action,
-            card.id,
-            json!({ "departedUserId": user_id }),
-        )
-        .await?;
+        let action = if card.status == CardStatus::Locked { "fuel_card.locked" } else { "fuel_card.closed" };
+        record_audit(connection, now, actor, action, card.id, json!({ "departedUserId": user_id })).await?;
     }
     publish_change(connection, carrier_id).await
 }

@@ -8,8 +8,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::purchase::{
-    EARLIEST_DATE, MAX_AMOUNT_CENTS, MAX_LINE_COUNT, MAX_MILLIGALLONS, MAX_PRICE_MILLS,
-    MAX_TEXT_LENGTH,
+    EARLIEST_DATE, MAX_AMOUNT_CENTS, MAX_LINE_COUNT, MAX_MILLIGALLONS, MAX_PRICE_MILLS, MAX_TEXT_LENGTH,
 };
 use super::{Merchant, Product, Purchase, VendorInvoice};
 use crate::banking_calendar::get_local_date;
@@ -69,10 +68,7 @@ pub struct Completion {
 impl CardEvent {
     /// Checks every value, and puts text in canonical form.
     pub(super) fn normalize(mut self, now: Timestamp) -> ApiResult<Self> {
-        let mut validator = Validator {
-            errors: FieldErrors::default(),
-            latest_time: now + MAX_CLOCK_SKEW,
-        };
+        let mut validator = Validator { errors: FieldErrors::default(), latest_time: now + MAX_CLOCK_SKEW };
         match &mut self {
             Self::Authorization(request) => {
                 validator.check_text("cardId", &mut request.card_id);
@@ -82,19 +78,12 @@ impl CardEvent {
                     validator.check_invoice(invoice);
                 }
             }
-            Self::Settlement {
-                card_id,
-                authorization_id,
-                purchase,
-            } => {
+            Self::Settlement { card_id, authorization_id, purchase } => {
                 validator.check_text("cardId", card_id);
                 validator.check_optional_text("authorizationId", authorization_id);
                 validator.check_purchase(purchase, 0);
             }
-            Self::Void {
-                card_id,
-                authorization_id,
-            } => {
+            Self::Void { card_id, authorization_id } => {
                 validator.check_text("cardId", card_id);
                 validator.check_text("authorizationId", authorization_id);
             }
@@ -115,10 +104,7 @@ struct Validator {
 
 impl Validator {
     fn check_text(&mut self, field: &'static str, text: &mut String) {
-        *text = self
-            .errors
-            .check(field, parse_line(text, MAX_TEXT_LENGTH))
-            .unwrap_or_default();
+        *text = self.errors.check(field, parse_line(text, MAX_TEXT_LENGTH)).unwrap_or_default();
     }
 
     fn check_optional_text(&mut self, field: &'static str, text: &mut Option<String>) {
@@ -126,12 +112,7 @@ impl Validator {
         *text = self.errors.check(field, parsed).flatten();
     }
 
-    fn check_range<T: PartialOrd>(
-        &mut self,
-        field: &'static str,
-        value: Option<T>,
-        range: RangeInclusive<T>,
-    ) {
+    fn check_range<T: PartialOrd>(&mut self, field: &'static str, value: Option<T>, range: RangeInclusive<T>) {
         if value.is_some_and(|value| !range.contains(&value)) {
             self.errors.add(field, "out_of_range");
         }
@@ -148,11 +129,7 @@ impl Validator {
     fn check_invoice(&mut self, invoice: &mut VendorInvoice) {
         self.check_text("invoice.number", &mut invoice.number);
         let latest_date = get_local_date(self.latest_time, &TimeZone::UTC);
-        self.check_range(
-            "invoice.date",
-            Some(invoice.date),
-            EARLIEST_DATE..=latest_date,
-        );
+        self.check_range("invoice.date", Some(invoice.date), EARLIEST_DATE..=latest_date);
     }
 
     fn check_purchase(&mut self, purchase: &mut Purchase, min_total_cents: i64) {
@@ -163,33 +140,13 @@ impl Validator {
         {
             self.errors.add("occurredAt", "out_of_range");
         }
-        self.check_range(
-            "totalCents",
-            Some(purchase.total_cents),
-            min_total_cents..=MAX_AMOUNT_CENTS,
-        );
+        self.check_range("totalCents", Some(purchase.total_cents), min_total_cents..=MAX_AMOUNT_CENTS);
         self.check_range("lines", Some(purchase.lines.len()), 0..=MAX_LINE_COUNT);
         for line in &purchase.lines {
-            self.check_range(
-                "lines.amountCents",
-                Some(line.amount_cents),
-                -MAX_AMOUNT_CENTS..=MAX_AMOUNT_CENTS,
-            );
-            self.check_range(
-                "lines.milligallons",
-                Some(line.milligallons),
-                0..=MAX_MILLIGALLONS,
-            );
-            self.check_range(
-                "lines.cardPriceMills",
-                line.card_price_mills,
-                0..=MAX_PRICE_MILLS,
-            );
-            self.check_range(
-                "lines.postedPriceMills",
-                line.posted_price_mills,
-                0..=MAX_PRICE_MILLS,
-            );
+            self.check_range("lines.amountCents", Some(line.amount_cents), -MAX_AMOUNT_CENTS..=MAX_AMOUNT_CENTS);
+            self.check_range("lines.milligallons", Some(line.milligallons), 0..=MAX_MILLIGALLONS);
+            self.check_range("lines.cardPriceMills", line.card_price_mills, 0..=MAX_PRICE_MILLS);
+            self.check_range("lines.postedPriceMills", line.posted_price_mills, 0..=MAX_PRICE_MILLS);
         }
     }
 }

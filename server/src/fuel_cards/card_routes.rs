@@ -24,14 +24,9 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 /// The carrier's cards and credit line. A driver gets only their own card.
 #[utoipa::path(tag = "fuel cards", responses((status = 200, body = FuelCardOverview)))]
 #[get("/fuel/cards")]
-async fn list_fuel_cards(
-    state: web::Data<AppState>,
-    member: Member,
-) -> ApiResult<web::Json<FuelCardOverview>> {
+async fn list_fuel_cards(state: web::Data<AppState>, member: Member) -> ApiResult<web::Json<FuelCardOverview>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        overview::get_overview(&mut connection, state.clock.now(), member).await?,
-    ))
+    Ok(web::Json(overview::get_overview(&mut connection, state.clock.now(), member).await?))
 }
 
 /// One card. A driver gets only their own.
@@ -43,9 +38,7 @@ async fn get_fuel_card(
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<FuelCard>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        overview::get_card(&mut connection, state.clock.now(), member.into(), *id).await?,
-    ))
+    Ok(web::Json(overview::get_card(&mut connection, state.clock.now(), member.into(), *id).await?))
 }
 
 /// Asks staff to issue a card.
@@ -58,14 +51,7 @@ async fn request_fuel_card(
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let (now, actor) = (state.clock.now(), owner.to_actor());
-    let id = owner_actions::request_card(
-        &mut transaction,
-        now,
-        actor,
-        owner.carrier_id,
-        body.into_inner(),
-    )
-    .await?;
+    let id = owner_actions::request_card(&mut transaction, now, actor, owner.carrier_id, body.into_inner()).await?;
     Ok(HttpResponse::Created().json(commit_and_get_card(&state, transaction, owner, id).await?))
 }
 
@@ -79,14 +65,7 @@ async fn change_fuel_card(
     body: web::Json<CardChanges>,
 ) -> ApiResult<web::Json<FuelCard>> {
     let mut transaction = state.pool.begin().await?;
-    owner_actions::change_card(
-        &mut transaction,
-        state.clock.now(),
-        owner,
-        *id,
-        body.into_inner(),
-    )
-    .await?;
+    owner_actions::change_card(&mut transaction, state.clock.now(), owner, *id, body.into_inner()).await?;
     commit_and_get_card(&state, transaction, owner, *id).await
 }
 
@@ -149,13 +128,7 @@ async fn commit_and_get_card(
     owner: Owner,
     card_id: Uuid,
 ) -> ApiResult<web::Json<FuelCard>> {
-    let card = overview::get_card(
-        &mut transaction,
-        state.clock.now(),
-        owner.to_member().into(),
-        card_id,
-    )
-    .await?;
+    let card = overview::get_card(&mut transaction, state.clock.now(), owner.to_member().into(), card_id).await?;
     transaction.commit().await?;
     Ok(web::Json(card))
 }

@@ -69,10 +69,7 @@ pub async fn set_credit_limit(
     limit_cents: i64,
 ) -> ApiResult<()> {
     if !(0..=MAX_CREDIT_LIMIT_CENTS).contains(&limit_cents) {
-        return Err(ApiError::invalid_field(
-            "creditLimit",
-            "credit_limit_out_of_range",
-        ));
+        return Err(ApiError::invalid_field("creditLimit", "credit_limit_out_of_range"));
     }
     lock_carrier(connection, carrier_id).await?;
     sqlx::query!(
@@ -84,15 +81,7 @@ pub async fn set_credit_limit(
     .execute(&mut *connection)
     .await?;
     let details = json!({ "limitCents": limit_cents });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "carrier.fuel_credit_limit_set",
-        carrier_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, actor, "carrier.fuel_credit_limit_set", carrier_id, details).await?;
     publish_change(connection, carrier_id).await
 }
 
@@ -106,12 +95,10 @@ pub async fn record_repayment(
     amount_cents: i64,
     reference: &str,
 ) -> ApiResult<()> {
-    let reference = parse_line(reference, MAX_TEXT_LENGTH)
-        .map_err(|code| ApiError::invalid_field("reference", code))?;
+    let reference =
+        parse_line(reference, MAX_TEXT_LENGTH).map_err(|code| ApiError::invalid_field("reference", code))?;
     lock_carrier(connection, carrier_id).await?;
-    let balance_cents = get_carrier_balances(connection, carrier_id)
-        .await?
-        .fuel_cents;
+    let balance_cents = get_carrier_balances(connection, carrier_id).await?.fuel_cents;
     if !(1..=balance_cents).contains(&amount_cents) {
         return Err(ApiError::invalid_field("amount", "repayment_out_of_range"));
     }
@@ -129,26 +116,9 @@ pub async fn record_repayment(
     .map_constraint("fuel_repayments_reference_unique", || {
         ApiError::invalid_field("reference", "repayment_reference_taken")
     })?;
-    let details =
-        json!({ "carrierId": carrier_id, "amountCents": amount_cents, "reference": reference });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "fuel_repayment.recorded",
-        repayment_id,
-        details,
-    )
-    .await?;
-    post_balance_change(
-        connection,
-        now,
-        FuelMovement::Repayment,
-        carrier_id,
-        repayment_id,
-        amount_cents,
-    )
-    .await
+    let details = json!({ "carrierId": carrier_id, "amountCents": amount_cents, "reference": reference });
+    record_audit(connection, now, actor, "fuel_repayment.recorded", repayment_id, details).await?;
+    post_balance_change(connection, now, FuelMovement::Repayment, carrier_id, repayment_id, amount_cents).await
 }
 
 /// Restores the balance after a payment that bounced or was recorded by mistake.
@@ -170,33 +140,17 @@ pub async fn reverse_repayment(
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| {
-        ApiError::conflict("repayment_not_reversible", format!("repayment {repayment_id} is unknown or already reversed"))
+        ApiError::conflict(
+            "repayment_not_reversible",
+            format!("repayment {repayment_id} is unknown or already reversed"),
+        )
     })?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "fuel_repayment.reversed",
-        repayment_id,
-        json!({}),
-    )
-    .await?;
-    post_balance_change(
-        connection,
-        now,
-        FuelMovement::Repayment,
-        carrier_id,
-        repayment_id,
-        -amount_cents,
-    )
-    .await
+    record_audit(connection, now, actor, "fuel_repayment.reversed", repayment_id, json!({})).await?;
+    post_balance_change(connection, now, FuelMovement::Repayment, carrier_id, repayment_id, -amount_cents).await
 }
 
 /// Returns the carrier's latest repayments, newest first.
-pub async fn list_repayments(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<Vec<Repayment>> {
+pub async fn list_repayments(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<Vec<Repayment>> {
     Ok(sqlx::query_as!(
         Repayment,
         r#"SELECT id, amount_cents, reference, recorded_at, reversed_at IS NOT NULL AS "is_reversed!"
@@ -216,21 +170,8 @@ pub(super) async fn post_balance_change(
     reference_id: Uuid,
     amount_cents: i64,
 ) -> ApiResult<()> {
-    post_fuel_movement(
-        connection,
-        now,
-        movement,
-        carrier_id,
-        reference_id,
-        amount_cents,
-    )
-    .await?;
+    post_fuel_movement(connection, now, movement, carrier_id, reference_id, amount_cents).await?;
     // The preview of an advance shows the balance that it could repay.
-    publish_event(
-        connection,
-        Audience::CarrierOwner(carrier_id),
-        Topic::Payouts,
-    )
-    .await?;
+    publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Payouts).await?;
     publish_change(connection, carrier_id).await
 }

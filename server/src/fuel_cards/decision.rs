@@ -30,10 +30,7 @@ pub struct SpendingControls {
 
 impl SpendingControls {
     pub fn find_blocked_product(&self, products: &[Product]) -> Option<Product> {
-        products
-            .iter()
-            .copied()
-            .find(|product| !self.allowed_products.contains(product))
+        products.iter().copied().find(|product| !self.allowed_products.contains(product))
     }
 
     /// Returns the amount to hold. A `requested_cents` of `None` is a pump's open-amount request,

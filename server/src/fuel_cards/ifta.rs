@@ -51,18 +51,11 @@ pub async fn get_ifta_report(
     quarter: Quarter,
 ) -> ApiResult<IftaReport> {
     if !(2000..=2100).contains(&quarter.year) || !(1..=4).contains(&quarter.quarter) {
-        return Err(ApiError::bad_request(
-            "malformed_request",
-            "year must be 2000 to 2100, and quarter 1 to 4",
-        ));
+        return Err(ApiError::bad_request("malformed_request", "year must be 2000 to 2100, and quarter 1 to 4"));
     }
     let from = jiff::civil::date(quarter.year, quarter.quarter * 3 - 2, 1);
     let to = (from + 2.months()).last_of_month();
-    let period = LocalPeriod::from_dates(
-        from,
-        to,
-        &get_carrier(connection, carrier_id).await?.time_zone,
-    )?;
+    let period = LocalPeriod::from_dates(from, to, &get_carrier(connection, carrier_id).await?.time_zone)?;
     let jurisdictions = sqlx::query_as!(
         IftaJurisdiction,
         r#"SELECT state, count(*) FILTER (WHERE status = 'settled') AS "purchase_count!",
@@ -88,14 +81,7 @@ pub async fn get_ifta_report(
 
 impl IftaReport {
     pub fn write_csv(&self) -> Vec<u8> {
-        let mut writer = CsvWriter::new(&[
-            "From",
-            "To",
-            "State",
-            "Purchases",
-            "Diesel gallons",
-            "Diesel cost",
-        ]);
+        let mut writer = CsvWriter::new(&["From", "To", "State", "Purchases", "Diesel gallons", "Diesel cost"]);
         let mut write_row = |state: &str, purchase_count, milligallons, cost_cents| {
             writer.write_row(&[
                 CsvCell::text(self.from),
@@ -107,18 +93,9 @@ impl IftaReport {
             ]);
         };
         for row in &self.jurisdictions {
-            write_row(
-                row.state.as_deref().unwrap_or("Unknown"),
-                row.purchase_count,
-                row.milligallons,
-                row.cost_cents,
-            );
+            write_row(row.state.as_deref().unwrap_or("Unknown"), row.purchase_count, row.milligallons, row.cost_cents);
         }
-        let purchase_count = self
-            .jurisdictions
-            .iter()
-            .map(|row| row.purchase_count)
-            .sum();
+        let purchase_count = self.jurisdictions.iter().map(|row| row.purchase_count).sum();
         write_row("Total", purchase_count, self.milligallons, self.cost_cents);
         writer.into_bytes()
     }

@@ -31,10 +31,7 @@ pub async fn issue_card(
     issued: &IssuedCard,
 ) -> ApiResult<Uuid> {
     let mut errors = FieldErrors::default();
-    let processor_card_id = errors.check(
-        "processorCardId",
-        parse_line(&issued.processor_card_id, MAX_TEXT_LENGTH),
-    );
+    let processor_card_id = errors.check("processorCardId", parse_line(&issued.processor_card_id, MAX_TEXT_LENGTH));
     let last4 = issued.last4.trim();
     if last4.len() != 4 || !last4.bytes().all(|byte| byte.is_ascii_digit()) {
         errors.add("last4", "last4_invalid");
@@ -54,21 +51,11 @@ pub async fn issue_card(
     .map_constraint("fuel_cards_processor_id_unique", || {
         ApiError::invalid_field("processorCardId", "processor_card_id_taken")
     })?;
-    notify_owner(
-        connection,
-        card.carrier_id,
-        NotificationKind::Account,
-        |language| mail::write_issued_text(language, last4),
-    )
+    notify_owner(connection, card.carrier_id, NotificationKind::Account, |language| {
+        mail::write_issued_text(language, last4)
+    })
     .await?;
-    card.record_change(
-        connection,
-        now,
-        actor,
-        "fuel_card.issued",
-        json!({ "last4": last4 }),
-    )
-    .await?;
+    card.record_change(connection, now, actor, "fuel_card.issued", json!({ "last4": last4 })).await?;
     Ok(card.carrier_id)
 }
 
@@ -81,29 +68,14 @@ pub async fn close_card(
     card_id: Uuid,
     reason: &str,
 ) -> ApiResult<Uuid> {
-    let reason = parse_line(reason, MAX_TEXT_LENGTH)
-        .map_err(|code| ApiError::invalid_field("reason", code))?;
+    let reason = parse_line(reason, MAX_TEXT_LENGTH).map_err(|code| ApiError::invalid_field("reason", code))?;
     let card = get_card_for_update(connection, None, card_id).await?;
-    card.require_status(&[
-        CardStatus::Requested,
-        CardStatus::Active,
-        CardStatus::Locked,
-    ])?;
+    card.require_status(&[CardStatus::Requested, CardStatus::Active, CardStatus::Locked])?;
     card.mark_closed(connection, now, false).await?;
-    notify_owner(
-        connection,
-        card.carrier_id,
-        NotificationKind::Account,
-        |language| mail::write_closed_text(language, card.last4.as_deref(), &reason),
-    )
+    notify_owner(connection, card.carrier_id, NotificationKind::Account, |language| {
+        mail::write_closed_text(language, card.last4.as_deref(), &reason)
+    })
     .await?;
-    card.record_change(
-        connection,
-        now,
-        actor,
-        "fuel_card.closed",
-        json!({ "reason": reason }),
-    )
-    .await?;
+    card.record_change(connection, now, actor, "fuel_card.closed", json!({ "reason": reason })).await?;
     Ok(card.carrier_id)
 }

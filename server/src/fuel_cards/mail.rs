@@ -5,41 +5,20 @@ use crate::money::format_cents;
 use crate::notifications::MailText;
 use crate::users::Language;
 
-pub fn write_decline_text(
-    language: Language,
-    last4: &str,
-    request: &Authorization,
-    reason: DeclineReason,
-) -> MailText {
+pub fn write_decline_text(language: Language, last4: &str, request: &Authorization, reason: DeclineReason) -> MailText {
     let merchant = &request.merchant;
-    let location_parts = [
-        Some(&merchant.name),
-        merchant.city.as_ref(),
-        merchant.state.as_ref(),
-    ];
-    let location = location_parts
-        .into_iter()
-        .flatten()
-        .map(String::as_str)
-        .collect::<Vec<_>>()
-        .join(", ");
-    let amount = request
-        .amount_cents
-        .map(|cents| format!(" ({})", format_cents(cents)))
-        .unwrap_or_default();
+    let location_parts = [Some(&merchant.name), merchant.city.as_ref(), merchant.state.as_ref()];
+    let location = location_parts.into_iter().flatten().map(String::as_str).collect::<Vec<_>>().join(", ");
+    let amount = request.amount_cents.map(|cents| format!(" ({})", format_cents(cents))).unwrap_or_default();
     let explanation = explain_decline(language, reason);
     match language {
         Language::En => MailText::new(
             format!("Fuel card ending in {last4} was declined"),
-            format!(
-                "A charge{amount} at {location} was declined. Nothing was billed.\n\n{explanation}"
-            ),
+            format!("A charge{amount} at {location} was declined. Nothing was billed.\n\n{explanation}"),
         ),
         Language::Es => MailText::new(
             format!("Se rechazó la tarjeta de combustible terminada en {last4}"),
-            format!(
-                "Se rechazó un cargo{amount} en {location}. No se cobró nada.\n\n{explanation}"
-            ),
+            format!("Se rechazó un cargo{amount} en {location}. No se cobró nada.\n\n{explanation}"),
         ),
     }
 }
@@ -50,10 +29,9 @@ fn explain_decline(language: Language, reason: DeclineReason) -> &'static str {
             "The card is locked. You can unlock it in the app.",
             "La tarjeta está bloqueada. Puedes desbloquearla en la app.",
         ),
-        DeclineReason::CardClosed => (
-            "The card is closed and can't be used again.",
-            "La tarjeta está cerrada y ya no se puede usar.",
-        ),
+        DeclineReason::CardClosed => {
+            ("The card is closed and can't be used again.", "La tarjeta está cerrada y ya no se puede usar.")
+        }
         DeclineReason::CarrierNotVerified => (
             "Your account isn't active, so its cards can't be used. Support can help.",
             "Tu cuenta no está activa y sus tarjetas no se pueden usar. Soporte puede ayudarte.",
@@ -98,9 +76,7 @@ pub fn write_closed_text(language: Language, last4: Option<&str>, reason: &str) 
         (Language::Es, Some(last4)) => {
             format!("Se cerró tu tarjeta de combustible terminada en {last4}")
         }
-        (Language::Es, None) => {
-            "No pudimos emitir la tarjeta de combustible que pediste".to_owned()
-        }
+        (Language::Es, None) => "No pudimos emitir la tarjeta de combustible que pediste".to_owned(),
     };
     let body = match language {
         Language::En => {

@@ -34,8 +34,7 @@ pub use authorization::{AuthorizationResponse, Refusal, authorize_purchase, expi
 pub use card::{CardStatus, lock_carrier_cards, release_user_card};
 pub use card_event::{Authorization, CardEvent, Completion};
 pub use credit::{
-    FuelAccount, Repayment, get_fuel_account, list_repayments, record_repayment, reverse_repayment,
-    set_credit_limit,
+    FuelAccount, Repayment, get_fuel_account, list_repayments, record_repayment, reverse_repayment, set_credit_limit,
 };
 pub use decision::{DeclineReason, SpendingControls};
 pub use discrepancies::find_discrepancies;
@@ -62,19 +61,13 @@ pub struct CardScope {
 
 impl CardScope {
     pub fn for_carrier(carrier_id: Uuid) -> Self {
-        Self {
-            carrier_id,
-            driver_id: None,
-        }
+        Self { carrier_id, driver_id: None }
     }
 }
 
 impl From<Member> for CardScope {
     fn from(member: Member) -> Self {
-        Self {
-            carrier_id: member.carrier_id,
-            driver_id: (!member.is_owner()).then_some(member.user_id),
-        }
+        Self { carrier_id: member.carrier_id, driver_id: (!member.is_owner()).then_some(member.user_id) }
     }
 }
 

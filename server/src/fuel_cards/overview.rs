@@ -65,11 +65,7 @@ pub async fn list_cards(
 ) -> ApiResult<(Vec<FuelCard>, FuelAccount)> {
     let carrier = get_carrier(connection, scope.carrier_id).await?;
     let account = get_fuel_account(connection, now, carrier.id).await?;
-    let spendable_credit_cents = if carrier.status == CarrierStatus::Verified {
-        account.available_cents
-    } else {
-        0
-    };
+    let spendable_credit_cents = if carrier.status == CarrierStatus::Verified { account.available_cents } else { 0 };
     let today = LocalPeriod::from_day_of(now, &carrier.time_zone)?;
     let month = LocalPeriod::from_month_of(now, &carrier.time_zone)?;
     let cards = sqlx::query_as!(
@@ -114,10 +110,7 @@ pub(super) async fn get_card(
     card_id: Uuid,
 ) -> ApiResult<FuelCard> {
     let (cards, _) = list_cards(connection, now, scope).await?;
-    cards
-        .into_iter()
-        .find(|card| card.id == card_id)
-        .ok_or_else(|| create_card_not_found(card_id))
+    cards.into_iter().find(|card| card.id == card_id).ok_or_else(|| create_card_not_found(card_id))
 }
 
 pub(super) async fn get_overview(
@@ -126,11 +119,7 @@ pub(super) async fn get_overview(
     member: Member,
 ) -> ApiResult<FuelCardOverview> {
     let (cards, account) = list_cards(connection, now, member.into()).await?;
-    let assignees = if member.is_owner() {
-        list_assignees(connection, member.carrier_id).await?
-    } else {
-        Vec::new()
-    };
+    let assignees = if member.is_owner() { list_assignees(connection, member.carrier_id).await? } else { Vec::new() };
     Ok(FuelCardOverview {
         month_savings_cents: cards.iter().map(|card| card.month_savings_cents).sum(),
         cards,
@@ -139,10 +128,7 @@ pub(super) async fn get_overview(
     })
 }
 
-async fn list_assignees(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<Vec<Assignee>> {
+async fn list_assignees(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<Vec<Assignee>> {
     Ok(sqlx::query_as!(
         Assignee,
         r#"SELECT id, coalesce(name, email) AS "name!" FROM users WHERE carrier_id = $1 ORDER BY role, 2"#,

@@ -61,10 +61,9 @@ pub async fn request_card(
 ) -> ApiResult<Uuid> {
     let carrier = lock_carrier(connection, carrier_id).await?;
     let card_id = request.id.unwrap_or_else(Uuid::now_v7);
-    let existing_carrier_id =
-        sqlx::query_scalar!("SELECT carrier_id FROM fuel_cards WHERE id = $1", card_id)
-            .fetch_optional(&mut *connection)
-            .await?;
+    let existing_carrier_id = sqlx::query_scalar!("SELECT carrier_id FROM fuel_cards WHERE id = $1", card_id)
+        .fetch_optional(&mut *connection)
+        .await?;
     match existing_carrier_id {
         Some(id) if id == carrier_id => return Ok(card_id),
         Some(_) => return Err(create_card_not_found(card_id)),
@@ -73,20 +72,8 @@ pub async fn request_card(
     require_open_account(&carrier)?;
     require_card_count_below_limit(connection, carrier_id).await?;
     validate_daily_limit(request.daily_limit_cents)?;
-    let assignment =
-        validate_assignment(connection, carrier_id, card_id, request.assignment.clone()).await?;
-    insert_requested_card(
-        connection,
-        now,
-        actor,
-        carrier_id,
-        card_id,
-        CardRequest {
-            assignment,
-            ..request
-        },
-    )
-    .await?;
+    let assignment = validate_assignment(connection, carrier_id, card_id, request.assignment.clone()).await?;
+    insert_requested_card(connection, now, actor, carrier_id, card_id, CardRequest { assignment, ..request }).await?;
     Ok(card_id)
 }
 
@@ -112,15 +99,7 @@ async fn insert_requested_card(
     )
     .execute(&mut *connection)
     .await?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "fuel_card.requested",
-        card_id,
-        json!(request),
-    )
-    .await?;
+    record_audit(connection, now, actor, "fuel_card.requested", card_id, json!(request)).await?;
     publish_change(connection, carrier_id).await
 }
 
@@ -132,27 +111,13 @@ pub(super) async fn change_card(
     changes: CardChanges,
 ) -> ApiResult<()> {
     let card = get_card_for_update(connection, Some(owner.carrier_id), card_id).await?;
-    card.require_status(&[
-        CardStatus::Requested,
-        CardStatus::Active,
-        CardStatus::Locked,
-    ])?;
+    card.require_status(&[CardStatus::Requested, CardStatus::Active, CardStatus::Locked])?;
     let daily_limit_cents = changes.daily_limit_cents.unwrap_or(card.daily_limit_cents);
     validate_daily_limit(daily_limit_cents)?;
-    let products = normalize_products(
-        changes
-            .allowed_products
-            .as_ref()
-            .unwrap_or(&card.allowed_products),
-    )?;
+    let products = normalize_products(changes.allowed_products.as_ref().unwrap_or(&card.allowed_products))?;
     let assignment = match changes.assignment.clone() {
-        Some(assignment) => {
-            validate_assignment(connection, card.carrier_id, card_id, assignment).await?
-        }
-        None => Assignment {
-            user_id: card.assigned_user_id,
-            truck_unit: card.truck_unit.clone(),
-        },
+        Some(assignment) => validate_assignment(connection, card.carrier_id, card_id, assignment).await?,
+        None => Assignment { user_id: card.assigned_user_id, truck_unit: card.truck_unit.clone() },
     };
     sqlx::query!(
         "UPDATE fuel_cards SET assigned_user_id = $2, truck_unit = $3, daily_limit_cents = $4, allowed_products = $5
@@ -165,14 +130,7 @@ pub(super) async fn change_card(
     )
     .execute(&mut *connection)
     .await?;
-    card.record_change(
-        connection,
-        now,
-        owner.to_actor(),
-        "fuel_card.changed",
-        json!(changes),
-    )
-    .await
+    card.record_change(connection, now, owner.to_actor(), "fuel_card.changed", json!(changes)).await
 }
 
 /// Once this commits, no authorization can be approved on the card's earlier status, because
@@ -186,26 +144,18 @@ pub async fn set_card_locked(
 ) -> ApiResult<()> {
     let card = get_card_for_update(connection, Some(owner.carrier_id), card_id).await?;
     card.require_status(&[CardStatus::Active, CardStatus::Locked])?;
-    let (status, action) = if is_locked {
-        (CardStatus::Locked, "fuel_card.locked")
-    } else {
-        (CardStatus::Active, "fuel_card.unlocked")
-    };
+    let (status, action) =
+        if is_locked { (CardStatus::Locked, "fuel_card.locked") } else { (CardStatus::Active, "fuel_card.unlocked") };
     if card.status == status {
         return Ok(());
     }
     if !is_locked {
         require_open_account(&lock_carrier(connection, card.carrier_id).await?)?;
     }
-    sqlx::query!(
-        "UPDATE fuel_cards SET status = $2 WHERE id = $1",
-        card_id,
-        status as CardStatus
-    )
-    .execute(&mut *connection)
-    .await?;
-    card.record_change(connection, now, owner.to_actor(), action, json!({}))
-        .await
+    sqlx::query!("UPDATE fuel_cards SET status = $2 WHERE id = $1", card_id, status as CardStatus)
+        .execute(&mut *connection)
+        .await?;
+    card.record_change(connection, now, owner.to_actor(), action, json!({})).await
 }
 
 /// Closes the card for good and, unless the account is closing, requests a replacement with the
@@ -222,40 +172,18 @@ pub(super) async fn report_card_lost(
     }
     card.require_status(&[CardStatus::Active, CardStatus::Locked])?;
     card.mark_closed(connection, now, true).await?;
-    card.record_change(
-        connection,
-        now,
-        owner.to_actor(),
-        "fuel_card.reported_lost",
-        json!({}),
-    )
-    .await?;
+    card.record_change(connection, now, owner.to_actor(), "fuel_card.reported_lost", json!({})).await?;
 
-    if lock_carrier(connection, card.carrier_id)
-        .await?
-        .closure_requested_at
-        .is_some()
-    {
+    if lock_carrier(connection, card.carrier_id).await?.closure_requested_at.is_some() {
         return Ok(());
     }
     let replacement = CardRequest {
         id: None,
-        assignment: Assignment {
-            user_id: card.assigned_user_id,
-            truck_unit: card.truck_unit,
-        },
+        assignment: Assignment { user_id: card.assigned_user_id, truck_unit: card.truck_unit },
         daily_limit_cents: card.daily_limit_cents,
         allowed_products: card.allowed_products,
     };
-    insert_requested_card(
-        connection,
-        now,
-        owner.to_actor(),
-        owner.carrier_id,
-        Uuid::now_v7(),
-        replacement,
-    )
-    .await
+    insert_requested_card(connection, now, owner.to_actor(), owner.carrier_id, Uuid::now_v7(), replacement).await
 }
 
 pub(super) async fn cancel_card_request(
@@ -270,30 +198,17 @@ pub(super) async fn cancel_card_request(
     }
     card.require_status(&[CardStatus::Requested])?;
     card.mark_closed(connection, now, false).await?;
-    card.record_change(
-        connection,
-        now,
-        owner.to_actor(),
-        "fuel_card.request_cancelled",
-        json!({}),
-    )
-    .await
+    card.record_change(connection, now, owner.to_actor(), "fuel_card.request_cancelled", json!({})).await
 }
 
 fn require_open_account(carrier: &Carrier) -> ApiResult<()> {
     match carrier.closure_requested_at.or(carrier.closed_at) {
-        Some(_) => Err(ApiError::conflict(
-            "account_closing",
-            format!("carrier {} is closing its account", carrier.id),
-        )),
+        Some(_) => Err(ApiError::conflict("account_closing", format!("carrier {} is closing its account", carrier.id))),
         None => Ok(()),
     }
 }
 
-async fn require_card_count_below_limit(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<()> {
+async fn require_card_count_below_limit(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<()> {
     let card_count = sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM fuel_cards WHERE carrier_id = $1 AND status <> 'closed'"#,
         carrier_id,
@@ -311,10 +226,7 @@ fn validate_daily_limit(limit_cents: i64) -> ApiResult<()> {
     if (100..=MAX_DAILY_LIMIT_CENTS).contains(&limit_cents) {
         Ok(())
     } else {
-        Err(ApiError::invalid_field(
-            "dailyLimitCents",
-            "daily_limit_out_of_range",
-        ))
+        Err(ApiError::invalid_field("dailyLimitCents", "daily_limit_out_of_range"))
     }
 }
 
@@ -323,10 +235,7 @@ fn normalize_products(products: &[Product]) -> ApiResult<Vec<Product>> {
     products.sort();
     products.dedup();
     if products.is_empty() {
-        return Err(ApiError::invalid_field(
-            "allowedProducts",
-            "product_required",
-        ));
+        return Err(ApiError::invalid_field("allowedProducts", "product_required"));
     }
     Ok(products)
 }
@@ -339,10 +248,8 @@ async fn validate_assignment(
     assignment: Assignment,
 ) -> ApiResult<Assignment> {
     let user_id = assignment.user_id;
-    let truck_unit = parse_optional(assignment.truck_unit.as_deref(), |text| {
-        parse_line(text, MAX_TRUCK_UNIT_LENGTH)
-    })
-    .map_err(|code| ApiError::invalid_field("truckUnit", code))?;
+    let truck_unit = parse_optional(assignment.truck_unit.as_deref(), |text| parse_line(text, MAX_TRUCK_UNIT_LENGTH))
+        .map_err(|code| ApiError::invalid_field("truckUnit", code))?;
     let facts = sqlx::query!(
         r#"SELECT EXISTS (SELECT FROM users WHERE id = $3 AND carrier_id = $1) AS "is_member!",
                   coalesce(bool_or(assigned_user_id = $3), false) AS "user_has_card!",
@@ -370,8 +277,5 @@ async fn validate_assignment(
         errors.add("truckUnit", "truck_has_card");
     }
     errors.into_result()?;
-    Ok(Assignment {
-        user_id,
-        truck_unit,
-    })
+    Ok(Assignment { user_id, truck_unit })
 }

@@ -18,9 +18,7 @@ pub(super) const EARLIEST_DATE: Date = Date::constant(2000, 1, 1);
 /// Mills a gallon times thousandths of a gallon is millionths of a dollar.
 const MICRODOLLARS_PER_CENT: i64 = 10_000;
 
-#[derive(
-    Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
-)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "fuel_product", rename_all = "snake_case")]
 #[schema(as = FuelProduct)]
@@ -45,10 +43,8 @@ pub struct Merchant {
 impl Merchant {
     /// Turns a US state's name into its code. Anything else, such as a province, is kept in upper case.
     pub(super) fn normalize_state(&mut self) {
-        self.state = self
-            .state
-            .take()
-            .map(|text| parse_state(&text).map_or_else(|| text.to_uppercase(), str::to_owned));
+        self.state =
+            self.state.take().map(|text| parse_state(&text).map_or_else(|| text.to_uppercase(), str::to_owned));
     }
 }
 
@@ -91,9 +87,7 @@ impl ProductLine {
     /// Negative on a refunded line.
     pub fn calculate_savings_cents(&self) -> i64 {
         match (self.posted_price_mills, self.card_price_mills) {
-            (Some(posted), Some(card)) if posted > card => {
-                calculate_fuel_cents(posted - card, self.milligallons)
-            }
+            (Some(posted), Some(card)) if posted > card => calculate_fuel_cents(posted - card, self.milligallons),
             _ => 0,
         }
     }
@@ -134,10 +128,6 @@ impl Purchase {
     }
 
     pub(super) fn sum_diesel_lines(&self, get_value: impl Fn(&ProductLine) -> i64) -> i64 {
-        self.lines
-            .iter()
-            .filter(|line| line.product == Product::Diesel)
-            .map(get_value)
-            .sum()
+        self.lines.iter().filter(|line| line.product == Product::Diesel).map(get_value).sum()
     }
 }

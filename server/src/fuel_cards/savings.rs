@@ -36,19 +36,11 @@ pub struct FuelSavings {
     diesel_milligallons: i64,
 }
 
-pub async fn get_savings(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    scope: CardScope,
-) -> ApiResult<FuelSavings> {
+pub async fn get_savings(connection: &mut PgConnection, now: Timestamp, scope: CardScope) -> ApiResult<FuelSavings> {
     let time_zone = get_carrier(connection, scope.carrier_id).await?.time_zone;
     let card_ids = list_card_ids(connection, scope).await?;
     let (mut first_dates, mut starts, mut ends) = (Vec::new(), Vec::new(), Vec::new());
-    for first_date in get_local_date(now, &time_zone)
-        .first_of_month()
-        .series(-1.month())
-        .take(MONTH_COUNT)
-    {
+    for first_date in get_local_date(now, &time_zone).first_of_month().series(-1.month()).take(MONTH_COUNT) {
         let period = LocalPeriod::from_dates(first_date, first_date.last_of_month(), &time_zone)?;
         first_dates.push(first_date.to_sqlx());
         starts.push(period.start.to_sqlx());

@@ -37,10 +37,7 @@ pub async fn apply_completion(
 ) -> ApiResult<()> {
     let card = find_card_for_update(connection, &completion.processor_card_id)
         .await?
-        .map(|card| ChargedCard {
-            id: card.id,
-            carrier_id: card.carrier_id,
-        })
+        .map(|card| ChargedCard { id: card.id, carrier_id: card.carrier_id })
         .ok_or_else(|| create_card_not_found(&completion.processor_card_id))?;
     let authorization_id = completion.authorization_id.as_deref();
     let insertion = sqlx::query!(
@@ -78,15 +75,10 @@ async fn record_event_purchase(
     authorization_id: Option<&str>,
     purchase: Purchase,
 ) -> ApiResult<()> {
-    let imported = find_posted_transaction(connection, card, &purchase)
-        .await?
-        .filter(|posted| posted.is_imported);
+    let imported = find_posted_transaction(connection, card, &purchase).await?.filter(|posted| posted.is_imported);
     let (id, posted_cents) = match imported {
         Some(imported) => (imported.id, imported.total_cents),
-        None => (
-            choose_transaction_id(connection, card, authorization_id, &purchase).await?,
-            0,
-        ),
+        None => (choose_transaction_id(connection, card, authorization_id, &purchase).await?, 0),
     };
     post_purchase(connection, now, card, id, purchase, posted_cents, false).await
 }
@@ -107,11 +99,7 @@ pub(super) async fn record_statement_purchase(
 }
 
 fn get_posted_status(purchase: &Purchase) -> TransactionStatus {
-    if purchase.is_refund() {
-        TransactionStatus::Refund
-    } else {
-        TransactionStatus::Settled
-    }
+    if purchase.is_refund() { TransactionStatus::Refund } else { TransactionStatus::Settled }
 }
 
 async fn find_posted_transaction(
@@ -210,12 +198,8 @@ async fn post_purchase(
 
 /// Gives diesel lines that have no posted price the one from the price list, provided that exactly
 /// one station fits and that its price was current at the time of the purchase.
-async fn fill_posted_price(
-    connection: &mut PgConnection,
-    purchase: &mut Purchase,
-) -> ApiResult<()> {
-    let is_unpriced =
-        |line: &ProductLine| line.product == Product::Diesel && line.posted_price_mills.is_none();
+async fn fill_posted_price(connection: &mut PgConnection, purchase: &mut Purchase) -> ApiResult<()> {
+    let is_unpriced = |line: &ProductLine| line.product == Product::Diesel && line.posted_price_mills.is_none();
     if !purchase.lines.iter().any(is_unpriced) {
         return Ok(());
     }

@@ -38,7 +38,11 @@ impl FromStr for WebhookSecret {
             .ok()
             .filter(|key| key.len() >= MIN_SECRET_BYTES)
             .map(|key| Self(key.into()))
-            .ok_or_else(|| anyhow::anyhow!("CARD_WEBHOOK_SECRET must be {SECRET_PREFIX} and at least {MIN_SECRET_BYTES} bytes in base64"))
+            .ok_or_else(|| {
+                anyhow::anyhow!(
+                    "CARD_WEBHOOK_SECRET must be {SECRET_PREFIX} and at least {MIN_SECRET_BYTES} bytes in base64"
+                )
+            })
     }
 }
 
@@ -51,33 +55,19 @@ impl WebhookSecret {
 
     /// Accepts `message` when it is recent and any of the space-separated `signatures` matches.
     /// A processor sends several while it rotates its key.
-    pub fn verify_message(
-        &self,
-        now: Timestamp,
-        message: WebhookMessage<'_>,
-        signatures: &str,
-    ) -> ApiResult<()> {
+    pub fn verify_message(&self, now: Timestamp, message: WebhookMessage<'_>, signatures: &str) -> ApiResult<()> {
         let hash = self.hash_message(message);
         let is_signed = signatures
             .split(' ')
-            .filter_map(|signature| {
-                BASE64
-                    .decode(signature.strip_prefix(SIGNATURE_PREFIX)?)
-                    .ok()
-            })
+            .filter_map(|signature| BASE64.decode(signature.strip_prefix(SIGNATURE_PREFIX)?).ok())
             .any(|signature| hash.clone().verify_slice(&signature).is_ok());
         if !is_signed {
-            return Err(create_refusal(
-                "signature_invalid",
-                "webhook-signature does not match the request",
-            ));
+            return Err(create_refusal("signature_invalid", "webhook-signature does not match the request"));
         }
         if now.as_second().abs_diff(message.timestamp_seconds) > TOLERANCE_SECONDS {
             return Err(create_refusal(
                 "timestamp_out_of_tolerance",
-                format!(
-                    "webhook-timestamp is more than {TOLERANCE_SECONDS} s from the server's time, {now}"
-                ),
+                format!("webhook-timestamp is more than {TOLERANCE_SECONDS} s from the server's time, {now}"),
             ));
         }
         Ok(())

@@ -53,13 +53,9 @@ pub(super) async fn record_entry(
     file_name: &str,
     entry: StatementEntry,
 ) -> ApiResult<EntryOutcome> {
-    let cards = sqlx::query_as!(
-        ChargedCard,
-        "SELECT id, carrier_id FROM fuel_cards WHERE last4 = $1",
-        entry.last4
-    )
-    .fetch_all(&mut *connection)
-    .await?;
+    let cards = sqlx::query_as!(ChargedCard, "SELECT id, carrier_id FROM fuel_cards WHERE last4 = $1", entry.last4)
+        .fetch_all(&mut *connection)
+        .await?;
     let card = cards.first().copied().filter(|_| cards.len() == 1);
     let entry_id = Uuid::now_v7();
     // The update changes nothing; it makes RETURNING give an existing row.
@@ -86,15 +82,11 @@ pub(super) async fn record_entry(
     .fetch_one(&mut *connection)
     .await?;
     if stored.id != entry_id {
-        return Ok(EntryOutcome::Known {
-            total_cents: stored.total_cents,
-        });
+        return Ok(EntryOutcome::Known { total_cents: stored.total_cents });
     }
     match card {
         Some(card) => charge_card(connection, now, card, entry).await,
-        None => Ok(EntryOutcome::Queued {
-            card_count: cards.len(),
-        }),
+        None => Ok(EntryOutcome::Queued { card_count: cards.len() }),
     }
 }
 
@@ -106,21 +98,14 @@ async fn charge_card(
 ) -> ApiResult<EntryOutcome> {
     let time_zone = lock_carrier(connection, card.carrier_id).await?.time_zone;
     let purchase = Purchase {
-        occurred_at: time_zone
-            .to_timestamp(entry.local_time)
-            .map_err(ApiError::internal)?
-            .min(now),
+        occurred_at: time_zone.to_timestamp(entry.local_time).map_err(ApiError::internal)?.min(now),
         merchant: entry.merchant,
         invoice: entry.invoice,
         total_cents: entry.total_cents,
         lines: entry.lines,
     };
     let known_total_cents = record_statement_purchase(connection, now, card, purchase).await?;
-    Ok(
-        known_total_cents.map_or(EntryOutcome::Added, |total_cents| EntryOutcome::Known {
-            total_cents,
-        }),
-    )
+    Ok(known_total_cents.map_or(EntryOutcome::Added, |total_cents| EntryOutcome::Known { total_cents }))
 }
 
 /// Puts a queued entry on the card that staff chose, which must have the entry's last four digits.
@@ -138,32 +123,11 @@ pub async fn assign_statement_entry(
         let message = format!("card {card_id} does not end in {}", entry.last4);
         return Err(ApiError::unprocessable("card_last4_mismatch", message));
     }
-    sqlx::query!(
-        "UPDATE card_statement_entries SET card_id = $2 WHERE id = $1",
-        entry_id,
-        card_id
-    )
-    .execute(&mut *connection)
-    .await?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "statement_entry.assigned",
-        entry_id,
-        json!({ "cardId": card_id }),
-    )
-    .await?;
-    let outcome = charge_card(
-        connection,
-        now,
-        ChargedCard {
-            id: card.id,
-            carrier_id: card.carrier_id,
-        },
-        entry,
-    )
-    .await?;
+    sqlx::query!("UPDATE card_statement_entries SET card_id = $2 WHERE id = $1", entry_id, card_id)
+        .execute(&mut *connection)
+        .await?;
+    record_audit(connection, now, actor, "statement_entry.assigned", entry_id, json!({ "cardId": card_id })).await?;
+    let outcome = charge_card(connection, now, ChargedCard { id: card.id, carrier_id: card.carrier_id }, entry).await?;
     Ok(matches!(outcome, EntryOutcome::Added))
 }
 
@@ -175,25 +139,12 @@ pub async fn dismiss_statement_entry(
     entry_id: Uuid,
     reason: &str,
 ) -> ApiResult<()> {
-    let reason = parse_line(reason, MAX_TEXT_LENGTH)
-        .map_err(|code| ApiError::invalid_field("reason", code))?;
+    let reason = parse_line(reason, MAX_TEXT_LENGTH).map_err(|code| ApiError::invalid_field("reason", code))?;
     resolve_entry(connection, now, entry_id).await?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "statement_entry.dismissed",
-        entry_id,
-        json!({ "reason": reason }),
-    )
-    .await
+    record_audit(connection, now, actor, "statement_entry.dismissed", entry_id, json!({ "reason": reason })).await
 }
 
-async fn resolve_entry(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    entry_id: Uuid,
-) -> ApiResult<StatementEntry> {
+async fn resolve_entry(connection: &mut PgConnection, now: Timestamp, entry_id: Uuid) -> ApiResult<StatementEntry> {
     sqlx::query_scalar!(
         r#"UPDATE card_statement_entries SET resolved_at = $2 WHERE id = $1 AND resolved_at IS NULL
            RETURNING entry AS "entry: Json<StatementEntry>""#,
@@ -203,10 +154,5 @@ async fn resolve_entry(
     .fetch_optional(connection)
     .await?
     .map(|entry| entry.0)
-    .ok_or_else(|| {
-        ApiError::conflict(
-            "entry_not_queued",
-            format!("statement entry {entry_id} is not in the queue"),
-        )
-    })
+    .ok_or_else(|| ApiError::conflict("entry_not_queued", format!("statement entry {entry_id} is not in the queue")))
 }

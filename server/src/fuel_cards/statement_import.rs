@@ -22,10 +22,7 @@ struct GroupedRows {
 
 /// Commits each purchase by itself, so that authorizations never wait for the whole file.
 /// After an interruption, importing the file again records the rest.
-pub async fn import_card_transactions(
-    connection: &mut PgConnection,
-    run: &mut ImportRun<'_>,
-) -> ApiResult<()> {
+pub async fn import_card_transactions(connection: &mut PgConnection, run: &mut ImportRun<'_>) -> ApiResult<()> {
     let table = run.read_table(&COLUMNS).await?;
     for GroupedRows { entry, row_numbers } in group_rows(run, &table) {
         let (last4, stated_cents) = (entry.last4.clone(), entry.total_cents);
@@ -40,20 +37,11 @@ pub async fn import_card_transactions(
             }
             EntryOutcome::Known { total_cents } => {
                 let (recorded, stated) = (format_cents(total_cents), format_cents(stated_cents));
-                skip_rows(
-                    run,
-                    &row_numbers,
-                    &format!("This invoice is already recorded as {recorded}, not {stated}"),
-                );
+                skip_rows(run, &row_numbers, &format!("This invoice is already recorded as {recorded}, not {stated}"));
             }
             EntryOutcome::Queued { card_count } => {
-                let cards = if card_count == 0 {
-                    "No card ends".to_owned()
-                } else {
-                    format!("{card_count} cards end")
-                };
-                let cause =
-                    format!("{cards} in {last4}; it waits under Fuel cards, Unmatched purchases");
+                let cards = if card_count == 0 { "No card ends".to_owned() } else { format!("{card_count} cards end") };
+                let cause = format!("{cards} in {last4}; it waits under Fuel cards, Unmatched purchases");
                 skip_rows(run, &row_numbers, &cause);
             }
         }
@@ -81,13 +69,7 @@ fn group_rows(run: &mut ImportRun<'_>, table: &Table) -> Vec<GroupedRows> {
                     group.entry.lines.extend(entry.lines);
                     group.row_numbers.push(row.number());
                 } else {
-                    groups.insert(
-                        key,
-                        GroupedRows {
-                            entry,
-                            row_numbers: vec![row.number()],
-                        },
-                    );
+                    groups.insert(key, GroupedRows { entry, row_numbers: vec![row.number()] });
                 }
             }
             Err(error) => {
@@ -100,17 +82,9 @@ fn group_rows(run: &mut ImportRun<'_>, table: &Table) -> Vec<GroupedRows> {
     let mut complete_groups = Vec::new();
     for ((_, last4, invoice_number, _), group) in groups {
         if let Some(faulty_row_number) = faulty_row_numbers.get(&(last4, invoice_number)) {
-            skip_rows(
-                run,
-                &group.row_numbers,
-                &format!("Row {faulty_row_number} of the same invoice has an error"),
-            );
+            skip_rows(run, &group.row_numbers, &format!("Row {faulty_row_number} of the same invoice has an error"));
         } else if group.row_numbers.len() > MAX_LINE_COUNT {
-            skip_rows(
-                run,
-                &group.row_numbers,
-                &format!("The invoice has more than {MAX_LINE_COUNT} rows"),
-            );
+            skip_rows(run, &group.row_numbers, &format!("The invoice has more than {MAX_LINE_COUNT} rows"));
         } else {
             complete_groups.push(group);
         }

@@ -40,9 +40,7 @@ async fn list_fuel_transactions(
     page: web::Query<PageQuery>,
 ) -> ApiResult<web::Json<Page<FuelTransaction>>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        transactions::list_transactions(&mut connection, member.into(), &filter, &page).await?,
-    ))
+    Ok(web::Json(transactions::list_transactions(&mut connection, member.into(), &filter, &page).await?))
 }
 
 /// One card transaction.
@@ -54,9 +52,7 @@ async fn get_fuel_transaction(
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<FuelTransaction>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        transactions::get_transaction(&mut connection, member.into(), *id).await?,
-    ))
+    Ok(web::Json(transactions::get_transaction(&mut connection, member.into(), *id).await?))
 }
 
 /// Links a document to the transaction as its receipt.
@@ -69,22 +65,15 @@ async fn set_fuel_receipt(
     body: web::Json<FuelReceiptRequest>,
 ) -> ApiResult<web::Json<FuelTransaction>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        transactions::set_receipt(&mut connection, member.into(), *id, body.document_id).await?,
-    ))
+    Ok(web::Json(transactions::set_receipt(&mut connection, member.into(), *id, body.document_id).await?))
 }
 
 /// Savings by month. A driver gets those of their own card.
 #[utoipa::path(tag = "fuel cards", responses((status = 200, body = FuelSavings)))]
 #[get("/fuel/savings")]
-async fn get_fuel_savings(
-    state: web::Data<AppState>,
-    member: Member,
-) -> ApiResult<web::Json<FuelSavings>> {
+async fn get_fuel_savings(state: web::Data<AppState>, member: Member) -> ApiResult<web::Json<FuelSavings>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        savings::get_savings(&mut connection, state.clock.now(), member.into()).await?,
-    ))
+    Ok(web::Json(savings::get_savings(&mut connection, state.clock.now(), member.into()).await?))
 }
 
 /// A quarter's diesel by state.
@@ -96,9 +85,7 @@ async fn get_ifta_report(
     quarter: web::Query<Quarter>,
 ) -> ApiResult<web::Json<IftaReport>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        ifta::get_ifta_report(&mut connection, owner.carrier_id, *quarter).await?,
-    ))
+    Ok(web::Json(ifta::get_ifta_report(&mut connection, owner.carrier_id, *quarter).await?))
 }
 
 /// A quarter's diesel by state, as CSV.
@@ -111,8 +98,5 @@ async fn download_ifta_report(
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     let report = ifta::get_ifta_report(&mut connection, owner.carrier_id, *quarter).await?;
-    Ok(create_csv_response(
-        &format!("ifta-{}-q{}.csv", quarter.year, quarter.quarter),
-        report.write_csv(),
-    ))
+    Ok(create_csv_response(&format!("ifta-{}-q{}.csv", quarter.year, quarter.quarter), report.write_csv()))
 }

@@ -64,10 +64,7 @@ pub struct TransactionFilter {
 }
 
 /// Returns the ids of the cards in `scope`.
-pub(super) async fn list_card_ids(
-    connection: &mut PgConnection,
-    scope: CardScope,
-) -> ApiResult<Vec<Uuid>> {
+pub(super) async fn list_card_ids(connection: &mut PgConnection, scope: CardScope) -> ApiResult<Vec<Uuid>> {
     Ok(sqlx::query_scalar!(
         "SELECT id FROM fuel_cards WHERE carrier_id = $1 AND ($2::uuid IS NULL OR assigned_user_id = $2)",
         scope.carrier_id,
@@ -84,9 +81,7 @@ pub async fn list_transactions(
     filter: &TransactionFilter,
     page: &PageQuery,
 ) -> ApiResult<Page<FuelTransaction>> {
-    let (before_time, before_id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::MAX, Uuid::max()));
+    let (before_time, before_id) = page.decode_cursor()?.unwrap_or((Timestamp::MAX, Uuid::max()));
     let mut card_ids = list_card_ids(connection, scope).await?;
     card_ids.retain(|id| filter.card_id.is_none_or(|card_id| card_id == *id));
     // Merges a page from each card's index, so no filter has to skip the rows of other cards.
@@ -117,12 +112,8 @@ pub(super) async fn get_transaction(
     id: Uuid,
 ) -> ApiResult<FuelTransaction> {
     let transaction = find_transactions(connection, scope, &[id]).await?.pop();
-    transaction.ok_or_else(|| {
-        ApiError::not_found(
-            "fuel_transaction_not_found",
-            format!("transaction {id} does not exist"),
-        )
-    })
+    transaction
+        .ok_or_else(|| ApiError::not_found("fuel_transaction_not_found", format!("transaction {id} does not exist")))
 }
 
 async fn find_transactions(
@@ -155,16 +146,9 @@ pub(super) async fn set_receipt(
     document_id: Option<Uuid>,
 ) -> ApiResult<FuelTransaction> {
     let transaction = get_transaction(connection, scope, id).await?;
-    sqlx::query!(
-        "UPDATE fuel_transactions SET receipt_document_id = $2 WHERE id = $1",
-        id,
-        document_id
-    )
-    .execute(&mut *connection)
-    .await?;
+    sqlx::query!("UPDATE fuel_transactions SET receipt_document_id = $2 WHERE id = $1", id, document_id)
+        .execute(&mut *connection)
+        .await?;
     publish_change(connection, scope.carrier_id).await?;
-    Ok(FuelTransaction {
-        receipt_document_id: document_id,
-        ..transaction
-    })
+    Ok(FuelTransaction { receipt_document_id: document_id, ..transaction })
 }

@@ -38,43 +38,24 @@ pub(super) async fn receive_card_event(
     let body = payload
         .to_bytes_limited(MAX_BODY_BYTES)
         .await
-        .map_err(|_| {
-            ApiError::payload_too_large("request_too_large", "a JSON body is limited to 256 KB")
-        })?
+        .map_err(|_| ApiError::payload_too_large("request_too_large", "a JSON body is limited to 256 KB"))?
         .map_err(|_| ApiError::bad_request("malformed_request", "cannot read the request body"))?;
     let now = state.clock.now();
     let event_id = verify_request(&state, now, &request, &body)?;
-    let event: CardEvent = serde_json::from_slice(&body)
-        .map_err(|error| ApiError::bad_request("malformed_request", error.to_string()))?;
+    let event: CardEvent =
+        serde_json::from_slice(&body).map_err(|error| ApiError::bad_request("malformed_request", error.to_string()))?;
 
     let (processor_card_id, authorization_id, purchase) = match event.normalize(now)? {
         CardEvent::Authorization(authorization) => {
-            return Ok(HttpResponse::Ok()
-                .json(decide_or_decline(&state, now, event_id, &authorization).await));
+            return Ok(HttpResponse::Ok().json(decide_or_decline(&state, now, event_id, &authorization).await));
         }
-        CardEvent::Settlement {
-            card_id,
-            authorization_id,
-            purchase,
-        } => (card_id, authorization_id, Some(purchase)),
-        CardEvent::Void {
-            card_id,
-            authorization_id,
-        } => (card_id, Some(authorization_id), None),
+        CardEvent::Settlement { card_id, authorization_id, purchase } => (card_id, authorization_id, Some(purchase)),
+        CardEvent::Void { card_id, authorization_id } => (card_id, Some(authorization_id), None),
         CardEvent::Refund { card_id, purchase } => (card_id, None, Some(purchase.negate_amounts())),
     };
     let mut transaction = state.pool.begin().await?;
-    apply_completion(
-        &mut transaction,
-        now,
-        event_id,
-        Completion {
-            processor_card_id,
-            authorization_id,
-            purchase,
-        },
-    )
-    .await?;
+    apply_completion(&mut transaction, now, event_id, Completion { processor_card_id, authorization_id, purchase })
+        .await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
@@ -87,26 +68,15 @@ fn verify_request<'request>(
     body: &[u8],
 ) -> ApiResult<&'request str> {
     let get_header = |name: &str| {
-        let value = request
-            .headers()
-            .get(name)
-            .and_then(|value| value.to_str().ok());
-        value.ok_or_else(|| {
-            create_refusal("signature_invalid", format!("the {name} header is missing"))
-        })
+        let value = request.headers().get(name).and_then(|value| value.to_str().ok());
+        value.ok_or_else(|| create_refusal("signature_invalid", format!("the {name} header is missing")))
     };
     let id = get_header("webhook-id")?;
     let timestamp_seconds = get_header("webhook-timestamp")?
         .parse()
         .map_err(|_| create_refusal("signature_invalid", "webhook-timestamp is not an integer"))?;
-    let message = WebhookMessage {
-        id,
-        timestamp_seconds,
-        body,
-    };
-    state
-        .card_webhook_secret
-        .verify_message(now, message, get_header("webhook-signature")?)?;
+    let message = WebhookMessage { id, timestamp_seconds, body };
+    state.card_webhook_secret.verify_message(now, message, get_header("webhook-signature")?)?;
     if !(1..=MAX_TEXT_LENGTH).contains(&id.len()) {
         let message = format!("webhook-id must have 1 to {MAX_TEXT_LENGTH} characters");
         return Err(ApiError::bad_request("malformed_request", message));
@@ -122,12 +92,7 @@ async fn decide_or_decline(
     authorization: &Authorization,
 ) -> AuthorizationResponse {
     let timeout = Duration::from_millis(state.settings.card_authorization_timeout_ms);
-    match tokio::time::timeout(
-        timeout,
-        commit_authorization(state, now, event_id, authorization),
-    )
-    .await
-    {
+    match tokio::time::timeout(timeout, commit_authorization(state, now, event_id, authorization)).await {
         Ok(Ok(response)) => return response,
         Ok(Err(error)) => tracing::error!(event_id, ?error, "authorization failed"),
         Err(_) => tracing::error!(event_id, ?timeout, "authorization timed out"),

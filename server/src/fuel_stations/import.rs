@@ -30,10 +30,7 @@ struct PriceFile {
     imported_at: Timestamp,
 }
 
-pub async fn import_stations(
-    connection: &mut PgConnection,
-    run: &mut ImportRun<'_>,
-) -> ApiResult<()> {
+pub async fn import_stations(connection: &mut PgConnection, run: &mut ImportRun<'_>) -> ApiResult<()> {
     let table = run.read_table(COLUMNS).await?;
     let file = PriceFile {
         hash: hex::encode(Sha256::digest(run.bytes())),
@@ -42,9 +39,7 @@ pub async fn import_stations(
         imported_at: Timestamp::from_second(run.now.as_second()).unwrap_or(run.now),
     };
     let known_stations: HashMap<String, FuelStation> =
-        (list_stations(connection).await?.into_iter())
-            .map(|station| (station.id.clone(), station))
-            .collect();
+        (list_stations(connection).await?.into_iter()).map(|station| (station.id.clone(), station)).collect();
 
     let mut stations_by_id = BTreeMap::new();
     let mut repeated_count = 0;
@@ -54,10 +49,7 @@ pub async fn import_stations(
                 let id = station.id.clone();
                 if let Some((row_number, _)) = stations_by_id.insert(id, (row.number(), station)) {
                     repeated_count += 1;
-                    let cause = format!(
-                        "The station is repeated in row {}, which replaces this one",
-                        row.number()
-                    );
+                    let cause = format!("The station is repeated in row {}, which replaces this one", row.number());
                     run.skip_row(row_number, cause);
                 }
             }
@@ -66,9 +58,7 @@ pub async fn import_stations(
     }
 
     if repeated_count > 0 {
-        run.add_note(format!(
-            "Rows replaced by a later row of the same station: {repeated_count}"
-        ));
+        run.add_note(format!("Rows replaced by a later row of the same station: {repeated_count}"));
     }
     let stations = stations_by_id.into_values().map(|(_, station)| station);
     let changed_stations = record_changes(run, stations, &known_stations);
@@ -96,19 +86,13 @@ fn record_changes(
         changed_stations.push(station);
     }
     if approximate_count > 0 {
-        run.add_note(format!(
-            "Stations without coordinates, placed at their city's center: {approximate_count}"
-        ));
+        run.add_note(format!("Stations without coordinates, placed at their city's center: {approximate_count}"));
     }
     changed_stations
 }
 
 fn is_unchanged(known: &FuelStation, imported: &FuelStation) -> bool {
-    *known
-        == FuelStation {
-            price_file_hash: known.price_file_hash.clone(),
-            ..imported.clone()
-        }
+    *known == FuelStation { price_file_hash: known.price_file_hash.clone(), ..imported.clone() }
 }
 
 /// What the row does not give is kept from the station on file.
@@ -121,9 +105,8 @@ fn build_station(
     let known = known_stations.get(&price_row.id);
     let city = find_city(price_row.city, price_row.state);
 
-    let exact_coordinate = price_row.coordinate.or(known
-        .filter(|known| !known.is_location_approximate)
-        .map(FuelStation::coordinate));
+    let exact_coordinate =
+        price_row.coordinate.or(known.filter(|known| !known.is_location_approximate).map(FuelStation::coordinate));
     let coordinate = exact_coordinate
         .or(city.map(|city| city.coordinate))
         .ok_or_else(|| row.reject(&CITY, "is not a known city, and the row has no coordinates"))?;
@@ -141,10 +124,7 @@ fn build_station(
         name: (price_row.name.map(str::to_owned))
             .or(known.map(|known| known.name.clone()))
             .unwrap_or(price_row.default_name),
-        address: price_row
-            .address
-            .map(str::to_owned)
-            .or(known.and_then(|known| known.address.clone())),
+        address: price_row.address.map(str::to_owned).or(known.and_then(|known| known.address.clone())),
         city: city.map_or(price_row.city, |city| city.name).to_owned(),
         state: price_row.state.to_owned(),
         lat: coordinate.lat,
@@ -152,10 +132,7 @@ fn build_station(
         is_location_approximate: exact_coordinate.is_none(),
         diesel_mills: price_row.diesel_mills,
         card_diesel_mills: price_row.card_diesel_mills,
-        amenities: (price_row
-            .amenities
-            .or(known.map(|known| known.amenities.clone())))
-        .unwrap_or_default(),
+        amenities: (price_row.amenities.or(known.map(|known| known.amenities.clone()))).unwrap_or_default(),
         updated_at,
         price_file_hash: Some(file.hash.clone()),
     })
@@ -178,8 +155,7 @@ fn calculate_price_time(
         .filter(|&start| date.year() >= MIN_EFFECTIVE_YEAR && start <= latest_start)
         .map(|start| start.min(file.imported_at))
         .ok_or_else(|| {
-            let problem =
-                format!("is not a date from {MIN_EFFECTIVE_YEAR} to {MAX_LEAD_DAYS} days from now");
+            let problem = format!("is not a date from {MIN_EFFECTIVE_YEAR} to {MAX_LEAD_DAYS} days from now");
             row.reject(&EFFECTIVE_DATE, &problem)
         })
 }

@@ -82,11 +82,7 @@ impl StationIndex {
     }
 
     /// The station along `route` with the lowest fresh card price.
-    pub fn find_cheapest_along_route(
-        &self,
-        route: &Route,
-        now: Timestamp,
-    ) -> Option<RouteStation<'_>> {
+    pub fn find_cheapest_along_route(&self, route: &Route, now: Timestamp) -> Option<RouteStation<'_>> {
         self.find_along_route(route)
             .into_iter()
             .filter(|found| found.station.has_fresh_price(now))
@@ -95,19 +91,14 @@ impl StationIndex {
 
     /// The mean of the country's fresh card prices, or `None` when every price is stale.
     pub fn calculate_average_mills(&self, now: Timestamp) -> Option<i64> {
-        let fresh_stations = self
-            .stations
-            .iter()
-            .filter(|station| station.has_fresh_price(now));
+        let fresh_stations = self.stations.iter().filter(|station| station.has_fresh_price(now));
         calculate_mean_mills(fresh_stations.map(|station| station.card_diesel_mills))
     }
 }
 
 /// Rounds half up.
 pub(super) fn calculate_mean_mills(prices_mills: impl Iterator<Item = i32>) -> Option<i64> {
-    let (sum, count) = prices_mills.fold((0, 0), |(sum, count), mills| {
-        (sum + i64::from(mills), count + 1)
-    });
+    let (sum, count) = prices_mills.fold((0, 0), |(sum, count), mills| (sum + i64::from(mills), count + 1));
     (count > 0).then(|| multiply_and_round(sum, 1, count))
 }
 
@@ -119,9 +110,8 @@ impl StationCache {
     /// Returns the current stations. Each call compares revisions with the database, so a change
     /// made by any server or import shows at once, whether or not its notification arrives.
     pub async fn get_index(&self, connection: &mut PgConnection) -> ApiResult<Arc<StationIndex>> {
-        let revision = sqlx::query_scalar!("SELECT revision FROM fuel_station_revision")
-            .fetch_one(&mut *connection)
-            .await?;
+        let revision =
+            sqlx::query_scalar!("SELECT revision FROM fuel_station_revision").fetch_one(&mut *connection).await?;
         let reload = async { Ok(StationIndex::new(list_stations(connection).await?)) };
         self.0.get_or_reload(revision, reload).await
     }

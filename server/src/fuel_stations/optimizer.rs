@@ -48,7 +48,9 @@ pub enum Solution {
     },
     /// The truck cannot get beyond the option at `last_reachable_index` (or the origin) to the next
     /// pump or the destination.
-    Gap { last_reachable_index: Option<usize> },
+    Gap {
+        last_reachable_index: Option<usize>,
+    },
 }
 
 /// The cheapest way found to one fuel level.
@@ -77,28 +79,18 @@ impl FuelProblem {
     /// The least fuel with which the truck may reach its first pump. It is below the reserve only
     /// when the truck starts too low to keep it, and then allows just the nearest pump.
     fn calculate_first_stop_reserve(&self) -> usize {
-        let best_arrival_tenths = self
-            .options
-            .iter()
-            .filter_map(|option| self.calculate_first_arrival(option))
-            .max();
-        best_arrival_tenths.map_or(self.reserve_tenths, |tenths| {
-            tenths.min(self.reserve_tenths)
-        })
+        let best_arrival_tenths = self.options.iter().filter_map(|option| self.calculate_first_arrival(option)).max();
+        best_arrival_tenths.map_or(self.reserve_tenths, |tenths| tenths.min(self.reserve_tenths))
     }
 
     fn calculate_first_arrival(&self, option: &StopOption) -> Option<usize> {
-        self.start_tenths
-            .checked_sub(option.position_tenths + option.detour_tenths)
+        self.start_tenths.checked_sub(option.position_tenths + option.detour_tenths)
     }
 
     pub fn solve(&self) -> Solution {
         if self.start_tenths >= self.trip_tenths + self.reserve_tenths {
             let final_tenths = self.start_tenths - self.trip_tenths;
-            return Solution::Purchases {
-                purchases: Vec::new(),
-                final_tenths,
-            };
+            return Solution::Purchases { purchases: Vec::new(), final_tenths };
         }
         let first_stop_reserve = self.calculate_first_stop_reserve();
         // Indexed by the fuel level on the route, for trips with at least one purchase.
@@ -121,13 +113,8 @@ impl FuelProblem {
             .filter_map(|(level, state)| Some((level, state.as_ref()?)))
             .min_by_key(|(_, state)| state.cost_mills);
         match best {
-            Some((final_tenths, state)) => Solution::Purchases {
-                purchases: trace_purchases(state),
-                final_tenths,
-            },
-            None => Solution::Gap {
-                last_reachable_index,
-            },
+            Some((final_tenths, state)) => Solution::Purchases { purchases: trace_purchases(state), final_tenths },
+            None => Solution::Gap { last_reachable_index },
         }
     }
 
@@ -144,10 +131,7 @@ impl FuelProblem {
         if let Some(level) = self.calculate_first_arrival(option)
             && level >= first_stop_reserve
         {
-            arrivals[level] = Some(State {
-                cost_mills: 0,
-                last_step: None,
-            });
+            arrivals[level] = Some(State { cost_mills: 0, last_step: None });
         }
         arrivals
     }
@@ -177,39 +161,21 @@ fn record_purchases(
             previous_step: state.last_step.as_ref(),
         });
         let mut filling = match (started, fillings[lower_level]) {
-            (Some(started), Some(continued)) if continued.cost_mills < started.cost_mills => {
-                continued
-            }
+            (Some(started), Some(continued)) if continued.cost_mills < started.cost_mills => continued,
             (Some(filling), _) | (None, Some(filling)) => filling,
             (None, None) => continue,
         };
         filling.cost_mills += option.price_mills;
         fillings[level] = Some(filling);
 
-        let Filling {
-            cost_mills,
-            arrival_tenths,
-            previous_step,
-        } = filling;
+        let Filling { cost_mills, arrival_tenths, previous_step } = filling;
         if let Some(route_level) = level.checked_sub(option.detour_tenths)
-            && states[route_level]
-                .as_ref()
-                .is_none_or(|state| cost_mills < state.cost_mills)
+            && states[route_level].as_ref().is_none_or(|state| cost_mills < state.cost_mills)
         {
             let gallons = (level - arrival_tenths) / TENTHS_PER_GALLON;
-            let purchase = Purchase {
-                option_index,
-                arrival_tenths,
-                gallons,
-            };
-            let step = Step {
-                purchase,
-                previous_step: previous_step.cloned(),
-            };
-            states[route_level] = Some(State {
-                cost_mills,
-                last_step: Some(Rc::new(step)),
-            });
+            let purchase = Purchase { option_index, arrival_tenths, gallons };
+            let step = Step { purchase, previous_step: previous_step.cloned() };
+            states[route_level] = Some(State { cost_mills, last_step: Some(Rc::new(step)) });
         }
     }
 }

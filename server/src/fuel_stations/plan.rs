@@ -67,35 +67,20 @@ pub(super) fn create_fuel_plan<'a>(
     let mut stations = index.find_along_route(route);
     stations.retain(|found| found.station.has_fresh_price(now));
     let problem = build_problem(&stations, route, truck, start_gallons);
-    let average_price_mills =
-        calculate_mean_mills(stations.iter().map(|found| found.station.diesel_mills));
+    let average_price_mills = calculate_mean_mills(stations.iter().map(|found| found.station.diesel_mills));
 
     let (purchases, final_tenths) = match problem.solve() {
-        Solution::Purchases {
-            purchases,
-            final_tenths,
-        } => (purchases, final_tenths),
-        Solution::Gap {
-            last_reachable_index,
-        } => {
+        Solution::Purchases { purchases, final_tenths } => (purchases, final_tenths),
+        Solution::Gap { last_reachable_index } => {
             let gap = describe_gap(&stations, last_reachable_index, route, truck, start_gallons);
-            return FuelPlan {
-                average_price_mills,
-                gap: Some(gap),
-                ..FuelPlan::default()
-            };
+            return FuelPlan { average_price_mills, gap: Some(gap), ..FuelPlan::default() };
         }
     };
     let stops: Vec<FuelPlanStop> = purchases
         .iter()
         .map(|purchase| {
             let found = &stations[purchase.option_index];
-            price_stop(
-                found,
-                purchase,
-                problem.tank_tenths,
-                average_price_mills.unwrap_or(0),
-            )
+            price_stop(found, purchase, problem.tank_tenths, average_price_mills.unwrap_or(0))
         })
         .collect();
     let total_cents = stops.iter().map(|stop| stop.cost_cents).sum();
@@ -108,18 +93,12 @@ pub(super) fn create_fuel_plan<'a>(
         average_total_cents: total_cents + savings_cents,
         savings_cents,
         arrival_gallons: Some(final_tenths / TENTHS_PER_GALLON),
-        uses_reserve: (purchases.first())
-            .is_some_and(|purchase| purchase.arrival_tenths < problem.reserve_tenths),
+        uses_reserve: (purchases.first()).is_some_and(|purchase| purchase.arrival_tenths < problem.reserve_tenths),
         gap: None,
     }
 }
 
-fn build_problem(
-    stations: &[RouteStation],
-    route: &Route,
-    truck: Truck,
-    start_gallons: f64,
-) -> FuelProblem {
+fn build_problem(stations: &[RouteStation], route: &Route, truck: Truck, start_gallons: f64) -> FuelProblem {
     let convert_gallons = |gallons: f64| (gallons * TENTHS_PER_GALLON as f64) as usize;
     let calculate_burn_tenths =
         |miles: f64| (miles / truck.miles_per_gallon * TENTHS_PER_GALLON as f64).round() as usize;
@@ -169,16 +148,10 @@ fn describe_gap(
     start_gallons: f64,
 ) -> FuelGap {
     let (from_mile, gallons, next_index) = match last_reachable_index {
-        Some(index) => (
-            stations[index].route_mile,
-            truck.tank_gallons.into(),
-            index + 1,
-        ),
+        Some(index) => (stations[index].route_mile, truck.tank_gallons.into(), index + 1),
         None => (0.0, start_gallons, 0),
     };
-    let to_mile = stations
-        .get(next_index)
-        .map_or(route.distance_miles(), |next| next.route_mile);
+    let to_mile = stations.get(next_index).map_or(route.distance_miles(), |next| next.route_mile);
     let usable_gallons = (gallons - f64::from(truck.reserve_gallons)).max(0.0);
     FuelGap {
         from_mile: round_miles(from_mile),

@@ -32,27 +32,14 @@ const STORE_NUMBER: Column = Column::required(
     ],
 );
 const CHAIN: Column = Column::optional("Chain", &["Brand", "Vendor"]);
-const NAME: Column = Column::optional(
-    "Truckstop Name",
-    &["Station Name", "Store Name", "Location Name", "Name"],
-);
+const NAME: Column = Column::optional("Truckstop Name", &["Station Name", "Store Name", "Location Name", "Name"]);
 const ADDRESS: Column = Column::optional("Address", &["Street Address", "Exit"]);
 pub(super) const CITY: Column = Column::required("City", &[]);
 const STATE: Column = Column::required("State", &["ST", "State/Prov"]);
 const PRODUCT: Column = Column::optional("Prod", &["Product"]);
-const RETAIL_PRICE: Column = Column::required(
-    "Retail Price",
-    &["Retail", "Posted Price", "Diesel Price", "Price"],
-);
-const CARD_PRICE: Column = Column::optional(
-    "Card Price",
-    &[
-        "Best Discounted Price",
-        "Your Price",
-        "Discounted Price",
-        "Discount Price",
-    ],
-);
+const RETAIL_PRICE: Column = Column::required("Retail Price", &["Retail", "Posted Price", "Diesel Price", "Price"]);
+const CARD_PRICE: Column =
+    Column::optional("Card Price", &["Best Discounted Price", "Your Price", "Discounted Price", "Discount Price"]);
 pub(super) const EFFECTIVE_DATE: Column = Column::optional("Effective Date", &["Price Date"]);
 const LATITUDE: Column = Column::optional("Latitude", &["Lat"]);
 const LONGITUDE: Column = Column::optional("Longitude", &["Lng", "Lon", "Long"]);
@@ -108,34 +95,23 @@ pub(super) struct PriceRow<'table> {
 
 pub(super) fn parse_price_row<'table>(row: &Row<'table>) -> Result<PriceRow<'table>, CellError> {
     if let Some(product) = row.get_text(&PRODUCT)
-        && !DIESEL_PRODUCTS
-            .iter()
-            .any(|diesel| diesel.eq_ignore_ascii_case(product))
+        && !DIESEL_PRODUCTS.iter().any(|diesel| diesel.eq_ignore_ascii_case(product))
     {
         return Err(row.reject(&PRODUCT, "is not diesel"));
     }
     for column in [&STORE_NUMBER, &CHAIN, &NAME, &ADDRESS, &CITY] {
-        if row
-            .get_text(column)
-            .is_some_and(|text| text.chars().count() > MAX_TEXT_LENGTH)
-        {
-            return Err(row.reject(
-                column,
-                &format!("is longer than {MAX_TEXT_LENGTH} characters"),
-            ));
+        if row.get_text(column).is_some_and(|text| text.chars().count() > MAX_TEXT_LENGTH) {
+            return Err(row.reject(column, &format!("is longer than {MAX_TEXT_LENGTH} characters")));
         }
     }
     let number = row.require_identifier(&STORE_NUMBER)?;
     // A spreadsheet drops leading zeros when it saves a number.
-    let number = Some(number.trim_start_matches('0'))
-        .filter(|text| !text.is_empty())
-        .unwrap_or("0");
+    let number = Some(number.trim_start_matches('0')).filter(|text| !text.is_empty()).unwrap_or("0");
     if split_words(number).is_empty() {
         return Err(row.reject(&STORE_NUMBER, "has no letter or digit"));
     }
     let city = row.require_text(&CITY)?;
-    let state = parse_state(row.require_text(&STATE)?)
-        .ok_or_else(|| row.reject(&STATE, "is not a US state"))?;
+    let state = parse_state(row.require_text(&STATE)?).ok_or_else(|| row.reject(&STATE, "is not a US state"))?;
     let diesel_mills = check_price(row, &RETAIL_PRICE, row.require_decimal(&RETAIL_PRICE, 3)?)?;
     let card_diesel_mills = match row.get_decimal(&CARD_PRICE, 3)? {
         None | Some(0) => diesel_mills,
@@ -182,9 +158,7 @@ fn check_price(row: &Row, column: &Column, mills: i64) -> Result<i32, CellError>
 
 fn parse_coordinate(row: &Row) -> Result<Option<Coordinate>, CellError> {
     let get_degrees = |column: &Column| {
-        let scaled = row
-            .get_decimal(column, COORDINATE_SCALE)?
-            .filter(|&scaled| scaled != 0);
+        let scaled = row.get_decimal(column, COORDINATE_SCALE)?.filter(|&scaled| scaled != 0);
         Ok(scaled.map(|scaled| scaled as f64 / f64::from(10_u32.pow(COORDINATE_SCALE))))
     };
     match (get_degrees(&LATITUDE)?, get_degrees(&LONGITUDE)?) {

@@ -31,22 +31,13 @@ async fn list_fuel_stations(
     choice: web::Query<RouteChoice>,
 ) -> ApiResult<HttpResponse> {
     let origin = trip.parse_origin()?;
-    let route = if trip.has_destination() {
-        trip.find_chosen_route(&choice)?
-    } else {
-        None
-    };
-    let index = state
-        .station_cache
-        .get_index(&mut *state.pool.acquire().await?)
-        .await?;
+    let route = if trip.has_destination() { trip.find_chosen_route(&choice)? } else { None };
+    let index = state.station_cache.get_index(&mut *state.pool.acquire().await?).await?;
     let json = match route {
         Some(route) => encode_route_stations(&index.find_along_route(&route)),
         None => encode_nearby_stations(&index.find_nearby(origin)),
     };
-    Ok(HttpResponse::Ok()
-        .content_type(ContentType::json())
-        .body(json))
+    Ok(HttpResponse::Ok().content_type(ContentType::json()).body(json))
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -71,19 +62,13 @@ async fn get_fuel_plan(
     choice: web::Query<RouteChoice>,
     level: web::Query<FuelLevelQuery>,
 ) -> ApiResult<HttpResponse> {
-    let route = trip.find_chosen_route(&choice)?.ok_or_else(|| {
-        ApiError::unprocessable(
-            "route_not_found",
-            "a place is over 50 miles from every highway",
-        )
-    })?;
+    let route = trip
+        .find_chosen_route(&choice)?
+        .ok_or_else(|| ApiError::unprocessable("route_not_found", "a place is over 50 miles from every highway"))?;
     let mut connection = state.pool.acquire().await?;
     let truck = get_truck(&mut connection, member.user_id).await?;
     if !(0.0..=f64::from(truck.tank_gallons)).contains(&level.fuel_gallons) {
-        return Err(ApiError::invalid_field(
-            "fuelGallons",
-            "fuel_gallons_out_of_range",
-        ));
+        return Err(ApiError::invalid_field("fuelGallons", "fuel_gallons_out_of_range"));
     }
     let index = state.station_cache.get_index(&mut connection).await?;
     drop(connection);

@@ -35,10 +35,7 @@ pub struct FuelStation {
 
 impl FuelStation {
     pub fn coordinate(&self) -> Coordinate {
-        Coordinate {
-            lat: self.lat,
-            lng: self.lng,
-        }
+        Coordinate { lat: self.lat, lng: self.lng }
     }
 
     pub fn has_fresh_price(&self, now: Timestamp) -> bool {
@@ -58,10 +55,7 @@ pub async fn list_stations(connection: &mut PgConnection) -> ApiResult<Vec<FuelS
 }
 
 /// Inserts or replaces `stations`, whose ids must be distinct, and tells open maps to refetch.
-pub async fn save_stations(
-    connection: &mut PgConnection,
-    stations: &[FuelStation],
-) -> ApiResult<()> {
+pub async fn save_stations(connection: &mut PgConnection, stations: &[FuelStation]) -> ApiResult<()> {
     if stations.is_empty() {
         return Ok(());
     }

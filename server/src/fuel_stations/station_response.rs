@@ -93,54 +93,33 @@ impl From<&RouteStation<'_>> for StationPosition {
 
 impl From<&NearbyStation<'_>> for StationPosition {
     fn from(found: &NearbyStation) -> Self {
-        Self {
-            distance_miles: round_miles(found.distance_miles),
-            off_route_miles: None,
-        }
+        Self { distance_miles: round_miles(found.distance_miles), off_route_miles: None }
     }
 }
 
 impl<'a> From<&RouteStation<'a>> for StationResponse<'a> {
     fn from(found: &RouteStation<'a>) -> Self {
-        Self {
-            details: found.station.into(),
-            position: found.into(),
-        }
+        Self { details: found.station.into(), position: found.into() }
     }
 }
 
 /// The index keeps this JSON object for each station: serializing the stations of a long route
 /// would take longer than finding the route.
 pub(super) fn encode_details(station: &FuelStation) -> Box<str> {
-    serde_json::to_string(&StationDetails::from(station))
-        .expect("StationDetails has only string keys")
-        .into()
+    serde_json::to_string(&StationDetails::from(station)).expect("StationDetails has only string keys").into()
 }
 
 pub(super) fn encode_route_stations(stations: &[RouteStation]) -> Vec<u8> {
-    encode_list(
-        stations
-            .iter()
-            .map(|found| (found.details_json, found.into()))
-            .collect(),
-    )
+    encode_list(stations.iter().map(|found| (found.details_json, found.into())).collect())
 }
 
 pub(super) fn encode_nearby_stations(stations: &[NearbyStation]) -> Vec<u8> {
-    encode_list(
-        stations
-            .iter()
-            .map(|found| (found.details_json, found.into()))
-            .collect(),
-    )
+    encode_list(stations.iter().map(|found| (found.details_json, found.into())).collect())
 }
 
 /// Returns a JSON array of [`StationResponse`], joining each encoded object with its position.
 fn encode_list(stations: Vec<(&str, StationPosition)>) -> Vec<u8> {
-    let byte_count: usize = stations
-        .iter()
-        .map(|(details_json, _)| details_json.len() + POSITION_JSON_BYTES)
-        .sum();
+    let byte_count: usize = stations.iter().map(|(details_json, _)| details_json.len() + POSITION_JSON_BYTES).sum();
     let mut json = Vec::with_capacity(byte_count);
     json.push(b'[');
     for (index, (details_json, position)) in stations.iter().enumerate() {

@@ -36,16 +36,10 @@ pub async fn fetch_driver_funding(
     carrier_id: Uuid,
 ) -> ApiResult<DriverFunding> {
     let window_start = get_window_start(now);
-    let mut missing_paperwork =
-        list_invoice_paperwork(connection, carrier_id, window_start).await?;
-    let listed_keys: Vec<_> = missing_paperwork
-        .iter()
-        .map(|item| normalize_load_reference(&item.load_ref))
-        .collect();
+    let mut missing_paperwork = list_invoice_paperwork(connection, carrier_id, window_start).await?;
+    let listed_keys: Vec<_> = missing_paperwork.iter().map(|item| normalize_load_reference(&item.load_ref)).collect();
     let loads = list_unbilled_loads(connection, carrier_id, window_start, false).await?;
-    let loads = loads
-        .into_iter()
-        .filter(|load| !listed_keys.contains(&normalize_load_reference(&load.load_ref)));
+    let loads = loads.into_iter().filter(|load| !listed_keys.contains(&normalize_load_reference(&load.load_ref)));
     missing_paperwork.extend(loads.map(|load| MissingPaperwork {
         load_ref: load.load_ref,
         debtor_name: None,
@@ -61,15 +55,8 @@ pub async fn fetch_driver_funding(
     )
     .fetch_all(&mut *connection)
     .await?;
-    let recent_invoices = fetch_invoice_records(connection, &recent_ids)
-        .await?
-        .iter()
-        .map(Into::into)
-        .collect();
-    Ok(DriverFunding {
-        missing_paperwork,
-        recent_invoices,
-    })
+    let recent_invoices = fetch_invoice_records(connection, &recent_ids).await?.iter().map(Into::into).collect();
+    Ok(DriverFunding { missing_paperwork, recent_invoices })
 }
 
 /// Rejected scans that nobody has repeated yet, and drafts whose load has no bill of lading.

@@ -58,18 +58,10 @@ pub async fn fetch_owner_funding(
     .fetch_one(&mut *connection)
     .await?;
 
-    let records =
-        fetch_invoice_records(connection, &[&row.recent_ids[..], &row.task_ids].concat()).await?;
-    let invoices: Vec<_> = records
-        .iter()
-        .map(|record| Invoice::from_record(record, now))
-        .collect();
+    let records = fetch_invoice_records(connection, &[&row.recent_ids[..], &row.task_ids].concat()).await?;
+    let invoices: Vec<_> = records.iter().map(|record| Invoice::from_record(record, now)).collect();
     let filter_invoices = |is_included: &dyn Fn(&Invoice) -> bool| -> Vec<Invoice> {
-        invoices
-            .iter()
-            .filter(|invoice| is_included(invoice))
-            .cloned()
-            .collect()
+        invoices.iter().filter(|invoice| is_included(invoice)).cloned().collect()
     };
     let is_task = |invoice: &Invoice| row.task_ids.contains(&invoice.id);
     let today = get_local_date(now, &load_time_zone(&row.time_zone)?);
@@ -77,9 +69,7 @@ pub async fn fetch_owner_funding(
         payouts: get_payout_summary(connection, carrier_id, today).await?,
         pending_count: row.pending_count,
         pending_cents: row.pending_cents,
-        rejected_invoices: filter_invoices(&|invoice| {
-            is_task(invoice) && invoice.status == InvoiceStatus::Rejected
-        }),
+        rejected_invoices: filter_invoices(&|invoice| is_task(invoice) && invoice.status == InvoiceStatus::Rejected),
         ready_drafts: filter_invoices(&|invoice| is_task(invoice) && invoice.is_ready_to_submit),
         ready_loads: list_ready_loads(connection, carrier_id, window_start).await?,
         recent_invoices: filter_invoices(&|invoice| row.recent_ids.contains(&invoice.id)),

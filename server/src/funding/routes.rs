@@ -23,21 +23,12 @@ enum FundingResponse {
 /// Returns the owner's money and tasks, or a driver's missing paperwork without any amount.
 #[utoipa::path(tag = "funding", responses((status = 200, description = "The summary", body = FundingResponse)))]
 #[get("/funding")]
-async fn get_funding(
-    state: web::Data<AppState>,
-    member: Member,
-) -> ApiResult<web::Json<FundingResponse>> {
+async fn get_funding(state: web::Data<AppState>, member: Member) -> ApiResult<web::Json<FundingResponse>> {
     let now = state.clock.now();
     let mut connection = state.pool.acquire().await?;
     Ok(web::Json(if member.is_owner() {
-        FundingResponse::Owner(
-            fetch_owner_funding(&mut connection, now, member.carrier_id)
-                .await?
-                .into(),
-        )
+        FundingResponse::Owner(fetch_owner_funding(&mut connection, now, member.carrier_id).await?.into())
     } else {
-        FundingResponse::Driver(
-            fetch_driver_funding(&mut connection, now, member.carrier_id).await?,
-        )
+        FundingResponse::Driver(fetch_driver_funding(&mut connection, now, member.carrier_id).await?)
     }))
 }

@@ -91,21 +91,14 @@ pub(super) async fn list_ready_loads(
     if loads.is_empty() {
         return Ok(Vec::new());
     }
-    let document_ids: Vec<_> = loads
-        .iter()
-        .flat_map(UnbilledLoad::list_document_ids)
-        .collect();
+    let document_ids: Vec<_> = loads.iter().flat_map(UnbilledLoad::list_document_ids).collect();
     let documents = find_documents(connection, &document_ids).await?;
     let mut suggestions = find_suggestions(connection, carrier_id, &document_ids).await?;
     let ready_loads = loads.into_iter().filter_map(|load| {
         let find_document = |id: Uuid| documents.iter().find(|document| document.id == id);
         Some(ReadyLoad {
             suggestions: suggestions.remove(&load.rate_confirmation_id)?,
-            documents: load
-                .list_document_ids()
-                .filter_map(find_document)
-                .cloned()
-                .collect(),
+            documents: load.list_document_ids().filter_map(find_document).cloned().collect(),
             load_ref: load.load_ref,
             draft_id: load.draft_id,
         })
@@ -115,8 +108,6 @@ pub(super) async fn list_ready_loads(
 
 impl UnbilledLoad {
     fn list_document_ids(&self) -> impl Iterator<Item = Uuid> {
-        [self.rate_confirmation_id]
-            .into_iter()
-            .chain(self.other_document_ids.clone())
+        [self.rate_confirmation_id].into_iter().chain(self.other_document_ids.clone())
     }
 }

@@ -31,9 +31,7 @@ struct Reading<'a> {
 
 impl Reading<'_> {
     fn filter_by_state(&self, cities: &'static [City]) -> impl Iterator<Item = &'static City> {
-        cities
-            .iter()
-            .filter(|city| self.states.as_ref().is_none_or(|s| s.contains(&city.state)))
+        cities.iter().filter(|city| self.states.as_ref().is_none_or(|s| s.contains(&city.state)))
     }
 }
 
@@ -41,15 +39,9 @@ impl Reading<'_> {
 pub fn resolve_city(query: &str) -> Result<&'static City, CityError> {
     let words = split_query(query);
     match find_exact_matches(&words).as_slice() {
-        [] => Err(CityError::NotFound {
-            suggestions: search_cities(query),
-        }),
-        [first, second, ..]
-            if first.population <= second.population * DOMINANT_POPULATION_RATIO =>
-        {
-            Err(CityError::Ambiguous {
-                suggestions: search_cities(query),
-            })
+        [] => Err(CityError::NotFound { suggestions: search_cities(query) }),
+        [first, second, ..] if first.population <= second.population * DOMINANT_POPULATION_RATIO => {
+            Err(CityError::Ambiguous { suggestions: search_cities(query) })
         }
         [first, ..] => Ok(first),
     }
@@ -70,11 +62,7 @@ pub fn search_cities(query: &str) -> Vec<&'static City> {
         cities.extend(readings.iter().flat_map(find_typo_matches));
     }
     cities.sort_by_cached_key(|city| {
-        let weight = if exact_matches.contains(city) {
-            EXACT_MATCH_WEIGHT
-        } else {
-            1
-        };
+        let weight = if exact_matches.contains(city) { EXACT_MATCH_WEIGHT } else { 1 };
         // A town without a recorded population counts as one just under the table's threshold.
         let population = u64::from(city.population.max(400));
         (Reverse(population * weight), city.name, city.state)
@@ -105,12 +93,7 @@ fn list_readings(words: &[String], find_states: fn(&str) -> Vec<&'static str>) -
             let states = (state_word_count > 0).then(|| find_states(&state_words.concat()));
             Reading { name_words, states }
         })
-        .filter(|reading| {
-            reading
-                .states
-                .as_ref()
-                .is_none_or(|states| !states.is_empty())
-        })
+        .filter(|reading| reading.states.as_ref().is_none_or(|states| !states.is_empty()))
         .collect()
 }
 
@@ -122,9 +105,7 @@ fn find_exact_matches(words: &[String]) -> Vec<&'static City> {
     }
     let mut cities: Vec<&City> = list_readings(words, |text| Vec::from_iter(parse_state(text)))
         .iter()
-        .flat_map(|reading| {
-            reading.filter_by_state(find_by_key(&build_name_key(reading.name_words)))
-        })
+        .flat_map(|reading| reading.filter_by_state(find_by_key(&build_name_key(reading.name_words))))
         .collect();
     cities.sort_by_key(|city| Reverse(city.population));
     cities
@@ -132,13 +113,10 @@ fn find_exact_matches(words: &[String]) -> Vec<&'static City> {
 
 /// The words are also tried unexpanded: "St" may be the start of "Stockton".
 fn find_prefix_matches(reading: &Reading) -> Vec<&'static City> {
-    [
-        build_name_key(reading.name_words),
-        reading.name_words.concat(),
-    ]
-    .iter()
-    .flat_map(|prefix| reading.filter_by_state(find_by_key_prefix(prefix)))
-    .collect()
+    [build_name_key(reading.name_words), reading.name_words.concat()]
+        .iter()
+        .flat_map(|prefix| reading.filter_by_state(find_by_key_prefix(prefix)))
+        .collect()
 }
 
 /// Names with the same first letter that are one edit away, or two for a long name.

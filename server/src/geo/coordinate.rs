@@ -22,16 +22,12 @@ impl Coordinate {
     pub fn calculate_distance_miles(self, other: Self) -> f64 {
         let haversine = |degrees: f64| (degrees.to_radians() / 2.0).sin().powi(2);
         let lng_weight = self.lat.to_radians().cos() * other.lat.to_radians().cos();
-        let central =
-            haversine(other.lat - self.lat) + lng_weight * haversine(other.lng - self.lng);
+        let central = haversine(other.lat - self.lat) + lng_weight * haversine(other.lng - self.lng);
         2.0 * EARTH_RADIUS_MILES * central.sqrt().min(1.0).asin()
     }
 
     pub fn interpolate(self, other: Self, fraction: f64) -> Self {
-        Self {
-            lat: self.lat + (other.lat - self.lat) * fraction,
-            lng: self.lng + (other.lng - self.lng) * fraction,
-        }
+        Self { lat: self.lat + (other.lat - self.lat) * fraction, lng: self.lng + (other.lng - self.lng) * fraction }
     }
 
     pub(super) fn to_array(self) -> [f64; 2] {
@@ -69,10 +65,7 @@ impl LocalPlane {
     }
 
     fn calculate_offset_miles(self, from: Coordinate, to: Coordinate) -> (f64, f64) {
-        (
-            (to.lng - from.lng) * self.miles_per_degree_lng,
-            (to.lat - from.lat) * self.miles_per_degree_lat,
-        )
+        ((to.lng - from.lng) * self.miles_per_degree_lng, (to.lat - from.lat) * self.miles_per_degree_lat)
     }
 
     /// `line` must have at least two points.
@@ -88,11 +81,7 @@ impl LocalPlane {
                 (segment_index, fraction, distance_squared) = (index, along, candidate);
             }
         }
-        ClosestPoint {
-            segment_index,
-            fraction,
-            distance_miles: distance_squared.sqrt(),
-        }
+        ClosestPoint { segment_index, fraction, distance_miles: distance_squared.sqrt() }
     }
 }
 
@@ -103,9 +92,7 @@ pub(super) fn calculate_segment_miles(from: Coordinate, to: Coordinate) -> f64 {
 }
 
 pub(super) fn calculate_line_miles(line: &[Coordinate]) -> f64 {
-    line.windows(2)
-        .map(|segment| calculate_segment_miles(segment[0], segment[1]))
-        .sum()
+    line.windows(2).map(|segment| calculate_segment_miles(segment[0], segment[1])).sum()
 }
 
 /// A box in degrees that holds everything within `margin_miles` of `points`.
@@ -114,20 +101,11 @@ pub(super) fn calculate_envelope(points: &[Coordinate], margin_miles: f64) -> AA
     const MIN_MILES_PER_DEGREE: f64 = 68.0;
     let (mut min, mut max) = (points[0], points[0]);
     for point in points {
-        min = Coordinate {
-            lat: min.lat.min(point.lat),
-            lng: min.lng.min(point.lng),
-        };
-        max = Coordinate {
-            lat: max.lat.max(point.lat),
-            lng: max.lng.max(point.lng),
-        };
+        min = Coordinate { lat: min.lat.min(point.lat), lng: min.lng.min(point.lng) };
+        max = Coordinate { lat: max.lat.max(point.lat), lng: max.lng.max(point.lng) };
     }
     let lat_margin = margin_miles / MIN_MILES_PER_DEGREE;
     let polar_lat = (min.lat.abs().max(max.lat.abs()) + lat_margin).min(89.0);
     let lng_margin = lat_margin / polar_lat.to_radians().cos();
-    AABB::from_corners(
-        [min.lng - lng_margin, min.lat - lat_margin],
-        [max.lng + lng_margin, max.lat + lat_margin],
-    )
+    AABB::from_corners([min.lng - lng_margin, min.lat - lat_margin], [max.lng + lng_margin, max.lat + lat_margin])
 }

@@ -9,8 +9,7 @@ use rstar::{
 
 use super::{
     coordinate::{
-        ClosestPoint, Coordinate, LocalPlane, calculate_envelope, calculate_line_miles,
-        calculate_segment_miles,
+        ClosestPoint, Coordinate, LocalPlane, calculate_envelope, calculate_line_miles, calculate_segment_miles,
     },
     route::POLYLINE_PRECISION,
 };
@@ -74,20 +73,8 @@ impl Edge {
         let speed_mph = columns.next()?.parse().ok()?;
         let name = columns.next()?;
         let decoded = polyline::decode_polyline(columns.next()?, POLYLINE_PRECISION).ok()?;
-        let points: Vec<Coordinate> = decoded
-            .coords()
-            .map(|point| Coordinate {
-                lat: point.y,
-                lng: point.x,
-            })
-            .collect();
-        Some(Self {
-            nodes,
-            name,
-            miles: calculate_line_miles(&points),
-            points,
-            speed_mph,
-        })
+        let points: Vec<Coordinate> = decoded.coords().map(|point| Coordinate { lat: point.y, lng: point.x }).collect();
+        Some(Self { nodes, name, miles: calculate_line_miles(&points), points, speed_mph })
     }
 
     pub fn calculate_cost(&self, miles: f64) -> Cost {
@@ -95,11 +82,7 @@ impl Edge {
     }
 
     pub fn get_opposite_node(&self, node: usize) -> usize {
-        if self.nodes[0] == node {
-            self.nodes[1]
-        } else {
-            self.nodes[0]
-        }
+        if self.nodes[0] == node { self.nodes[1] } else { self.nodes[0] }
     }
 }
 
@@ -109,11 +92,7 @@ impl HighwayGraph {
             .lines()
             .map(|line| Edge::parse(line).expect("every row of highways.tsv is well-formed"))
             .collect();
-        let node_count = edges
-            .iter()
-            .flat_map(|edge| edge.nodes)
-            .max()
-            .map_or(0, |node| node + 1);
+        let node_count = edges.iter().flat_map(|edge| edge.nodes).max().map_or(0, |node| node + 1);
 
         let mut node_coordinates = vec![Coordinate { lat: 0.0, lng: 0.0 }; node_count];
         let mut links = vec![Vec::new(); node_count];
@@ -131,47 +110,26 @@ impl HighwayGraph {
             let envelope = Rectangle::from_aabb(calculate_envelope(&edge.points, 0.0));
             envelopes.push(GeomWithData::new(envelope, edge_index));
         }
-        Self {
-            edges,
-            node_coordinates,
-            links,
-            edge_tree: RTree::bulk_load(envelopes),
-        }
+        Self { edges, node_coordinates, links, edge_tree: RTree::bulk_load(envelopes) }
     }
 
     /// Returns `None` when `place` is more than 50 miles from every highway.
     pub fn snap(&self, place: Coordinate) -> Option<Snap> {
-        let (edge_index, closest) = SNAP_RADII_MILES
-            .iter()
-            .find_map(|&radius_miles| self.find_nearest_edge(place, radius_miles))?;
+        let (edge_index, closest) =
+            SNAP_RADII_MILES.iter().find_map(|&radius_miles| self.find_nearest_edge(place, radius_miles))?;
         let points = &self.edges[edge_index].points;
         let segment_start = points[closest.segment_index];
         let point = segment_start.interpolate(points[closest.segment_index + 1], closest.fraction);
-        let edge_mile = calculate_line_miles(&points[..=closest.segment_index])
-            + calculate_segment_miles(segment_start, point);
-        Some(Snap {
-            place,
-            point,
-            edge_index,
-            segment_index: closest.segment_index,
-            edge_mile,
-        })
+        let edge_mile =
+            calculate_line_miles(&points[..=closest.segment_index]) + calculate_segment_miles(segment_start, point);
+        Some(Snap { place, point, edge_index, segment_index: closest.segment_index, edge_mile })
     }
 
-    fn find_nearest_edge(
-        &self,
-        place: Coordinate,
-        radius_miles: f64,
-    ) -> Option<(usize, ClosestPoint)> {
+    fn find_nearest_edge(&self, place: Coordinate, radius_miles: f64) -> Option<(usize, ClosestPoint)> {
         let plane = LocalPlane::at(place);
         self.edge_tree
             .locate_in_envelope_intersecting(calculate_envelope(&[place], radius_miles))
-            .map(|entry| {
-                (
-                    entry.data,
-                    plane.find_closest_point(place, &self.edges[entry.data].points),
-                )
-            })
+            .map(|entry| (entry.data, plane.find_closest_point(place, &self.edges[entry.data].points)))
             .filter(|(_, closest)| closest.distance_miles <= radius_miles)
             .min_by(|left, right| left.1.distance_miles.total_cmp(&right.1.distance_miles))
     }
@@ -184,15 +142,8 @@ impl Snap {
 
     pub fn list_accesses(&self) -> [Access; 2] {
         let edge = self.get_edge();
-        [
-            (edge.nodes[0], self.edge_mile),
-            (edge.nodes[1], (edge.miles - self.edge_mile).max(0.0)),
-        ]
-        .map(|(node, miles)| Access {
-            node,
-            miles,
-            cost: edge.calculate_cost(miles),
-        })
+        [(edge.nodes[0], self.edge_mile), (edge.nodes[1], (edge.miles - self.edge_mile).max(0.0))]
+            .map(|(node, miles)| Access { node, miles, cost: edge.calculate_cost(miles) })
     }
 
     pub fn calculate_off_highway_miles(&self) -> f64 {
@@ -207,9 +158,5 @@ impl Snap {
 
 /// The name and the line of every numbered stretch of highway.
 pub fn list_highway_lines() -> impl Iterator<Item = (&'static str, &'static [Coordinate])> {
-    GRAPH
-        .edges
-        .iter()
-        .filter(|edge| !edge.name.is_empty())
-        .map(|edge| (edge.name, edge.points.as_slice()))
+    GRAPH.edges.iter().filter(|edge| !edge.name.is_empty()).map(|edge| (edge.name, edge.points.as_slice()))
 }

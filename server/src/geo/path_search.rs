@@ -13,50 +13,23 @@ use super::{
 };
 
 const LANDMARKS: [Coordinate; 8] = [
-    Coordinate {
-        lat: 48.75,
-        lng: -122.48,
-    }, // Bellingham, WA
-    Coordinate {
-        lat: 37.77,
-        lng: -122.42,
-    }, // San Francisco, CA
-    Coordinate {
-        lat: 32.72,
-        lng: -117.16,
-    }, // San Diego, CA
-    Coordinate {
-        lat: 25.90,
-        lng: -97.50,
-    }, // Brownsville, TX
-    Coordinate {
-        lat: 25.77,
-        lng: -80.19,
-    }, // Miami, FL
-    Coordinate {
-        lat: 40.80,
-        lng: -73.10,
-    }, // Long Island, NY
-    Coordinate {
-        lat: 46.13,
-        lng: -67.84,
-    }, // Houlton, ME
-    Coordinate {
-        lat: 48.97,
-        lng: -97.24,
-    }, // Pembina, ND
+    Coordinate { lat: 48.75, lng: -122.48 }, // Bellingham, WA
+    Coordinate { lat: 37.77, lng: -122.42 }, // San Francisco, CA
+    Coordinate { lat: 32.72, lng: -117.16 }, // San Diego, CA
+    Coordinate { lat: 25.90, lng: -97.50 },  // Brownsville, TX
+    Coordinate { lat: 25.77, lng: -80.19 },  // Miami, FL
+    Coordinate { lat: 40.80, lng: -73.10 },  // Long Island, NY
+    Coordinate { lat: 46.13, lng: -67.84 },  // Houlton, ME
+    Coordinate { lat: 48.97, lng: -97.24 },  // Pembina, ND
 ];
 
 type LandmarkCosts = [Cost; LANDMARKS.len()];
 
 /// For each node, its cost from every landmark.
 pub(super) static LANDMARK_COSTS: LazyLock<Vec<LandmarkCosts>> = LazyLock::new(|| {
-    let distances = LANDMARKS.map(|landmark| {
-        RoadDistances::calculate_from(landmark).expect("every landmark is near a highway")
-    });
-    (0..GRAPH.links.len())
-        .map(|node| array::from_fn(|landmark| distances[landmark].node_costs[node]))
-        .collect()
+    let distances =
+        LANDMARKS.map(|landmark| RoadDistances::calculate_from(landmark).expect("every landmark is near a highway"));
+    (0..GRAPH.links.len()).map(|node| array::from_fn(|landmark| distances[landmark].node_costs[node])).collect()
 });
 
 const NO_EDGE: u32 = u32::MAX;
@@ -65,18 +38,11 @@ pub(super) enum Path {
     /// Both points are on one edge, and following it is best.
     AlongEdge,
     /// From the origin's edge to `first_node`, then over whole edges to the destination's edge.
-    ThroughNodes {
-        first_node: usize,
-        edge_indexes: Vec<usize>,
-    },
+    ThroughNodes { first_node: usize, edge_indexes: Vec<usize> },
 }
 
 /// Finds the cheapest path. `adjust_cost(edge_index, cost)` must never lower a cost.
-pub(super) fn find_path(
-    origin: &Snap,
-    destination: &Snap,
-    adjust_cost: impl Fn(usize, Cost) -> Cost,
-) -> Path {
+pub(super) fn find_path(origin: &Snap, destination: &Snap, adjust_cost: impl Fn(usize, Cost) -> Cost) -> Path {
     let (links, landmark_costs) = (&GRAPH.links, &*LANDMARK_COSTS);
     let exits = destination.list_accesses();
     let destination_costs: LandmarkCosts = array::from_fn(|landmark| {
@@ -85,9 +51,7 @@ pub(super) fn find_path(
     });
     let estimate_remaining_cost = |node: usize| {
         (landmark_costs[node].iter().zip(destination_costs))
-            .fold(0, |bound, (&from_node, to_destination)| {
-                bound.max(from_node.abs_diff(to_destination))
-            })
+            .fold(0, |bound, (&from_node, to_destination)| bound.max(from_node.abs_diff(to_destination)))
     };
 
     let mut costs = vec![Cost::MAX; links.len()];
@@ -95,10 +59,7 @@ pub(super) fn find_path(
     let mut queue = BinaryHeap::new();
     for entry in origin.list_accesses() {
         costs[entry.node] = entry.cost;
-        queue.push(Reverse((
-            entry.cost + estimate_remaining_cost(entry.node),
-            entry.node,
-        )));
+        queue.push(Reverse((entry.cost + estimate_remaining_cost(entry.node), entry.node)));
     }
 
     let mut best_cost = (origin.calculate_same_edge_miles(destination))
@@ -122,10 +83,7 @@ pub(super) fn find_path(
             if next_cost < costs[next_node] {
                 costs[next_node] = next_cost;
                 incoming_edges[next_node] = link.edge_index;
-                queue.push(Reverse((
-                    next_cost + estimate_remaining_cost(next_node),
-                    next_node,
-                )));
+                queue.push(Reverse((next_cost + estimate_remaining_cost(next_node), next_node)));
             }
         }
     }
@@ -142,8 +100,5 @@ fn trace_path(last_node: usize, incoming_edges: &[u32]) -> Path {
         node = GRAPH.edges[edge_index].get_opposite_node(node);
     }
     edge_indexes.reverse();
-    Path::ThroughNodes {
-        first_node: node,
-        edge_indexes,
-    }
+    Path::ThroughNodes { first_node: node, edge_indexes }
 }

@@ -30,35 +30,22 @@ pub struct CorridorPoint {
 
 impl PointIndex {
     pub fn new(points: impl Iterator<Item = Coordinate>) -> Self {
-        let entries = points
-            .enumerate()
-            .map(|(index, point)| GeomWithData::new(point.to_array(), index));
-        Self {
-            tree: RTree::bulk_load(entries.collect()),
-        }
+        let entries = points.enumerate().map(|(index, point)| GeomWithData::new(point.to_array(), index));
+        Self { tree: RTree::bulk_load(entries.collect()) }
     }
 
-    fn find_candidates(
-        &self,
-        points: &[Coordinate],
-        margin_miles: f64,
-    ) -> impl Iterator<Item = (usize, Coordinate)> {
-        self.tree
-            .locate_in_envelope(calculate_envelope(points, margin_miles))
-            .map(|entry| {
-                let [lng, lat] = *entry.geom();
-                (entry.data, Coordinate { lat, lng })
-            })
+    fn find_candidates(&self, points: &[Coordinate], margin_miles: f64) -> impl Iterator<Item = (usize, Coordinate)> {
+        self.tree.locate_in_envelope(calculate_envelope(points, margin_miles)).map(|entry| {
+            let [lng, lat] = *entry.geom();
+            (entry.data, Coordinate { lat, lng })
+        })
     }
 
     /// Nearest first.
     pub fn find_within(&self, center: Coordinate, radius_miles: f64) -> Vec<NearbyPoint> {
         let mut matches: Vec<NearbyPoint> = self
             .find_candidates(&[center], radius_miles)
-            .map(|(index, point)| NearbyPoint {
-                index,
-                distance_miles: center.calculate_distance_miles(point),
-            })
+            .map(|(index, point)| NearbyPoint { index, distance_miles: center.calculate_distance_miles(point) })
             .filter(|point| point.distance_miles <= radius_miles)
             .collect();
         matches.sort_by(|left, right| left.distance_miles.total_cmp(&right.distance_miles));
@@ -76,8 +63,7 @@ impl PointIndex {
                 if closest.distance_miles <= radius_miles {
                     matches.push(CorridorPoint {
                         index,
-                        route_mile: route
-                            .get_mile_at(start + closest.segment_index, closest.fraction),
+                        route_mile: route.get_mile_at(start + closest.segment_index, closest.fraction),
                         off_route_miles: closest.distance_miles,
                     });
                 }
@@ -85,8 +71,7 @@ impl PointIndex {
         }
         // A point near several chunks keeps its closest approach.
         matches.sort_by(|left, right| {
-            (left.index.cmp(&right.index))
-                .then(left.off_route_miles.total_cmp(&right.off_route_miles))
+            (left.index.cmp(&right.index)).then(left.off_route_miles.total_cmp(&right.off_route_miles))
         });
         matches.dedup_by_key(|point| point.index);
         matches.sort_by(|left, right| left.route_mile.total_cmp(&right.route_mile));

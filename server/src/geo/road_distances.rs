@@ -36,17 +36,12 @@ impl RoadDistances {
                 let (next_node, next_cost) = (link.to_node as usize, cost + link.cost);
                 if next_cost < node_costs[next_node] {
                     node_costs[next_node] = next_cost;
-                    node_miles[next_node] =
-                        node_miles[node] + edges[link.edge_index as usize].miles;
+                    node_miles[next_node] = node_miles[node] + edges[link.edge_index as usize].miles;
                     queue.push(Reverse((next_cost, next_node)));
                 }
             }
         }
-        Some(Self {
-            origin,
-            node_costs,
-            node_miles,
-        })
+        Some(Self { origin, node_costs, node_miles })
     }
 
     /// The length of the best route, or `None` when `destination` is too far from every highway.
@@ -55,22 +50,12 @@ impl RoadDistances {
             return Some(0.0);
         }
         let destination = GRAPH.snap(destination)?;
-        let through_nodes = destination.list_accesses().map(|access| {
-            (
-                self.node_costs[access.node] + access.cost,
-                self.node_miles[access.node] + access.miles,
-            )
-        });
+        let through_nodes = destination
+            .list_accesses()
+            .map(|access| (self.node_costs[access.node] + access.cost, self.node_miles[access.node] + access.miles));
         let along_edge = (self.origin.calculate_same_edge_miles(&destination))
             .map(|miles| (destination.get_edge().calculate_cost(miles), miles));
-        let (_, highway_miles) = along_edge
-            .into_iter()
-            .chain(through_nodes)
-            .min_by_key(|(cost, _)| *cost)?;
-        Some(
-            self.origin.calculate_off_highway_miles()
-                + highway_miles
-                + destination.calculate_off_highway_miles(),
-        )
+        let (_, highway_miles) = along_edge.into_iter().chain(through_nodes).min_by_key(|(cost, _)| *cost)?;
+        Some(self.origin.calculate_off_highway_miles() + highway_miles + destination.calculate_off_highway_miles())
     }
 }

@@ -19,33 +19,19 @@ pub struct Route {
 
 impl Route {
     pub(super) fn new(origin: Coordinate) -> Self {
-        Self {
-            points: vec![origin],
-            point_miles: vec![0.0],
-            miles_by_highway: Vec::new(),
-            edge_indexes: Vec::new(),
-        }
+        Self { points: vec![origin], point_miles: vec![0.0], miles_by_highway: Vec::new(), edge_indexes: Vec::new() }
     }
 
     /// Continues the route through `points`. `highway_name` is empty for an unnumbered road.
-    pub(super) fn extend(
-        &mut self,
-        highway_name: &'static str,
-        points: impl IntoIterator<Item = Coordinate>,
-    ) {
+    pub(super) fn extend(&mut self, highway_name: &'static str, points: impl IntoIterator<Item = Coordinate>) {
         let start_miles = self.distance_miles();
         for point in points {
             let previous = self.points[self.points.len() - 1];
-            self.point_miles
-                .push(self.distance_miles() + calculate_segment_miles(previous, point));
+            self.point_miles.push(self.distance_miles() + calculate_segment_miles(previous, point));
             self.points.push(point);
         }
         let added_miles = self.distance_miles() - start_miles;
-        match self
-            .miles_by_highway
-            .iter_mut()
-            .rfind(|(name, _)| *name == highway_name)
-        {
+        match self.miles_by_highway.iter_mut().rfind(|(name, _)| *name == highway_name) {
             Some((_, miles)) => *miles += added_miles,
             None => self.miles_by_highway.push((highway_name, added_miles)),
         }
@@ -60,10 +46,7 @@ impl Route {
     }
 
     pub(super) fn get_mile_at(&self, segment_index: usize, fraction: f64) -> f64 {
-        let (start, end) = (
-            self.point_miles[segment_index],
-            self.point_miles[segment_index + 1],
-        );
+        let (start, end) = (self.point_miles[segment_index], self.point_miles[segment_index + 1]);
         start + (end - start) * fraction
     }
 
@@ -84,11 +67,7 @@ impl Route {
         let mut highways = self.miles_by_highway.clone();
         highways.retain(|(name, miles)| !name.is_empty() && *miles > min_miles);
         highways.sort_by(|left, right| right.1.total_cmp(&left.1));
-        highways
-            .into_iter()
-            .take(MAX_HIGHWAY_NAME_COUNT)
-            .map(|(name, _)| name)
-            .collect()
+        highways.into_iter().take(MAX_HIGHWAY_NAME_COUNT).map(|(name, _)| name).collect()
     }
 }
 

@@ -12,9 +12,7 @@ use crate::auth::SignedIn;
 use crate::error::ApiResult;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_matching_cities)
-        .service(list_highway_routes);
+    config.service(list_matching_cities).service(list_highway_routes);
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -36,16 +34,12 @@ struct CityMatch {
 /// Up to eight cities, best first.
 #[utoipa::path(tag = "geo", params(CityQuery), responses((status = 200, body = Vec<CityMatch>)))]
 #[get("/geo/city")]
-async fn list_matching_cities(
-    _user: SignedIn,
-    query: web::Query<CityQuery>,
-) -> ApiResult<web::Json<Vec<CityMatch>>> {
+async fn list_matching_cities(_user: SignedIn, query: web::Query<CityQuery>) -> ApiResult<web::Json<Vec<CityMatch>>> {
     check_query_length("q", &query.q)?;
     let exact_city = resolve_city(&query.q).ok();
-    let matches = search_cities(&query.q).into_iter().map(|city| CityMatch {
-        city: city.into(),
-        is_exact: exact_city == Some(city),
-    });
+    let matches = search_cities(&query.q)
+        .into_iter()
+        .map(|city| CityMatch { city: city.into(), is_exact: exact_city == Some(city) });
     Ok(web::Json(matches.collect()))
 }
 
@@ -63,17 +57,11 @@ struct HighwayRoute {
 /// from every highway. 422 `city_not_found` and `city_ambiguous` have `details.suggestions`.
 #[utoipa::path(tag = "geo", params(TripQuery), responses((status = 200, body = Vec<HighwayRoute>)))]
 #[get("/geo/routes")]
-async fn list_highway_routes(
-    _user: SignedIn,
-    trip: web::Query<TripQuery>,
-) -> ApiResult<web::Json<Vec<HighwayRoute>>> {
-    let routes = trip
-        .find_routes(MAX_ROUTE_COUNT)?
-        .into_iter()
-        .map(|route| HighwayRoute {
-            distance_miles: round_miles(route.distance_miles()),
-            highway_names: route.list_highway_names(),
-            polyline: encode_polyline(route.points()),
-        });
+async fn list_highway_routes(_user: SignedIn, trip: web::Query<TripQuery>) -> ApiResult<web::Json<Vec<HighwayRoute>>> {
+    let routes = trip.find_routes(MAX_ROUTE_COUNT)?.into_iter().map(|route| HighwayRoute {
+        distance_miles: round_miles(route.distance_miles()),
+        highway_names: route.list_highway_names(),
+        polyline: encode_polyline(route.points()),
+    });
     Ok(web::Json(routes.collect()))
 }

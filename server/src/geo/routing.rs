@@ -20,8 +20,7 @@ const NEAR_ROUTE_MILES: f64 = 5.0;
 const MIN_DISTINCT_SHARE: f64 = 0.3;
 const MAX_LENGTH_RATIO: f64 = 1.25;
 
-static NODE_INDEX: LazyLock<PointIndex> =
-    LazyLock::new(|| PointIndex::new(GRAPH.node_coordinates.iter().copied()));
+static NODE_INDEX: LazyLock<PointIndex> = LazyLock::new(|| PointIndex::new(GRAPH.node_coordinates.iter().copied()));
 
 /// Loads the bundled data now. Otherwise each part loads on first use.
 pub fn preload_data() {
@@ -59,17 +58,11 @@ fn add_alternatives(routes: &mut Vec<Route>, snaps: &[Snap], max_count: usize) {
     let mut penalties = vec![1.0; GRAPH.edges.len()];
     let mut near_edges = find_edges_near(&routes[0]);
     let mut is_near_offered_route = vec![false; GRAPH.edges.len()];
-    near_edges
-        .iter()
-        .for_each(|&edge_index| is_near_offered_route[edge_index] = true);
+    near_edges.iter().for_each(|&edge_index| is_near_offered_route[edge_index] = true);
 
     for _ in 0..MAX_ALTERNATIVE_SEARCH_COUNT {
-        near_edges
-            .iter()
-            .for_each(|&edge_index| penalties[edge_index] *= PENALTY_FACTOR);
-        let candidate = build_route(snaps, |edge_index, cost| {
-            (cost as f32 * penalties[edge_index]) as Cost
-        });
+        near_edges.iter().for_each(|&edge_index| penalties[edge_index] *= PENALTY_FACTOR);
+        let candidate = build_route(snaps, |edge_index, cost| (cost as f32 * penalties[edge_index]) as Cost);
         near_edges = find_edges_near(&candidate);
 
         let distinct_miles: f64 = (candidate.edge_indexes.iter())
@@ -78,9 +71,7 @@ fn add_alternatives(routes: &mut Vec<Route>, snaps: &[Snap], max_count: usize) {
             .sum();
         let miles = candidate.distance_miles();
         if miles <= max_miles && distinct_miles > miles * MIN_DISTINCT_SHARE {
-            near_edges
-                .iter()
-                .for_each(|&edge_index| is_near_offered_route[edge_index] = true);
+            near_edges.iter().for_each(|&edge_index| is_near_offered_route[edge_index] = true);
             routes.push(candidate);
             if routes.len() == max_count {
                 return;
@@ -96,9 +87,7 @@ fn find_edges_near(route: &Route) -> Vec<usize> {
     let mut edge_indexes = Vec::new();
     for node in nodes {
         is_near[node.index] = true;
-        let links = GRAPH.links[node.index]
-            .iter()
-            .filter(|link| is_near[link.to_node as usize]);
+        let links = GRAPH.links[node.index].iter().filter(|link| is_near[link.to_node as usize]);
         edge_indexes.extend(links.map(|link| link.edge_index as usize));
     }
     edge_indexes
@@ -110,12 +99,7 @@ fn build_route(snaps: &[Snap], adjust_cost: impl Fn(usize, Cost) -> Cost) -> Rou
         let (origin, destination) = (&leg[0], &leg[1]);
         if origin.place != destination.place {
             route.extend("", [origin.point]);
-            append_path(
-                &mut route,
-                origin,
-                destination,
-                find_path(origin, destination, &adjust_cost),
-            );
+            append_path(&mut route, origin, destination, find_path(origin, destination, &adjust_cost));
             route.extend(destination.get_edge().name, [destination.point]);
         }
         route.extend("", [destination.place]);
@@ -126,15 +110,10 @@ fn build_route(snaps: &[Snap], adjust_cost: impl Fn(usize, Cost) -> Cost) -> Rou
 /// Appends the vertices of the graph that lie between the two snapped points.
 fn append_path(route: &mut Route, origin: &Snap, destination: &Snap, path: Path) {
     // The vertices of an edge before a snapped point are `..split`, and those after it `split..`.
-    let (origin_split, destination_split) =
-        (origin.segment_index + 1, destination.segment_index + 1);
+    let (origin_split, destination_split) = (origin.segment_index + 1, destination.segment_index + 1);
     let (first_edge, last_edge) = (origin.get_edge(), destination.get_edge());
 
-    let Path::ThroughNodes {
-        first_node,
-        edge_indexes,
-    } = path
-    else {
+    let Path::ThroughNodes { first_node, edge_indexes } = path else {
         let range = origin_split.min(destination_split)..origin_split.max(destination_split);
         let is_forward = origin_split <= destination_split;
         append_points(route, first_edge, &first_edge.points[range], is_forward);
@@ -158,20 +137,10 @@ fn append_path(route: &mut Route, origin: &Snap, destination: &Snap, path: Path)
         node = edge.get_opposite_node(node);
     }
     if node == last_edge.nodes[0] {
-        append_points(
-            route,
-            last_edge,
-            &last_edge.points[1..destination_split],
-            true,
-        );
+        append_points(route, last_edge, &last_edge.points[1..destination_split], true);
     } else {
         let last_index = last_edge.points.len() - 1;
-        append_points(
-            route,
-            last_edge,
-            &last_edge.points[destination_split..last_index],
-            false,
-        );
+        append_points(route, last_edge, &last_edge.points[destination_split..last_index], false);
     }
     route.edge_indexes.extend(edge_indexes);
 }

@@ -23,10 +23,7 @@ const STATES: [(&str, &str); 51] = [
 /// Returns the postal code of a state that is given by its code or its name.
 pub fn parse_state(text: &str) -> Option<&'static str> {
     let key = split_words(text).concat();
-    STATES
-        .iter()
-        .find(|(code, name)| code.eq_ignore_ascii_case(&key) || *name == key)
-        .map(|(code, _)| *code)
+    STATES.iter().find(|(code, name)| code.eq_ignore_ascii_case(&key) || *name == key).map(|(code, _)| *code)
 }
 
 /// Returns the postal codes of the states whose code or name starts with the lowercase `prefix`.

@@ -46,22 +46,14 @@ pub struct CityResponse {
 impl From<&City> for CityResponse {
     fn from(city: &City) -> Self {
         let Coordinate { lat, lng } = city.coordinate;
-        Self {
-            name: city.name,
-            state: city.state,
-            lat,
-            lng,
-        }
+        Self { name: city.name, state: city.state, lat, lng }
     }
 }
 
 impl TripQuery {
     pub fn parse_origin(&self) -> ApiResult<Coordinate> {
         Coordinate::new(self.lat, self.lng).ok_or_else(|| {
-            ApiError::unprocessable(
-                "position_invalid",
-                "lat must be from -90 to 90, and lng from -180 to 180",
-            )
+            ApiError::unprocessable("position_invalid", "lat must be from -90 to 90, and lng from -180 to 180")
         })
     }
 
@@ -71,8 +63,8 @@ impl TripQuery {
 
     /// Empty when a place is more than 50 miles from every highway.
     pub(super) fn find_routes(&self, max_count: usize) -> ApiResult<Vec<Route>> {
-        let destination = get_text(&self.destination)
-            .ok_or_else(|| ApiError::invalid_field("destination", "required"))?;
+        let destination =
+            get_text(&self.destination).ok_or_else(|| ApiError::invalid_field("destination", "required"))?;
         let mut waypoints = vec![self.parse_origin()?];
         if let Some(via_city) = get_text(&self.via_city) {
             waypoints.push(locate_city("viaCity", via_city)?);
@@ -109,16 +101,14 @@ pub(super) fn check_query_length(parameter_name: &'static str, query: &str) -> A
 
 fn locate_city(parameter_name: &'static str, query: &str) -> ApiResult<Coordinate> {
     check_query_length(parameter_name, query)?;
-    resolve_city(query)
-        .map(|city| city.coordinate)
-        .map_err(|error| {
-            let message = format!("{parameter_name}: {error}");
-            let (code, cities) = match error {
-                CityError::NotFound { suggestions } => ("city_not_found", suggestions),
-                CityError::Ambiguous { suggestions } => ("city_ambiguous", suggestions),
-            };
-            let suggestions: Vec<CityResponse> = cities.into_iter().map(Into::into).collect();
-            ApiError::unprocessable(code, message)
-                .with_details(json!({ "parameter": parameter_name, "suggestions": suggestions }))
-        })
+    resolve_city(query).map(|city| city.coordinate).map_err(|error| {
+        let message = format!("{parameter_name}: {error}");
+        let (code, cities) = match error {
+            CityError::NotFound { suggestions } => ("city_not_found", suggestions),
+            CityError::Ambiguous { suggestions } => ("city_ambiguous", suggestions),
+        };
+        let suggestions: Vec<CityResponse> = cities.into_iter().map(Into::into).collect();
+        ApiError::unprocessable(code, message)
+            .with_details(json!({ "parameter": parameter_name, "suggestions": suggestions }))
+    })
 }

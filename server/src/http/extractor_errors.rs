@@ -14,12 +14,14 @@ pub fn configure_extractors(config: &mut web::ServiceConfig) {
                 .limit(MAX_JSON_BYTES)
                 .error_handler(|error, _| convert_json_error(&error).into()),
         )
-        .app_data(web::QueryConfig::default().error_handler(|error, _| {
-            ApiError::bad_request("malformed_request", error.to_string()).into()
-        }))
-        .app_data(web::PathConfig::default().error_handler(|_, _| {
-            ApiError::not_found("not_found", "a path parameter is malformed").into()
-        }));
+        .app_data(
+            web::QueryConfig::default()
+                .error_handler(|error, _| ApiError::bad_request("malformed_request", error.to_string()).into()),
+        )
+        .app_data(
+            web::PathConfig::default()
+                .error_handler(|_, _| ApiError::not_found("not_found", "a path parameter is malformed").into()),
+        );
 }
 
 fn convert_json_error(error: &JsonPayloadError) -> ApiError {
@@ -27,13 +29,10 @@ fn convert_json_error(error: &JsonPayloadError) -> ApiError {
         JsonPayloadError::Overflow { .. } | JsonPayloadError::OverflowKnownLength { .. } => {
             ApiError::payload_too_large("request_too_large", "a JSON body is limited to 256 KB")
         }
-        JsonPayloadError::ContentType => ApiError::unsupported_media_type(
-            "malformed_request",
-            "Content-Type must be application/json",
-        ),
-        JsonPayloadError::Deserialize(error) => {
-            ApiError::bad_request("malformed_request", describe_json_error(error))
+        JsonPayloadError::ContentType => {
+            ApiError::unsupported_media_type("malformed_request", "Content-Type must be application/json")
         }
+        JsonPayloadError::Deserialize(error) => ApiError::bad_request("malformed_request", describe_json_error(error)),
         _ => ApiError::bad_request("malformed_request", "cannot read the request body"),
     }
 }
@@ -48,8 +47,5 @@ fn describe_json_error(error: &serde_json::Error) -> String {
 }
 
 pub async fn reject_unknown_route() -> ApiResult<HttpResponse> {
-    Err(ApiError::not_found(
-        "not_found",
-        "no route matches this method and path",
-    ))
+    Err(ApiError::not_found("not_found", "no route matches this method and path"))
 }

@@ -21,12 +21,8 @@ async fn check_liveness() -> HttpResponse {
 #[utoipa::path(tag = "health", security(()), responses((status = 204, description = "Ready")))]
 #[get("/health/ready")]
 async fn check_readiness(state: web::Data<AppState>) -> ApiResult<HttpResponse> {
-    sqlx::query("SELECT 1")
-        .execute(&state.pool)
-        .await
-        .map_err(|error| {
-            ApiError::service_unavailable("service_unavailable", "the database is unavailable")
-                .with_cause(error)
-        })?;
+    sqlx::query("SELECT 1").execute(&state.pool).await.map_err(|error| {
+        ApiError::service_unavailable("service_unavailable", "the database is unavailable").with_cause(error)
+    })?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -56,9 +56,8 @@ pub fn create_app(
         InitError = (),
     >,
 > {
-    let default_headers = DefaultHeaders::new()
-        .add((header::CACHE_CONTROL, "no-store"))
-        .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"));
+    let default_headers =
+        DefaultHeaders::new().add((header::CACHE_CONTROL, "no-store")).add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"));
     App::new()
         .app_data(state)
         .configure(extractor_errors::configure_extractors)

@@ -27,31 +27,14 @@ pub fn build_openapi() -> utoipa::openapi::OpenApi {
     openapi
         .components
         .get_or_insert_default()
-        .add_security_scheme(
-            "sessionToken",
-            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
-        );
+        .add_security_scheme("sessionToken", SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)));
 
-    let error_content = ContentBuilder::new()
-        .schema(Some(Ref::from_schema_name("ErrorResponse")))
-        .build();
-    let error_response = ResponseBuilder::new()
-        .description("Error")
-        .content("application/json", error_content)
-        .build();
+    let error_content = ContentBuilder::new().schema(Some(Ref::from_schema_name("ErrorResponse"))).build();
+    let error_response = ResponseBuilder::new().description("Error").content("application/json", error_content).build();
     for path in openapi.paths.paths.values_mut() {
-        let operations = [
-            &mut path.get,
-            &mut path.post,
-            &mut path.put,
-            &mut path.patch,
-            &mut path.delete,
-        ];
+        let operations = [&mut path.get, &mut path.post, &mut path.put, &mut path.patch, &mut path.delete];
         for operation in operations.into_iter().flatten() {
-            operation
-                .responses
-                .responses
-                .insert("default".to_owned(), error_response.clone().into());
+            operation.responses.responses.insert("default".to_owned(), error_response.clone().into());
         }
     }
     openapi

@@ -20,15 +20,10 @@ pub async fn log_request(
     let route = response.request().match_pattern();
     let status = response.status().as_u16();
     let duration_ms = started_at.elapsed().as_millis();
-    let api_error = response
-        .response()
-        .error()
-        .and_then(|error| error.as_error::<ApiError>());
+    let api_error = response.response().error().and_then(|error| error.as_error::<ApiError>());
     let code = api_error.map(|error| error.code);
     if response.status().is_server_error() {
-        let cause = api_error
-            .and_then(|error| error.cause.as_ref())
-            .map(|cause| format!("{cause:#}"));
+        let cause = api_error.and_then(|error| error.cause.as_ref()).map(|cause| format!("{cause:#}"));
         tracing::error!(%method, route, status, duration_ms, code, cause, "request");
     } else {
         tracing::info!(%method, route, status, duration_ms, code, "request");

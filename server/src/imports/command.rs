@@ -24,22 +24,10 @@ pub struct ImportArguments {
 pub async fn run_import_command(arguments: ImportArguments) -> anyhow::Result<()> {
     let path = &arguments.file;
     let describe_failure = || format!("cannot read {}", path.display());
-    check_import_size(
-        tokio::fs::metadata(path)
-            .await
-            .with_context(describe_failure)?
-            .len(),
-    )?;
+    check_import_size(tokio::fs::metadata(path).await.with_context(describe_failure)?.len())?;
     let file = ImportFile {
-        name: path
-            .file_name()
-            .unwrap_or_default()
-            .to_string_lossy()
-            .into_owned(),
-        bytes: tokio::fs::read(path)
-            .await
-            .with_context(describe_failure)?
-            .into(),
+        name: path.file_name().unwrap_or_default().to_string_lossy().into_owned(),
+        bytes: tokio::fs::read(path).await.with_context(describe_failure)?.into(),
     };
 
     let pool = database::connect_pool(&arguments.database).await?;
@@ -47,15 +35,7 @@ pub async fn run_import_command(arguments: ImportArguments) -> anyhow::Result<()
 
     let style = ProgressStyle::with_template("{wide_bar} {human_pos}/{human_len} rows, {elapsed}")?;
     let progress = ProgressBar::no_length().with_style(style);
-    let result = run_import(
-        &pool,
-        SystemClock.now(),
-        Actor::System,
-        arguments.kind,
-        &file,
-        &progress,
-    )
-    .await;
+    let result = run_import(&pool, SystemClock.now(), Actor::System, arguments.kind, &file, &progress).await;
     progress.finish_and_clear();
 
     let (_, report) = result?;

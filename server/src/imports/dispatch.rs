@@ -47,12 +47,9 @@ pub async fn run_import(
 
     let mut transaction = pool.begin().await?;
     // Two files of one kind would otherwise lock the same rows in different orders.
-    sqlx::query!(
-        "SELECT pg_advisory_xact_lock(hashtext($1))",
-        format!("import {kind}")
-    )
-    .execute(&mut *transaction)
-    .await?;
+    sqlx::query!("SELECT pg_advisory_xact_lock(hashtext($1))", format!("import {kind}"))
+        .execute(&mut *transaction)
+        .await?;
     let stored_import = import_and_store(&mut transaction, kind, run).await?;
     transaction.commit().await?;
     Ok(stored_import)
@@ -69,18 +66,12 @@ async fn import_and_store(
     Ok((import_id, run.report))
 }
 
-async fn call_importer(
-    connection: &mut PgConnection,
-    kind: ImportKind,
-    run: &mut ImportRun<'_>,
-) -> ApiResult<()> {
+async fn call_importer(connection: &mut PgConnection, kind: ImportKind, run: &mut ImportRun<'_>) -> ApiResult<()> {
     match kind {
         ImportKind::Stations => crate::fuel_stations::import_stations(connection, run).await,
         ImportKind::Debtors => crate::debtors::import_debtors(connection, run).await,
         ImportKind::Loads => crate::loads::import_loads(connection, run).await,
-        ImportKind::CardTransactions => {
-            crate::fuel_cards::import_card_transactions(connection, run).await
-        }
+        ImportKind::CardTransactions => crate::fuel_cards::import_card_transactions(connection, run).await,
         ImportKind::AchReturns => crate::ach::import_returns(connection, run).await,
     }
 }

@@ -59,49 +59,27 @@ pub(super) async fn store_import(
     .execute(&mut *connection)
     .await?;
     let details = json!({ "kind": kind.to_string(), "fileName": run.file_name });
-    record_audit(
-        connection,
-        run.now,
-        run.actor,
-        "import.completed",
-        id,
-        details,
-    )
-    .await?;
+    record_audit(connection, run.now, run.actor, "import.completed", id, details).await?;
     Ok(id)
 }
 
 /// Lists imports, newest first. Ids are UUIDv7, so they sort by time.
-pub async fn list_imports(
-    connection: &mut PgConnection,
-    page: &PageQuery,
-) -> ApiResult<Page<ImportSummary>> {
+pub async fn list_imports(connection: &mut PgConnection, page: &PageQuery) -> ApiResult<Page<ImportSummary>> {
     let last_id = page.decode_cursor()?.unwrap_or(Uuid::max());
-    let imports =
-        fetch_summaries(connection, Uuid::nil(), last_id, page.get_row_limit() + 1).await?;
-    let later_imports = imports
-        .into_iter()
-        .filter(|import| import.id != last_id)
-        .collect();
+    let imports = fetch_summaries(connection, Uuid::nil(), last_id, page.get_row_limit() + 1).await?;
+    let later_imports = imports.into_iter().filter(|import| import.id != last_id).collect();
     Ok(page.build_page(later_imports, |import| import.id))
 }
 
-pub async fn get_import(
-    connection: &mut PgConnection,
-    id: Uuid,
-) -> ApiResult<(ImportSummary, Vec<SkippedRow>)> {
+pub async fn get_import(connection: &mut PgConnection, id: Uuid) -> ApiResult<(ImportSummary, Vec<SkippedRow>)> {
     let summary = fetch_summaries(connection, id, id, 1)
         .await?
         .pop()
-        .ok_or_else(|| {
-            ApiError::not_found("import_not_found", format!("import {id} does not exist"))
-        })?;
-    let Json(skipped_rows) = sqlx::query_scalar!(
-        r#"SELECT skipped_rows AS "rows: Json<Vec<SkippedRow>>" FROM imports WHERE id = $1"#,
-        id
-    )
-    .fetch_one(connection)
-    .await?;
+        .ok_or_else(|| ApiError::not_found("import_not_found", format!("import {id} does not exist")))?;
+    let Json(skipped_rows) =
+        sqlx::query_scalar!(r#"SELECT skipped_rows AS "rows: Json<Vec<SkippedRow>>" FROM imports WHERE id = $1"#, id)
+            .fetch_one(connection)
+            .await?;
     Ok((summary, skipped_rows))
 }
 

@@ -12,13 +12,7 @@ pub enum ImportKind {
 }
 
 impl ImportKind {
-    pub const ALL: [Self; 5] = [
-        Self::Stations,
-        Self::Debtors,
-        Self::Loads,
-        Self::CardTransactions,
-        Self::AchReturns,
-    ];
+    pub const ALL: [Self; 5] = [Self::Stations, Self::Debtors, Self::Loads, Self::CardTransactions, Self::AchReturns];
 
     pub fn find_by_name(name: &str) -> Option<Self> {
         Self::from_str(name, false).ok()

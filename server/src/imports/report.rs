@@ -37,10 +37,7 @@ impl fmt::Display for ImportReport {
         }
         match self.skipped_count - self.skipped_rows.len() {
             0 => Ok(()),
-            unlisted_count => write!(
-                formatter,
-                "\n{unlisted_count} more skipped rows are not listed."
-            ),
+            unlisted_count => write!(formatter, "\n{unlisted_count} more skipped rows are not listed."),
         }
     }
 }

@@ -22,20 +22,8 @@ pub struct ImportRun<'a> {
 }
 
 impl<'a> ImportRun<'a> {
-    pub(super) fn new(
-        now: Timestamp,
-        actor: Actor,
-        file: &'a ImportFile,
-        progress: &'a ProgressBar,
-    ) -> Self {
-        Self {
-            now,
-            actor,
-            file_name: &file.name,
-            bytes: file.bytes.clone(),
-            progress,
-            report: ImportReport::default(),
-        }
+    pub(super) fn new(now: Timestamp, actor: Actor, file: &'a ImportFile, progress: &'a ProgressBar) -> Self {
+        Self { now, actor, file_name: &file.name, bytes: file.bytes.clone(), progress, report: ImportReport::default() }
     }
 
     pub fn bytes(&self) -> &[u8] {
@@ -49,8 +37,7 @@ impl<'a> ImportRun<'a> {
             .await
             .map_err(ApiError::internal)?
             .map_err(|error| ApiError::unprocessable("import_unreadable", error.to_string()))?;
-        self.progress
-            .set_length((table.rows().len() + table.overlong_row_numbers().len()) as u64);
+        self.progress.set_length((table.rows().len() + table.overlong_row_numbers().len()) as u64);
         for &row_number in table.overlong_row_numbers() {
             self.skip_row(
                 row_number,
@@ -78,10 +65,7 @@ impl<'a> ImportRun<'a> {
     pub fn skip_row(&mut self, row_number: usize, cause: impl Display) {
         self.report.skipped_count += 1;
         if self.report.skipped_rows.len() < MAX_LISTED_SKIPPED_ROWS {
-            self.report.skipped_rows.push(SkippedRow {
-                row_number,
-                cause: cause.to_string(),
-            });
+            self.report.skipped_rows.push(SkippedRow { row_number, cause: cause.to_string() });
         }
         self.progress.inc(1);
     }

@@ -66,12 +66,9 @@ async fn submit_invoice(
     let request = if body.is_empty() {
         SubmitRequest::default()
     } else {
-        serde_json::from_slice(&body)
-            .map_err(|error| ApiError::bad_request("malformed_request", error.to_string()))?
+        serde_json::from_slice(&body).map_err(|error| ApiError::bad_request("malformed_request", error.to_string()))?
     };
-    Ok(web::Json(
-        commit_submission(&state, owner, *id, request).await?,
-    ))
+    Ok(web::Json(commit_submission(&state, owner, *id, request).await?))
 }
 
 /// Submits several drafts. Each succeeds or fails on its own.
@@ -86,10 +83,7 @@ async fn submit_invoice_batch(
     body: web::Json<SubmitBatchRequest>,
 ) -> ApiResult<web::Json<SubmitBatchResponse>> {
     if body.items.len() > MAX_BATCH_SIZE {
-        let message = format!(
-            "items has {} entries, more than {MAX_BATCH_SIZE}",
-            body.items.len()
-        );
+        let message = format!("items has {} entries, more than {MAX_BATCH_SIZE}", body.items.len());
         return Err(ApiError::unprocessable("too_many_invoices", message));
     }
     let mut results = Vec::new();
@@ -103,25 +97,9 @@ async fn submit_invoice_batch(
         let (invoice, error) = match commit_submission(&state, owner, item.id, request).await {
             Ok(invoice) => (Some(invoice), None),
             Err(error) if error.status.is_server_error() => return Err(error),
-            Err(ApiError {
-                code,
-                message,
-                details,
-                ..
-            }) => (
-                None,
-                Some(SubmitError {
-                    code,
-                    message,
-                    details,
-                }),
-            ),
+            Err(ApiError { code, message, details, .. }) => (None, Some(SubmitError { code, message, details })),
         };
-        results.push(SubmitResult {
-            id: item.id,
-            invoice,
-            error,
-        });
+        results.push(SubmitResult { id: item.id, invoice, error });
     }
     Ok(web::Json(SubmitBatchResponse { results }))
 }
@@ -134,8 +112,7 @@ async fn commit_submission(
 ) -> ApiResult<Invoice> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
-    let record =
-        submission::submit_invoice(&mut transaction, now, owner, invoice_id, request).await?;
+    let record = submission::submit_invoice(&mut transaction, now, owner, invoice_id, request).await?;
     transaction.commit().await?;
     Ok(Invoice::from_record(&record, now))
 }
@@ -176,13 +153,6 @@ async fn record_invoice_billing(
     body: web::Json<BillingRequest>,
 ) -> ApiResult<web::Json<InvoiceDetail>> {
     let mut transaction = state.pool.begin().await?;
-    self_billing::apply_billing_action(
-        &mut transaction,
-        state.clock.now(),
-        owner,
-        *id,
-        body.action,
-    )
-    .await?;
+    self_billing::apply_billing_action(&mut transaction, state.clock.now(), owner, *id, body.action).await?;
     commit_with_detail(&state, transaction, *id).await
 }

@@ -63,10 +63,7 @@ impl BlockerCode {
 
     /// Whether it also stops the carrier from billing the debtor itself.
     pub fn blocks_billing(self) -> bool {
-        matches!(
-            self,
-            Self::DebtorRequired | Self::NumberRequired | Self::NumberTaken | Self::AmountRequired
-        )
+        matches!(self, Self::DebtorRequired | Self::NumberRequired | Self::NumberTaken | Self::AmountRequired)
     }
 }
 
@@ -83,11 +80,7 @@ pub struct Blocker {
 
 impl From<BlockerCode> for Blocker {
     fn from(code: BlockerCode) -> Self {
-        Self {
-            code,
-            invoice_id: None,
-            invoice_number: None,
-        }
+        Self { code, invoice_id: None, invoice_number: None }
     }
 }
 
@@ -98,13 +91,10 @@ pub fn get_last_submit_date(invoice_date: Date) -> Date {
 /// Every reason that `draft` cannot be submitted on `today`, in the order of the invoice form.
 pub fn list_blockers(draft: &InvoiceRecord, today: Date) -> Vec<Blocker> {
     let is_marked_paid = draft.billing_state == Some(BillingState::Paid);
-    let missing_documents = draft
-        .list_missing_document_types()
-        .into_iter()
-        .map(|missing_type| match missing_type {
-            DocumentType::Bol => BlockerCode::BolRequired.into(),
-            _ => BlockerCode::RateConfirmationRequired.into(),
-        });
+    let missing_documents = draft.list_missing_document_types().into_iter().map(|missing_type| match missing_type {
+        DocumentType::Bol => BlockerCode::BolRequired.into(),
+        _ => BlockerCode::RateConfirmationRequired.into(),
+    });
     [
         check_carrier(draft.carrier.status).map(Blocker::from),
         is_marked_paid.then(|| BlockerCode::MarkedPaid.into()),
@@ -125,10 +115,7 @@ pub(super) fn refuse_blockers(draft: &InvoiceRecord, blockers: &[Blocker]) -> Re
     let Some(first) = blockers.first() else {
         return Ok(());
     };
-    let codes: Vec<_> = blockers
-        .iter()
-        .map(|blocker| blocker.code.as_str())
-        .collect();
+    let codes: Vec<_> = blockers.iter().map(|blocker| blocker.code.as_str()).collect();
     let message = format!("invoice {} is blocked by: {}", draft.id, codes.join(", "));
     Err(ApiError::unprocessable(first.code.as_str(), message)
         .with_details(json!({ "blockers": blockers, "fees": draft.get_fee_breakdown() })))

@@ -4,11 +4,7 @@ use uuid::Uuid;
 use crate::error::ApiResult;
 
 /// Moves a merged debtor's invoices. One whose number the target already has loses its reservation.
-pub async fn reassign_debtor(
-    connection: &mut PgConnection,
-    source_id: Uuid,
-    target_id: Uuid,
-) -> ApiResult<()> {
+pub async fn reassign_debtor(connection: &mut PgConnection, source_id: Uuid, target_id: Uuid) -> ApiResult<()> {
     sqlx::query!(
         "UPDATE invoices i SET debtor_id = $2, is_number_reserved = is_number_reserved AND NOT EXISTS (
              SELECT FROM invoices other

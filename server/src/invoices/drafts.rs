@@ -29,19 +29,11 @@ pub async fn create_draft(
     fields: &DraftFields,
 ) -> ApiResult<bool> {
     let carrier = lock_carrier(connection, owner.carrier_id).await?;
-    if find_locked_invoice(connection, owner.carrier_id, invoice_id)
-        .await?
-        .is_some()
-    {
+    if find_locked_invoice(connection, owner.carrier_id, invoice_id).await?.is_some() {
         return Ok(false);
     }
     let today = get_local_date(now, &carrier.time_zone);
-    let content = resolve_debtor(
-        connection,
-        owner.carrier_id,
-        parse_draft_fields(fields, today)?,
-    )
-    .await?;
+    let content = resolve_debtor(connection, owner.carrier_id, parse_draft_fields(fields, today)?).await?;
     sqlx::query!(
         "INSERT INTO invoices (id, carrier_id, created_at, invoice_date) VALUES ($1, $2, $3, $4)",
         invoice_id,
@@ -51,27 +43,12 @@ pub async fn create_draft(
     )
     .execute(&mut *connection)
     .await
-    .map_constraint("invoices_pkey", || {
-        ApiError::conflict("id_taken", format!("id {invoice_id} is in use"))
-    })?;
+    .map_constraint("invoices_pkey", || ApiError::conflict("id_taken", format!("id {invoice_id} is in use")))?;
     write_content(connection, owner.carrier_id, invoice_id, 1, &content).await?;
     if !content.document_ids.is_empty() {
-        replace_documents(
-            connection,
-            owner.carrier_id,
-            invoice_id,
-            &content.document_ids,
-        )
-        .await?;
+        replace_documents(connection, owner.carrier_id, invoice_id, &content.document_ids).await?;
     }
-    record_change(
-        connection,
-        now,
-        owner.to_actor(),
-        invoice_id,
-        InvoiceEventKind::Created,
-    )
-    .await?;
+    record_change(connection, now, owner.to_actor(), invoice_id, InvoiceEventKind::Created).await?;
     Ok(true)
 }
 
@@ -87,45 +64,19 @@ pub async fn update_draft(
 ) -> ApiResult<()> {
     let draft = lock_invoice(connection, owner.carrier_id, invoice_id).await?;
     require_draft(&draft)?;
-    let content = resolve_debtor(
-        connection,
-        owner.carrier_id,
-        parse_draft_fields(fields, draft.invoice_date)?,
-    )
-    .await?;
+    let content = resolve_debtor(connection, owner.carrier_id, parse_draft_fields(fields, draft.invoice_date)?).await?;
     if content == DraftContent::from(&draft) {
         return Ok(());
     }
     if draft.billing_state == Some(BillingState::Paid) {
-        return Err(ApiError::conflict(
-            "invoice_marked_paid",
-            format!("invoice {invoice_id} is marked paid"),
-        ));
+        return Err(ApiError::conflict("invoice_marked_paid", format!("invoice {invoice_id} is marked paid")));
     }
     require_version(connection, now, &draft, version).await?;
-    write_content(
-        connection,
-        owner.carrier_id,
-        invoice_id,
-        version + 1,
-        &content,
-    )
-    .await?;
+    write_content(connection, owner.carrier_id, invoice_id, version + 1, &content).await?;
     if content.document_ids != draft.document_ids {
-        replace_documents(
-            connection,
-            owner.carrier_id,
-            invoice_id,
-            &content.document_ids,
-        )
-        .await?;
+        replace_documents(connection, owner.carrier_id, invoice_id, &content.document_ids).await?;
     }
-    publish_event(
-        connection,
-        Audience::Carrier(owner.carrier_id),
-        Topic::Invoices,
-    )
-    .await
+    publish_event(connection, Audience::Carrier(owner.carrier_id), Topic::Invoices).await
 }
 
 /// Deleting a draft twice succeeds. Its documents and any earlier submissions remain.
@@ -150,27 +101,9 @@ pub async fn delete_draft(
     .execute(&mut *connection)
     .await?;
     let details = json!({ "number": draft.number, "amountCents": draft.amount_cents });
-    record_audit(
-        connection,
-        now,
-        owner.to_actor(),
-        "invoice.deleted",
-        invoice_id,
-        details,
-    )
-    .await?;
-    publish_event(
-        connection,
-        Audience::Carrier(owner.carrier_id),
-        Topic::Documents,
-    )
-    .await?;
-    publish_event(
-        connection,
-        Audience::Carrier(owner.carrier_id),
-        Topic::Invoices,
-    )
-    .await
+    record_audit(connection, now, owner.to_actor(), "invoice.deleted", invoice_id, details).await?;
+    publish_event(connection, Audience::Carrier(owner.carrier_id), Topic::Documents).await?;
+    publish_event(connection, Audience::Carrier(owner.carrier_id), Topic::Invoices).await
 }
 
 /// The 409 carries the stored draft, so that the user can choose which to keep.
@@ -183,10 +116,7 @@ pub(super) async fn require_version(
     if draft.version == version {
         return Ok(());
     }
-    let message = format!(
-        "invoice {} is at version {}, not {version}",
-        draft.id, draft.version
-    );
+    let message = format!("invoice {} is at version {}, not {version}", draft.id, draft.version);
     let detail = fetch_invoice_detail(connection, now, draft.clone()).await?;
     Err(ApiError::conflict("invoice_changed", message).with_details(json!({ "invoice": detail })))
 }
@@ -201,13 +131,8 @@ async fn resolve_debtor(
         return Ok(content);
     };
     match get_visible_debtor(connection, carrier_id, debtor_id).await {
-        Ok(debtor) => Ok(DraftContent {
-            debtor_id: Some(debtor.id),
-            ..content
-        }),
-        Err(error) if error.code == "debtor_not_found" => {
-            Err(ApiError::invalid_field("debtorId", error.code))
-        }
+        Ok(debtor) => Ok(DraftContent { debtor_id: Some(debtor.id), ..content }),
+        Err(error) if error.code == "debtor_not_found" => Err(ApiError::invalid_field("debtorId", error.code)),
         Err(error) => Err(error),
     }
 }
@@ -260,10 +185,7 @@ pub(super) async fn replace_documents(
     .await?;
     if found_ids.len() != document_ids.len() {
         let mut error = ApiError::invalid_field("documentIds", "document_not_found");
-        let missing_ids: Vec<_> = document_ids
-            .iter()
-            .filter(|id| !found_ids.contains(id))
-            .collect();
+        let missing_ids: Vec<_> = document_ids.iter().filter(|id| !found_ids.contains(id)).collect();
         error.details["missingDocumentIds"] = json!(missing_ids);
         return Err(error);
     }

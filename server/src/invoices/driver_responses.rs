@@ -81,29 +81,21 @@ pub(super) async fn fetch_driver_invoice_detail(
     let mut document_ids = record.document_ids.clone();
     if let Some(bol_id) = find_unattached_bol_id(connection, record).await? {
         document_ids.push(bol_id);
-        invoice
-            .missing_document_types
-            .retain(|missing_type| *missing_type != DocumentType::Bol);
+        invoice.missing_document_types.retain(|missing_type| *missing_type != DocumentType::Bol);
     }
     let documents = find_visible_documents(connection, driver, &document_ids).await?;
     let replacement_id = find_replacement_id(connection, record).await?;
-    let replacements =
-        find_visible_documents(connection, driver, replacement_id.as_slice()).await?;
-    let timeline = list_timeline(connection, record.id)
-        .await?
-        .into_iter()
-        .filter_map(|event| {
-            Some(DriverTimelineEvent {
-                kind: get_driver_event_kind(event.kind)?,
-                at: event.at,
-                reject_reason: event.reject_reason,
-            })
-        });
+    let replacements = find_visible_documents(connection, driver, replacement_id.as_slice()).await?;
+    let timeline = list_timeline(connection, record.id).await?.into_iter().filter_map(|event| {
+        Some(DriverTimelineEvent {
+            kind: get_driver_event_kind(event.kind)?,
+            at: event.at,
+            reject_reason: event.reject_reason,
+        })
+    });
     Ok(DriverInvoiceDetail {
         invoice,
-        reject_document_id: record
-            .reject_document_id
-            .filter(|id| documents.iter().any(|document| document.id == *id)),
+        reject_document_id: record.reject_document_id.filter(|id| documents.iter().any(|document| document.id == *id)),
         replacement_document_id: replacements.first().map(|document| document.id),
         documents,
         timeline: timeline.collect(),
@@ -112,10 +104,7 @@ pub(super) async fn fetch_driver_invoice_detail(
 
 /// The load's newest bill of lading, for a draft that has none attached. Only the owner attaches
 /// documents, so without it the driver would be asked for a paper that they have already scanned.
-async fn find_unattached_bol_id(
-    connection: &mut PgConnection,
-    record: &InvoiceRecord,
-) -> ApiResult<Option<Uuid>> {
+async fn find_unattached_bol_id(connection: &mut PgConnection, record: &InvoiceRecord) -> ApiResult<Option<Uuid>> {
     if record.document_types.contains(&DocumentType::Bol) {
         return Ok(None);
     }
@@ -145,10 +134,11 @@ async fn find_visible_documents(
 fn get_driver_event_kind(kind: InvoiceEventKind) -> Option<InvoiceEventKind> {
     use InvoiceEventKind::*;
     match kind {
-        Created | Submitted | Withdrawn | ReviewStarted | Approved | Rejected | Reopened
-        | Funded | PaidByDebtor => Some(kind),
+        Created | Submitted | Withdrawn | ReviewStarted | Approved | Rejected | Reopened | Funded | PaidByDebtor => {
+            Some(kind)
+        }
         ClosedShort | ClosedUnpaid => Some(PaidByDebtor),
-        RemitToConfirmed | AdvanceReturned | PacketMailed | PaymentReversed | PacketShared
-        | MarkedSent | MarkedPaid | MarkedUnpaid => None,
+        RemitToConfirmed | AdvanceReturned | PacketMailed | PaymentReversed | PacketShared | MarkedSent
+        | MarkedPaid | MarkedUnpaid => None,
     }
 }

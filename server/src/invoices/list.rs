@@ -25,16 +25,10 @@ pub async fn list_invoices(
     query: &InvoiceListQuery,
     page: &PageQuery,
 ) -> ApiResult<Page<InvoiceRecord>> {
-    let search_text = parse_optional(query.q.as_deref(), |text| {
-        parse_line(text, MAX_QUERY_LENGTH)
-    })
-    .map_err(|code| ApiError::invalid_field("q", code))?;
+    let search_text = parse_optional(query.q.as_deref(), |text| parse_line(text, MAX_QUERY_LENGTH))
+        .map_err(|code| ApiError::invalid_field("q", code))?;
     let (invoice_date, created_at, id): SortKey = page.decode_cursor()?.unwrap_or(FIRST_PAGE_KEY);
-    let (invoice_date, created_at, row_limit) = (
-        invoice_date.to_sqlx(),
-        created_at.to_sqlx(),
-        page.get_row_limit(),
-    );
+    let (invoice_date, created_at, row_limit) = (invoice_date.to_sqlx(), created_at.to_sqlx(), page.get_row_limit());
 
     // One statement per filter, so that each has a plan that uses its own index.
     let invoice_ids = match (search_text, query.status) {
@@ -90,7 +84,5 @@ pub async fn list_invoices(
         }
     };
     let records = fetch_invoice_records(connection, &invoice_ids).await?;
-    Ok(page.build_page(records, |record| {
-        (record.invoice_date, record.created_at, record.id)
-    }))
+    Ok(page.build_page(records, |record| (record.invoice_date, record.created_at, record.id)))
 }

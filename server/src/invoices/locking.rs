@@ -16,9 +16,7 @@ pub(super) async fn lock_invoice(
     invoice_id: Uuid,
 ) -> ApiResult<InvoiceRecord> {
     lock_carrier(connection, carrier_id).await?;
-    find_locked_invoice(connection, carrier_id, invoice_id)
-        .await?
-        .ok_or_else(|| invoice_not_found(invoice_id))
+    find_locked_invoice(connection, carrier_id, invoice_id).await?.ok_or_else(|| invoice_not_found(invoice_id))
 }
 
 /// As [`lock_invoice`], for a caller that holds the lock and accepts an unknown id.
@@ -30,26 +28,17 @@ pub(super) async fn find_locked_invoice(
     match fetch_carrier_invoice(connection, carrier_id, invoice_id).await {
         Ok(record) => Ok(Some(record)),
         Err(error) if error.code != "invoice_not_found" => Err(error),
-        Err(_) if is_deleted(connection, carrier_id, invoice_id).await? => Err(ApiError::conflict(
-            "invoice_deleted",
-            format!("invoice {invoice_id} was deleted"),
-        )),
+        Err(_) if is_deleted(connection, carrier_id, invoice_id).await? => {
+            Err(ApiError::conflict("invoice_deleted", format!("invoice {invoice_id} was deleted")))
+        }
         Err(_) => Ok(None),
     }
 }
 
-pub(super) async fn is_deleted(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-    invoice_id: Uuid,
-) -> ApiResult<bool> {
-    let row = sqlx::query!(
-        "SELECT id FROM deleted_invoices WHERE carrier_id = $1 AND id = $2",
-        carrier_id,
-        invoice_id
-    )
-    .fetch_optional(connection)
-    .await?;
+pub(super) async fn is_deleted(connection: &mut PgConnection, carrier_id: Uuid, invoice_id: Uuid) -> ApiResult<bool> {
+    let row = sqlx::query!("SELECT id FROM deleted_invoices WHERE carrier_id = $1 AND id = $2", carrier_id, invoice_id)
+        .fetch_optional(connection)
+        .await?;
     Ok(row.is_some())
 }
 
@@ -61,15 +50,7 @@ pub(super) fn require_draft(record: &InvoiceRecord) -> ApiResult<()> {
 }
 
 /// A 409 that carries the invoice's current status.
-pub(super) fn create_status_conflict(
-    code: &'static str,
-    record: &InvoiceRecord,
-    expected_status: &str,
-) -> ApiError {
-    let message = format!(
-        "invoice {} has status {}, expected {expected_status}",
-        record.id,
-        record.status.as_str()
-    );
+pub(super) fn create_status_conflict(code: &'static str, record: &InvoiceRecord, expected_status: &str) -> ApiError {
+    let message = format!("invoice {} has status {}, expected {expected_status}", record.id, record.status.as_str());
     ApiError::conflict(code, message).with_details(serde_json::json!({ "status": record.status }))
 }

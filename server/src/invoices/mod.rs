@@ -39,18 +39,11 @@ pub use drafts::create_draft;
 pub use driver_responses::DriverInvoice;
 pub use numbering::{calculate_next_number, suggest_number};
 pub use packet::{mail_packet, record_packet_mailed};
-pub use record::{
-    FeeBreakdown, InvoiceDebtor, InvoiceRecord, fetch_invoice_record, fetch_invoice_records,
-};
+pub use record::{FeeBreakdown, InvoiceDebtor, InvoiceRecord, fetch_invoice_record, fetch_invoice_records};
 pub use requests::{BillingAction, DraftFields, InvoiceListQuery, SubmitRequest};
 pub use responses::Invoice;
-pub use review::{
-    Rejection, approve_invoice, confirm_remit_to, list_approval_blockers, reject_invoice,
-    start_review,
-};
-pub use review_flags::{
-    ReviewFlag, ReviewFlagKind, Submission, list_review_flags, list_submissions,
-};
+pub use review::{Rejection, approve_invoice, confirm_remit_to, list_approval_blockers, reject_invoice, start_review};
+pub use review_flags::{ReviewFlag, ReviewFlagKind, Submission, list_review_flags, list_submissions};
 pub use routes::configure_routes;
 pub use self_billing::apply_billing_action;
 pub use settlement::{mark_funded, mark_paid_by_debtor, reverse_debtor_payment, revert_funding};

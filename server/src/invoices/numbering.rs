@@ -20,36 +20,20 @@ fn parse_number(number: &str) -> Option<NumberParts<'_>> {
     let end = number.rfind(|character: char| character.is_ascii_digit())? + 1;
     let prefix = number[..end].trim_end_matches(|character: char| character.is_ascii_digit());
     let digits = &number[prefix.len()..end];
-    Some(NumberParts {
-        prefix,
-        sequence: digits.parse().ok()?,
-        digit_count: digits.len(),
-        suffix: &number[end..],
-    })
+    Some(NumberParts { prefix, sequence: digits.parse().ok()?, digit_count: digits.len(), suffix: &number[end..] })
 }
 
 /// One more than the highest number that has the newest number's prefix.
 /// `recent_numbers` is ordered newest first.
 pub fn calculate_next_number(recent_numbers: &[String]) -> String {
-    let parsed: Vec<_> = recent_numbers
-        .iter()
-        .filter_map(|number| parse_number(number))
-        .collect();
+    let parsed: Vec<_> = recent_numbers.iter().filter_map(|number| parse_number(number)).collect();
     let highest = parsed
         .iter()
         .filter(|parts| parts.prefix.eq_ignore_ascii_case(parsed[0].prefix))
         .max_by_key(|parts| parts.sequence);
     match highest {
-        Some(NumberParts {
-            prefix,
-            sequence,
-            digit_count,
-            suffix,
-        }) => {
-            format!(
-                "{prefix}{:0digit_count$}{suffix}",
-                u128::from(*sequence) + 1
-            )
+        Some(NumberParts { prefix, sequence, digit_count, suffix }) => {
+            format!("{prefix}{:0digit_count$}{suffix}", u128::from(*sequence) + 1)
         }
         None => FIRST_NUMBER.to_owned(),
     }

@@ -11,24 +11,15 @@ use crate::notifications::{MailText, NotificationKind, notify_owner};
 use crate::payouts::{PayoutKind, PayoutStatus, list_invoice_payouts};
 use crate::users::Language;
 
-pub(super) async fn notify_funded(
-    connection: &mut PgConnection,
-    invoice_id: Uuid,
-) -> ApiResult<()> {
+pub(super) async fn notify_funded(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<()> {
     let record = fetch_invoice_record(connection, invoice_id).await?;
     let paid_cents: i64 = list_invoice_payouts(connection, invoice_id)
         .await?
         .iter()
-        .filter(|payout| {
-            payout.kind == PayoutKind::Advance && payout.status != PayoutStatus::Failed
-        })
+        .filter(|payout| payout.kind == PayoutKind::Advance && payout.status != PayoutStatus::Failed)
         .map(|payout| payout.amount_cents)
         .sum();
-    let (number, debtor_name, amount) = (
-        record.get_number(),
-        record.get_debtor_name(),
-        format_cents(paid_cents),
-    );
+    let (number, debtor_name, amount) = (record.get_number(), record.get_debtor_name(), format_cents(paid_cents));
     notify_owner(connection, record.carrier.id, NotificationKind::InvoiceFunded, |language| match language {
         Language::En => MailText::new(
             format!("Invoice {number} is funded: {amount}"),

@@ -21,11 +21,8 @@ use crate::pdf::{InvoiceLine, InvoicePage, Party};
 use crate::state::AppState;
 
 /// The papers that go to the debtor, in packet order.
-const PACKET_DOCUMENT_TYPES: [DocumentType; 3] = [
-    DocumentType::RateConfirmation,
-    DocumentType::Bol,
-    DocumentType::Receipt,
-];
+const PACKET_DOCUMENT_TYPES: [DocumentType; 3] =
+    [DocumentType::RateConfirmation, DocumentType::Bol, DocumentType::Receipt];
 
 /// What a packet is rendered from. Rendering needs no database connection.
 pub struct PacketContent {
@@ -37,10 +34,7 @@ pub struct PacketContent {
 
 impl PacketContent {
     pub async fn render(self, state: &AppState) -> ApiResult<PdfAttachment> {
-        let safe_number = self
-            .page
-            .number
-            .replace(|character: char| !character.is_ascii_alphanumeric(), "-");
+        let safe_number = self.page.number.replace(|character: char| !character.is_ascii_alphanumeric(), "-");
         Ok(PdfAttachment {
             file_name: format!("invoice-{safe_number}.pdf"),
             content: build_packet(state.file_store.as_ref(), self.page, &self.documents).await?,
@@ -53,11 +47,7 @@ pub(super) fn require_packet(record: &InvoiceRecord, now: Timestamp) -> ApiResul
     match record.status {
         InvoiceStatus::Draft => require_billable(record, now),
         status if status.is_purchased() => Ok(()),
-        _ => Err(create_status_conflict(
-            "packet_unavailable",
-            record,
-            "draft, approved, funded or paid_by_debtor",
-        )),
+        _ => Err(create_status_conflict("packet_unavailable", record, "draft, approved, funded or paid_by_debtor")),
     }
 }
 
@@ -86,25 +76,11 @@ pub async fn fetch_packet_content(
     .await?;
 
     let is_assigned = record.status.is_purchased();
-    let format_mc_number =
-        |mc_number: Option<String>| mc_number.map(|digits| format!("MC {digits}"));
+    let format_mc_number = |mc_number: Option<String>| mc_number.map(|digits| format!("MC {digits}"));
     let remit_to = if is_assigned {
-        create_party(
-            &factor.name,
-            [
-                Some(factor.remit_address.clone()),
-                Some(factor.billing_email.clone()),
-            ],
-        )
+        create_party(&factor.name, [Some(factor.remit_address.clone()), Some(factor.billing_email.clone())])
     } else {
-        create_party(
-            &parties.legal_name,
-            [
-                parties.address_line.clone(),
-                parties.phone.clone(),
-                parties.owner_email,
-            ],
-        )
+        create_party(&parties.legal_name, [parties.address_line.clone(), parties.phone.clone(), parties.owner_email])
     };
     let dot_number = Some(format!("USDOT {}", parties.dot_number));
     let page = InvoicePage {
@@ -114,73 +90,42 @@ pub async fn fetch_packet_content(
         lane: parties.lane,
         carrier: create_party(
             &parties.legal_name,
-            [
-                parties.address_line,
-                parties.phone,
-                format_mc_number(parties.mc_number),
-                dot_number,
-            ],
+            [parties.address_line, parties.phone, format_mc_number(parties.mc_number), dot_number],
         ),
         debtor: create_party(
             record.get_debtor_name(),
-            [
-                parties.billing_address,
-                format_mc_number(parties.debtor_mc_number),
-            ],
+            [parties.billing_address, format_mc_number(parties.debtor_mc_number)],
         ),
         lines: list_lines(record),
         total_cents: record.amount_cents.unwrap_or_default(),
         remit_to,
-        notice_of_assignment: is_assigned
-            .then(|| write_notice(factor, &parties.legal_name, record.get_number())),
+        notice_of_assignment: is_assigned.then(|| write_notice(factor, &parties.legal_name, record.get_number())),
     };
 
     let mut documents = find_documents(connection, &record.document_ids).await?;
-    let get_position = |document: &Document| {
-        PACKET_DOCUMENT_TYPES
-            .iter()
-            .position(|t| *t == document.document_type)
-    };
+    let get_position = |document: &Document| PACKET_DOCUMENT_TYPES.iter().position(|t| *t == document.document_type);
     documents.retain(|document| get_position(document).is_some());
     documents.sort_by_key(|document| (get_position(document), document.created_at));
-    Ok(PacketContent {
-        page,
-        documents,
-        billing_email: parties.billing_email,
-    })
+    Ok(PacketContent { page, documents, billing_email: parties.billing_email })
 }
 
 fn create_party(name: &str, details: impl IntoIterator<Item = Option<String>>) -> Party {
-    Party {
-        name: name.to_owned(),
-        details: details.into_iter().flatten().collect(),
-    }
+    Party { name: name.to_owned(), details: details.into_iter().flatten().collect() }
 }
 
 fn list_lines(record: &InvoiceRecord) -> Vec<InvoiceLine> {
     if record.charges.is_empty() {
         let amount_cents = record.amount_cents.unwrap_or_default();
-        return vec![InvoiceLine {
-            description: "Freight charges".to_owned(),
-            amount_cents,
-        }];
+        return vec![InvoiceLine { description: "Freight charges".to_owned(), amount_cents }];
     }
     let lines = record.charges.iter();
     lines
-        .map(|charge| InvoiceLine {
-            description: charge.get_label(),
-            amount_cents: charge.get_signed_cents(),
-        })
+        .map(|charge| InvoiceLine { description: charge.get_label(), amount_cents: charge.get_signed_cents() })
         .collect()
 }
 
 fn write_notice(factor: &FactorSettings, carrier_name: &str, number: &str) -> String {
-    let FactorSettings {
-        name,
-        remit_address,
-        billing_email,
-        ..
-    } = factor;
+    let FactorSettings { name, remit_address, billing_email, .. } = factor;
     format!(
         "{carrier_name} has sold and assigned invoice {number} to {name}. Pay it only to {name}, {remit_address}. \
          Payment to anyone else does not settle it. This notice covers this invoice only. \
@@ -191,34 +136,20 @@ fn write_notice(factor: &FactorSettings, carrier_name: &str, number: &str) -> St
 /// The job that mails a funded invoice's packet to the debtor.
 pub async fn mail_packet(state: &AppState, invoice_id: Uuid) -> anyhow::Result<()> {
     let mut connection = state.pool.acquire().await?;
-    let mailed_at = sqlx::query_scalar!(
-        "SELECT packet_mailed_at FROM invoices WHERE id = $1",
-        invoice_id
-    )
-    .fetch_one(&mut *connection)
-    .await?;
+    let mailed_at = sqlx::query_scalar!("SELECT packet_mailed_at FROM invoices WHERE id = $1", invoice_id)
+        .fetch_one(&mut *connection)
+        .await?;
     if mailed_at.is_some() {
         return Ok(());
     }
     let record = fetch_invoice_record(&mut connection, invoice_id).await?;
-    let content = fetch_packet_content(
-        &mut connection,
-        state.clock.now(),
-        &state.settings.factor,
-        &record,
-    )
-    .await?;
+    let content = fetch_packet_content(&mut connection, state.clock.now(), &state.settings.factor, &record).await?;
     drop(connection);
 
     let to = content.billing_email.clone();
-    let to = to.with_context(|| {
-        format!("the debtor of invoice {invoice_id} has no verified billing address")
-    })?;
+    let to = to.with_context(|| format!("the debtor of invoice {invoice_id} has no verified billing address"))?;
     let mail = write_packet_mail(to, &content.page);
-    state
-        .mailer
-        .send_mail(&mail, Some(content.render(state).await?))
-        .await?;
+    state.mailer.send_mail(&mail, Some(content.render(state).await?)).await?;
 
     let mut transaction = state.pool.begin().await?;
     record_packet_mailed(&mut transaction, state.clock.now(), invoice_id).await?;
@@ -226,12 +157,7 @@ pub async fn mail_packet(state: &AppState, invoice_id: Uuid) -> anyhow::Result<(
 }
 
 fn write_packet_mail(to: String, page: &InvoicePage) -> Mail {
-    let InvoicePage {
-        number,
-        carrier,
-        remit_to,
-        ..
-    } = page;
+    let InvoicePage { number, carrier, remit_to, .. } = page;
     let load_ref = page.load_ref.as_deref().unwrap_or_default();
     Mail {
         to,
@@ -248,24 +174,9 @@ fn write_packet_mail(to: String, page: &InvoicePage) -> Mail {
     }
 }
 
-pub async fn record_packet_mailed(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    invoice_id: Uuid,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "UPDATE invoices SET packet_mailed_at = $2 WHERE id = $1",
-        invoice_id,
-        now.to_sqlx()
-    )
-    .execute(&mut *connection)
-    .await?;
-    record_change(
-        connection,
-        now,
-        Actor::System,
-        invoice_id,
-        InvoiceEventKind::PacketMailed,
-    )
-    .await
+pub async fn record_packet_mailed(connection: &mut PgConnection, now: Timestamp, invoice_id: Uuid) -> ApiResult<()> {
+    sqlx::query!("UPDATE invoices SET packet_mailed_at = $2 WHERE id = $1", invoice_id, now.to_sqlx())
+        .execute(&mut *connection)
+        .await?;
+    record_change(connection, now, Actor::System, invoice_id, InvoiceEventKind::PacketMailed).await
 }

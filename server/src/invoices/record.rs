@@ -123,17 +123,11 @@ impl InvoiceRecord {
 }
 
 pub(super) fn invoice_not_found(invoice_id: Uuid) -> ApiError {
-    ApiError::not_found(
-        "invoice_not_found",
-        format!("invoice {invoice_id} does not exist"),
-    )
+    ApiError::not_found("invoice_not_found", format!("invoice {invoice_id} does not exist"))
 }
 
 /// Reads an invoice of any carrier.
-pub async fn fetch_invoice_record(
-    connection: &mut PgConnection,
-    invoice_id: Uuid,
-) -> ApiResult<InvoiceRecord> {
+pub async fn fetch_invoice_record(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<InvoiceRecord> {
     let mut records = fetch_invoice_records(connection, &[invoice_id]).await?;
     records.pop().ok_or_else(|| invoice_not_found(invoice_id))
 }
@@ -237,10 +231,7 @@ pub async fn fetch_invoice_records(
                 number_conflict_id: row.number_conflict_id,
                 duplicate_id: row.duplicate_id,
                 duplicate_number: row.duplicate_number,
-                terms: Terms {
-                    advance_rate_bps: row.advance_rate_bps,
-                    fee_rate_bps: row.fee_rate_bps,
-                },
+                terms: Terms { advance_rate_bps: row.advance_rate_bps, fee_rate_bps: row.fee_rate_bps },
                 pays_fuel_balance: row.pays_fuel_balance,
                 submitted_at: row.submitted_at.map(Into::into),
                 rejected_at: row.rejected_at.map(Into::into),

@@ -31,18 +31,11 @@ pub(super) async fn find_replacement_id(
 }
 
 /// Attaches the replacement, if there is one, and detaches the rejected document.
-pub(super) async fn attach_replacement(
-    connection: &mut PgConnection,
-    record: &InvoiceRecord,
-) -> ApiResult<()> {
+pub(super) async fn attach_replacement(connection: &mut PgConnection, record: &InvoiceRecord) -> ApiResult<()> {
     let Some(replacement_id) = find_replacement_id(connection, record).await? else {
         return Ok(());
     };
-    let kept_ids = record
-        .document_ids
-        .iter()
-        .copied()
-        .filter(|id| Some(*id) != record.reject_document_id);
+    let kept_ids = record.document_ids.iter().copied().filter(|id| Some(*id) != record.reject_document_id);
     let document_ids: Vec<_> = kept_ids.chain([replacement_id]).collect();
     replace_documents(connection, record.carrier.id, record.id, &document_ids).await
 }

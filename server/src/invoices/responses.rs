@@ -10,9 +10,7 @@ use uuid::Uuid;
 use super::blockers::{Blocker, get_last_submit_date, list_blockers};
 use super::replacement::find_replacement_id;
 use super::timeline::{TimelineEvent, list_timeline};
-use super::{
-    BillingState, Charge, FeeBreakdown, InvoiceDebtor, InvoiceRecord, InvoiceStatus, RejectReason,
-};
+use super::{BillingState, Charge, FeeBreakdown, InvoiceDebtor, InvoiceRecord, InvoiceStatus, RejectReason};
 use crate::documents::{Document, DocumentType, find_documents};
 use crate::error::ApiResult;
 use crate::payouts::{Payout, list_invoice_payouts};
@@ -117,11 +115,8 @@ pub async fn fetch_invoice_detail(
     now: Timestamp,
     record: InvoiceRecord,
 ) -> ApiResult<InvoiceDetail> {
-    let payouts = if record.status.is_purchased() {
-        list_invoice_payouts(connection, record.id).await?
-    } else {
-        Vec::new()
-    };
+    let payouts =
+        if record.status.is_purchased() { list_invoice_payouts(connection, record.id).await? } else { Vec::new() };
     let blockers = match record.status {
         InvoiceStatus::Draft => list_blockers(&record, record.get_today(now)),
         _ => Vec::new(),

@@ -35,21 +35,12 @@ pub async fn start_review(
     actor: Actor,
     invoice_id: Uuid,
 ) -> ApiResult<()> {
-    let update = sqlx::query!(
-        "UPDATE invoices SET status = 'in_review' WHERE id = $1 AND status = 'submitted'",
-        invoice_id
-    )
-    .execute(&mut *connection)
-    .await?;
+    let update =
+        sqlx::query!("UPDATE invoices SET status = 'in_review' WHERE id = $1 AND status = 'submitted'", invoice_id)
+            .execute(&mut *connection)
+            .await?;
     require_update(connection, update, invoice_id, "submitted").await?;
-    record_change(
-        connection,
-        now,
-        actor,
-        invoice_id,
-        InvoiceEventKind::ReviewStarted,
-    )
-    .await
+    record_change(connection, now, actor, invoice_id, InvoiceEventKind::ReviewStarted).await
 }
 
 /// Records that the debtor will pay the factor for an invoice that the carrier had billed itself.
@@ -67,36 +58,18 @@ pub async fn confirm_remit_to(
     )
     .execute(&mut *connection)
     .await?;
-    require_update(
-        connection,
-        update,
-        invoice_id,
-        "submitted or in_review, without a confirmation",
-    )
-    .await?;
-    record_change(
-        connection,
-        now,
-        actor,
-        invoice_id,
-        InvoiceEventKind::RemitToConfirmed,
-    )
-    .await
+    require_update(connection, update, invoice_id, "submitted or in_review, without a confirmation").await?;
+    record_change(connection, now, actor, invoice_id, InvoiceEventKind::RemitToConfirmed).await
 }
 
 /// The error code of each reason that the invoice cannot be approved.
 pub fn list_approval_blockers(record: &InvoiceRecord) -> Vec<&'static str> {
-    let has_billing_address = record
-        .debtor
-        .as_ref()
-        .is_some_and(|debtor| debtor.has_verified_billing_address);
+    let has_billing_address = record.debtor.as_ref().is_some_and(|debtor| debtor.has_verified_billing_address);
     [
         check_carrier(record.carrier.status).map(BlockerCode::as_str),
         check_debtor(record).map(BlockerCode::as_str),
         (!has_billing_address).then_some("billing_address_unverified"),
-        record
-            .needs_remit_to_confirmation()
-            .then_some("remit_to_unconfirmed"),
+        record.needs_remit_to_confirmation().then_some("remit_to_unconfirmed"),
     ]
     .into_iter()
     .flatten()
@@ -110,17 +83,11 @@ pub async fn approve_invoice(
     actor: Actor,
     invoice_id: Uuid,
 ) -> ApiResult<()> {
-    let carrier_id = fetch_invoice_record(connection, invoice_id)
-        .await?
-        .carrier
-        .id;
+    let carrier_id = fetch_invoice_record(connection, invoice_id).await?.carrier.id;
     let record = lock_invoice(connection, carrier_id, invoice_id).await?;
     let blockers = list_approval_blockers(&record);
     if let (InvoiceStatus::InReview, Some(code)) = (record.status, blockers.first()) {
-        let message = format!(
-            "invoice {invoice_id} cannot be approved: {}",
-            blockers.join(", ")
-        );
+        let message = format!("invoice {invoice_id} cannot be approved: {}", blockers.join(", "));
         return Err(ApiError::unprocessable(code, message));
     }
     let update = sqlx::query!(
@@ -131,14 +98,7 @@ pub async fn approve_invoice(
     .execute(&mut *connection)
     .await?;
     require_update(connection, update, invoice_id, "in_review").await?;
-    record_change(
-        connection,
-        now,
-        actor,
-        invoice_id,
-        InvoiceEventKind::Approved,
-    )
-    .await?;
+    record_change(connection, now, actor, invoice_id, InvoiceEventKind::Approved).await?;
     create_advance(connection, now, actor, invoice_id).await?;
     Ok(())
 }
@@ -165,33 +125,18 @@ pub async fn reject_invoice(
     .execute(&mut *connection)
     .await?;
     require_update(connection, update, invoice_id, "in_review").await?;
-    record_change(
-        connection,
-        now,
-        actor,
-        invoice_id,
-        InvoiceEventKind::Rejected,
-    )
-    .await?;
+    record_change(connection, now, actor, invoice_id, InvoiceEventKind::Rejected).await?;
     notify_rejected(connection, &record, rejection.reason, note.as_deref()).await
 }
 
-fn parse_rejection_note(
-    rejection: &Rejection,
-    record: &InvoiceRecord,
-) -> ApiResult<Option<String>> {
+fn parse_rejection_note(rejection: &Rejection, record: &InvoiceRecord) -> ApiResult<Option<String>> {
     let mut errors = FieldErrors::default();
-    let note = parse_optional(rejection.note.as_deref(), |text| {
-        parse_line(text, MAX_NOTE_LENGTH)
-    });
+    let note = parse_optional(rejection.note.as_deref(), |text| parse_line(text, MAX_NOTE_LENGTH));
     let note = errors.check("note", note).flatten();
     if rejection.reason == RejectReason::Other && note.is_none() {
         errors.add("note", "required");
     }
-    if rejection
-        .document_id
-        .is_some_and(|id| !record.document_ids.contains(&id))
-    {
+    if rejection.document_id.is_some_and(|id| !record.document_ids.contains(&id)) {
         errors.add("documentId", "document_not_found");
     }
     errors.into_result().map(|()| note)
@@ -208,9 +153,5 @@ pub(super) async fn require_update(
         return Ok(());
     }
     let record = fetch_invoice_record(connection, invoice_id).await?;
-    Err(create_status_conflict(
-        "invoice_status_changed",
-        &record,
-        expected_status,
-    ))
+    Err(create_status_conflict("invoice_status_changed", &record, expected_status))
 }

@@ -42,10 +42,7 @@ pub struct ReviewFlag {
 }
 
 /// Computed when read, so that the earlier of two matching invoices is flagged too.
-pub async fn list_review_flags(
-    connection: &mut PgConnection,
-    invoice_ids: &[Uuid],
-) -> ApiResult<Vec<ReviewFlag>> {
+pub async fn list_review_flags(connection: &mut PgConnection, invoice_ids: &[Uuid]) -> ApiResult<Vec<ReviewFlag>> {
     Ok(sqlx::query_as!(
         ReviewFlag,
         r#"SELECT i.id AS "invoice_id!",
@@ -103,10 +100,7 @@ pub struct Submission {
 }
 
 /// Oldest first.
-pub async fn list_submissions(
-    connection: &mut PgConnection,
-    invoice_id: Uuid,
-) -> ApiResult<Vec<Submission>> {
+pub async fn list_submissions(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<Vec<Submission>> {
     Ok(sqlx::query_as!(
         Submission,
         r#"SELECT debtor_name, number, load_ref, invoice_date, amount_cents,

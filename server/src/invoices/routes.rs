@@ -11,10 +11,7 @@ use uuid::Uuid;
 use super::driver_responses::{DriverInvoiceDetail, fetch_driver_invoice_detail};
 use super::requests::{CreateInvoiceRequest, UpdateInvoiceRequest};
 use super::responses::{InvoiceDetail, fetch_invoice_detail};
-use super::{
-    DriverInvoice, Invoice, InvoiceListQuery, action_routes, drafts, list, numbering, packet,
-    record,
-};
+use super::{DriverInvoice, Invoice, InvoiceListQuery, action_routes, drafts, list, numbering, packet, record};
 use crate::auth::{Member, Owner};
 use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
@@ -79,10 +76,7 @@ async fn list_invoices(
 /// Suggests a number that continues the carrier's own sequence.
 #[utoipa::path(tag = "invoices", responses((status = 200, description = "The number", body = NextInvoiceNumber)))]
 #[get("/invoices/next-number")]
-async fn get_next_invoice_number(
-    state: web::Data<AppState>,
-    owner: Owner,
-) -> ApiResult<web::Json<NextInvoiceNumber>> {
+async fn get_next_invoice_number(state: web::Data<AppState>, owner: Owner) -> ApiResult<web::Json<NextInvoiceNumber>> {
     let mut connection = state.pool.acquire().await?;
     let number = numbering::suggest_number(&mut connection, owner.carrier_id).await?;
     Ok(web::Json(NextInvoiceNumber { number }))
@@ -99,17 +93,9 @@ async fn get_invoice(
     let mut connection = state.pool.acquire().await?;
     let record = record::fetch_carrier_invoice(&mut connection, member.carrier_id, *id).await?;
     Ok(web::Json(if member.is_owner() {
-        InvoiceResponse::Owner(
-            fetch_invoice_detail(&mut connection, state.clock.now(), record)
-                .await?
-                .into(),
-        )
+        InvoiceResponse::Owner(fetch_invoice_detail(&mut connection, state.clock.now(), record).await?.into())
     } else {
-        InvoiceResponse::Driver(
-            fetch_driver_invoice_detail(&mut connection, member, &record)
-                .await?
-                .into(),
-        )
+        InvoiceResponse::Driver(fetch_driver_invoice_detail(&mut connection, member, &record).await?.into())
     }))
 }
 
@@ -120,20 +106,11 @@ async fn get_invoice(
     responses((status = 200, description = "The packet", content_type = "application/pdf"))
 )]
 #[get("/invoices/{id}/packet")]
-async fn get_invoice_packet(
-    state: web::Data<AppState>,
-    owner: Owner,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn get_invoice_packet(state: web::Data<AppState>, owner: Owner, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     let record = record::fetch_carrier_invoice(&mut connection, owner.carrier_id, *id).await?;
-    let content = packet::fetch_packet_content(
-        &mut connection,
-        state.clock.now(),
-        &state.settings.factor,
-        &record,
-    )
-    .await?;
+    let content =
+        packet::fetch_packet_content(&mut connection, state.clock.now(), &state.settings.factor, &record).await?;
     drop(connection);
     let pdf = content.render(&state).await?;
     Ok(HttpResponse::Ok()
@@ -160,12 +137,7 @@ async fn create_invoice(
     let mut transaction = state.pool.begin().await?;
     let is_created = drafts::create_draft(&mut transaction, now, owner, id, &body.fields).await?;
     let detail = commit_with_detail(&state, transaction, id).await?;
-    Ok(HttpResponse::build(if is_created {
-        StatusCode::CREATED
-    } else {
-        StatusCode::OK
-    })
-    .json(detail))
+    Ok(HttpResponse::build(if is_created { StatusCode::CREATED } else { StatusCode::OK }).json(detail))
 }
 
 /// Replaces a draft's content. Gives 409 if it was changed, submitted or deleted since `version`.
@@ -178,26 +150,14 @@ async fn update_invoice(
     body: web::Json<UpdateInvoiceRequest>,
 ) -> ApiResult<web::Json<InvoiceDetail>> {
     let mut transaction = state.pool.begin().await?;
-    drafts::update_draft(
-        &mut transaction,
-        state.clock.now(),
-        owner,
-        *id,
-        body.version,
-        &body.fields,
-    )
-    .await?;
+    drafts::update_draft(&mut transaction, state.clock.now(), owner, *id, body.version, &body.fields).await?;
     commit_with_detail(&state, transaction, *id).await
 }
 
 /// Deletes a draft. Its documents remain.
 #[utoipa::path(tag = "invoices", responses((status = 204, description = "Deleted")))]
 #[delete("/invoices/{id}")]
-async fn delete_invoice(
-    state: web::Data<AppState>,
-    owner: Owner,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn delete_invoice(state: web::Data<AppState>, owner: Owner, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     drafts::delete_draft(&mut transaction, state.clock.now(), owner, *id).await?;
     transaction.commit().await?;

@@ -57,14 +57,7 @@ pub async fn revert_funding(
     )
     .execute(&mut *connection)
     .await?;
-    record_change(
-        connection,
-        now,
-        actor,
-        invoice_id,
-        InvoiceEventKind::AdvanceReturned,
-    )
-    .await
+    record_change(connection, now, actor, invoice_id, InvoiceEventKind::AdvanceReturned).await
 }
 
 /// Closes the invoice. `shortfall_cents` is what the debtor left unpaid.
@@ -86,12 +79,9 @@ pub async fn mark_paid_by_debtor(
     .execute(&mut *connection)
     .await?;
     require_update(connection, update, invoice_id, "approved or funded").await?;
-    let amount_cents = sqlx::query_scalar!(
-        "SELECT amount_cents FROM invoices WHERE id = $1",
-        invoice_id
-    )
-    .fetch_one(&mut *connection)
-    .await?;
+    let amount_cents = sqlx::query_scalar!("SELECT amount_cents FROM invoices WHERE id = $1", invoice_id)
+        .fetch_one(&mut *connection)
+        .await?;
     let kind = match shortfall_cents {
         0 => InvoiceEventKind::PaidByDebtor,
         _ if Some(shortfall_cents) == amount_cents => InvoiceEventKind::ClosedUnpaid,
@@ -117,12 +107,5 @@ pub async fn reverse_debtor_payment(
     .execute(&mut *connection)
     .await?;
     require_update(connection, update, invoice_id, "paid_by_debtor").await?;
-    record_change(
-        connection,
-        now,
-        actor,
-        invoice_id,
-        InvoiceEventKind::PaymentReversed,
-    )
-    .await
+    record_change(connection, now, actor, invoice_id, InvoiceEventKind::PaymentReversed).await
 }

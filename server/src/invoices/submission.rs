@@ -30,19 +30,11 @@ pub async fn submit_invoice(
     match record.status {
         InvoiceStatus::Draft => require_version(connection, now, &record, version).await?,
         InvoiceStatus::Rejected | InvoiceStatus::Withdrawn => {
-            return Err(create_status_conflict(
-                "invoice_not_draft",
-                &record,
-                "draft",
-            ));
+            return Err(create_status_conflict("invoice_not_draft", &record, "draft"));
         }
         _ if version == record.version => return Ok(record),
         _ => {
-            return Err(create_status_conflict(
-                "invoice_not_draft",
-                &record,
-                "draft",
-            ));
+            return Err(create_status_conflict("invoice_not_draft", &record, "draft"));
         }
     }
 
@@ -53,14 +45,7 @@ pub async fn submit_invoice(
     refuse_blockers(&record, &blockers)?;
 
     write_submission(connection, now, &record, request.pays_fuel_balance).await?;
-    record_change(
-        connection,
-        now,
-        owner.to_actor(),
-        invoice_id,
-        InvoiceEventKind::Submitted,
-    )
-    .await?;
+    record_change(connection, now, owner.to_actor(), invoice_id, InvoiceEventKind::Submitted).await?;
     Ok(InvoiceRecord {
         status: InvoiceStatus::Submitted,
         submitted_at: Some(now),
@@ -74,12 +59,8 @@ pub async fn submit_invoice(
 }
 
 fn have_terms_changed(request: SubmitRequest, terms: Terms) -> bool {
-    request
-        .advance_rate_bps
-        .is_some_and(|rate_bps| rate_bps != terms.advance_rate_bps)
-        || request
-            .fee_rate_bps
-            .is_some_and(|rate_bps| rate_bps != terms.fee_rate_bps)
+    request.advance_rate_bps.is_some_and(|rate_bps| rate_bps != terms.advance_rate_bps)
+        || request.fee_rate_bps.is_some_and(|rate_bps| rate_bps != terms.fee_rate_bps)
 }
 
 async fn write_submission(
@@ -139,23 +120,12 @@ pub async fn withdraw_invoice(
     .execute(&mut *connection)
     .await?;
     if update.rows_affected() == 1 {
-        return record_change(
-            connection,
-            now,
-            owner.to_actor(),
-            invoice_id,
-            InvoiceEventKind::Withdrawn,
-        )
-        .await;
+        return record_change(connection, now, owner.to_actor(), invoice_id, InvoiceEventKind::Withdrawn).await;
     }
     let record = fetch_carrier_invoice(connection, owner.carrier_id, invoice_id).await?;
     match record.status {
         InvoiceStatus::Withdrawn => Ok(()),
-        _ => Err(create_status_conflict(
-            "invoice_not_withdrawable",
-            &record,
-            "submitted",
-        )),
+        _ => Err(create_status_conflict("invoice_not_withdrawable", &record, "submitted")),
     }
 }
 
@@ -171,11 +141,7 @@ pub async fn reopen_invoice(
         InvoiceStatus::Draft => return Ok(()),
         InvoiceStatus::Rejected | InvoiceStatus::Withdrawn => {}
         _ => {
-            return Err(create_status_conflict(
-                "invoice_not_reopenable",
-                &record,
-                "rejected or withdrawn",
-            ));
+            return Err(create_status_conflict("invoice_not_reopenable", &record, "rejected or withdrawn"));
         }
     }
     sqlx::query!(
@@ -189,12 +155,5 @@ pub async fn reopen_invoice(
     .execute(&mut *connection)
     .await?;
     attach_replacement(connection, &record).await?;
-    record_change(
-        connection,
-        now,
-        owner.to_actor(),
-        invoice_id,
-        InvoiceEventKind::Reopened,
-    )
-    .await
+    record_change(connection, now, owner.to_actor(), invoice_id, InvoiceEventKind::Reopened).await
 }

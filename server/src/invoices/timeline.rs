@@ -24,10 +24,7 @@ pub struct TimelineEvent {
 }
 
 /// Oldest first.
-pub async fn list_timeline(
-    connection: &mut PgConnection,
-    invoice_id: Uuid,
-) -> ApiResult<Vec<TimelineEvent>> {
+pub async fn list_timeline(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<Vec<TimelineEvent>> {
     Ok(sqlx::query_as!(
         TimelineEvent,
         "SELECT kind, occurred_at AS at, reject_reason, note FROM invoice_events WHERE invoice_id = $1 ORDER BY id",
@@ -64,19 +61,6 @@ pub(super) async fn record_change(
     .fetch_one(&mut *connection)
     .await?;
     let details = json!({ "number": invoice.number, "amountCents": invoice.amount_cents });
-    record_audit(
-        connection,
-        now,
-        actor,
-        kind.get_audit_action(),
-        invoice_id,
-        details,
-    )
-    .await?;
-    publish_event(
-        connection,
-        Audience::Carrier(invoice.carrier_id),
-        Topic::Invoices,
-    )
-    .await
+    record_audit(connection, now, actor, kind.get_audit_action(), invoice_id, details).await?;
+    publish_event(connection, Audience::Carrier(invoice.carrier_id), Topic::Invoices).await
 }

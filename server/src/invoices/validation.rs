@@ -46,30 +46,19 @@ impl From<&InvoiceRecord> for DraftContent {
     }
 }
 
-pub(super) fn parse_draft_fields(
-    fields: &DraftFields,
-    default_date: Date,
-) -> ApiResult<DraftContent> {
+pub(super) fn parse_draft_fields(fields: &DraftFields, default_date: Date) -> ApiResult<DraftContent> {
     let mut errors = FieldErrors::default();
-    let number = parse_optional(fields.number.as_deref(), |text| {
-        parse_line(text, MAX_NUMBER_LENGTH)
-    });
+    let number = parse_optional(fields.number.as_deref(), |text| parse_line(text, MAX_NUMBER_LENGTH));
     let load_ref = parse_optional(fields.load_ref.as_deref(), parse_load_ref);
-    let charges = errors
-        .check("charges", parse_charges(&fields.charges))
-        .unwrap_or_default();
+    let charges = errors.check("charges", parse_charges(&fields.charges)).unwrap_or_default();
     let content = DraftContent {
         debtor_id: fields.debtor_id,
         number: errors.check("number", number).flatten(),
         load_ref: errors.check("loadRef", load_ref).flatten(),
-        amount_cents: errors
-            .check("amountCents", resolve_amount(fields.amount_cents, &charges))
-            .flatten(),
+        amount_cents: errors.check("amountCents", resolve_amount(fields.amount_cents, &charges)).flatten(),
         invoice_date: fields.invoice_date.unwrap_or(default_date),
         charges,
-        document_ids: errors
-            .check("documentIds", parse_document_ids(&fields.document_ids))
-            .unwrap_or_default(),
+        document_ids: errors.check("documentIds", parse_document_ids(&fields.document_ids)).unwrap_or_default(),
     };
     if !DRAFT_YEARS.contains(&content.invoice_date.year()) {
         errors.add("invoiceDate", "date_invalid");
@@ -79,18 +68,11 @@ pub(super) fn parse_draft_fields(
 
 fn parse_load_ref(text: &str) -> ParseResult<String> {
     let load_ref = parse_line(text, MAX_LOAD_REF_LENGTH)?;
-    if normalize_load_reference(&load_ref).is_empty() {
-        Err("text_invalid")
-    } else {
-        Ok(load_ref)
-    }
+    if normalize_load_reference(&load_ref).is_empty() { Err("text_invalid") } else { Ok(load_ref) }
 }
 
 fn parse_amount(amount_cents: i64) -> ParseResult<i64> {
-    DRAFT_AMOUNT_CENTS
-        .contains(&amount_cents)
-        .then_some(amount_cents)
-        .ok_or("amount_invalid")
+    DRAFT_AMOUNT_CENTS.contains(&amount_cents).then_some(amount_cents).ok_or("amount_invalid")
 }
 
 fn parse_charges(charges: &[Charge]) -> ParseResult<Vec<Charge>> {
@@ -120,18 +102,12 @@ fn resolve_amount(amount_cents: Option<i64>, charges: &[Charge]) -> ParseResult<
     if amount_cents.is_some_and(|amount_cents| amount_cents != total_cents) {
         return Err("amount_differs_from_charges");
     }
-    (total_cents >= 0)
-        .then(|| parse_amount(total_cents))
-        .transpose()
+    (total_cents >= 0).then(|| parse_amount(total_cents)).transpose()
 }
 
 fn parse_document_ids(document_ids: &[Uuid]) -> ParseResult<Vec<Uuid>> {
     let mut document_ids = document_ids.to_vec();
     document_ids.sort_unstable();
     document_ids.dedup();
-    if document_ids.len() > MAX_DOCUMENT_COUNT {
-        Err("too_many_documents")
-    } else {
-        Ok(document_ids)
-    }
+    if document_ids.len() > MAX_DOCUMENT_COUNT { Err("too_many_documents") } else { Ok(document_ids) }
 }

@@ -32,9 +32,7 @@ pub struct FailedJob {
 
 /// Queues `job`. It runs only if the surrounding transaction commits.
 pub async fn enqueue_job(connection: &mut PgConnection, job: Job) -> ApiResult<()> {
-    sqlx::query!("INSERT INTO jobs (payload) VALUES ($1)", json!(job))
-        .execute(connection)
-        .await?;
+    sqlx::query!("INSERT INTO jobs (payload) VALUES ($1)", json!(job)).execute(connection).await?;
     Ok(())
 }
 
@@ -79,17 +77,9 @@ pub(super) async fn run_next_job(state: &AppState) -> ApiResult<bool> {
         return Ok(false);
     };
 
-    let error_text = execute_payload(state, job.payload)
-        .await
-        .err()
-        .map(|error| format!("{error:#}"));
+    let error_text = execute_payload(state, job.payload).await.err().map(|error| format!("{error:#}"));
     if let Some(error) = &error_text {
-        tracing::warn!(
-            job_id = job.id,
-            attempt_count = job.attempt_count,
-            error,
-            "job failed"
-        );
+        tracing::warn!(job_id = job.id, attempt_count = job.attempt_count, error, "job failed");
     }
     let status = match error_text {
         None => "done",
@@ -112,20 +102,14 @@ pub(super) async fn run_next_job(state: &AppState) -> ApiResult<bool> {
 /// A panic or a timeout counts as a failed attempt, so that one job cannot stop the worker.
 async fn execute_payload(state: &AppState, payload: Value) -> anyhow::Result<()> {
     let job = serde_json::from_value(payload).context("cannot parse the job payload")?;
-    tokio::time::timeout(
-        JOB_TIMEOUT,
-        AssertUnwindSafe(execute_job(state, job)).catch_unwind(),
-    )
-    .await
-    .with_context(|| format!("the job exceeded the timeout of {JOB_TIMEOUT:?}"))?
-    .map_err(|_| anyhow!("the job panicked"))?
+    tokio::time::timeout(JOB_TIMEOUT, AssertUnwindSafe(execute_job(state, job)).catch_unwind())
+        .await
+        .with_context(|| format!("the job exceeded the timeout of {JOB_TIMEOUT:?}"))?
+        .map_err(|_| anyhow!("the job panicked"))?
 }
 
 /// Lists the jobs that have used all their attempts, newest first.
-pub async fn list_failed_jobs(
-    connection: &mut PgConnection,
-    page: &PageQuery,
-) -> ApiResult<Page<FailedJob>> {
+pub async fn list_failed_jobs(connection: &mut PgConnection, page: &PageQuery) -> ApiResult<Page<FailedJob>> {
     let jobs = sqlx::query_as!(
         FailedJob,
         "SELECT id, payload, attempt_count, last_error, created_at FROM jobs
@@ -146,11 +130,6 @@ pub async fn retry_failed_job(connection: &mut PgConnection, job_id: i64) -> Api
     )
     .fetch_optional(connection)
     .await?
-    .ok_or_else(|| {
-        ApiError::conflict(
-            "job_not_failed",
-            format!("job {job_id} is not in status failed"),
-        )
-    })?;
+    .ok_or_else(|| ApiError::conflict("job_not_failed", format!("job {job_id} is not in status failed")))?;
     Ok(())
 }

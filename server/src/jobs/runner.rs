@@ -27,9 +27,8 @@ impl JobRunner {
     /// Needs a multi-threaded runtime.
     pub async fn start(state: web::Data<AppState>) -> anyhow::Result<Self> {
         let cancellation = CancellationToken::new();
-        let workers = (0..WORKER_COUNT)
-            .map(|_| tokio::spawn(run_worker(state.clone(), cancellation.clone())))
-            .collect();
+        let workers =
+            (0..WORKER_COUNT).map(|_| tokio::spawn(run_worker(state.clone(), cancellation.clone()))).collect();
 
         let timer = tokio_cron_scheduler::Job::new_async(EVERY_MINUTE, move |_, _| {
             let state = state.clone();
@@ -42,11 +41,7 @@ impl JobRunner {
         let scheduler = JobScheduler::new().await?;
         scheduler.add(timer).await?;
         scheduler.start().await?;
-        Ok(Self {
-            scheduler,
-            workers,
-            cancellation,
-        })
+        Ok(Self { scheduler, workers, cancellation })
     }
 
     /// Waits for running jobs. One that outlasts the timeout is retried when its lease ends.
@@ -54,10 +49,7 @@ impl JobRunner {
         self.cancellation.cancel();
         self.scheduler.shutdown().await?;
         let workers_finished = futures_util::future::join_all(self.workers);
-        if tokio::time::timeout(STOP_TIMEOUT, workers_finished)
-            .await
-            .is_err()
-        {
+        if tokio::time::timeout(STOP_TIMEOUT, workers_finished).await.is_err() {
             tracing::warn!("a job was still running at shutdown");
         }
         Ok(())
@@ -76,8 +68,6 @@ async fn run_worker(state: web::Data<AppState>, cancellation: CancellationToken)
             Ok(false) => {}
             Err(error) => tracing::warn!(%error, "cannot read the job queue"),
         }
-        cancellation
-            .run_until_cancelled(tokio::time::sleep(POLL_INTERVAL))
-            .await;
+        cancellation.run_until_cancelled(tokio::time::sleep(POLL_INTERVAL)).await;
     }
 }

@@ -23,10 +23,7 @@ pub struct AccountBalance {
     pub balance_cents: i64,
 }
 
-pub async fn get_carrier_balances(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<CarrierBalances> {
+pub async fn get_carrier_balances(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<CarrierBalances> {
     let balances = sqlx::query_as!(
         CarrierBalances,
         "SELECT fuel_cents, charges_cents FROM carrier_balances WHERE carrier_id = $1",
@@ -38,9 +35,7 @@ pub async fn get_carrier_balances(
 }
 
 /// Returns the trial balance. It reads every entry, so it is not for request handlers.
-pub async fn list_account_balances(
-    connection: &mut PgConnection,
-) -> ApiResult<Vec<AccountBalance>> {
+pub async fn list_account_balances(connection: &mut PgConnection) -> ApiResult<Vec<AccountBalance>> {
     Ok(sqlx::query_as!(
         AccountBalance,
         r#"SELECT account, sum(amount_cents)::bigint AS "balance_cents!"

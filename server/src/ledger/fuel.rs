@@ -23,31 +23,16 @@ pub async fn post_fuel_movement(
     amount_cents: i64,
 ) -> ApiResult<()> {
     let (kind, debited, credited) = match movement {
-        FuelMovement::Purchase => (
-            TransactionKind::FuelPurchase,
-            Account::FuelBalance,
-            Account::CardProcessorPayable,
-        ),
-        FuelMovement::Refund => (
-            TransactionKind::FuelRefund,
-            Account::CardProcessorPayable,
-            Account::FuelBalance,
-        ),
-        FuelMovement::Repayment => (
-            TransactionKind::FuelRepayment,
-            Account::Cash,
-            Account::FuelBalance,
-        ),
+        FuelMovement::Purchase => (TransactionKind::FuelPurchase, Account::FuelBalance, Account::CardProcessorPayable),
+        FuelMovement::Refund => (TransactionKind::FuelRefund, Account::CardProcessorPayable, Account::FuelBalance),
+        FuelMovement::Repayment => (TransactionKind::FuelRepayment, Account::Cash, Account::FuelBalance),
     };
     let posting = Posting {
         kind,
         reference_id,
         carrier_id: Some(carrier_id),
         invoice_id: None,
-        entries: &[
-            Entry::debit(debited, amount_cents),
-            Entry::credit(credited, amount_cents),
-        ],
+        entries: &[Entry::debit(debited, amount_cents), Entry::credit(credited, amount_cents)],
     };
     post_transaction(connection, now, posting).await
 }

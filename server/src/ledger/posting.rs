@@ -33,10 +33,7 @@ pub struct Entry {
 
 impl Entry {
     pub fn debit(account: Account, amount_cents: i64) -> Self {
-        Self {
-            account,
-            amount_cents,
-        }
+        Self { account, amount_cents }
     }
 
     pub fn credit(account: Account, amount_cents: i64) -> Self {
@@ -55,11 +52,7 @@ pub struct Posting<'a> {
 }
 
 /// Appends `posting` without its zero entries. A posting with only zero entries appends nothing.
-pub async fn post_transaction(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    posting: Posting<'_>,
-) -> ApiResult<()> {
+pub async fn post_transaction(connection: &mut PgConnection, now: Timestamp, posting: Posting<'_>) -> ApiResult<()> {
     let (accounts, amounts_cents): (Vec<Account>, Vec<i64>) = posting
         .entries
         .iter()

@@ -11,34 +11,18 @@ use crate::events::{Audience, Topic, publish_event};
 use crate::money::format_cents;
 use crate::support::{Requester, request_broker_call};
 
-pub async fn save_load(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    load_id: &str,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "INSERT INTO saved_loads (user_id, load_id) VALUES ($1, $2) ON CONFLICT DO NOTHING",
-        user_id,
-        load_id
-    )
-    .execute(&mut *connection)
-    .await
-    .map_constraint("saved_loads_load_id_fkey", create_not_found_error)?;
+pub async fn save_load(connection: &mut PgConnection, user_id: Uuid, load_id: &str) -> ApiResult<()> {
+    sqlx::query!("INSERT INTO saved_loads (user_id, load_id) VALUES ($1, $2) ON CONFLICT DO NOTHING", user_id, load_id)
+        .execute(&mut *connection)
+        .await
+        .map_constraint("saved_loads_load_id_fkey", create_not_found_error)?;
     publish_event(connection, Audience::User(user_id), Topic::Loads).await
 }
 
-pub async fn unsave_load(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    load_id: &str,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "DELETE FROM saved_loads WHERE user_id = $1 AND load_id = $2",
-        user_id,
-        load_id
-    )
-    .execute(&mut *connection)
-    .await?;
+pub async fn unsave_load(connection: &mut PgConnection, user_id: Uuid, load_id: &str) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM saved_loads WHERE user_id = $1 AND load_id = $2", user_id, load_id)
+        .execute(&mut *connection)
+        .await?;
     publish_event(connection, Audience::User(user_id), Topic::Loads).await
 }
 
@@ -49,11 +33,7 @@ pub async fn request_relay_call(
     member: Member,
     load: &Load,
 ) -> ApiResult<String> {
-    let reference = load
-        .reference
-        .as_ref()
-        .map(|reference| format!(", load {reference}"))
-        .unwrap_or_default();
+    let reference = load.reference.as_ref().map(|reference| format!(", load {reference}")).unwrap_or_default();
     let summary = format!(
         "{} to {}, {}, {}, {} (MC {}){reference}",
         load.origin,
@@ -63,9 +43,6 @@ pub async fn request_relay_call(
         load.broker_name,
         load.broker_mc_number,
     );
-    let requester = Requester {
-        carrier_id: member.carrier_id,
-        user_id: member.user_id,
-    };
+    let requester = Requester { carrier_id: member.carrier_id, user_id: member.user_id };
     request_broker_call(connection, now, requester, &load.id, &summary).await
 }

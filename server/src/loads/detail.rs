@@ -46,19 +46,11 @@ pub fn build_detail(load: Load, stations: &StationIndex, now: Timestamp) -> Load
     LoadDetail { load, route }
 }
 
-fn find_cheapest_stops(
-    route: &Route,
-    stations: &StationIndex,
-    now: Timestamp,
-) -> Vec<LoadFuelStop> {
+fn find_cheapest_stops(route: &Route, stations: &StationIndex, now: Timestamp) -> Vec<LoadFuelStop> {
     let mut stops = stations.find_along_route(route);
     stops.retain(|stop| stop.station.has_fresh_price(now));
     stops.sort_by_key(|stop| stop.station.card_diesel_mills);
-    let convert_stop = |RouteStation {
-                            station,
-                            route_mile,
-                            ..
-                        }: RouteStation| LoadFuelStop {
+    let convert_stop = |RouteStation { station, route_mile, .. }: RouteStation| LoadFuelStop {
         id: station.id.clone(),
         name: station.name.clone(),
         city: station.city.clone(),
@@ -66,9 +58,5 @@ fn find_cheapest_stops(
         card_diesel_mills: station.card_diesel_mills,
         route_mile: route_mile.round() as i32,
     };
-    stops
-        .into_iter()
-        .take(CHEAPEST_STOP_COUNT)
-        .map(convert_stop)
-        .collect()
+    stops.into_iter().take(CHEAPEST_STOP_COUNT).map(convert_stop).collect()
 }

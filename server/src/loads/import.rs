@@ -7,59 +7,27 @@ use jiff::civil::Date;
 use sha2::{Digest, Sha256};
 use sqlx::PgConnection;
 
-use super::posting::{
-    Equipment, Posting, delete_expired_postings, get_earliest_today, save_postings,
-};
+use super::posting::{Equipment, Posting, delete_expired_postings, get_earliest_today, save_postings};
 use crate::error::{ApiError, ApiResult};
 use crate::geo::{City, calculate_road_miles, find_city};
 use crate::imports::ImportRun;
 use crate::table_reader::{CellError, Column, Row};
 use crate::typed_values::{normalize_load_reference, parse_line, parse_mc_number, parse_optional};
 
-const ORIGIN_CITY: Column = Column::required(
-    "Origin City",
-    &["Pickup City", "From City", "Orig City", "Origin"],
-);
-const ORIGIN_STATE: Column = Column::required(
-    "Origin State",
-    &["Pickup State", "From State", "Orig State", "Origin ST"],
-);
-const DESTINATION_CITY: Column = Column::required(
-    "Destination City",
-    &["Delivery City", "To City", "Dest City", "Destination"],
-);
-const DESTINATION_STATE: Column = Column::required(
-    "Destination State",
-    &[
-        "Delivery State",
-        "To State",
-        "Dest State",
-        "Destination ST",
-        "Dest ST",
-    ],
-);
-const PICKUP_DATE: Column =
-    Column::required("Pickup Date", &["Pickup", "Ship Date", "Available", "Date"]);
-const EQUIPMENT: Column = Column::required(
-    "Equipment",
-    &[
-        "Equipment Type",
-        "Trailer Type",
-        "Trailer",
-        "Truck Type",
-        "Equip",
-    ],
-);
-const RATE: Column = Column::required(
-    "Rate",
-    &["Total Rate", "Posted Rate", "Pay", "Price", "Amount"],
-);
+const ORIGIN_CITY: Column = Column::required("Origin City", &["Pickup City", "From City", "Orig City", "Origin"]);
+const ORIGIN_STATE: Column =
+    Column::required("Origin State", &["Pickup State", "From State", "Orig State", "Origin ST"]);
+const DESTINATION_CITY: Column =
+    Column::required("Destination City", &["Delivery City", "To City", "Dest City", "Destination"]);
+const DESTINATION_STATE: Column =
+    Column::required("Destination State", &["Delivery State", "To State", "Dest State", "Destination ST", "Dest ST"]);
+const PICKUP_DATE: Column = Column::required("Pickup Date", &["Pickup", "Ship Date", "Available", "Date"]);
+const EQUIPMENT: Column =
+    Column::required("Equipment", &["Equipment Type", "Trailer Type", "Trailer", "Truck Type", "Equip"]);
+const RATE: Column = Column::required("Rate", &["Total Rate", "Posted Rate", "Pay", "Price", "Amount"]);
 const BROKER_MC: Column = Column::required("Broker MC", &["Broker MC Number", "MC Number", "MC"]);
 const MILES: Column = Column::optional("Miles", &["Trip Miles", "Loaded Miles", "Distance"]);
-const REFERENCE: Column = Column::optional(
-    "Load Number",
-    &["Load ID", "Load", "Reference", "Reference ID", "Ref"],
-);
+const REFERENCE: Column = Column::optional("Load Number", &["Load ID", "Load", "Reference", "Reference ID", "Ref"]);
 const BROKER_NAME: Column = Column::optional("Broker", &["Broker Name", "Company"]);
 const WEIGHT: Column = Column::optional("Weight", &["Weight lbs", "Pounds"]);
 const COLUMNS: &[Column] = &[
@@ -88,33 +56,21 @@ pub async fn import_loads(connection: &mut PgConnection, run: &mut ImportRun<'_>
     let table = run.read_table(COLUMNS).await?;
     let earliest_date = get_earliest_today(run.now);
     // Routing the rows that have no miles can take seconds.
-    let parse_rows = move || {
-        table
-            .rows()
-            .map(|row| (row.number(), parse_row(&row, earliest_date)))
-            .collect::<Vec<_>>()
-    };
-    let parsed_rows = tokio::task::spawn_blocking(parse_rows)
-        .await
-        .map_err(ApiError::internal)?;
+    let parse_rows = move || table.rows().map(|row| (row.number(), parse_row(&row, earliest_date))).collect::<Vec<_>>();
+    let parsed_rows = tokio::task::spawn_blocking(parse_rows).await.map_err(ApiError::internal)?;
 
     let mut rows_by_id: HashMap<String, (usize, Posting)> = HashMap::new();
     for (row_number, result) in parsed_rows {
         match result {
             Err(cause) => run.skip_row(row_number, cause),
             Ok(posting) => {
-                if let Some((replaced_row_number, _)) =
-                    rows_by_id.insert(posting.id.clone(), (row_number, posting))
-                {
+                if let Some((replaced_row_number, _)) = rows_by_id.insert(posting.id.clone(), (row_number, posting)) {
                     run.skip_row(replaced_row_number, "A later row is for the same load");
                 }
             }
         }
     }
-    let postings: Vec<Posting> = rows_by_id
-        .into_values()
-        .map(|(_, posting)| posting)
-        .collect();
+    let postings: Vec<Posting> = rows_by_id.into_values().map(|(_, posting)| posting).collect();
 
     delete_expired_postings(connection, run.now).await?;
     let counts = save_postings(connection, &postings).await?;
@@ -123,9 +79,7 @@ pub async fn import_loads(connection: &mut PgConnection, run: &mut ImportRun<'_>
     run.record_unchanged(postings.len() - counts.added_count - counts.changed_count);
     let hidden_count = postings.iter().filter(|posting| posting.miles == 0).count();
     if hidden_count > 0 {
-        run.add_note(format!(
-            "Loads hidden because they have 0 miles: {hidden_count}"
-        ));
+        run.add_note(format!("Loads hidden because they have 0 miles: {hidden_count}"));
     }
     Ok(())
 }
@@ -148,12 +102,7 @@ fn parse_row(row: &Row, earliest_date: Date) -> Result<Posting, CellError> {
     let miles = match parse_quantity(row, &MILES, MAX_MILES)? {
         Some(miles) => miles,
         None => calculate_road_miles(origin.coordinate, destination.coordinate)
-            .ok_or_else(|| {
-                row.reject(
-                    &DESTINATION_CITY,
-                    "has no highway route from the origin; give the miles",
-                )
-            })?
+            .ok_or_else(|| row.reject(&DESTINATION_CITY, "has no highway route from the origin; give the miles"))?
             .round() as i32,
     };
     let mut posting = Posting {
@@ -169,8 +118,7 @@ fn parse_row(row: &Row, earliest_date: Date) -> Result<Posting, CellError> {
         rate_cents,
         equipment,
         pickup_date,
-        weight_pounds: parse_quantity(row, &WEIGHT, MAX_WEIGHT_POUNDS)?
-            .filter(|pounds| *pounds > 0),
+        weight_pounds: parse_quantity(row, &WEIGHT, MAX_WEIGHT_POUNDS)?.filter(|pounds| *pounds > 0),
         broker_mc_number,
         broker_name: parse_text(row, &BROKER_NAME)?,
     };
@@ -180,20 +128,8 @@ fn parse_row(row: &Row, earliest_date: Date) -> Result<Posting, CellError> {
 
 /// A load keeps its id when it is repriced, so that it stays saved.
 fn derive_id(posting: &Posting) -> String {
-    let Posting {
-        broker_mc_number,
-        origin,
-        destination,
-        pickup_date,
-        equipment,
-        ..
-    } = posting;
-    let key = match posting
-        .reference
-        .as_deref()
-        .map(normalize_load_reference)
-        .filter(|key| !key.is_empty())
-    {
+    let Posting { broker_mc_number, origin, destination, pickup_date, equipment, .. } = posting;
+    let key = match posting.reference.as_deref().map(normalize_load_reference).filter(|key| !key.is_empty()) {
         Some(reference_key) => format!("{broker_mc_number}|{reference_key}"),
         None => format!("{broker_mc_number}|{origin}|{destination}|{pickup_date}|{equipment:?}"),
     };
@@ -210,16 +146,9 @@ fn parse_equipment(text: &str) -> Option<Equipment> {
     }
 }
 
-fn parse_city(
-    row: &Row,
-    name_column: &Column,
-    state_column: &Column,
-) -> Result<&'static City, CellError> {
-    find_city(
-        row.require_text(name_column)?,
-        row.require_text(state_column)?,
-    )
-    .ok_or_else(|| row.reject(name_column, "is not a known US city in that state"))
+fn parse_city(row: &Row, name_column: &Column, state_column: &Column) -> Result<&'static City, CellError> {
+    find_city(row.require_text(name_column)?, row.require_text(state_column)?)
+        .ok_or_else(|| row.reject(name_column, "is not a known US city in that state"))
 }
 
 fn parse_quantity(row: &Row, column: &Column, max_value: i32) -> Result<Option<i32>, CellError> {
@@ -232,13 +161,6 @@ fn parse_quantity(row: &Row, column: &Column, max_value: i32) -> Result<Option<i
 }
 
 fn parse_text(row: &Row, column: &Column) -> Result<Option<String>, CellError> {
-    parse_optional(row.get_identifier(column), |text| {
-        parse_line(text, MAX_TEXT_LENGTH)
-    })
-    .map_err(|_| {
-        row.reject(
-            column,
-            &format!("is not plain text of at most {MAX_TEXT_LENGTH} characters"),
-        )
-    })
+    parse_optional(row.get_identifier(column), |text| parse_line(text, MAX_TEXT_LENGTH))
+        .map_err(|_| row.reject(column, &format!("is not plain text of at most {MAX_TEXT_LENGTH} characters")))
 }

@@ -34,16 +34,9 @@ pub struct OriginGroup {
 pub struct LoadCache(RevisionCache<Vec<OriginGroup>>);
 
 impl LoadCache {
-    pub(super) async fn get_groups(
-        &self,
-        connection: &mut PgConnection,
-    ) -> ApiResult<Arc<Vec<OriginGroup>>> {
-        let revision = sqlx::query_scalar!("SELECT revision FROM load_revision")
-            .fetch_one(&mut *connection)
-            .await?;
-        self.0
-            .get_or_reload(revision, read_groups(connection))
-            .await
+    pub(super) async fn get_groups(&self, connection: &mut PgConnection) -> ApiResult<Arc<Vec<OriginGroup>>> {
+        let revision = sqlx::query_scalar!("SELECT revision FROM load_revision").fetch_one(&mut *connection).await?;
+        self.0.get_or_reload(revision, read_groups(connection)).await
     }
 }
 
@@ -56,16 +49,10 @@ async fn read_groups(connection: &mut PgConnection) -> ApiResult<Vec<OriginGroup
     .fetch(connection);
     let mut groups: Vec<OriginGroup> = Vec::new();
     while let Some(row) = rows.try_next().await? {
-        let origin = Coordinate {
-            lat: row.origin_lat,
-            lng: row.origin_lng,
-        };
+        let origin = Coordinate { lat: row.origin_lat, lng: row.origin_lng };
         let load = IndexedLoad {
             id: row.id.into(),
-            destination: Coordinate {
-                lat: row.destination_lat,
-                lng: row.destination_lng,
-            },
+            destination: Coordinate { lat: row.destination_lat, lng: row.destination_lng },
             destination_state: row.destination_state,
             miles: row.miles,
             rate_cents: row.rate_cents,
@@ -75,10 +62,7 @@ async fn read_groups(connection: &mut PgConnection) -> ApiResult<Vec<OriginGroup
         };
         match groups.last_mut() {
             Some(group) if group.origin == origin => group.loads.push(load),
-            _ => groups.push(OriginGroup {
-                origin,
-                loads: vec![load],
-            }),
+            _ => groups.push(OriginGroup { origin, loads: vec![load] }),
         }
     }
     Ok(groups)

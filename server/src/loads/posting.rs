@@ -53,10 +53,7 @@ pub struct SaveCounts {
 }
 
 /// Inserts or updates `postings`, whose ids must be distinct, and tells open lists to refetch.
-pub async fn save_postings(
-    connection: &mut PgConnection,
-    postings: &[Posting],
-) -> ApiResult<SaveCounts> {
+pub async fn save_postings(connection: &mut PgConnection, postings: &[Posting]) -> ApiResult<SaveCounts> {
     let mut counts = SaveCounts::default();
     for batch in postings.chunks(BATCH_SIZE) {
         let written_rows = sqlx::query_scalar!(
@@ -85,16 +82,10 @@ pub async fn save_postings(
 }
 
 /// Deletes the loads that no carrier can see any more.
-pub async fn delete_expired_postings(
-    connection: &mut PgConnection,
-    now: Timestamp,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "DELETE FROM loads WHERE pickup_date < $1",
-        get_earliest_today(now).to_sqlx()
-    )
-    .execute(connection)
-    .await?;
+pub async fn delete_expired_postings(connection: &mut PgConnection, now: Timestamp) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM loads WHERE pickup_date < $1", get_earliest_today(now).to_sqlx())
+        .execute(connection)
+        .await?;
     Ok(())
 }
 

@@ -40,21 +40,13 @@ pub struct ProfitEstimate {
 }
 
 impl CostModel {
-    pub fn estimate_profit(
-        &self,
-        rate_cents: i64,
-        loaded_miles: i32,
-        empty_miles: Option<i32>,
-    ) -> ProfitEstimate {
+    pub fn estimate_profit(&self, rate_cents: i64, loaded_miles: i32, empty_miles: Option<i32>) -> ProfitEstimate {
         let total_miles = loaded_miles + empty_miles.unwrap_or(0);
         let diesel_mills = self.diesel_mills.unwrap_or(ASSUMED_DIESEL_MILLS);
         // miles / mpg * mills / 10, with mpg in hundredths so that no float holds money.
         let hundredths_per_gallon = (self.truck.miles_per_gallon * 100.0).round() as i64;
-        let fuel_cents =
-            multiply_and_round(total_miles.into(), diesel_mills * 10, hundredths_per_gallon);
-        let fee_cents = self
-            .fee_rate_bps
-            .map(|rate_bps| apply_rate(rate_cents, rate_bps));
+        let fuel_cents = multiply_and_round(total_miles.into(), diesel_mills * 10, hundredths_per_gallon);
+        let fee_cents = self.fee_rate_bps.map(|rate_bps| apply_rate(rate_cents, rate_bps));
         let other_cost_cents = i64::from(total_miles) * self.truck.other_cost_per_mile_cents;
         ProfitEstimate {
             empty_miles,

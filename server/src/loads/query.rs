@@ -64,9 +64,7 @@ impl DestinationArea {
         match parse_state(text) {
             Some(state) => Ok(Self::State(state)),
             None => Ok(Self::Around(
-                resolve_city(text)
-                    .map_err(|_| ApiError::invalid_field("destination", "city_not_found"))?
-                    .coordinate,
+                resolve_city(text).map_err(|_| ApiError::invalid_field("destination", "city_not_found"))?.coordinate,
             )),
         }
     }
@@ -75,9 +73,7 @@ impl DestinationArea {
         match self {
             Self::Anywhere => true,
             Self::State(state) => load.destination_state.as_deref() == Some(state),
-            Self::Around(center) => {
-                center.calculate_distance_miles(load.destination) <= DESTINATION_RADIUS_MILES
-            }
+            Self::Around(center) => center.calculate_distance_miles(load.destination) <= DESTINATION_RADIUS_MILES,
         }
     }
 }
@@ -90,13 +86,8 @@ pub struct TruckLocation {
 impl TruckLocation {
     /// By road, or in a straight line where the highway graph does not reach.
     pub fn calculate_empty_miles(&self, pickup: Coordinate) -> i32 {
-        let road_miles = self
-            .road_distances
-            .as_ref()
-            .and_then(|distances| distances.get_miles_to(pickup));
-        road_miles
-            .unwrap_or_else(|| self.coordinate.calculate_distance_miles(pickup))
-            .round() as i32
+        let road_miles = self.road_distances.as_ref().and_then(|distances| distances.get_miles_to(pickup));
+        road_miles.unwrap_or_else(|| self.coordinate.calculate_distance_miles(pickup)).round() as i32
     }
 }
 
@@ -105,24 +96,14 @@ impl TruckLocationQuery {
         if self.lat.is_none() && self.lng.is_none() {
             return Ok(None);
         }
-        let coordinate = self
-            .lat
-            .zip(self.lng)
-            .and_then(|(lat, lng)| Coordinate::new(lat, lng))
-            .ok_or_else(|| {
-                ApiError::bad_request(
-                    "malformed_request",
-                    "lat and lng must both be given, in degrees",
-                )
+        let coordinate =
+            self.lat.zip(self.lng).and_then(|(lat, lng)| Coordinate::new(lat, lng)).ok_or_else(|| {
+                ApiError::bad_request("malformed_request", "lat and lng must both be given, in degrees")
             })?;
-        let road_distances =
-            tokio::task::spawn_blocking(move || RoadDistances::calculate_from(coordinate))
-                .await
-                .map_err(ApiError::internal)?;
-        Ok(Some(TruckLocation {
-            coordinate,
-            road_distances,
-        }))
+        let road_distances = tokio::task::spawn_blocking(move || RoadDistances::calculate_from(coordinate))
+            .await
+            .map_err(ApiError::internal)?;
+        Ok(Some(TruckLocation { coordinate, road_distances }))
     }
 }
 
@@ -161,8 +142,6 @@ impl Viewer {
     }
 
     pub fn calculate_empty_miles(&self, pickup: Coordinate) -> Option<i32> {
-        self.location
-            .as_ref()
-            .map(|location| location.calculate_empty_miles(pickup))
+        self.location.as_ref().map(|location| location.calculate_empty_miles(pickup))
     }
 }

@@ -76,10 +76,7 @@ pub async fn find_loads(
     .fetch_all(connection)
     .await?;
     let loads = rows.into_iter().map(|row| {
-        let pickup = Coordinate {
-            lat: row.origin_lat,
-            lng: row.origin_lng,
-        };
+        let pickup = Coordinate { lat: row.origin_lat, lng: row.origin_lng };
         Load {
             id: row.id,
             reference: row.reference,
@@ -98,37 +95,17 @@ pub async fn find_loads(
             broker_days_to_pay: row.broker_days_to_pay,
             is_factorable: row.is_factorable,
             saved: row.saved,
-            estimate: viewer.costs.estimate_profit(
-                row.rate_cents,
-                row.miles,
-                viewer.calculate_empty_miles(pickup),
-            ),
-            endpoints: (
-                pickup,
-                Coordinate {
-                    lat: row.destination_lat,
-                    lng: row.destination_lng,
-                },
-            ),
+            estimate: viewer.costs.estimate_profit(row.rate_cents, row.miles, viewer.calculate_empty_miles(pickup)),
+            endpoints: (pickup, Coordinate { lat: row.destination_lat, lng: row.destination_lng }),
         }
     });
     Ok(loads.collect())
 }
 
-pub async fn get_load(
-    connection: &mut PgConnection,
-    viewer: &Viewer,
-    load_id: &str,
-) -> ApiResult<Load> {
-    find_loads(connection, viewer, &[load_id], false, 1)
-        .await?
-        .pop()
-        .ok_or_else(create_not_found_error)
+pub async fn get_load(connection: &mut PgConnection, viewer: &Viewer, load_id: &str) -> ApiResult<Load> {
+    find_loads(connection, viewer, &[load_id], false, 1).await?.pop().ok_or_else(create_not_found_error)
 }
 
 pub fn create_not_found_error() -> ApiError {
-    ApiError::not_found(
-        "load_not_found",
-        "the load does not exist or is no longer on offer",
-    )
+    ApiError::not_found("load_not_found", "the load does not exist or is no longer on offer")
 }

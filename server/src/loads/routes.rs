@@ -43,9 +43,7 @@ async fn list_loads(
     let location = location.resolve().await?;
     let mut connection = state.pool.acquire().await?;
     let viewer = Viewer::load(&mut connection, &state, state.clock.now(), member, location).await?;
-    Ok(web::Json(
-        search_loads(&mut connection, &state.load_cache, &viewer, &filters, &page).await?,
-    ))
+    Ok(web::Json(search_loads(&mut connection, &state.load_cache, &viewer, &filters, &page).await?))
 }
 
 /// One load, with the cheapest diesel on its route.
@@ -68,11 +66,7 @@ async fn show_load(
 /// Saves a load for this user.
 #[utoipa::path(tag = "loads", responses((status = 204)))]
 #[put("/loads/{id}/saved")]
-async fn add_saved_load(
-    state: web::Data<AppState>,
-    member: Member,
-    id: web::Path<String>,
-) -> ApiResult<HttpResponse> {
+async fn add_saved_load(state: web::Data<AppState>, member: Member, id: web::Path<String>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     save_load(&mut transaction, member.user_id, &id).await?;
     transaction.commit().await?;
@@ -107,8 +101,5 @@ async fn call_load_broker(
     let load = get_load(&mut transaction, &viewer, &id).await?;
     let reference = request_relay_call(&mut transaction, now, member, &load).await?;
     transaction.commit().await?;
-    Ok(web::Json(BrokerCall {
-        reference,
-        support_phone: state.settings.factor.support_phone.clone(),
-    }))
+    Ok(web::Json(BrokerCall { reference, support_phone: state.settings.factor.support_phone.clone() }))
 }

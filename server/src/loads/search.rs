@@ -34,21 +34,13 @@ pub async fn search_loads(
         viewer,
         filters,
         destination: DestinationArea::parse(filters.destination.as_deref())?,
-        saved_ids: if filters.saved_only {
-            Some(list_saved_ids(connection, viewer).await?)
-        } else {
-            None
-        },
+        saved_ids: if filters.saved_only { Some(list_saved_ids(connection, viewer).await?) } else { None },
     };
     let groups = cache.get_groups(connection).await?;
     let mut ranking: BinaryHeap<SortKey> = groups
         .iter()
         .flat_map(|group| criteria.list_sort_keys(group))
-        .filter(|key| {
-            cursor
-                .as_ref()
-                .is_none_or(|(profit_cents, id)| *key < (*profit_cents, id))
-        })
+        .filter(|key| cursor.as_ref().is_none_or(|(profit_cents, id)| *key < (*profit_cents, id)))
         .collect();
 
     // Approval is read from the database, so `factorable_only` can need more than one batch.
@@ -56,35 +48,17 @@ pub async fn search_loads(
     let mut batch_size = row_limit;
     let mut loads = Vec::new();
     while loads.len() < row_limit && !ranking.is_empty() {
-        let ids: Vec<&str> = std::iter::from_fn(|| ranking.pop())
-            .take(batch_size)
-            .map(|(_, id)| id)
-            .collect();
-        loads.extend(
-            find_loads(
-                connection,
-                viewer,
-                &ids,
-                filters.factorable_only,
-                row_limit - loads.len(),
-            )
-            .await?,
-        );
+        let ids: Vec<&str> = std::iter::from_fn(|| ranking.pop()).take(batch_size).map(|(_, id)| id).collect();
+        loads.extend(find_loads(connection, viewer, &ids, filters.factorable_only, row_limit - loads.len()).await?);
         batch_size = MAX_BATCH_SIZE.min(batch_size * 2);
     }
     Ok(page.build_page(loads, |load| (load.estimate.profit_cents, load.id.clone())))
 }
 
-async fn list_saved_ids(
-    connection: &mut PgConnection,
-    viewer: &Viewer,
-) -> ApiResult<HashSet<String>> {
-    let ids = sqlx::query_scalar!(
-        "SELECT load_id FROM saved_loads WHERE user_id = $1",
-        viewer.user_id
-    )
-    .fetch_all(connection)
-    .await?;
+async fn list_saved_ids(connection: &mut PgConnection, viewer: &Viewer) -> ApiResult<HashSet<String>> {
+    let ids = sqlx::query_scalar!("SELECT load_id FROM saved_loads WHERE user_id = $1", viewer.user_id)
+        .fetch_all(connection)
+        .await?;
     Ok(ids.into_iter().collect())
 }
 
@@ -93,49 +67,27 @@ impl Criteria<'_> {
         let radius_miles = self.filters.radius_miles.map_or(f64::INFINITY, f64::from);
         // No road is shorter than the straight line, which is much cheaper to measure.
         let location = self.viewer.location.as_ref();
-        if location.is_some_and(|location| {
-            location.coordinate.calculate_distance_miles(group.origin) > radius_miles + 1.0
-        }) {
+        if location
+            .is_some_and(|location| location.coordinate.calculate_distance_miles(group.origin) > radius_miles + 1.0)
+        {
             return Vec::new();
         }
-        let mut loads = group
-            .loads
-            .iter()
-            .filter(|load| self.is_match(load))
-            .peekable();
-        let empty_miles = loads
-            .peek()
-            .and_then(|_| self.viewer.calculate_empty_miles(group.origin));
+        let mut loads = group.loads.iter().filter(|load| self.is_match(load)).peekable();
+        let empty_miles = loads.peek().and_then(|_| self.viewer.calculate_empty_miles(group.origin));
         if empty_miles.is_some_and(|miles| f64::from(miles) > radius_miles) {
             return Vec::new();
         }
         let costs = &self.viewer.costs;
         loads
-            .map(|load| {
-                (
-                    costs
-                        .estimate_profit(load.rate_cents, load.miles, empty_miles)
-                        .profit_cents,
-                    &*load.id,
-                )
-            })
+            .map(|load| (costs.estimate_profit(load.rate_cents, load.miles, empty_miles).profit_cents, &*load.id))
             .collect()
     }
 
     fn is_match(&self, load: &IndexedLoad) -> bool {
         load.pickup_date >= self.viewer.today
-            && self
-                .filters
-                .equipment
-                .is_none_or(|equipment| load.equipment == equipment)
-            && self
-                .filters
-                .min_rate_per_mile_cents
-                .is_none_or(|cents| load.rate_per_mile_cents >= cents.into())
-            && self
-                .saved_ids
-                .as_ref()
-                .is_none_or(|ids| ids.contains(&*load.id))
+            && self.filters.equipment.is_none_or(|equipment| load.equipment == equipment)
+            && self.filters.min_rate_per_mile_cents.is_none_or(|cents| load.rate_per_mile_cents >= cents.into())
+            && self.saved_ids.as_ref().is_none_or(|ids| ids.contains(&*load.id))
             && self.destination.contains(load)
     }
 }

@@ -27,8 +27,7 @@ pub struct PdfAttachment {
 
 #[async_trait]
 pub trait Mailer: Send + Sync {
-    async fn send_mail(&self, mail: &Mail, attachment: Option<PdfAttachment>)
-    -> anyhow::Result<()>;
+    async fn send_mail(&self, mail: &Mail, attachment: Option<PdfAttachment>) -> anyhow::Result<()>;
 }
 
 /// Adds `mail` to the outbox. It is sent only if the surrounding transaction commits.

@@ -21,49 +21,32 @@ pub struct SmtpMailer {
 
 impl SmtpMailer {
     pub fn new(config: &SmtpConfig) -> anyhow::Result<Self> {
-        let transport =
-            AsyncSmtpTransport::<Tokio1Executor>::from_url(config.smtp_url.expose_secret())
-                .context("SMTP_URL is not a valid smtp:// or smtps:// URL")?
-                .build();
-        let sender = config
-            .mail_from
-            .parse()
-            .context("MAIL_FROM is not a valid mailbox")?;
+        let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(config.smtp_url.expose_secret())
+            .context("SMTP_URL is not a valid smtp:// or smtps:// URL")?
+            .build();
+        let sender = config.mail_from.parse().context("MAIL_FROM is not a valid mailbox")?;
         Ok(Self { transport, sender })
     }
 
-    fn build_message(
-        &self,
-        mail: &Mail,
-        attachment: Option<PdfAttachment>,
-    ) -> anyhow::Result<Message> {
+    fn build_message(&self, mail: &Mail, attachment: Option<PdfAttachment>) -> anyhow::Result<Message> {
         let builder = Message::builder()
             .message_id(None)
             .from(self.sender.clone())
-            .to(Mailbox::new(
-                None,
-                mail.to
-                    .parse()
-                    .context("the recipient is not a valid address")?,
-            ))
+            .to(Mailbox::new(None, mail.to.parse().context("the recipient is not a valid address")?))
             .subject(mail.subject.replace(char::is_control, " "));
         let text = SinglePart::plain(mail.body.clone());
         let Some(attachment) = attachment else {
             return Ok(builder.singlepart(text)?);
         };
-        let pdf = Attachment::new(attachment.file_name)
-            .body(attachment.content, ContentType::parse("application/pdf")?);
+        let pdf =
+            Attachment::new(attachment.file_name).body(attachment.content, ContentType::parse("application/pdf")?);
         Ok(builder.multipart(MultiPart::mixed().singlepart(text).singlepart(pdf))?)
     }
 }
 
 #[async_trait]
 impl Mailer for SmtpMailer {
-    async fn send_mail(
-        &self,
-        mail: &Mail,
-        attachment: Option<PdfAttachment>,
-    ) -> anyhow::Result<()> {
+    async fn send_mail(&self, mail: &Mail, attachment: Option<PdfAttachment>) -> anyhow::Result<()> {
         let message = self.build_message(mail, attachment)?;
         tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
             .await

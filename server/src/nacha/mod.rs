@@ -8,8 +8,7 @@ mod writer;
 pub use parser::{Addenda, Batch, Entry, parse_file};
 pub use record::ParseError;
 pub use writer::{
-    AccountKind, Credit, CreditFile, EntryClass, Originator, WriteError, format_trace_number,
-    write_credit_file,
+    AccountKind, Credit, CreditFile, EntryClass, Originator, WriteError, format_trace_number, write_credit_file,
 };
 
 const RECORD_LENGTH: usize = 94;

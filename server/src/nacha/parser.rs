@@ -68,10 +68,7 @@ pub fn parse_file(text: &str) -> Result<Vec<Batch>, ParseError> {
     }
 }
 
-fn parse_batch(
-    header: &Record,
-    records: &mut Records,
-) -> Result<(Batch, ControlTotals), ParseError> {
+fn parse_batch(header: &Record, records: &mut Records) -> Result<(Batch, ControlTotals), ParseError> {
     let mut entries = Vec::new();
     let mut totals = ControlTotals::default();
     while let Some(record) = take_record(records, '6') {
@@ -95,10 +92,7 @@ fn parse_batch(
     Ok((batch, totals))
 }
 
-fn parse_entry(
-    record: &Record,
-    records: &mut Records,
-) -> Result<(Entry, ControlTotals), ParseError> {
+fn parse_entry(record: &Record, records: &mut Records) -> Result<(Entry, ControlTotals), ParseError> {
     let mut entry = Entry {
         line_number: record.line_number,
         // The second digit of a transaction code is 1 to 4 for credits and 5 to 9 for debits.
@@ -145,11 +139,7 @@ fn take_record(records: &mut Records, type_code: char) -> Option<Record> {
     records.next_if(|record| record.get_type_code() == type_code)
 }
 
-fn expect_record(
-    records: &mut Records,
-    type_code: char,
-    expected: &'static str,
-) -> Result<Record, ParseError> {
+fn expect_record(records: &mut Records, type_code: char, expected: &'static str) -> Result<Record, ParseError> {
     match records.next() {
         Some(record) if record.get_type_code() == type_code => Ok(record),
         Some(record) => Err(build_unexpected_record_error(&record, expected)),
@@ -158,9 +148,5 @@ fn expect_record(
 }
 
 fn build_unexpected_record_error(record: &Record, expected: &'static str) -> ParseError {
-    ParseError::UnexpectedRecord {
-        line_number: record.line_number,
-        expected,
-        found: record.get_type_code(),
-    }
+    ParseError::UnexpectedRecord { line_number: record.line_number, expected, found: record.get_type_code() }
 }

@@ -9,28 +9,14 @@ pub enum ParseError {
     #[error("line {line_number} has {length} characters; a NACHA record has 94")]
     RecordLength { line_number: usize, length: usize },
     #[error("line {line_number}: expected {expected}, found record type {found:?}")]
-    UnexpectedRecord {
-        line_number: usize,
-        expected: &'static str,
-        found: char,
-    },
+    UnexpectedRecord { line_number: usize, expected: &'static str, found: char },
     #[error("the file ends before its {expected}; it is truncated")]
     Truncated { expected: &'static str },
     /// The value is omitted because a shifted field can hold a bank number.
     #[error("line {line_number}, {record}: {field} must be digits")]
-    NotNumeric {
-        line_number: usize,
-        record: &'static str,
-        field: &'static str,
-    },
+    NotNumeric { line_number: usize, record: &'static str, field: &'static str },
     #[error("line {line_number}, {record}: {field} is {stated}, but the records give {calculated}")]
-    ControlMismatch {
-        line_number: usize,
-        record: &'static str,
-        field: &'static str,
-        stated: i64,
-        calculated: i64,
-    },
+    ControlMismatch { line_number: usize, record: &'static str, field: &'static str, stated: i64, calculated: i64 },
 }
 
 /// One record. Columns are 1-based and inclusive, as in the NACHA rules.
@@ -52,31 +38,17 @@ impl Record {
         self.read_field(columns).trim().to_owned()
     }
 
-    pub fn read_digits(
-        &self,
-        field: &'static str,
-        columns: RangeInclusive<usize>,
-    ) -> Result<String, ParseError> {
+    pub fn read_digits(&self, field: &'static str, columns: RangeInclusive<usize>) -> Result<String, ParseError> {
         let value = self.read_field(columns);
         if value.bytes().all(|byte| byte.is_ascii_digit()) {
             return Ok(value);
         }
-        Err(ParseError::NotNumeric {
-            line_number: self.line_number,
-            record: self.get_name(),
-            field,
-        })
+        Err(ParseError::NotNumeric { line_number: self.line_number, record: self.get_name(), field })
     }
 
-    pub fn read_number(
-        &self,
-        field: &'static str,
-        columns: RangeInclusive<usize>,
-    ) -> Result<i64, ParseError> {
+    pub fn read_number(&self, field: &'static str, columns: RangeInclusive<usize>) -> Result<i64, ParseError> {
         let digits = self.read_digits(field, columns)?;
-        Ok(digits
-            .parse()
-            .expect("a field of at most 15 digits fits i64"))
+        Ok(digits.parse().expect("a field of at most 15 digits fits i64"))
     }
 
     pub fn check_control_field(
@@ -99,9 +71,7 @@ impl Record {
     }
 
     fn read_field(&self, columns: RangeInclusive<usize>) -> String {
-        self.characters[columns.start() - 1..*columns.end()]
-            .iter()
-            .collect()
+        self.characters[columns.start() - 1..*columns.end()].iter().collect()
     }
 
     fn get_name(&self) -> &'static str {
@@ -125,18 +95,12 @@ pub(super) fn split_records(text: &str) -> Result<Vec<Record>, ParseError> {
         let content: Vec<char> = line.trim_end().chars().collect();
         let length = line.chars().count();
         if content.len() > RECORD_LENGTH && !length.is_multiple_of(RECORD_LENGTH) {
-            return Err(ParseError::RecordLength {
-                line_number,
-                length,
-            });
+            return Err(ParseError::RecordLength { line_number, length });
         }
         for chunk in content.chunks(RECORD_LENGTH) {
             let mut characters = chunk.to_vec();
             characters.resize(RECORD_LENGTH, ' ');
-            records.push(Record {
-                line_number,
-                characters,
-            });
+            records.push(Record { line_number, characters });
         }
     }
     Ok(records)

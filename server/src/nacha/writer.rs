@@ -72,11 +72,7 @@ pub fn write_credit_file(file: &CreditFile) -> Result<String, WriteError> {
     let mut totals = ControlTotals::default();
     let mut batch_count = 0;
     for entry_class in [EntryClass::Ccd, EntryClass::Ppd] {
-        let credits: Vec<&Credit> = file
-            .credits
-            .iter()
-            .filter(|credit| credit.entry_class == entry_class)
-            .collect();
+        let credits: Vec<&Credit> = file.credits.iter().filter(|credit| credit.entry_class == entry_class).collect();
         if credits.is_empty() {
             continue;
         }
@@ -113,11 +109,7 @@ fn format_file_header(file: &CreditFile) -> Result<String, WriteError> {
     ))
 }
 
-fn format_batch_header(
-    file: &CreditFile,
-    entry_class: EntryClass,
-    batch_number: i64,
-) -> Result<String, WriteError> {
+fn format_batch_header(file: &CreditFile, entry_class: EntryClass, batch_number: i64) -> Result<String, WriteError> {
     let originator = &file.originator;
     check_identifier("company id", originator.company_id, 10)?;
     Ok(format!(
@@ -168,11 +160,7 @@ fn calculate_entry_totals(credit: &Credit) -> ControlTotals {
     }
 }
 
-fn format_batch_control(
-    file: &CreditFile,
-    totals: ControlTotals,
-    batch_number: i64,
-) -> Result<String, WriteError> {
+fn format_batch_control(file: &CreditFile, totals: ControlTotals, batch_number: i64) -> Result<String, WriteError> {
     Ok(format!(
         "8{CREDITS_ONLY_SERVICE_CLASS}{}{}{:10}{:25}{:.8}{}",
         format_number("entry count", totals.record_count, 6)?,
@@ -184,11 +172,7 @@ fn format_batch_control(
     ))
 }
 
-fn format_file_control(
-    totals: ControlTotals,
-    batch_count: i64,
-    block_count: usize,
-) -> Result<String, WriteError> {
+fn format_file_control(totals: ControlTotals, batch_count: i64, block_count: usize) -> Result<String, WriteError> {
     Ok(format!(
         "9{}{}{}{}{:39}",
         format_number("batch count", batch_count, 6)?,
@@ -217,10 +201,8 @@ fn format_number(field: &'static str, value: i64, width: usize) -> Result<String
 /// Transliterates to upper-case printable ASCII, then truncates or pads to `width`.
 fn format_text(text: &str, width: usize) -> String {
     let ascii = deunicode::deunicode(&text.replace(char::is_control, " ")).to_ascii_uppercase();
-    let words: Vec<&str> = ascii
-        .split(|character: char| !character.is_ascii_graphic())
-        .filter(|word| !word.is_empty())
-        .collect();
+    let words: Vec<&str> =
+        ascii.split(|character: char| !character.is_ascii_graphic()).filter(|word| !word.is_empty()).collect();
     format!("{:width$.width$}", words.join(" "))
 }
 
@@ -231,7 +213,6 @@ fn check_digits(field: &'static str, value: &str, width: usize) -> Result<(), Wr
 
 /// An identifier is never truncated or transliterated: the result would name another account.
 fn check_identifier(field: &'static str, value: &str, width: usize) -> Result<(), WriteError> {
-    let is_valid =
-        (1..=width).contains(&value.len()) && value.bytes().all(|byte| byte.is_ascii_graphic());
+    let is_valid = (1..=width).contains(&value.len()) && value.bytes().all(|byte| byte.is_ascii_graphic());
     is_valid.then_some(()).ok_or(WriteError { field, width })
 }

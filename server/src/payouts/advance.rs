@@ -18,22 +18,10 @@ pub struct Deductions {
 }
 
 /// Deducts charges first, then the fuel balance if `pays_fuel_balance`, and stops at zero.
-pub fn calculate_deductions(
-    gross_cents: i64,
-    balances: CarrierBalances,
-    pays_fuel_balance: bool,
-) -> Deductions {
+pub fn calculate_deductions(gross_cents: i64, balances: CarrierBalances, pays_fuel_balance: bool) -> Deductions {
     let charges_cents = balances.charges_cents.clamp(0, gross_cents);
-    let fuel_cents = if pays_fuel_balance {
-        balances.fuel_cents.clamp(0, gross_cents - charges_cents)
-    } else {
-        0
-    };
-    Deductions {
-        charges_cents,
-        fuel_cents,
-        payout_cents: gross_cents - charges_cents - fuel_cents,
-    }
+    let fuel_cents = if pays_fuel_balance { balances.fuel_cents.clamp(0, gross_cents - charges_cents) } else { 0 };
+    Deductions { charges_cents, fuel_cents, payout_cents: gross_cents - charges_cents - fuel_cents }
 }
 
 /// Opens the invoice's receivable and creates its advance. The caller holds the carrier's lock and
@@ -57,13 +45,9 @@ pub async fn create_advance(
     .await?;
 
     let balances = ledger::get_carrier_balances(connection, invoice.carrier_id).await?;
-    let deductions =
-        calculate_deductions(invoice.advance_cents, balances, invoice.pays_fuel_balance);
+    let deductions = calculate_deductions(invoice.advance_cents, balances, invoice.pays_fuel_balance);
     let payout = NewPayout {
-        owner: InvoiceOwner {
-            carrier_id: invoice.carrier_id,
-            invoice_id,
-        },
+        owner: InvoiceOwner { carrier_id: invoice.carrier_id, invoice_id },
         kind: PayoutKind::Advance,
         deductions,
         shortfall_cents: 0,
@@ -78,10 +62,7 @@ pub async fn create_advance(
         invoice_id: Some(invoice_id),
         entries: &[
             Entry::debit(Account::DebtorReceivable, invoice.amount_cents),
-            Entry::credit(
-                Account::ReserveHeld,
-                invoice.amount_cents - invoice.advance_cents,
-            ),
+            Entry::credit(Account::ReserveHeld, invoice.amount_cents - invoice.advance_cents),
             Entry::credit(Account::CarrierCharges, deductions.charges_cents),
             Entry::credit(Account::FuelBalance, deductions.fuel_cents),
             Entry::credit(Account::PayoutsPayable, deductions.payout_cents),
@@ -89,30 +70,17 @@ pub async fn create_advance(
     };
     ledger::post_transaction(connection, now, posting).await?;
     if deductions.fuel_cents > 0 {
-        publish_event(
-            connection,
-            Audience::Carrier(invoice.carrier_id),
-            Topic::FuelCards,
-        )
-        .await?;
+        publish_event(connection, Audience::Carrier(invoice.carrier_id), Topic::FuelCards).await?;
     }
     Ok(payout_id)
 }
 
-pub async fn get_active_advance_id(
-    connection: &mut PgConnection,
-    invoice_id: Uuid,
-) -> ApiResult<Uuid> {
+pub async fn get_active_advance_id(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<Uuid> {
     sqlx::query_scalar!(
         "SELECT id FROM payouts WHERE invoice_id = $1 AND kind = 'advance' AND status <> 'failed'",
         invoice_id,
     )
     .fetch_optional(connection)
     .await?
-    .ok_or_else(|| {
-        ApiError::not_found(
-            "payout_not_found",
-            format!("invoice {invoice_id} has no active advance"),
-        )
-    })
+    .ok_or_else(|| ApiError::not_found("payout_not_found", format!("invoice {invoice_id} has no active advance")))
 }

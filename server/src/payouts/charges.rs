@@ -48,11 +48,7 @@ pub(super) enum Collector<'a> {
 }
 
 /// Records the charge, unless it is zero, and tells the owner. The caller posts it to the ledger.
-pub(crate) async fn insert_charge(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    charge: NewCharge,
-) -> ApiResult<()> {
+pub(crate) async fn insert_charge(connection: &mut PgConnection, now: Timestamp, charge: NewCharge) -> ApiResult<()> {
     if charge.amount_cents == 0 {
         return Ok(());
     }
@@ -73,10 +69,7 @@ pub(crate) async fn insert_charge(
 }
 
 /// Oldest first, which is the order of collection.
-pub async fn list_open_charges(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<Vec<OpenCharge>> {
+pub async fn list_open_charges(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<Vec<OpenCharge>> {
     Ok(sqlx::query_as!(
         OpenCharge,
         r#"SELECT charge.id, charge.invoice_id, invoice.number AS "invoice_number!", charge.reason,
@@ -138,8 +131,7 @@ pub async fn record_charge_repayment(
     amount_cents: i64,
     reference: &str,
 ) -> ApiResult<()> {
-    let reference = parse_bank_reference(reference)
-        .map_err(|code| ApiError::invalid_field("reference", code))?;
+    let reference = parse_bank_reference(reference).map_err(|code| ApiError::invalid_field("reference", code))?;
     lock_carriers(connection, &[carrier_id]).await?;
     let is_recorded = sqlx::query_scalar!(
         r#"SELECT EXISTS (
@@ -155,41 +147,23 @@ pub async fn record_charge_repayment(
         let message = format!("repayment {reference} is already recorded for this carrier");
         return Err(ApiError::conflict("repayment_duplicate", message));
     }
-    let open_cents = ledger::get_carrier_balances(connection, carrier_id)
-        .await?
-        .charges_cents;
+    let open_cents = ledger::get_carrier_balances(connection, carrier_id).await?.charges_cents;
     if !(1..=open_cents).contains(&amount_cents) {
-        let message = format!(
-            "the amount must be from $0.01 to the open charges, {}",
-            format_cents(open_cents)
-        );
+        let message = format!("the amount must be from $0.01 to the open charges, {}", format_cents(open_cents));
         return Err(ApiError::unprocessable("repayment_out_of_range", message));
     }
 
-    let collector = Collector::Repayment {
-        reference: &reference,
-    };
+    let collector = Collector::Repayment { reference: &reference };
     collect_charges(connection, now, carrier_id, amount_cents, collector).await?;
     let posting = Posting {
         kind: TransactionKind::ChargeRepayment,
         reference_id: carrier_id,
         carrier_id: Some(carrier_id),
         invoice_id: None,
-        entries: &[
-            Entry::debit(Account::Cash, amount_cents),
-            Entry::credit(Account::CarrierCharges, amount_cents),
-        ],
+        entries: &[Entry::debit(Account::Cash, amount_cents), Entry::credit(Account::CarrierCharges, amount_cents)],
     };
     ledger::post_transaction(connection, now, posting).await?;
     let details = json!({ "amountCents": amount_cents, "reference": reference });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "carrier.charges_repaid",
-        carrier_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, actor, "carrier.charges_repaid", carrier_id, details).await?;
     publish_payout_change(connection, carrier_id).await
 }

@@ -5,9 +5,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::charges::{Collector, collect_charges};
-use super::{
-    Deductions, InvoiceOwner, PayoutKind, complete_payout, get_payout, publish_payout_change,
-};
+use super::{Deductions, InvoiceOwner, PayoutKind, complete_payout, get_payout, publish_payout_change};
 use crate::audit::{Actor, record_audit};
 use crate::banking_calendar::get_payment_date;
 use crate::carriers::get_carrier;
@@ -29,9 +27,7 @@ pub(super) async fn insert_payout(
     actor: Actor,
     payout: NewPayout,
 ) -> ApiResult<Uuid> {
-    let NewPayout {
-        owner, deductions, ..
-    } = payout;
+    let NewPayout { owner, deductions, .. } = payout;
     let payout_id = Uuid::now_v7();
     let time_zone = get_carrier(connection, owner.carrier_id).await?.time_zone;
     sqlx::query!(
@@ -52,14 +48,7 @@ pub(super) async fn insert_payout(
     )
     .execute(&mut *connection)
     .await?;
-    collect_charges(
-        connection,
-        now,
-        owner.carrier_id,
-        deductions.charges_cents,
-        Collector::Payout(payout_id),
-    )
-    .await?;
+    collect_charges(connection, now, owner.carrier_id, deductions.charges_cents, Collector::Payout(payout_id)).await?;
 
     let details = json!({ "invoiceId": owner.invoice_id, "amountCents": deductions.payout_cents });
     record_audit(connection, now, actor, "payout.created", payout_id, details).await?;

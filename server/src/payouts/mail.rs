@@ -8,15 +8,8 @@ use crate::money::format_cents;
 use crate::notifications::{MailText, NotificationKind, notify_owner};
 use crate::users::Language;
 
-pub(super) async fn notify_release_paid(
-    connection: &mut PgConnection,
-    payout: &Payout,
-) -> ApiResult<()> {
-    let Payout {
-        invoice_number,
-        debtor_name,
-        ..
-    } = payout;
+pub(super) async fn notify_release_paid(connection: &mut PgConnection, payout: &Payout) -> ApiResult<()> {
+    let Payout { invoice_number, debtor_name, .. } = payout;
     let amount = format_cents(payout.amount_cents);
     notify_owner(connection, payout.carrier_id, NotificationKind::InvoiceFunded, |language| match language {
         Language::En => MailText::new(
@@ -58,25 +51,16 @@ pub(super) async fn notify_return(connection: &mut PgConnection, payout: &Payout
             "Pregunta el motivo a tu banco y escríbenos en la app, o agrega otra cuenta. Enviaremos el monto completo.",
         ),
     };
-    notify_owner(
-        connection,
-        payout.carrier_id,
-        NotificationKind::PayoutReturned,
-        |language| match language {
-            Language::En => MailText::new(
-                format!("Your bank returned a payout of {amount}"),
-                format!(
-                    "Your bank sent back {amount} for invoice {invoice_number}. {next_step_en}"
-                ),
-            ),
-            Language::Es => MailText::new(
-                format!("Tu banco devolvió un pago de {amount}"),
-                format!(
-                    "Tu banco devolvió {amount} de la factura {invoice_number}. {next_step_es}"
-                ),
-            ),
-        },
-    )
+    notify_owner(connection, payout.carrier_id, NotificationKind::PayoutReturned, |language| match language {
+        Language::En => MailText::new(
+            format!("Your bank returned a payout of {amount}"),
+            format!("Your bank sent back {amount} for invoice {invoice_number}. {next_step_en}"),
+        ),
+        Language::Es => MailText::new(
+            format!("Tu banco devolvió un pago de {amount}"),
+            format!("Tu banco devolvió {amount} de la factura {invoice_number}. {next_step_es}"),
+        ),
+    })
     .await
 }
 
@@ -87,15 +71,9 @@ pub(super) async fn notify_charge(
 ) -> ApiResult<()> {
     let amount = format_cents(charge.amount_cents);
     let (cause_en, cause_es) = match charge.reason {
-        ChargeReason::ShortPay => (
-            "The broker paid less than the amount of",
-            "El bróker pagó menos del monto de",
-        ),
+        ChargeReason::ShortPay => ("The broker paid less than the amount of", "El bróker pagó menos del monto de"),
         ChargeReason::UnpaidInvoice => ("The broker never paid", "El bróker nunca pagó"),
-        ChargeReason::BouncedPayment => (
-            "The broker's payment bounced for",
-            "Rebotó el pago del bróker por",
-        ),
+        ChargeReason::BouncedPayment => ("The broker's payment bounced for", "Rebotó el pago del bróker por"),
     };
     notify_owner(connection, charge.owner.carrier_id, NotificationKind::Account, |language| match language {
         Language::En => MailText::new(

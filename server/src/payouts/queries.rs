@@ -8,10 +8,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
 
 /// Returns the payouts in the order of `payout_ids`.
-pub(crate) async fn load_payouts(
-    connection: &mut PgConnection,
-    payout_ids: &[Uuid],
-) -> ApiResult<Vec<Payout>> {
+pub(crate) async fn load_payouts(connection: &mut PgConnection, payout_ids: &[Uuid]) -> ApiResult<Vec<Payout>> {
     if payout_ids.is_empty() {
         return Ok(Vec::new());
     }
@@ -70,30 +67,19 @@ pub(crate) async fn load_payouts(
 }
 
 pub async fn get_payout(connection: &mut PgConnection, payout_id: Uuid) -> ApiResult<Payout> {
-    load_payouts(connection, &[payout_id])
-        .await?
-        .pop()
-        .ok_or_else(|| build_not_found_error(payout_id))
+    load_payouts(connection, &[payout_id]).await?.pop().ok_or_else(|| build_not_found_error(payout_id))
 }
 
 pub(super) fn build_not_found_error(payout_id: Uuid) -> ApiError {
-    ApiError::not_found(
-        "payout_not_found",
-        format!("payout {payout_id} does not exist"),
-    )
+    ApiError::not_found("payout_not_found", format!("payout {payout_id} does not exist"))
 }
 
 /// Oldest first.
-pub async fn list_invoice_payouts(
-    connection: &mut PgConnection,
-    invoice_id: Uuid,
-) -> ApiResult<Vec<Payout>> {
-    let payout_ids = sqlx::query_scalar!(
-        "SELECT id FROM payouts WHERE invoice_id = $1 ORDER BY created_at, id",
-        invoice_id
-    )
-    .fetch_all(&mut *connection)
-    .await?;
+pub async fn list_invoice_payouts(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<Vec<Payout>> {
+    let payout_ids =
+        sqlx::query_scalar!("SELECT id FROM payouts WHERE invoice_id = $1 ORDER BY created_at, id", invoice_id)
+            .fetch_all(&mut *connection)
+            .await?;
     load_payouts(connection, &payout_ids).await
 }
 
@@ -103,9 +89,7 @@ pub async fn list_carrier_payouts(
     carrier_id: Uuid,
     page: &PageQuery,
 ) -> ApiResult<Page<Payout>> {
-    let (created_at, id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::MAX, Uuid::max()));
+    let (created_at, id) = page.decode_cursor()?.unwrap_or((Timestamp::MAX, Uuid::max()));
     let payout_ids = sqlx::query_scalar!(
         "SELECT id FROM payouts WHERE carrier_id = $1 AND (created_at, id) < ($2, $3)
          ORDER BY created_at DESC, id DESC LIMIT $4",

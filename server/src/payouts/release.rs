@@ -6,10 +6,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::creation::{NewPayout, insert_payout};
-use super::{
-    ChargeReason, Deductions, NewCharge, PayoutKind, PayoutStatus, calculate_deductions,
-    insert_charge,
-};
+use super::{ChargeReason, Deductions, NewCharge, PayoutKind, PayoutStatus, calculate_deductions, insert_charge};
 use crate::audit::Actor;
 use crate::error::ApiResult;
 use crate::ledger::{self, Account, Entry};
@@ -33,11 +30,7 @@ pub(crate) async fn create_release(
         let payout = NewPayout {
             owner,
             kind: PayoutKind::ReserveRelease,
-            deductions: Deductions {
-                charges_cents: 0,
-                fuel_cents: 0,
-                payout_cents: release_cents,
-            },
+            deductions: Deductions { charges_cents: 0, fuel_cents: 0, payout_cents: release_cents },
             shortfall_cents,
             credited_payment_id: None,
         };
@@ -106,14 +99,7 @@ pub(crate) async fn recall_releases(
         .await?;
     }
 
-    let charge = NewCharge {
-        owner,
-        reason: ChargeReason::BouncedPayment,
-        amount_cents: charged_cents,
-    };
+    let charge = NewCharge { owner, reason: ChargeReason::BouncedPayment, amount_cents: charged_cents };
     insert_charge(connection, now, charge).await?;
-    Ok([
-        Entry::debit(Account::PayoutsPayable, cancelled_cents),
-        Entry::debit(Account::CarrierCharges, charged_cents),
-    ])
+    Ok([Entry::debit(Account::PayoutsPayable, cancelled_cents), Entry::debit(Account::CarrierCharges, charged_cents)])
 }

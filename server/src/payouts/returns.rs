@@ -58,14 +58,7 @@ pub async fn return_payout(
     .ok_or_else(|| ApiError::conflict("payout_not_sent", "only a payout that is in transit or paid can be returned"))?;
 
     if payout.status == PayoutStatus::Paid {
-        post_cash_movement(
-            connection,
-            now,
-            TransactionKind::PayoutReturn,
-            &payout,
-            payout.amount_cents,
-        )
-        .await?;
+        post_cash_movement(connection, now, TransactionKind::PayoutReturn, &payout, payout.amount_cents).await?;
         if payout.kind == PayoutKind::Advance {
             invoices::revert_funding(connection, now, actor, payout.invoice_id).await?;
         }
@@ -74,21 +67,10 @@ pub async fn return_payout(
         bank_accounts::disable_bank_account(connection, now, actor, accounts.returning_id).await?;
     }
     let details = json!({ "amountCents": payout.amount_cents, "returnCode": return_code });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "payout.returned",
-        payout_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, actor, "payout.returned", payout_id, details).await?;
 
     // The carrier has moved to another account since, and staff have verified it.
-    if accounts
-        .verified_id
-        .is_some_and(|account_id| account_id != accounts.returning_id)
-    {
+    if accounts.verified_id.is_some_and(|account_id| account_id != accounts.returning_id) {
         replace_payout(connection, now, actor, payout.carrier_id, payout_id).await?;
     }
     let returned = get_payout(connection, payout_id).await?;
@@ -126,14 +108,10 @@ pub async fn resend_payout(
 ) -> ApiResult<Uuid> {
     let payout = lock_payout(connection, payout_id).await?;
     if !payout.is_awaiting_replacement {
-        return Err(ApiError::conflict(
-            "payout_not_returned",
-            "the payout is not waiting for a replacement",
-        ));
+        return Err(ApiError::conflict("payout_not_returned", "the payout is not waiting for a replacement"));
     }
     check_not_held(&payout)?;
-    let replacement_id =
-        replace_payout(connection, now, actor, payout.carrier_id, payout_id).await?;
+    let replacement_id = replace_payout(connection, now, actor, payout.carrier_id, payout_id).await?;
     publish_payout_change(connection, payout.carrier_id).await?;
     Ok(replacement_id)
 }
@@ -166,14 +144,6 @@ async fn replace_payout(
     .fetch_one(&mut *connection)
     .await?;
     let details = json!({ "replacementId": replacement_id });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "payout.replaced",
-        payout_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, actor, "payout.replaced", payout_id, details).await?;
     Ok(replacement_id)
 }

@@ -13,10 +13,7 @@ use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_payouts)
-        .service(get_open_balances)
-        .service(get_payout_statement);
+    config.service(list_payouts).service(get_open_balances).service(get_payout_statement);
 }
 
 #[derive(Serialize, ToSchema)]
@@ -36,18 +33,13 @@ async fn list_payouts(
     page: web::Query<PageQuery>,
 ) -> ApiResult<web::Json<Page<Payout>>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        list_carrier_payouts(&mut connection, owner.carrier_id, &page).await?,
-    ))
+    Ok(web::Json(list_carrier_payouts(&mut connection, owner.carrier_id, &page).await?))
 }
 
 /// Returns what the next advance can be reduced by: open charges and the fuel balance.
 #[utoipa::path(tag = "payouts", responses((status = 200, body = OpenBalances)))]
 #[get("/payouts/deductions")]
-async fn get_open_balances(
-    state: web::Data<AppState>,
-    owner: Owner,
-) -> ApiResult<web::Json<OpenBalances>> {
+async fn get_open_balances(state: web::Data<AppState>, owner: Owner) -> ApiResult<web::Json<OpenBalances>> {
     let mut connection = state.pool.acquire().await?;
     Ok(web::Json(OpenBalances {
         balances: get_carrier_balances(&mut connection, owner.carrier_id).await?,

@@ -38,10 +38,7 @@ pub struct PayoutTotals {
     pub returned_cents: i64,
 }
 
-pub async fn get_payout_totals(
-    connection: &mut PgConnection,
-    window: AchWindow,
-) -> ApiResult<PayoutTotals> {
+pub async fn get_payout_totals(connection: &mut PgConnection, window: AchWindow) -> ApiResult<PayoutTotals> {
     Ok(sqlx::query_as!(
         PayoutTotals,
         r#"SELECT count(*) FILTER (WHERE state = 'due') AS "due_count!",
@@ -99,13 +96,8 @@ async fn list_pending_payouts(
     Ok(page.build_page(payouts, |payout| (payout.payment_date, payout.id)))
 }
 
-async fn list_returned_payouts(
-    connection: &mut PgConnection,
-    page: &PageQuery,
-) -> ApiResult<Page<Payout>> {
-    let (failed_at, id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::UNIX_EPOCH, Uuid::nil()));
+async fn list_returned_payouts(connection: &mut PgConnection, page: &PageQuery) -> ApiResult<Page<Payout>> {
+    let (failed_at, id) = page.decode_cursor()?.unwrap_or((Timestamp::UNIX_EPOCH, Uuid::nil()));
     let payout_ids = sqlx::query_scalar!(
         "SELECT id FROM payouts WHERE is_awaiting_replacement AND (failed_at, id) > ($1, $2)
          ORDER BY failed_at, id LIMIT $3",
@@ -119,13 +111,8 @@ async fn list_returned_payouts(
     Ok(page.build_page(payouts, |payout| (payout.failed_at, payout.id)))
 }
 
-async fn list_all_payouts(
-    connection: &mut PgConnection,
-    page: &PageQuery,
-) -> ApiResult<Page<Payout>> {
-    let (created_at, id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::MAX, Uuid::max()));
+async fn list_all_payouts(connection: &mut PgConnection, page: &PageQuery) -> ApiResult<Page<Payout>> {
+    let (created_at, id) = page.decode_cursor()?.unwrap_or((Timestamp::MAX, Uuid::max()));
     let payout_ids = sqlx::query_scalar!(
         "SELECT id FROM payouts WHERE (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3",
         created_at.to_sqlx(),

@@ -49,10 +49,7 @@ pub struct PayoutStatement {
     pub lines: Vec<StatementLine>,
 }
 
-pub async fn get_statement(
-    connection: &mut PgConnection,
-    payout: Payout,
-) -> ApiResult<PayoutStatement> {
+pub async fn get_statement(connection: &mut PgConnection, payout: Payout) -> ApiResult<PayoutStatement> {
     let source = sqlx::query!(
         r#"SELECT invoice.load_ref AS "load_ref!", invoice.amount_cents AS "invoice_cents!",
                   invoice.reserve_cents AS "reserve_cents!", invoice.fee_cents AS "fee_cents!",
@@ -71,10 +68,7 @@ pub async fn get_statement(
             build_line(StatementLineKind::ReserveHeld, -source.reserve_cents),
         ],
         PayoutKind::ReserveRelease if payout.is_credit => {
-            vec![build_line(
-                StatementLineKind::Overpayment,
-                payout.amount_cents + payout.charges_cents,
-            )]
+            vec![build_line(StatementLineKind::Overpayment, payout.amount_cents + payout.charges_cents)]
         }
         PayoutKind::ReserveRelease => vec![
             build_line(StatementLineKind::ReserveReleased, source.reserve_cents),
@@ -83,10 +77,7 @@ pub async fn get_statement(
         ],
     };
     lines.extend(list_charge_lines(connection, source.original_payout_id).await?);
-    lines.push(build_line(
-        StatementLineKind::FuelBalance,
-        -payout.fuel_cents,
-    ));
+    lines.push(build_line(StatementLineKind::FuelBalance, -payout.fuel_cents));
     lines.retain(|line| line.amount_cents != 0);
 
     Ok(PayoutStatement {
@@ -99,17 +90,10 @@ pub async fn get_statement(
 }
 
 fn build_line(kind: StatementLineKind, amount_cents: i64) -> StatementLine {
-    StatementLine {
-        kind,
-        amount_cents,
-        charge: None,
-    }
+    StatementLine { kind, amount_cents, charge: None }
 }
 
-async fn list_charge_lines(
-    connection: &mut PgConnection,
-    payout_id: Uuid,
-) -> ApiResult<Vec<StatementLine>> {
+async fn list_charge_lines(connection: &mut PgConnection, payout_id: Uuid) -> ApiResult<Vec<StatementLine>> {
     Ok(sqlx::query!(
         r#"SELECT collection.amount_cents, charge.reason, charge.invoice_id, invoice.number AS "invoice_number!"
            FROM charge_collections collection

@@ -61,8 +61,6 @@ pub async fn get_payout_summary(
         hold_reason: row.hold_reason,
         returned_cents: row.returned_cents,
         returned_payout_id: row.returned_payout_id,
-        last_payout: load_payouts(connection, row.last_payout_id.as_slice())
-            .await?
-            .pop(),
+        last_payout: load_payouts(connection, row.last_payout_id.as_slice()).await?.pop(),
     })
 }

@@ -34,8 +34,7 @@ pub async fn record_transfer(
     method: TransferMethod,
     reference: &str,
 ) -> ApiResult<()> {
-    let reference = parse_bank_reference(reference)
-        .map_err(|code| ApiError::invalid_field("reference", code))?;
+    let reference = parse_bank_reference(reference).map_err(|code| ApiError::invalid_field("reference", code))?;
     let payout = lock_payout(connection, payout_id).await?;
     if payout.status == PayoutStatus::InTransit {
         let message = "the payout is in an ACH file; if it was also sent another way, \
@@ -43,10 +42,7 @@ pub async fn record_transfer(
         return Err(ApiError::conflict("payout_in_ach_file", message));
     }
     if payout.status != PayoutStatus::Pending {
-        return Err(ApiError::conflict(
-            "payout_not_pending",
-            "the payout is no longer pending",
-        ));
+        return Err(ApiError::conflict("payout_not_pending", "the payout is no longer pending"));
     }
     check_not_held(&payout)?;
 
@@ -73,10 +69,8 @@ pub(super) fn check_not_held(payout: &Payout) -> ApiResult<()> {
     match payout.hold_reason {
         None => Ok(()),
         Some(reason) => {
-            let message =
-                "the payout is held until the carrier and its bank account are both verified";
-            Err(ApiError::conflict("payout_held", message)
-                .with_details(json!({ "holdReason": reason })))
+            let message = "the payout is held until the carrier and its bank account are both verified";
+            Err(ApiError::conflict("payout_held", message).with_details(json!({ "holdReason": reason })))
         }
     }
 }
@@ -98,24 +92,14 @@ pub(crate) async fn complete_payout(
     )
     .fetch_one(&mut *connection)
     .await?;
-    post_cash_movement(
-        connection,
-        now,
-        TransactionKind::PayoutTransfer,
-        payout,
-        -payout.amount_cents,
-    )
-    .await?;
+    post_cash_movement(connection, now, TransactionKind::PayoutTransfer, payout, -payout.amount_cents).await?;
 
-    let details = json!({ "amountCents": payout.amount_cents, "method": payout.method, "reference": payout.provider_ref });
+    let details =
+        json!({ "amountCents": payout.amount_cents, "method": payout.method, "reference": payout.provider_ref });
     record_audit(connection, now, actor, "payout.paid", payout.id, details).await?;
     match payout.kind {
-        PayoutKind::Advance => {
-            invoices::mark_funded(connection, now, actor, payout.invoice_id).await?
-        }
-        PayoutKind::ReserveRelease if payout.amount_cents > 0 => {
-            notify_release_paid(connection, payout).await?
-        }
+        PayoutKind::Advance => invoices::mark_funded(connection, now, actor, payout.invoice_id).await?,
+        PayoutKind::ReserveRelease if payout.amount_cents > 0 => notify_release_paid(connection, payout).await?,
         PayoutKind::ReserveRelease => {}
     }
     publish_payout_change(connection, payout.carrier_id).await
@@ -134,22 +118,11 @@ pub(super) async fn post_cash_movement(
         reference_id: payout.id,
         carrier_id: Some(payout.carrier_id),
         invoice_id: Some(payout.invoice_id),
-        entries: &[
-            Entry::debit(Account::Cash, cash_cents),
-            Entry::credit(Account::PayoutsPayable, cash_cents),
-        ],
+        entries: &[Entry::debit(Account::Cash, cash_cents), Entry::credit(Account::PayoutsPayable, cash_cents)],
     };
     ledger::post_transaction(connection, now, posting).await
 }
 
-pub(crate) async fn publish_payout_change(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<()> {
-    publish_event(
-        connection,
-        Audience::CarrierOwner(carrier_id),
-        Topic::Payouts,
-    )
-    .await
+pub(crate) async fn publish_payout_change(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<()> {
+    publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Payouts).await
 }

@@ -3,9 +3,7 @@
 
 use hayro::hayro_interpret::TransformExt;
 use hayro::hayro_interpret::util::RectExt;
-use hayro::hayro_syntax::object::dict::keys::{
-    ANNOTS, AP, CONTENTS, F, N, NAME, PARENT, RECT, SUBTYPE, V,
-};
+use hayro::hayro_syntax::object::dict::keys::{ANNOTS, AP, CONTENTS, F, N, NAME, PARENT, RECT, SUBTYPE, V};
 use hayro::hayro_syntax::object::{Array, Dict, Name, Object, Rect};
 use hayro::hayro_syntax::page::Page;
 use hayro::kurbo::{Affine, Point};
@@ -43,10 +41,7 @@ pub(super) fn build_overlay(page: &Page) -> anyhow::Result<Option<Vec<u8>>> {
 
 fn needs_appearance(annotation: &Dict) -> bool {
     let is_visible = annotation.get::<u32>(F).unwrap_or(0) & INVISIBLE_FLAGS == 0;
-    is_visible
-        && !annotation
-            .get::<Dict>(AP)
-            .is_some_and(|appearance| appearance.contains_key(N))
+    is_visible && !annotation.get::<Dict>(AP).is_some_and(|appearance| appearance.contains_key(N))
 }
 
 fn read_mark(annotation: &Dict, transform: Affine) -> Option<Mark> {
@@ -58,27 +53,19 @@ fn read_mark(annotation: &Dict, transform: Affine) -> Option<Mark> {
         _ => return None,
     };
     let bounds = transform.transform_rect_bbox(annotation.get::<Rect>(RECT)?.to_kurbo());
-    let frame = Frame::new(
-        bounds.x0 as f32,
-        bounds.y0 as f32,
-        bounds.width() as f32,
-        bounds.height() as f32,
-    );
+    let frame = Frame::new(bounds.x0 as f32, bounds.y0 as f32, bounds.width() as f32, bounds.height() as f32);
     (frame.width >= 1.0 && frame.height >= 1.0).then_some(Mark::Text(frame, text))
 }
 
 fn read_ink_strokes(annotation: &Dict, transform: Affine) -> Option<Vec<Vec<(f32, f32)>>> {
-    let strokes = annotation
-        .get::<Array>(b"InkList")?
-        .filter_iter::<Array>()
-        .map(|stroke| {
-            let coordinates: Vec<f64> = stroke.filter_iter::<f64>().collect();
-            coordinates
-                .chunks_exact(2)
-                .map(|pair| transform * Point::new(pair[0], pair[1]))
-                .map(|point| (point.x as f32, point.y as f32))
-                .collect()
-        });
+    let strokes = annotation.get::<Array>(b"InkList")?.filter_iter::<Array>().map(|stroke| {
+        let coordinates: Vec<f64> = stroke.filter_iter::<f64>().collect();
+        coordinates
+            .chunks_exact(2)
+            .map(|pair| transform * Point::new(pair[0], pair[1]))
+            .map(|point| (point.x as f32, point.y as f32))
+            .collect()
+    });
     Some(strokes.collect())
 }
 

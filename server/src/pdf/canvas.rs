@@ -28,12 +28,7 @@ pub struct Frame {
 
 impl Frame {
     pub const fn new(x: f32, y: f32, width: f32, height: f32) -> Self {
-        Self {
-            x,
-            y,
-            width,
-            height,
-        }
+        Self { x, y, width, height }
     }
 
     fn to_path(self) -> Option<Path> {
@@ -55,14 +50,7 @@ impl Canvas<'_> {
         }
         self.set_fill(style.color);
         let start = Point::from_xy(x, y);
-        self.surface.draw_glyphs(
-            start,
-            &shaped.glyphs,
-            shaped.font,
-            &shaped.text,
-            style.size,
-            false,
-        );
+        self.surface.draw_glyphs(start, &shaped.glyphs, shaped.font, &shaped.text, style.size, false);
     }
 
     pub fn draw_right_aligned_text(&mut self, right: f32, y: f32, text: &str, style: TextStyle) {
@@ -70,14 +58,7 @@ impl Canvas<'_> {
     }
 
     /// Wraps `text` at `width`, with its first baseline at `y`. Returns the next free baseline.
-    pub fn draw_paragraph(
-        &mut self,
-        x: f32,
-        y: f32,
-        width: f32,
-        text: &str,
-        style: TextStyle,
-    ) -> f32 {
+    pub fn draw_paragraph(&mut self, x: f32, y: f32, width: f32, text: &str, style: TextStyle) -> f32 {
         let mut baseline = y;
         for line in style.wrap_text(text, width) {
             self.draw_text(x, baseline, &line, style);
@@ -118,10 +99,7 @@ impl Canvas<'_> {
 
     fn set_fill(&mut self, color: Color) {
         self.surface.set_stroke(None);
-        self.surface.set_fill(Some(Fill {
-            paint: color.to_paint(),
-            ..Fill::default()
-        }));
+        self.surface.set_fill(Some(Fill { paint: color.to_paint(), ..Fill::default() }));
     }
 
     fn set_stroke(&mut self, width: f32, color: Color) {

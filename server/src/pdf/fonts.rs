@@ -57,19 +57,11 @@ pub struct TextStyle {
 
 impl TextStyle {
     pub const fn regular(size: f32) -> Self {
-        Self {
-            size,
-            is_bold: false,
-            color: Color::INK,
-        }
+        Self { size, is_bold: false, color: Color::INK }
     }
 
     pub const fn bold(size: f32) -> Self {
-        Self {
-            size,
-            is_bold: true,
-            color: Color::INK,
-        }
+        Self { size, is_bold: true, color: Color::INK }
     }
 
     pub const fn with_color(self, color: Color) -> Self {
@@ -110,23 +102,10 @@ impl TextStyle {
                 let advance = typeface.face.glyph_hor_advance(glyph).unwrap_or_default();
                 let text_range = index..index + character.len_utf8();
                 let x_advance = f32::from(advance) / units_per_em;
-                KrillaGlyph::new(
-                    GlyphId::new(glyph.0.into()),
-                    x_advance,
-                    0.0,
-                    0.0,
-                    0.0,
-                    text_range,
-                    None,
-                )
+                KrillaGlyph::new(GlyphId::new(glyph.0.into()), x_advance, 0.0, 0.0, 0.0, text_range, None)
             })
             .collect();
         let width = glyphs.iter().map(|glyph| glyph.x_advance).sum::<f32>() * self.size;
-        ShapedText {
-            font: typeface.font.clone(),
-            text,
-            glyphs,
-            width,
-        }
+        ShapedText { font: typeface.font.clone(), text, glyphs, width }
     }
 }

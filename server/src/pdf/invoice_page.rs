@@ -69,22 +69,12 @@ type StyledLine = (String, TextStyle);
 
 /// Appends the invoice to `writer`: one page, or more when its lines overflow.
 pub fn write_invoice_pages(writer: &mut PdfWriter, invoice: &InvoicePage) -> anyhow::Result<()> {
-    let mut blocks = vec![
-        build_header(invoice),
-        build_addressing(invoice),
-        build_table_header(),
-    ];
+    let mut blocks = vec![build_header(invoice), build_addressing(invoice), build_table_header()];
     blocks.extend(invoice.lines.iter().map(build_table_row));
     blocks.push(build_total(invoice.total_cents));
-    blocks.push(build_panel(
-        "REMIT PAYMENT TO",
-        wrap_party(&invoice.remit_to, WIDTH - 2.0 * PADDING),
-    ));
+    blocks.push(build_panel("REMIT PAYMENT TO", wrap_party(&invoice.remit_to, WIDTH - 2.0 * PADDING)));
     if let Some(notice) = &invoice.notice_of_assignment {
-        blocks.push(build_panel(
-            "NOTICE OF ASSIGNMENT",
-            wrap_styled(notice, BODY, WIDTH - 2.0 * PADDING),
-        ));
+        blocks.push(build_panel("NOTICE OF ASSIGNMENT", wrap_styled(notice, BODY, WIDTH - 2.0 * PADDING)));
     }
 
     let mut blocks = blocks.into_iter().peekable();
@@ -92,9 +82,7 @@ pub fn write_invoice_pages(writer: &mut PdfWriter, invoice: &InvoicePage) -> any
         writer.add_page(LETTER_SIZE, |canvas| {
             canvas.fill_frame(Frame::new(0.0, 0.0, LETTER_SIZE.0, 8.0), PRIMARY);
             let mut top = TOP;
-            while let Some(block) =
-                blocks.next_if(|block| top == TOP || top + block.height <= BOTTOM)
-            {
+            while let Some(block) = blocks.next_if(|block| top == TOP || top + block.height <= BOTTOM) {
                 (block.draw)(canvas, top);
                 top += block.height;
             }
@@ -125,23 +113,15 @@ fn build_addressing(invoice: &InvoicePage) -> Block<'_> {
     let debtor = wrap_party(&invoice.debtor, COLUMN_WIDTH);
     let fields = [
         ("INVOICE #", Some(invoice.number.clone())),
-        (
-            "DATE",
-            Some(invoice.invoice_date.strftime("%b %-d, %Y").to_string()),
-        ),
+        ("DATE", Some(invoice.invoice_date.strftime("%b %-d, %Y").to_string())),
         ("LOAD #", invoice.load_ref.clone()),
         ("LANE", invoice.lane.clone()),
     ];
     let fields: Vec<_> = fields
         .into_iter()
-        .filter_map(|(label, value)| {
-            Some((label, wrap_styled(&value?, BODY_BOLD, RIGHT - VALUE_X)))
-        })
+        .filter_map(|(label, value)| Some((label, wrap_styled(&value?, BODY_BOLD, RIGHT - VALUE_X))))
         .collect();
-    let fields_height: f32 = fields
-        .iter()
-        .map(|(_, lines)| measure_lines(lines) + 3.0)
-        .sum();
+    let fields_height: f32 = fields.iter().map(|(_, lines)| measure_lines(lines) + 3.0).sum();
     Block {
         height: fields_height.max(BODY_LINE_HEIGHT + measure_lines(&debtor)) + 26.0,
         draw: Box::new(move |canvas, top| {
@@ -175,12 +155,7 @@ fn build_table_row(line: &InvoiceLine) -> Block<'_> {
         height,
         draw: Box::new(move |canvas, top| {
             draw_lines(canvas, LEFT + PADDING, top + 8.0, &description);
-            canvas.draw_right_aligned_text(
-                RIGHT - PADDING,
-                top + 18.0,
-                &format_cents(line.amount_cents),
-                BODY,
-            );
+            canvas.draw_right_aligned_text(RIGHT - PADDING, top + 18.0, &format_cents(line.amount_cents), BODY);
             canvas.draw_polyline(&[(LEFT, top + height), (RIGHT, top + height)], 0.5, DIVIDER);
         }),
     }
@@ -192,19 +167,9 @@ fn build_total(total_cents: i64) -> Block<'static> {
         draw: Box::new(move |canvas, top| {
             let frame = Frame::new(RIGHT - 240.0, top + 12.0, 240.0, 38.0);
             canvas.fill_frame(frame, PRIMARY_CONTAINER);
-            canvas.draw_text(
-                frame.x + PADDING,
-                frame.y + 23.0,
-                "Total due (USD)",
-                BODY_BOLD.with_color(PRIMARY),
-            );
+            canvas.draw_text(frame.x + PADDING, frame.y + 23.0, "Total due (USD)", BODY_BOLD.with_color(PRIMARY));
             let total = format_cents(total_cents);
-            canvas.draw_right_aligned_text(
-                RIGHT - PADDING,
-                frame.y + 24.5,
-                &total,
-                HEADING.with_color(PRIMARY),
-            );
+            canvas.draw_right_aligned_text(RIGHT - PADDING, frame.y + 24.5, &total, HEADING.with_color(PRIMARY));
         }),
     }
 }
@@ -222,27 +187,15 @@ fn build_panel(label: &'static str, lines: Vec<StyledLine>) -> Block<'static> {
 }
 
 fn wrap_styled(text: &str, style: TextStyle, width: f32) -> Vec<StyledLine> {
-    style
-        .wrap_text(text, width)
-        .into_iter()
-        .map(|line| (line, style))
-        .collect()
+    style.wrap_text(text, width).into_iter().map(|line| (line, style)).collect()
 }
 
 fn wrap_details(party: &Party, width: f32) -> Vec<StyledLine> {
-    party
-        .details
-        .iter()
-        .flat_map(|detail| wrap_styled(detail, BODY, width))
-        .collect()
+    party.details.iter().flat_map(|detail| wrap_styled(detail, BODY, width)).collect()
 }
 
 fn wrap_party(party: &Party, width: f32) -> Vec<StyledLine> {
-    [
-        wrap_styled(&party.name, BODY_BOLD, width),
-        wrap_details(party, width),
-    ]
-    .concat()
+    [wrap_styled(&party.name, BODY_BOLD, width), wrap_details(party, width)].concat()
 }
 
 fn measure_lines(lines: &[StyledLine]) -> f32 {
@@ -251,11 +204,6 @@ fn measure_lines(lines: &[StyledLine]) -> f32 {
 
 fn draw_lines(canvas: &mut Canvas, x: f32, top: f32, lines: &[StyledLine]) {
     for (index, (text, style)) in lines.iter().enumerate() {
-        canvas.draw_text(
-            x,
-            top + 10.0 + index as f32 * BODY_LINE_HEIGHT,
-            text,
-            *style,
-        );
+        canvas.draw_text(x, top + 10.0 + index as f32 * BODY_LINE_HEIGHT, text, *style);
     }
 }

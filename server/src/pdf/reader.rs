@@ -76,18 +76,11 @@ impl PdfReader {
         context.flush();
 
         let mut pixmap = Pixmap::new(width, height);
-        let settings = RasterizerSettings {
-            target_init: TargetInit::Clear(WHITE),
-            ..Default::default()
-        };
+        let settings = RasterizerSettings { target_init: TargetInit::Clear(WHITE), ..Default::default() };
         context.render_with(&mut pixmap, &mut Resources::default(), settings);
-        RgbaImage::from_raw(
-            width.into(),
-            height.into(),
-            pixmap.data_as_u8_slice().to_vec(),
-        )
-        .map(DynamicImage::ImageRgba8)
-        .context("the pixmap does not match its dimensions")
+        RgbaImage::from_raw(width.into(), height.into(), pixmap.data_as_u8_slice().to_vec())
+            .map(DynamicImage::ImageRgba8)
+            .context("the pixmap does not match its dimensions")
     }
 
     /// Returns the visible horizontal text of a page, form values included, from top to bottom.
@@ -102,10 +95,7 @@ impl PdfReader {
     }
 
     fn get_page(&self, page_index: usize) -> anyhow::Result<&Page<'_>> {
-        self.pdf
-            .pages()
-            .get(page_index)
-            .ok_or_else(|| anyhow!("page_index {page_index} is out of range"))
+        self.pdf.pages().get(page_index).ok_or_else(|| anyhow!("page_index {page_index} is out of range"))
     }
 }
 
@@ -125,13 +115,8 @@ fn draw_page<'a>(page: &'a Page<'a>, scale: f32, context: &mut RenderContext) {
 }
 
 fn has_end_marker(bytes: &[u8]) -> bool {
-    let end = bytes
-        .iter()
-        .rposition(u8::is_ascii_graphic)
-        .map_or(0, |index| index + 1);
-    bytes[end.saturating_sub(TRAILER_SEARCH_BYTES)..end]
-        .windows(5)
-        .any(|window| window == b"%%EOF")
+    let end = bytes.iter().rposition(u8::is_ascii_graphic).map_or(0, |index| index + 1);
+    bytes[end.saturating_sub(TRAILER_SEARCH_BYTES)..end].windows(5).any(|window| window == b"%%EOF")
 }
 
 fn is_oversized(stream: &Stream, max_pixel_count: u64) -> bool {
@@ -143,11 +128,7 @@ fn is_oversized(stream: &Stream, max_pixel_count: u64) -> bool {
     if !matches!(stream.filters().first(), Some(Filter::FlateDecode)) {
         return false;
     }
-    let max_bytes = if pixel_count > 0 {
-        MAX_INFLATED_IMAGE_BYTES
-    } else {
-        MAX_INFLATED_CONTENT_BYTES
-    };
+    let max_bytes = if pixel_count > 0 { MAX_INFLATED_IMAGE_BYTES } else { MAX_INFLATED_CONTENT_BYTES };
     let deflated = stream.raw_data();
     let mut inflated = ZlibDecoder::new(deflated.as_ref()).take(max_bytes + 1);
     io::copy(&mut inflated, &mut io::sink()).is_ok_and(|byte_count| byte_count > max_bytes)

@@ -3,8 +3,8 @@
 use hayro::hayro_interpret::font::{Glyph, GlyphRun, PositionedGlyph};
 use hayro::hayro_interpret::hayro_cmap::BfString;
 use hayro::hayro_interpret::{
-    BlendMode, ClipPath, Context, Device, DrawMode, DrawProps, Image, ImageDrawProps,
-    InterpreterCache, InterpreterSettings, SoftMask, TransformExt, interpret_page,
+    BlendMode, ClipPath, Context, Device, DrawMode, DrawProps, Image, ImageDrawProps, InterpreterCache,
+    InterpreterSettings, SoftMask, TransformExt, interpret_page,
 };
 use hayro::hayro_syntax::page::Page;
 use hayro::kurbo::{Affine, BezPath, Rect};
@@ -61,8 +61,7 @@ impl TextCollector {
     }
 
     pub fn into_lines(mut self) -> Vec<TextLine> {
-        self.glyphs
-            .sort_by(|first, second| first.baseline.total_cmp(&second.baseline));
+        self.glyphs.sort_by(|first, second| first.baseline.total_cmp(&second.baseline));
         let draws_spaces = self.glyphs.iter().any(|glyph| glyph.follows_space);
         let mut rows: Vec<Vec<PlacedGlyph>> = Vec::new();
         for glyph in self.glyphs {
@@ -71,9 +70,7 @@ impl TextCollector {
                 _ => rows.push(vec![glyph]),
             }
         }
-        rows.into_iter()
-            .map(|row| build_line(row, draws_spaces))
-            .collect()
+        rows.into_iter().map(|row| build_line(row, draws_spaces)).collect()
     }
 }
 
@@ -85,25 +82,13 @@ fn shares_baseline(first: &PlacedGlyph, second: &PlacedGlyph) -> bool {
 fn build_line(mut row: Vec<PlacedGlyph>, draws_spaces: bool) -> TextLine {
     row.sort_by(|first, second| first.cell.left.total_cmp(&second.cell.left));
     // Some producers simulate bold by drawing each glyph twice.
-    row.dedup_by(
-        |PlacedGlyph { cell, .. }, PlacedGlyph { cell: previous, .. }| {
-            cell.text == previous.text
-                && cell.left - previous.left < OVERPRINT_TOLERANCE * cell.font_size
-        },
-    );
+    row.dedup_by(|PlacedGlyph { cell, .. }, PlacedGlyph { cell: previous, .. }| {
+        cell.text == previous.text && cell.left - previous.left < OVERPRINT_TOLERANCE * cell.font_size
+    });
 
     let mut cells: Vec<TextCell> = Vec::new();
-    for PlacedGlyph {
-        cell: glyph,
-        follows_space,
-        ..
-    } in row
-    {
-        let min_cell_gap = if draws_spaces && !follows_space {
-            MIN_UNSPACED_CELL_GAP
-        } else {
-            MIN_CELL_GAP
-        };
+    for PlacedGlyph { cell: glyph, follows_space, .. } in row {
+        let min_cell_gap = if draws_spaces && !follows_space { MIN_UNSPACED_CELL_GAP } else { MIN_CELL_GAP };
         match cells.last_mut() {
             Some(cell) if glyph.left - cell.right < min_cell_gap * glyph.font_size => {
                 if glyph.left - cell.right >= MIN_WORD_GAP * glyph.font_size {
@@ -134,8 +119,7 @@ fn place_glyph(
     page_transform: Affine,
     follows_space: bool,
 ) -> Option<PlacedGlyph> {
-    let [x_scale, y_shear, _, y_scale, left, baseline] =
-        (page_transform * glyph.transform()).as_coeffs();
+    let [x_scale, y_shear, _, y_scale, left, baseline] = (page_transform * glyph.transform()).as_coeffs();
     let is_upright = x_scale > 0.0 && y_shear.abs() < 0.05 * x_scale;
     let advance = match &**glyph {
         Glyph::Outline(outline) => outline.advance_width(),
@@ -147,11 +131,7 @@ fn place_glyph(
         right: left + x_scale * advance.map_or(GLYPH_UNITS_PER_EM / 2.0, f64::from),
         font_size: y_scale.abs() * GLYPH_UNITS_PER_EM,
     };
-    is_upright.then_some(PlacedGlyph {
-        cell,
-        baseline,
-        follows_space,
-    })
+    is_upright.then_some(PlacedGlyph { cell, baseline, follows_space })
 }
 
 impl<'a> Device<'a> for TextCollector {
@@ -163,16 +143,9 @@ impl<'a> Device<'a> for TextCollector {
         for glyph in run.glyphs() {
             let text = read_glyph_text(glyph);
             // Underscores are the rule of a fill-in field.
-            let is_space = text
-                .chars()
-                .all(|character| character.is_whitespace() || character == '_');
+            let is_space = text.chars().all(|character| character.is_whitespace() || character == '_');
             if !is_space {
-                self.glyphs.extend(place_glyph(
-                    glyph,
-                    &text,
-                    props.transform,
-                    self.is_after_space,
-                ));
+                self.glyphs.extend(place_glyph(glyph, &text, props.transform, self.is_after_space));
             }
             self.is_after_space = is_space;
         }
@@ -182,14 +155,6 @@ impl<'a> Device<'a> for TextCollector {
     fn draw_image(&mut self, _: Image<'a, '_>, _: ImageDrawProps<'a>) {}
     fn push_clip_path(&mut self, _: &ClipPath) {}
     fn pop_clip(&mut self) {}
-    fn push_transparency_group(
-        &mut self,
-        _: f32,
-        _: Option<SoftMask<'a>>,
-        _: BlendMode,
-        _: bool,
-        _: bool,
-    ) {
-    }
+    fn push_transparency_group(&mut self, _: f32, _: Option<SoftMask<'a>>, _: BlendMode, _: bool, _: bool) {}
     fn pop_transparency_group(&mut self) {}
 }

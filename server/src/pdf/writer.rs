@@ -26,12 +26,10 @@ impl PdfWriter {
         (width, height): (f32, f32),
         draw: impl FnOnce(&mut Canvas) -> T,
     ) -> anyhow::Result<T> {
-        let settings = PageSettings::from_wh(width, height)
-            .with_context(|| format!("page size {width} x {height} is invalid"))?;
+        let settings =
+            PageSettings::from_wh(width, height).with_context(|| format!("page size {width} x {height} is invalid"))?;
         let mut page = self.document.start_page_with(settings);
-        Ok(draw(&mut Canvas {
-            surface: page.surface(),
-        }))
+        Ok(draw(&mut Canvas { surface: page.surface() }))
     }
 
     /// Adds a Letter page, in the orientation of `jpeg`, with the image fitted and centered.
@@ -39,18 +37,11 @@ impl PdfWriter {
         let image = Image::from_jpeg(jpeg.into(), true)
             .map_err(|cause| anyhow!("the page image is not a valid JPEG: {cause}"))?;
         let (image_width, image_height) = (image.size().0 as f32, image.size().1 as f32);
-        let (page_width, page_height) = if image_width > image_height {
-            (LETTER_SIZE.1, LETTER_SIZE.0)
-        } else {
-            LETTER_SIZE
-        };
+        let (page_width, page_height) =
+            if image_width > image_height { (LETTER_SIZE.1, LETTER_SIZE.0) } else { LETTER_SIZE };
         let scale = (page_width / image_width).min(page_height / image_height);
-        let size = Size::from_wh(image_width * scale, image_height * scale)
-            .context("the page image is empty")?;
-        let offset = Transform::from_translate(
-            (page_width - size.width()) / 2.0,
-            (page_height - size.height()) / 2.0,
-        );
+        let size = Size::from_wh(image_width * scale, image_height * scale).context("the page image is empty")?;
+        let offset = Transform::from_translate((page_width - size.width()) / 2.0, (page_height - size.height()) / 2.0);
         self.add_page((page_width, page_height), |canvas| {
             canvas.surface.push_transform(&offset);
             canvas.surface.draw_image(image, size);
@@ -59,8 +50,6 @@ impl PdfWriter {
     }
 
     pub fn finish(self) -> anyhow::Result<Vec<u8>> {
-        self.document
-            .finish()
-            .map_err(|cause| anyhow!("failed to serialize the PDF: {cause:?}"))
+        self.document.finish().map_err(|cause| anyhow!("failed to serialize the PDF: {cause:?}"))
     }
 }

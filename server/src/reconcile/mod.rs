@@ -28,21 +28,11 @@ pub struct Discrepancy {
 /// exhaust memory. Call it in a repeatable-read transaction if writers can be active.
 pub async fn find_discrepancies(connection: &mut PgConnection) -> ApiResult<Vec<Discrepancy>> {
     let groups = [
-        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/ledger.sql")
-            .fetch_all(&mut *connection)
-            .await?,
-        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/invoices.sql")
-            .fetch_all(&mut *connection)
-            .await?,
-        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/carriers.sql")
-            .fetch_all(&mut *connection)
-            .await?,
-        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/payments.sql")
-            .fetch_all(&mut *connection)
-            .await?,
-        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/ach.sql")
-            .fetch_all(&mut *connection)
-            .await?,
+        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/ledger.sql").fetch_all(&mut *connection).await?,
+        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/invoices.sql").fetch_all(&mut *connection).await?,
+        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/carriers.sql").fetch_all(&mut *connection).await?,
+        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/payments.sql").fetch_all(&mut *connection).await?,
+        sqlx::query_file_as!(Discrepancy, "src/reconcile/checks/ach.sql").fetch_all(&mut *connection).await?,
         crate::fuel_cards::find_discrepancies(connection).await?,
     ];
     Ok(groups.into_iter().flatten().collect())

@@ -21,9 +21,7 @@ pub struct Run {
 
 /// Checks one snapshot of the database, stores the result and returns the discrepancies.
 pub async fn run_reconciliation(pool: &PgPool, now: Timestamp) -> ApiResult<Vec<Discrepancy>> {
-    let mut transaction = pool
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ")
-        .await?;
+    let mut transaction = pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ").await?;
     let discrepancies = find_discrepancies(&mut transaction).await?;
     let account_balances = list_account_balances(&mut transaction).await?;
     sqlx::query!(
@@ -39,10 +37,7 @@ pub async fn run_reconciliation(pool: &PgPool, now: Timestamp) -> ApiResult<Vec<
     .await?;
     transaction.commit().await?;
     if !discrepancies.is_empty() {
-        tracing::error!(
-            discrepancy_count = discrepancies.len(),
-            "reconciliation failed"
-        );
+        tracing::error!(discrepancy_count = discrepancies.len(), "reconciliation failed");
     }
     Ok(discrepancies)
 }

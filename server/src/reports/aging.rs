@@ -36,11 +36,7 @@ pub struct OwedReport {
     pub debtors: Vec<DebtorOwed>,
 }
 
-pub async fn get_owed(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-    today: Date,
-) -> ApiResult<OwedReport> {
+pub async fn get_owed(connection: &mut PgConnection, carrier_id: Uuid, today: Date) -> ApiResult<OwedReport> {
     let debtors = sqlx::query_as!(
         DebtorOwed,
         r#"SELECT debtors.id AS "debtor_id?", debtors.name AS "debtor_name?", sum(cents)::bigint AS "total_cents!",
@@ -68,12 +64,7 @@ pub async fn get_owed(
         as_of: today,
         total_cents: debtors.iter().map(|debtor| debtor.total_cents).sum(),
         not_factored_cents: debtors.iter().map(|debtor| debtor.not_factored_cents).sum(),
-        cents_by_age: std::array::from_fn(|index| {
-            debtors
-                .iter()
-                .map(|debtor| debtor.cents_by_age[index])
-                .sum()
-        }),
+        cents_by_age: std::array::from_fn(|index| debtors.iter().map(|debtor| debtor.cents_by_age[index]).sum()),
         debtors,
     })
 }

@@ -39,20 +39,9 @@ pub fn write_year_statement_csv(statement: &YearStatement) -> Vec<u8> {
 fn write_periods(periods: &[PeriodTotals], totals: &PeriodTotals) -> CsvWriter {
     let mut writer = CsvWriter::new(&PERIOD_HEADERS);
     for period in periods {
-        write_period(
-            &mut writer,
-            [
-                CsvCell::text(period.range.from),
-                CsvCell::text(period.range.to),
-            ],
-            period,
-        );
+        write_period(&mut writer, [CsvCell::text(period.range.from), CsvCell::text(period.range.to)], period);
     }
-    write_period(
-        &mut writer,
-        [CsvCell::text("Total"), CsvCell::text("")],
-        totals,
-    );
+    write_period(&mut writer, [CsvCell::text("Total"), CsvCell::text("")], totals);
     writer
 }
 
@@ -94,17 +83,7 @@ fn write_days_to_pay(writer: &mut CsvWriter, report: &DaysToPayReport) {
 
 fn write_owed(writer: &mut CsvWriter, report: &OwedReport) {
     let total_header = format!("Owed on {}", report.as_of);
-    start_table(
-        writer,
-        &[
-            "Broker",
-            &total_header,
-            "0 to 30 days",
-            "31 to 60 days",
-            "61 to 90 days",
-            "Over 90 days",
-        ],
-    );
+    start_table(writer, &["Broker", &total_header, "0 to 30 days", "31 to 60 days", "61 to 90 days", "Over 90 days"]);
     for debtor in &report.debtors {
         let mut cells = vec![
             CsvCell::text(debtor.debtor_name.as_deref().unwrap_or("No broker")),

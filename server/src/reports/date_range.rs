@@ -53,13 +53,8 @@ pub struct DateRange {
 
 impl DateRange {
     pub fn new(from: Date, to: Date) -> ApiResult<Self> {
-        if from > to
-            || !SUPPORTED_YEARS.contains(&from.year())
-            || !SUPPORTED_YEARS.contains(&to.year())
-        {
-            let message = format!(
-                "from ({from}) must not be after to ({to}), and both must be in {SUPPORTED_YEARS:?}"
-            );
+        if from > to || !SUPPORTED_YEARS.contains(&from.year()) || !SUPPORTED_YEARS.contains(&to.year()) {
+            let message = format!("from ({from}) must not be after to ({to}), and both must be in {SUPPORTED_YEARS:?}");
             return Err(ApiError::unprocessable("report_range_invalid", message));
         }
         Ok(Self { from, to })
@@ -71,9 +66,8 @@ impl DateRange {
         let mut from = self.from;
         while from <= self.to {
             if parts.len() == MAX_INTERVAL_COUNT {
-                let message = format!(
-                    "a report is limited to {MAX_INTERVAL_COUNT} intervals; choose a longer interval"
-                );
+                let message =
+                    format!("a report is limited to {MAX_INTERVAL_COUNT} intervals; choose a longer interval");
                 return Err(ApiError::unprocessable("report_range_too_long", message));
             }
             let to = interval.get_last_date(from).min(self.to);
@@ -88,20 +82,10 @@ impl DateRange {
     pub fn get_previous(self, offset: Option<Interval>) -> Self {
         let Some(offset) = offset else {
             let to = self.from - 1.day();
-            return Self {
-                from: to - (self.to - self.from),
-                to,
-            };
+            return Self { from: to - (self.to - self.from), to };
         };
         let to = self.to - offset.to_span();
         let is_whole = offset.get_last_date(self.to) == self.to;
-        Self {
-            from: self.from - offset.to_span(),
-            to: if is_whole {
-                offset.get_last_date(to)
-            } else {
-                to
-            },
-        }
+        Self { from: self.from - offset.to_span(), to: if is_whole { offset.get_last_date(to) } else { to } }
     }
 }

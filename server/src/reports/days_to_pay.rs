@@ -54,9 +54,7 @@ pub async fn get_days_to_pay(
         invoice_count: payments.invoice_count,
         average_days: multiply_and_round(payments.total_days, 1, payments.invoice_count),
         previous_average_days: calculate_average_days(
-            previous
-                .iter()
-                .filter(|other| other.debtor_id == payments.debtor_id),
+            previous.iter().filter(|other| other.debtor_id == payments.debtor_id),
         ),
     });
     Ok(DaysToPayReport {
@@ -66,9 +64,7 @@ pub async fn get_days_to_pay(
     })
 }
 
-fn calculate_average_days<'a>(
-    payments: impl Iterator<Item = &'a DebtorPayments> + Clone,
-) -> Option<i64> {
+fn calculate_average_days<'a>(payments: impl Iterator<Item = &'a DebtorPayments> + Clone) -> Option<i64> {
     let invoice_count: i64 = payments.clone().map(|debtor| debtor.invoice_count).sum();
     let total_days = payments.map(|debtor| debtor.total_days).sum();
     (invoice_count > 0).then(|| multiply_and_round(total_days, 1, invoice_count))

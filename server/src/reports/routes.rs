@@ -10,11 +10,7 @@ use crate::error::ApiResult;
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(get_report)
-        .service(download_report)
-        .service(get_year_statement)
-        .service(download_year_statement);
+    config.service(get_report).service(download_report).service(get_year_statement).service(download_year_statement);
 }
 
 /// Revenue, fees, fuel and days to pay over a date range, and what debtors still owe.
@@ -26,9 +22,7 @@ async fn get_report(
     query: web::Query<ReportQuery>,
 ) -> ApiResult<web::Json<BusinessReport>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        build_report(&mut connection, state.clock.now(), owner.carrier_id, &query).await?,
-    ))
+    Ok(web::Json(build_report(&mut connection, state.clock.now(), owner.carrier_id, &query).await?))
 }
 
 /// The report for a date range, as CSV.
@@ -42,10 +36,7 @@ async fn download_report(
     let mut connection = state.pool.acquire().await?;
     let report = build_report(&mut connection, state.clock.now(), owner.carrier_id, &query).await?;
     let range = report.totals.range;
-    Ok(create_csv_response(
-        &format!("report-{}-to-{}.csv", range.from, range.to),
-        write_report_csv(&report),
-    ))
+    Ok(create_csv_response(&format!("report-{}-to-{}.csv", range.from, range.to), write_report_csv(&report)))
 }
 
 /// Gross, fees and deposits of a calendar year, by month.
@@ -57,9 +48,7 @@ async fn get_year_statement(
     year: web::Path<i16>,
 ) -> ApiResult<web::Json<YearStatement>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        build_year_statement(&mut connection, owner.carrier_id, *year).await?,
-    ))
+    Ok(web::Json(build_year_statement(&mut connection, owner.carrier_id, *year).await?))
 }
 
 /// The year statement as CSV.
@@ -72,8 +61,5 @@ async fn download_year_statement(
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     let statement = build_year_statement(&mut connection, owner.carrier_id, *year).await?;
-    Ok(create_csv_response(
-        &format!("statement-{year}.csv"),
-        write_year_statement_csv(&statement),
-    ))
+    Ok(create_csv_response(&format!("statement-{year}.csv"), write_year_statement_csv(&statement)))
 }

@@ -75,11 +75,7 @@ pub async fn build_report(
     })
 }
 
-async fn sum_in_review_cents(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-    range: DateRange,
-) -> ApiResult<i64> {
+async fn sum_in_review_cents(connection: &mut PgConnection, carrier_id: Uuid, range: DateRange) -> ApiResult<i64> {
     Ok(sqlx::query_scalar!(
         r#"SELECT coalesce(sum(amount_cents), 0)::bigint AS "cents!" FROM invoices
            WHERE carrier_id = $1 AND status IN ('submitted', 'in_review') AND invoice_date BETWEEN $2 AND $3"#,

@@ -30,10 +30,7 @@ pub async fn build_year_statement(
     year: i16,
 ) -> ApiResult<YearStatement> {
     if !SUPPORTED_YEARS.contains(&year) {
-        return Err(ApiError::unprocessable(
-            "report_range_invalid",
-            format!("year must be in {SUPPORTED_YEARS:?}"),
-        ));
+        return Err(ApiError::unprocessable("report_range_invalid", format!("year must be in {SUPPORTED_YEARS:?}")));
     }
     let carrier = get_carrier(connection, carrier_id).await?;
     let range = DateRange::new(date(year, 1, 1), date(year, 12, 31))?;

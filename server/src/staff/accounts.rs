@@ -37,8 +37,7 @@ pub async fn create_staff_user(
     name: &str,
 ) -> ApiResult<NewStaffUser> {
     let email = parse_email(email).map_err(|code| ApiError::invalid_field("email", code))?;
-    let name =
-        parse_line(name, MAX_NAME_LENGTH).map_err(|code| ApiError::invalid_field("name", code))?;
+    let name = parse_line(name, MAX_NAME_LENGTH).map_err(|code| ApiError::invalid_field("name", code))?;
     let id = Uuid::now_v7();
     let setup_key = Secret::generate().to_base32();
     sqlx::query!(
@@ -54,20 +53,8 @@ pub async fn create_staff_user(
     .map_constraint("staff_users_active_email", || {
         ApiError::conflict("staff_email_taken", format!("an active staff user already has the address {email}"))
     })?;
-    record_audit(
-        connection,
-        now,
-        Actor::System,
-        "staff_user.created",
-        id,
-        json!({ "email": email }),
-    )
-    .await?;
-    Ok(NewStaffUser {
-        id,
-        email,
-        setup_key: setup_key.into(),
-    })
+    record_audit(connection, now, Actor::System, "staff_user.created", id, json!({ "email": email })).await?;
+    Ok(NewStaffUser { id, email, setup_key: setup_key.into() })
 }
 
 /// Ends the user's sessions at once.
@@ -78,10 +65,7 @@ pub async fn deactivate_staff_user(
     staff_user_id: Uuid,
 ) -> ApiResult<()> {
     if actor == Actor::Staff(staff_user_id) {
-        return Err(ApiError::conflict(
-            "staff_is_self",
-            "You cannot deactivate your own account. Ask a colleague.",
-        ));
+        return Err(ApiError::conflict("staff_is_self", "You cannot deactivate your own account. Ask a colleague."));
     }
     let email = sqlx::query_scalar!(
         "UPDATE staff_users SET deactivated_at = $2 WHERE id = $1 AND deactivated_at IS NULL RETURNING email",
@@ -91,15 +75,7 @@ pub async fn deactivate_staff_user(
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| ApiError::conflict("staff_not_active", "This account is not active."))?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "staff_user.deactivated",
-        staff_user_id,
-        json!({ "email": email }),
-    )
-    .await
+    record_audit(connection, now, actor, "staff_user.deactivated", staff_user_id, json!({ "email": email })).await
 }
 
 pub async fn list_staff_users(connection: &mut PgConnection) -> ApiResult<Vec<StaffUser>> {

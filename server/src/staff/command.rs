@@ -22,29 +22,18 @@ pub struct CreateStaffUserArguments {
     database: DatabaseConfig,
 }
 
-pub async fn run_create_staff_user_command(
-    arguments: CreateStaffUserArguments,
-) -> anyhow::Result<()> {
+pub async fn run_create_staff_user_command(arguments: CreateStaffUserArguments) -> anyhow::Result<()> {
     let cipher = Cipher::new(&arguments.encryption_key)?;
     let pool = database::connect_pool(&arguments.database).await?;
     database::check_migrations(&pool).await?;
 
     let mut transaction = pool.begin().await?;
-    let user = create_staff_user(
-        &mut transaction,
-        SystemClock.now(),
-        &cipher,
-        &arguments.email,
-        &arguments.name,
-    )
-    .await?;
+    let user =
+        create_staff_user(&mut transaction, SystemClock.now(), &cipher, &arguments.email, &arguments.name).await?;
     let setup_url = build_totp(&user.setup_key, &user.email)?.to_url()?;
     transaction.commit().await?;
 
-    println!(
-        "Created {}. Add this time-based key to an authenticator app; it is shown only once.",
-        user.email
-    );
+    println!("Created {}. Add this time-based key to an authenticator app; it is shown only once.", user.email);
     println!("Setup key: {}", user.setup_key.expose_secret());
     println!("Setup URL: {setup_url}");
     Ok(())

@@ -26,18 +26,14 @@ pub struct StaffSession {
 pub async fn send_sign_in_code(state: &AppState, email: &str) -> ApiResult<()> {
     match find_active_user_id(state, email).await? {
         Some(_) => send_code(state, email, CodePurpose::StaffSignIn, Language::En).await,
-        None => create_code(state, email, CodePurpose::StaffSignIn)
-            .await
-            .map(drop),
+        None => create_code(state, email, CodePurpose::StaffSignIn).await.map(drop),
     }
 }
 
 /// Checks the e-mail code. Returns the token of a session that still needs its TOTP code.
 pub async fn start_session(state: &AppState, email: &str, code: &str) -> ApiResult<String> {
     verify_code(state, email, CodePurpose::StaffSignIn, code).await?;
-    let staff_user_id = find_active_user_id(state, email)
-        .await?
-        .ok_or_else(ApiError::unauthorized)?;
+    let staff_user_id = find_active_user_id(state, email).await?.ok_or_else(ApiError::unauthorized)?;
     let token = BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
     sqlx::query!(
         "INSERT INTO staff_sessions (id, token_hash, staff_user_id, expires_at) VALUES ($1, $2, $3, $4)",
@@ -69,28 +65,13 @@ pub async fn find_session(
     .await?)
 }
 
-pub async fn set_session_flash(
-    connection: &mut PgConnection,
-    session_id: Uuid,
-    flash: Option<Value>,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "UPDATE staff_sessions SET flash = $2 WHERE id = $1",
-        session_id,
-        flash
-    )
-    .execute(connection)
-    .await?;
+pub async fn set_session_flash(connection: &mut PgConnection, session_id: Uuid, flash: Option<Value>) -> ApiResult<()> {
+    sqlx::query!("UPDATE staff_sessions SET flash = $2 WHERE id = $1", session_id, flash).execute(connection).await?;
     Ok(())
 }
 
 pub async fn delete_session(connection: &mut PgConnection, token: &str) -> ApiResult<()> {
-    sqlx::query!(
-        "DELETE FROM staff_sessions WHERE token_hash = $1",
-        hash_token(token)
-    )
-    .execute(connection)
-    .await?;
+    sqlx::query!("DELETE FROM staff_sessions WHERE token_hash = $1", hash_token(token)).execute(connection).await?;
     Ok(())
 }
 
@@ -99,10 +80,7 @@ pub(super) fn hash_token(token: &str) -> Vec<u8> {
 }
 
 async fn find_active_user_id(state: &AppState, email: &str) -> ApiResult<Option<Uuid>> {
-    Ok(sqlx::query_scalar!(
-        "SELECT id FROM staff_users WHERE email = $1 AND deactivated_at IS NULL",
-        email
-    )
-    .fetch_optional(&state.pool)
-    .await?)
+    Ok(sqlx::query_scalar!("SELECT id FROM staff_users WHERE email = $1 AND deactivated_at IS NULL", email)
+        .fetch_optional(&state.pool)
+        .await?)
 }

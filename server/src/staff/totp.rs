@@ -35,18 +35,11 @@ pub async fn complete_sign_in(state: &AppState, token: &str, code: &str) -> ApiR
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or_else(ApiError::unauthorized)?;
-    if user.totp_failure_count >= MAX_FAILURE_COUNT
-        && now < user.totp_failed_at.to_jiff() + LOCKOUT_DURATION
-    {
-        return Err(ApiError::too_many_requests(
-            "too_many_attempts",
-            "too many wrong TOTP codes",
-        ));
+    if user.totp_failure_count >= MAX_FAILURE_COUNT && now < user.totp_failed_at.to_jiff() + LOCKOUT_DURATION {
+        return Err(ApiError::too_many_requests("too_many_attempts", "too many wrong TOTP codes"));
     }
 
-    let setup_key = state
-        .cipher
-        .decrypt_text(user.id, &user.totp_secret_encrypted)?;
+    let setup_key = state.cipher.decrypt_text(user.id, &user.totp_secret_encrypted)?;
     let unused_step = build_totp(&setup_key, &user.email)?
         .check(&code.replace(' ', ""), now.as_second().unsigned_abs())
         .map(u64::cast_signed)
@@ -56,9 +49,7 @@ pub async fn complete_sign_in(state: &AppState, token: &str, code: &str) -> ApiR
         None => record_failure(&mut transaction, now, user.id).await?,
     }
     transaction.commit().await?;
-    unused_step
-        .map(drop)
-        .ok_or_else(|| ApiError::bad_request("totp_invalid", "the TOTP code is wrong or was used"))
+    unused_step.map(drop).ok_or_else(|| ApiError::bad_request("totp_invalid", "the TOTP code is wrong or was used"))
 }
 
 pub(super) fn build_totp(setup_key: &SecretString, email: &str) -> anyhow::Result<Totp> {
@@ -87,22 +78,10 @@ async fn record_success(
     )
     .execute(&mut *connection)
     .await?;
-    record_audit(
-        connection,
-        now,
-        Actor::Staff(staff_user_id),
-        "staff_user.signed_in",
-        staff_user_id,
-        json!({}),
-    )
-    .await
+    record_audit(connection, now, Actor::Staff(staff_user_id), "staff_user.signed_in", staff_user_id, json!({})).await
 }
 
-async fn record_failure(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    staff_user_id: Uuid,
-) -> ApiResult<()> {
+async fn record_failure(connection: &mut PgConnection, now: Timestamp, staff_user_id: Uuid) -> ApiResult<()> {
     sqlx::query!(
         "UPDATE staff_users SET totp_failure_count = totp_failure_count + 1, totp_failed_at = $2 WHERE id = $1",
         staff_user_id,
@@ -110,13 +89,5 @@ async fn record_failure(
     )
     .execute(&mut *connection)
     .await?;
-    record_audit(
-        connection,
-        now,
-        Actor::Staff(staff_user_id),
-        "staff_user.totp_failed",
-        staff_user_id,
-        json!({}),
-    )
-    .await
+    record_audit(connection, now, Actor::Staff(staff_user_id), "staff_user.totp_failed", staff_user_id, json!({})).await
 }

@@ -19,44 +19,17 @@ const STYLES: &str = concat!(
 /// Name, content type and content.
 const ASSETS: [(&str, &str, &[u8]); 7] = [
     ("console.css", "text/css; charset=utf-8", STYLES.as_bytes()),
-    (
-        "console.js",
-        "text/javascript",
-        include_bytes!("../../assets/staff/console.js"),
-    ),
-    (
-        "icons.svg",
-        "image/svg+xml",
-        include_bytes!("../../assets/staff/icons.svg"),
-    ),
-    (
-        "logo.svg",
-        "image/svg+xml",
-        include_bytes!("../../assets/staff/logo.svg"),
-    ),
-    (
-        "inter.woff2",
-        "font/woff2",
-        include_bytes!("../../assets/staff/fonts/inter.woff2"),
-    ),
-    (
-        "dm-sans-700.woff2",
-        "font/woff2",
-        include_bytes!("../../assets/staff/fonts/dm-sans-700.woff2"),
-    ),
-    (
-        "dm-mono-500.woff2",
-        "font/woff2",
-        include_bytes!("../../assets/staff/fonts/dm-mono-500.woff2"),
-    ),
+    ("console.js", "text/javascript", include_bytes!("../../assets/staff/console.js")),
+    ("icons.svg", "image/svg+xml", include_bytes!("../../assets/staff/icons.svg")),
+    ("logo.svg", "image/svg+xml", include_bytes!("../../assets/staff/logo.svg")),
+    ("inter.woff2", "font/woff2", include_bytes!("../../assets/staff/fonts/inter.woff2")),
+    ("dm-sans-700.woff2", "font/woff2", include_bytes!("../../assets/staff/fonts/dm-sans-700.woff2")),
+    ("dm-mono-500.woff2", "font/woff2", include_bytes!("../../assets/staff/fonts/dm-mono-500.woff2")),
 ];
 
 /// Browsers revalidate on each use, so a new release shows at once.
 #[get("/assets/{name}")]
-pub(super) async fn get_asset(
-    request: HttpRequest,
-    name: web::Path<String>,
-) -> ApiResult<HttpResponse> {
+pub(super) async fn get_asset(request: HttpRequest, name: web::Path<String>) -> ApiResult<HttpResponse> {
     let (_, content_type, content) = ASSETS
         .into_iter()
         .find(|(asset_name, ..)| *asset_name == name.as_str())
@@ -65,14 +38,8 @@ pub(super) async fn get_asset(
     let mut hasher = DefaultHasher::new();
     content.hash(&mut hasher);
     let entity_tag = format!("\"{:x}\"", hasher.finish());
-    if request
-        .headers()
-        .get(IF_NONE_MATCH)
-        .is_some_and(|value| *value == entity_tag)
-    {
-        return Ok(HttpResponse::NotModified()
-            .insert_header((CACHE_CONTROL, "no-cache"))
-            .finish());
+    if request.headers().get(IF_NONE_MATCH).is_some_and(|value| *value == entity_tag) {
+        return Ok(HttpResponse::NotModified().insert_header((CACHE_CONTROL, "no-cache")).finish());
     }
     Ok(HttpResponse::Ok()
         .content_type(content_type)

@@ -65,41 +65,28 @@ async fn show_log(
     let connection = &mut *state.pool.acquire().await?;
     let entry_ids = find_entry_ids(connection, &query, &page).await?;
     render_page(&AuditPage {
-        entries: page.build_page(fetch_entries(connection, &entry_ids).await?, |entry| {
-            entry.id
-        }),
+        entries: page.build_page(fetch_entries(connection, &entry_ids).await?, |entry| entry.id),
         shell: Shell::load(connection, &staff, Section::Audit).await?,
         query: query.into_inner(),
     })
 }
 
 /// The statement is built per filter, so that each one uses its own index.
-async fn find_entry_ids(
-    connection: &mut PgConnection,
-    query: &AuditQuery,
-    page: &PageQuery,
-) -> ApiResult<Vec<i64>> {
+async fn find_entry_ids(connection: &mut PgConnection, query: &AuditQuery, page: &PageQuery) -> ApiResult<Vec<i64>> {
     let mut statement = QueryBuilder::new("SELECT id FROM audit_log WHERE id < ");
     statement.push_bind(page.decode_cursor()?.unwrap_or(i64::MAX));
     if let Some(subject_id) = query.subject {
         statement.push(" AND subject_id = ").push_bind(subject_id);
     } else if let Some(actor_id) = query.actor {
-        statement
-            .push(" AND actor_kind = 'staff' AND actor_id = ")
-            .push_bind(actor_id);
+        statement.push(" AND actor_kind = 'staff' AND actor_id = ").push_bind(actor_id);
     } else if !query.everyone {
         statement.push(" AND actor_kind = 'staff'");
     }
-    statement
-        .push(" ORDER BY id DESC LIMIT ")
-        .push_bind(page.get_row_limit());
+    statement.push(" ORDER BY id DESC LIMIT ").push_bind(page.get_row_limit());
     Ok(statement.build_query_scalar().fetch_all(connection).await?)
 }
 
-async fn fetch_entries(
-    connection: &mut PgConnection,
-    entry_ids: &[i64],
-) -> ApiResult<Vec<AuditEntry>> {
+async fn fetch_entries(connection: &mut PgConnection, entry_ids: &[i64]) -> ApiResult<Vec<AuditEntry>> {
     Ok(sqlx::query_as!(
         AuditEntry,
         r#"SELECT a.id, a.created_at, a.actor_kind, a.action, a.details,
@@ -138,11 +125,7 @@ fn describe_value(key: &str, value: &Value) -> String {
                 .collect();
             descriptions.join(if key.is_empty() { " · " } else { ", " })
         }
-        Value::Array(items) => items
-            .iter()
-            .map(|item| describe_value(key, item))
-            .collect::<Vec<_>>()
-            .join("; "),
+        Value::Array(items) => items.iter().map(|item| describe_value(key, item)).collect::<Vec<_>>().join("; "),
         Value::String(text) => text.clone(),
         _ => match value.as_i64() {
             Some(cents) if key.ends_with("Cents") => format_cents(cents),

@@ -19,10 +19,7 @@ struct PageImageQuery {
 }
 
 #[get("/documents/{id}/file")]
-async fn download_document(
-    state: web::Data<AppState>,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn download_document(state: web::Data<AppState>, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let document = get_document(&mut *state.pool.acquire().await?, *id).await?;
     build_file_response(&state.file_store, &document).await
 }

@@ -30,23 +30,11 @@ pub(super) async fn render_errors_as_pages(
     let (title, message) = match status {
         StatusCode::NOT_FOUND => ("Not found", describe_error(error)),
         _ if status.is_client_error() => ("That did not go through", describe_error(error)),
-        _ => (
-            "Something went wrong",
-            "The error is in the server log. Go back and try again.".to_owned(),
-        ),
+        _ => ("Something went wrong", "The error is in the server log. Go back and try again.".to_owned()),
     };
-    let html = ErrorPage {
-        status: status.as_u16(),
-        title,
-        message,
-    }
-    .render()
-    .map_err(ApiError::internal)?;
+    let html = ErrorPage { status: status.as_u16(), title, message }.render().map_err(ApiError::internal)?;
 
     // The response keeps its error, which the request log reads.
-    response.headers_mut().insert(
-        CONTENT_TYPE,
-        HeaderValue::from_static("text/html; charset=utf-8"),
-    );
+    response.headers_mut().insert(CONTENT_TYPE, HeaderValue::from_static("text/html; charset=utf-8"));
     Ok(response.map_body(|_, _| BoxBody::new(html)))
 }

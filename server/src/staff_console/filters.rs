@@ -63,13 +63,8 @@ pub fn date(value: impl FilterInput<Date>, _: &dyn Values) -> Result<String> {
 /// `Jan 5, 2027, 2:30 pm ET`
 #[filter_fn]
 pub fn time(value: impl FilterInput<Timestamp>, _: &dyn Values) -> Result<String> {
-    let local_time = value
-        .to_value()
-        .in_tz(CONSOLE_TIME_ZONE)
-        .map_err(askama::Error::custom)?;
-    Ok(local_time
-        .strftime("%b %-d, %Y, %-I:%M\u{a0}%P\u{a0}ET")
-        .to_string())
+    let local_time = value.to_value().in_tz(CONSOLE_TIME_ZONE).map_err(askama::Error::custom)?;
+    Ok(local_time.strftime("%b %-d, %Y, %-I:%M\u{a0}%P\u{a0}ET").to_string())
 }
 
 /// `12 min`, `3 h 12 min` or `2 days`
@@ -86,11 +81,7 @@ pub fn duration(value: impl FilterInput<SignedDuration>, _: &dyn Values) -> Resu
 /// Starts `text` with a capital and ends it with a period.
 pub(super) fn to_sentence(text: &str) -> String {
     let mut characters = text.trim_end_matches('.').chars();
-    let initial: String = characters
-        .next()
-        .into_iter()
-        .flat_map(char::to_uppercase)
-        .collect();
+    let initial: String = characters.next().into_iter().flat_map(char::to_uppercase).collect();
     format!("{initial}{}.", characters.as_str())
 }
 
@@ -106,9 +97,7 @@ pub(super) fn to_words(identifier: &str) -> String {
         match character {
             '_' | '.' => text.push(' '),
             _ if text.is_empty() => text.push(character.to_ascii_uppercase()),
-            _ if character.is_ascii_uppercase() => {
-                text.extend([' ', character.to_ascii_lowercase()])
-            }
+            _ if character.is_ascii_uppercase() => text.extend([' ', character.to_ascii_lowercase()]),
             _ => text.push(character),
         }
     }

@@ -27,19 +27,13 @@ pub struct FormState {
 impl FormState {
     pub(super) fn new(action: &str, values: Form, error: &actix_web::Error) -> Self {
         let field_errors = list_field_errors(error);
-        let is_shown_at_fields =
-            !field_errors.is_empty() && field_errors.keys().all(|name| values.has(name));
+        let is_shown_at_fields = !field_errors.is_empty() && field_errors.keys().all(|name| values.has(name));
         let message = if is_shown_at_fields {
             "Nothing was saved. Check the marked fields.".to_owned()
         } else {
             describe_error(error)
         };
-        Self {
-            action: action.to_owned(),
-            message,
-            values,
-            field_errors,
-        }
+        Self { action: action.to_owned(), message, values, field_errors }
     }
 
     pub fn is_rejected(&self) -> bool {
@@ -53,11 +47,7 @@ impl FormState {
     /// Returns what was typed into the field, or `default` if the form was not submitted.
     pub fn get_or(&self, name: impl AsRef<str>, default: impl Display) -> String {
         let name = name.as_ref();
-        if self.has(name) {
-            self.values.get(name).to_owned()
-        } else {
-            default.to_string()
-        }
+        if self.has(name) { self.values.get(name).to_owned() } else { default.to_string() }
     }
 
     pub fn get_error(&self, name: impl AsRef<str>) -> Option<&str> {
@@ -68,10 +58,8 @@ impl FormState {
 pub(super) fn describe_error(error: &actix_web::Error) -> String {
     let field_errors = list_field_errors(error);
     if !field_errors.is_empty() {
-        let sentences: Vec<_> = field_errors
-            .iter()
-            .map(|(name, message)| format!("{}: {message}", to_words(name)))
-            .collect();
+        let sentences: Vec<_> =
+            field_errors.iter().map(|(name, message)| format!("{}: {message}", to_words(name))).collect();
         return sentences.join(" ");
     }
     match error.as_error::<ApiError>() {
@@ -81,18 +69,11 @@ pub(super) fn describe_error(error: &actix_web::Error) -> String {
 }
 
 fn list_field_errors(error: &actix_web::Error) -> BTreeMap<String, String> {
-    let fields = error
-        .as_error::<ApiError>()
-        .and_then(|error| error.details["fields"].as_object());
+    let fields = error.as_error::<ApiError>().and_then(|error| error.details["fields"].as_object());
     fields
         .into_iter()
         .flatten()
-        .map(|(name, code)| {
-            (
-                name.clone(),
-                describe_field_error(code.as_str().unwrap_or("invalid")),
-            )
-        })
+        .map(|(name, code)| (name.clone(), describe_field_error(code.as_str().unwrap_or("invalid"))))
         .collect()
 }
 

@@ -23,9 +23,7 @@ impl Form {
 
     /// Returns the empty string for an absent field.
     pub fn get(&self, name: &str) -> &str {
-        self.iter()
-            .find(|(field_name, _)| *field_name == name)
-            .map_or("", |(_, value)| value)
+        self.iter().find(|(field_name, _)| *field_name == name).map_or("", |(_, value)| value)
     }
 
     pub fn get_optional(&self, name: &str) -> Option<&str> {
@@ -33,27 +31,15 @@ impl Form {
     }
 
     pub fn get_all(&self, name: &str) -> Vec<&str> {
-        self.iter()
-            .filter(|(field_name, _)| *field_name == name)
-            .map(|(_, value)| value)
-            .collect()
+        self.iter().filter(|(field_name, _)| *field_name == name).map(|(_, value)| value).collect()
     }
 
     pub fn iter(&self) -> impl Iterator<Item = (&str, &str)> {
-        self.0
-            .iter()
-            .map(|(name, value)| (name.as_str(), value.as_str()))
+        self.0.iter().map(|(name, value)| (name.as_str(), value.as_str()))
     }
 
-    pub fn require_with<T>(
-        &self,
-        name: &'static str,
-        parse: impl FnOnce(&str) -> ParseResult<T>,
-    ) -> ApiResult<T> {
-        self.get_optional(name)
-            .ok_or("required")
-            .and_then(parse)
-            .map_err(|code| ApiError::invalid_field(name, code))
+    pub fn require_with<T>(&self, name: &'static str, parse: impl FnOnce(&str) -> ParseResult<T>) -> ApiResult<T> {
+        self.get_optional(name).ok_or("required").and_then(parse).map_err(|code| ApiError::invalid_field(name, code))
     }
 
     pub fn require<T: FromStr>(&self, name: &'static str) -> ApiResult<T> {
@@ -71,9 +57,7 @@ impl Form {
 
     /// Parses a field that may be left empty.
     pub fn parse_optional<T: FromStr>(&self, name: &'static str) -> ApiResult<Option<T>> {
-        self.get_optional(name)
-            .map(|_| self.require(name))
-            .transpose()
+        self.get_optional(name).map(|_| self.require(name)).transpose()
     }
 }
 
@@ -86,12 +70,7 @@ impl FromRequest for Form {
         let request = request.clone();
         Box::pin(async move {
             let fields = fields.await?.into_inner();
-            let form = Self(
-                fields
-                    .iter()
-                    .map(|(name, value)| (clean_text(name), clean_text(value)))
-                    .collect(),
-            );
+            let form = Self(fields.iter().map(|(name, value)| (clean_text(name), clean_text(value))).collect());
             // The session middleware shows these values again if the handler refuses them.
             request.extensions_mut().insert(form.clone());
             Ok(form)

@@ -21,11 +21,7 @@ const MAX_FILE_NAME_LENGTH: usize = 200;
 const MULTIPART_OVERHEAD_BYTES: usize = 4096;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
-    config
-        .service(show_imports)
-        .service(upload_file)
-        .service(show_report)
-        .service(download_skipped_rows);
+    config.service(show_imports).service(upload_file).service(show_report).service(download_skipped_rows);
 }
 
 #[derive(Template)]
@@ -39,26 +35,17 @@ impl ImportsPage {
     /// Returns the icon and the description of what the file must hold.
     fn describe_kind(kind: &ImportKind) -> (&'static str, &'static str) {
         match kind {
-            ImportKind::Stations => (
-                "water",
-                "An OPIS-style or chain price list, with each station's id, city, state and retail price.",
-            ),
-            ImportKind::Debtors => (
-                "business",
-                "Name, MC, USDOT, grade, days to pay, approved and billing e-mail.",
-            ),
-            ImportKind::Loads => (
-                "cube",
-                "Origin, destination, pickup date, equipment, rate and broker MC. Miles are optional.",
-            ),
-            ImportKind::CardTransactions => (
-                "card",
-                "The card processor's report, with one row per product.",
-            ),
-            ImportKind::AchReturns => (
-                "swap-horizontal",
-                "The bank's NACHA file of returns and notifications of change.",
-            ),
+            ImportKind::Stations => {
+                ("water", "An OPIS-style or chain price list, with each station's id, city, state and retail price.")
+            }
+            ImportKind::Debtors => ("business", "Name, MC, USDOT, grade, days to pay, approved and billing e-mail."),
+            ImportKind::Loads => {
+                ("cube", "Origin, destination, pickup date, equipment, rate and broker MC. Miles are optional.")
+            }
+            ImportKind::CardTransactions => ("card", "The card processor's report, with one row per product."),
+            ImportKind::AchReturns => {
+                ("swap-horizontal", "The bank's NACHA file of returns and notifications of change.")
+            }
         }
     }
 }
@@ -92,78 +79,41 @@ async fn upload_file(
     content_length: web::Header<ContentLength>,
     parts: Multipart,
 ) -> ApiResult<HttpResponse> {
-    let kind = ImportKind::find_by_name(&kind)
-        .ok_or_else(|| ApiError::not_found("not_found", "No import has this name."))?;
-    check_import_size(
-        content_length
-            .into_inner()
-            .saturating_sub(MULTIPART_OVERHEAD_BYTES) as u64,
-    )?;
+    let kind =
+        ImportKind::find_by_name(&kind).ok_or_else(|| ApiError::not_found("not_found", "No import has this name."))?;
+    check_import_size(content_length.into_inner().saturating_sub(MULTIPART_OVERHEAD_BYTES) as u64)?;
     let file = read_file(parts).await?;
-    let (import_id, _) = imports::run_import(
-        &state.pool,
-        state.clock.now(),
-        staff.to_actor(),
-        kind,
-        &file,
-        &ProgressBar::hidden(),
-    )
-    .await?;
+    let (import_id, _) =
+        imports::run_import(&state.pool, state.clock.now(), staff.to_actor(), kind, &file, &ProgressBar::hidden())
+            .await?;
     Ok(redirect_to(format!("/staff/imports/{import_id}")))
 }
 
 #[get("/imports/{id}")]
-async fn show_report(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn show_report(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     let (import, mut skipped_rows) = imports::get_import(&mut connection, *id).await?;
     skipped_rows.truncate(MAX_SHOWN_SKIPPED_ROWS);
-    let shell = Shell::load(&mut connection, &staff, Section::Imports)
-        .await?
-        .with_title(&import.file_name);
-    render_page(&ReportPage {
-        shell,
-        import,
-        skipped_rows,
-    })
+    let shell = Shell::load(&mut connection, &staff, Section::Imports).await?.with_title(&import.file_name);
+    render_page(&ReportPage { shell, import, skipped_rows })
 }
 
 #[get("/imports/{id}/skipped.csv")]
-async fn download_skipped_rows(
-    state: web::Data<AppState>,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn download_skipped_rows(state: web::Data<AppState>, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let (_, skipped_rows) = imports::get_import(&mut *state.pool.acquire().await?, *id).await?;
     let mut writer = CsvWriter::new(&["Row", "Cause"]);
     for row in skipped_rows {
         writer.write_row(&[CsvCell::text(row.row_number), CsvCell::text(row.cause)]);
     }
-    Ok(download_file(
-        "skipped-rows.csv",
-        "text/csv; charset=utf-8",
-        writer.into_bytes(),
-    ))
+    Ok(download_file("skipped-rows.csv", "text/csv; charset=utf-8", writer.into_bytes()))
 }
 
 async fn read_file(mut parts: Multipart) -> ApiResult<ImportFile> {
-    let to_api_error = |error| {
-        ApiError::bad_request(
-            "malformed_request",
-            format!("the upload did not arrive whole: {error}"),
-        )
-    };
+    let to_api_error =
+        |error| ApiError::bad_request("malformed_request", format!("the upload did not arrive whole: {error}"));
     let missing_error = || ApiError::unprocessable("file_required", "Choose a file to import.");
-    let mut part = parts
-        .try_next()
-        .await
-        .map_err(to_api_error)?
-        .ok_or_else(missing_error)?;
-    let file_name = part
-        .content_disposition()
-        .and_then(|disposition| disposition.get_filename());
+    let mut part = parts.try_next().await.map_err(to_api_error)?.ok_or_else(missing_error)?;
+    let file_name = part.content_disposition().and_then(|disposition| disposition.get_filename());
     let name = file_name
         .filter(|name| !name.is_empty())
         .ok_or_else(missing_error)?
@@ -175,8 +125,5 @@ async fn read_file(mut parts: Multipart) -> ApiResult<ImportFile> {
     while let Some(chunk) = part.try_next().await.map_err(to_api_error)? {
         bytes.extend_from_slice(&chunk);
     }
-    Ok(ImportFile {
-        name,
-        bytes: bytes.freeze(),
-    })
+    Ok(ImportFile { name, bytes: bytes.freeze() })
 }

@@ -57,9 +57,7 @@ pub async fn list_open_debtor_invoices(
     debtor_id: Uuid,
     page: &PageQuery,
 ) -> ApiResult<Page<InvoiceLine>> {
-    let (last_date, last_id) = page
-        .decode_cursor()?
-        .unwrap_or((Date::constant(1970, 1, 1), Uuid::nil()));
+    let (last_date, last_id) = page.decode_cursor()?.unwrap_or((Date::constant(1970, 1, 1), Uuid::nil()));
     let invoices = sqlx::query_as!(
         InvoiceLine,
         r#"SELECT i.id, i.number AS "number!", i.load_ref AS "load_ref!", c.legal_name AS party_name,
@@ -77,10 +75,7 @@ pub async fn list_open_debtor_invoices(
     Ok(page.build_page(invoices, |invoice| (invoice.invoice_date, invoice.id)))
 }
 
-pub async fn get_debtor_exposure(
-    connection: &mut PgConnection,
-    debtor_id: Uuid,
-) -> ApiResult<Exposure> {
+pub async fn get_debtor_exposure(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<Exposure> {
     Ok(sqlx::query_as!(
         Exposure,
         r#"SELECT count(*) AS "invoice_count!", coalesce(sum(outstanding_cents), 0)::bigint AS "outstanding_cents!"
@@ -91,10 +86,7 @@ pub async fn get_debtor_exposure(
     .await?)
 }
 
-pub async fn get_carrier_exposure(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-) -> ApiResult<Exposure> {
+pub async fn get_carrier_exposure(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<Exposure> {
     Ok(sqlx::query_as!(
         Exposure,
         r#"SELECT count(*) AS "invoice_count!", coalesce(sum(r.outstanding_cents), 0)::bigint AS "outstanding_cents!"

@@ -30,11 +30,7 @@ impl JobsPage {
 }
 
 #[get("/jobs")]
-async fn show_jobs(
-    state: web::Data<AppState>,
-    staff: Staff,
-    page: web::Query<PageQuery>,
-) -> ApiResult<HttpResponse> {
+async fn show_jobs(state: web::Data<AppState>, staff: Staff, page: web::Query<PageQuery>) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     render_page(&JobsPage {
         jobs: list_failed_jobs(&mut connection, &page).await?,
@@ -43,27 +39,12 @@ async fn show_jobs(
 }
 
 #[post("/jobs/{id}/retry")]
-async fn retry_job(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<i64>,
-) -> ApiResult<HttpResponse> {
+async fn retry_job(state: web::Data<AppState>, staff: Staff, id: web::Path<i64>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     retry_failed_job(&mut transaction, *id).await?;
     // A job has no UUID to be the subject.
     let details = json!({ "jobId": *id });
-    record_audit(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        "job.retried",
-        Uuid::nil(),
-        details,
-    )
-    .await?;
+    record_audit(&mut transaction, state.clock.now(), staff.to_actor(), "job.retried", Uuid::nil(), details).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        "/staff/jobs",
-        "The job is queued again.",
-    ))
+    Ok(redirect_with_notice("/staff/jobs", "The job is queued again."))
 }

@@ -67,10 +67,7 @@ pub fn configure_routes(config: &mut web::ServiceConfig) {
         .configure(configure_areas)
         .service(web::resource(["", "/"]).get(async || redirect_to("/staff/review")))
         .default_service(web::to(async || {
-            Err::<HttpResponse, _>(ApiError::not_found(
-                "not_found",
-                "No page has this address.",
-            ))
+            Err::<HttpResponse, _>(ApiError::not_found("not_found", "No page has this address."))
         }))
         .wrap(from_fn(session::require_session));
     config.service(

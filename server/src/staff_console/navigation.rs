@@ -36,26 +36,12 @@ pub struct NavigationEntry {
 }
 
 impl NavigationEntry {
-    const fn new(
-        section: Section,
-        label: &'static str,
-        path: &'static str,
-        icon: &'static str,
-    ) -> Self {
-        Self {
-            section,
-            label,
-            path,
-            icon,
-            heading: None,
-        }
+    const fn new(section: Section, label: &'static str, path: &'static str, icon: &'static str) -> Self {
+        Self { section, label, path, icon, heading: None }
     }
 
     const fn with_heading(self, heading: &'static str) -> Self {
-        Self {
-            heading: Some(heading),
-            ..self
-        }
+        Self { heading: Some(heading), ..self }
     }
 }
 
@@ -78,9 +64,7 @@ pub(super) const NAVIGATION: &[NavigationEntry] = &[
     NavigationEntry::new(Section::Staff, "Staff", "/staff/users", "people"),
 ];
 
-pub(super) async fn count_open_work(
-    connection: &mut PgConnection,
-) -> ApiResult<Vec<(Section, i64)>> {
+pub(super) async fn count_open_work(connection: &mut PgConnection) -> ApiResult<Vec<(Section, i64)>> {
     let counts = sqlx::query!(
         r#"SELECT
             (SELECT count(*) FROM (SELECT FROM fuel_cards WHERE status = 'requested'

@@ -37,9 +37,7 @@ fn is_same_origin(headers: &HeaderMap) -> bool {
     let get_header = |name: &str| headers.get(name).and_then(|value| value.to_str().ok());
     match (get_header("sec-fetch-site"), get_header("origin")) {
         (Some(site), _) => site == "same-origin",
-        (None, Some(origin)) => origin
-            .split_once("://")
-            .is_some_and(|(_, host)| Some(host) == get_header("host")),
+        (None, Some(origin)) => origin.split_once("://").is_some_and(|(_, host)| Some(host) == get_header("host")),
         (None, None) => false,
     }
 }

@@ -40,11 +40,7 @@ impl Staff {
     }
 
     pub fn get_initials(&self) -> String {
-        self.name
-            .split_whitespace()
-            .filter_map(|word| word.chars().next())
-            .take(2)
-            .collect()
+        self.name.split_whitespace().filter_map(|word| word.chars().next()).take(2).collect()
     }
 }
 
@@ -53,13 +49,7 @@ impl FromRequest for Staff {
     type Future = Ready<ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        ready(
-            request
-                .extensions()
-                .get::<Self>()
-                .cloned()
-                .ok_or_else(ApiError::unauthorized),
-        )
+        ready(request.extensions().get::<Self>().cloned().ok_or_else(ApiError::unauthorized))
     }
 }
 
@@ -73,10 +63,7 @@ pub(super) fn build_session_cookie(state: &AppState, token: String) -> Cookie<'s
 }
 
 pub(super) fn read_session_token(request: &HttpRequest) -> String {
-    request
-        .cookie(COOKIE_NAME)
-        .map(|cookie| cookie.value().to_owned())
-        .unwrap_or_default()
+    request.cookie(COOKIE_NAME).map(|cookie| cookie.value().to_owned()).unwrap_or_default()
 }
 
 /// Sends a visitor with no session to sign in. After the handler, it saves the outcome of a form
@@ -96,10 +83,7 @@ pub(super) async fn require_session(
 
     let (request, response) = next.call(request).await?.into_parts();
     let response = return_refused_form(&request, &response).unwrap_or(response);
-    let flash = response
-        .extensions()
-        .get::<Flash>()
-        .map(|flash| json!(flash));
+    let flash = response.extensions().get::<Flash>().map(|flash| json!(flash));
     if flash.is_some() {
         let mut connection = state.pool.acquire().await.map_err(ApiError::from)?;
         staff::set_session_flash(&mut connection, session_id, flash).await?;
@@ -115,38 +99,20 @@ async fn find_staff(state: &AppState, request: &HttpRequest) -> ApiResult<Option
         id: session.staff_user_id,
         name: session.name,
         session_id: session.id,
-        flash: session
-            .flash
-            .and_then(|flash| serde_json::from_value(flash).ok()),
+        flash: session.flash.and_then(|flash| serde_json::from_value(flash).ok()),
         uri: request.uri().clone(),
         requested_at: now,
     }))
 }
 
 fn return_refused_form(request: &HttpRequest, response: &HttpResponse) -> Option<HttpResponse> {
-    let error = response
-        .error()
-        .filter(|_| response.status().is_client_error() && !request.method().is_safe())?;
-    let referrer: Uri = request
-        .headers()
-        .get(REFERER)?
-        .to_str()
-        .ok()?
-        .parse()
-        .ok()?;
-    let page_url = referrer
-        .path_and_query()
-        .filter(|url| url.path().starts_with("/staff/"))?;
+    let error = response.error().filter(|_| response.status().is_client_error() && !request.method().is_safe())?;
+    let referrer: Uri = request.headers().get(REFERER)?.to_str().ok()?.parse().ok()?;
+    let page_url = referrer.path_and_query().filter(|url| url.path().starts_with("/staff/"))?;
 
-    let values = request
-        .extensions_mut()
-        .remove::<Form>()
-        .unwrap_or_default();
+    let values = request.extensions_mut().remove::<Form>().unwrap_or_default();
     let rejected_form = Some(FormState::new(request.path(), values, error));
     let mut redirect = redirect_to(page_url.as_str());
-    redirect.extensions_mut().insert(Flash {
-        notice: None,
-        rejected_form,
-    });
+    redirect.extensions_mut().insert(Flash { notice: None, rejected_form });
     Some(redirect)
 }

@@ -26,11 +26,7 @@ pub struct Shell {
 
 impl Shell {
     /// Also removes the flash from the session, so that it is shown once.
-    pub async fn load(
-        connection: &mut PgConnection,
-        staff: &Staff,
-        section: Section,
-    ) -> ApiResult<Self> {
+    pub async fn load(connection: &mut PgConnection, staff: &Staff, section: Section) -> ApiResult<Self> {
         if staff.flash.is_some() {
             set_session_flash(connection, staff.session_id, None).await?;
         }
@@ -48,10 +44,7 @@ impl Shell {
 
     /// Replaces the section's name as the page title.
     pub fn with_title(self, title: impl Into<String>) -> Self {
-        Self {
-            title: title.into(),
-            ..self
-        }
+        Self { title: title.into(), ..self }
     }
 
     pub fn get_time_until(&self, time: impl FilterInput<Timestamp>) -> SignedDuration {
@@ -63,35 +56,21 @@ impl Shell {
     }
 
     pub fn format_count(&self, entry: &NavigationEntry) -> Option<String> {
-        let (_, count) = self
-            .counts
-            .iter()
-            .find(|(section, count)| *section == entry.section && *count > 0)?;
-        Some(if *count > MAX_COUNT {
-            format!("{MAX_COUNT}+")
-        } else {
-            count.to_string()
-        })
+        let (_, count) = self.counts.iter().find(|(section, count)| *section == entry.section && *count > 0)?;
+        Some(if *count > MAX_COUNT { format!("{MAX_COUNT}+") } else { count.to_string() })
     }
 
     pub fn has_failed_reconciliation(&self) -> bool {
-        self.counts
-            .iter()
-            .any(|(section, count)| *section == Section::Reconciliation && *count > 0)
+        self.counts.iter().any(|(section, count)| *section == Section::Reconciliation && *count > 0)
     }
 
     /// Returns the state of the form that posts to `action`.
     pub fn get_form(&self, action: impl Display) -> FormState {
-        self.flash
-            .rejected_form
-            .clone()
-            .filter(|form| form.action == action.to_string())
-            .unwrap_or_default()
+        self.flash.rejected_form.clone().filter(|form| form.action == action.to_string()).unwrap_or_default()
     }
 
     pub fn has_cursor(&self) -> bool {
-        self.list_query_parameters()
-            .any(|parameter| parameter.starts_with(CURSOR_PREFIX))
+        self.list_query_parameters().any(|parameter| parameter.starts_with(CURSOR_PREFIX))
     }
 
     /// Returns this page's URL with another cursor, or with none if `cursor` is empty.
@@ -106,10 +85,6 @@ impl Shell {
     }
 
     fn list_query_parameters(&self) -> impl Iterator<Item = &str> {
-        self.staff
-            .uri
-            .query()
-            .into_iter()
-            .flat_map(|query| query.split('&'))
+        self.staff.uri.query().into_iter().flat_map(|query| query.split('&'))
     }
 }

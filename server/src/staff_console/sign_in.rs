@@ -37,58 +37,32 @@ struct SignInPage<'a> {
 
 #[get("/sign-in")]
 async fn show_email_step() -> ApiResult<HttpResponse> {
-    render_page(&SignInPage {
-        step: Step::Email,
-        email: "",
-        error: None,
-    })
+    render_page(&SignInPage { step: Step::Email, email: "", error: None })
 }
 
 #[post("/sign-in")]
-async fn submit_email(
-    state: web::Data<AppState>,
-    request: HttpRequest,
-    form: Form,
-) -> ApiResult<HttpResponse> {
+async fn submit_email(state: web::Data<AppState>, request: HttpRequest, form: Form) -> ApiResult<HttpResponse> {
     let result = async {
         state.client_rate_limiter.check_request(&request)?;
         staff::send_sign_in_code(&state, &form.require_with("email", parse_email)?).await
     };
     match result.await {
-        Ok(()) => render_page(&SignInPage {
-            step: Step::EmailCode,
-            email: form.get("email"),
-            error: None,
-        }),
+        Ok(()) => render_page(&SignInPage { step: Step::EmailCode, email: form.get("email"), error: None }),
         Err(error) => render_refusal(Step::Email, &form, error),
     }
 }
 
 #[post("/sign-in/code")]
-async fn submit_email_code(
-    state: web::Data<AppState>,
-    request: HttpRequest,
-    form: Form,
-) -> ApiResult<HttpResponse> {
+async fn submit_email_code(state: web::Data<AppState>, request: HttpRequest, form: Form) -> ApiResult<HttpResponse> {
     let result = async {
         state.client_rate_limiter.check_request(&request)?;
-        staff::start_session(
-            &state,
-            &form.require_with("email", parse_email)?,
-            form.get("code"),
-        )
-        .await
+        staff::start_session(&state, &form.require_with("email", parse_email)?, form.get("code")).await
     };
     match result.await {
         Ok(token) => {
-            let mut response = render_page(&SignInPage {
-                step: Step::TotpCode,
-                email: form.get("email"),
-                error: None,
-            })?;
-            response
-                .add_cookie(&build_session_cookie(&state, token))
-                .map_err(ApiError::internal)?;
+            let mut response =
+                render_page(&SignInPage { step: Step::TotpCode, email: form.get("email"), error: None })?;
+            response.add_cookie(&build_session_cookie(&state, token)).map_err(ApiError::internal)?;
             Ok(response)
         }
         Err(error) => render_refusal(Step::EmailCode, &form, error),
@@ -96,11 +70,7 @@ async fn submit_email_code(
 }
 
 #[post("/sign-in/totp")]
-async fn submit_totp_code(
-    state: web::Data<AppState>,
-    request: HttpRequest,
-    form: Form,
-) -> ApiResult<HttpResponse> {
+async fn submit_totp_code(state: web::Data<AppState>, request: HttpRequest, form: Form) -> ApiResult<HttpResponse> {
     match staff::complete_sign_in(&state, &read_session_token(&request), form.get("code")).await {
         Ok(()) => Ok(redirect_to("/staff/review")),
         Err(error) => render_refusal(Step::TotpCode, &form, error),
@@ -109,15 +79,9 @@ async fn submit_totp_code(
 
 #[post("/sign-out")]
 async fn sign_out(state: web::Data<AppState>, request: HttpRequest) -> ApiResult<HttpResponse> {
-    staff::delete_session(
-        &mut *state.pool.acquire().await?,
-        &read_session_token(&request),
-    )
-    .await?;
+    staff::delete_session(&mut *state.pool.acquire().await?, &read_session_token(&request)).await?;
     let mut response = redirect_to("/staff/sign-in");
-    response
-        .add_removal_cookie(&build_session_cookie(&state, String::new()))
-        .map_err(ApiError::internal)?;
+    response.add_removal_cookie(&build_session_cookie(&state, String::new())).map_err(ApiError::internal)?;
     Ok(response)
 }
 
@@ -125,28 +89,15 @@ fn render_refusal(step: Step, form: &Form, error: ApiError) -> ApiResult<HttpRes
     let (step, message) = match error.code {
         "validation_failed" => (Step::Email, "Enter your work e-mail address."),
         "code_invalid" => (step, "That code is not right. Use the newest e-mail."),
-        "totp_invalid" => (
-            step,
-            "That code is not right, or was already used. Try the next one.",
-        ),
-        "code_expired" | "unauthorized" => {
-            (Step::Email, "That sign-in has expired. Ask for a new code.")
+        "totp_invalid" => (step, "That code is not right, or was already used. Try the next one."),
+        "code_expired" | "unauthorized" => (Step::Email, "That sign-in has expired. Ask for a new code."),
+        "mail_unavailable" => (Step::Email, "The code could not be sent. Try again in a minute."),
+        _ if error.status == StatusCode::TOO_MANY_REQUESTS => {
+            (Step::Email, "Too many tries. Wait 15 minutes, then start again.")
         }
-        "mail_unavailable" => (
-            Step::Email,
-            "The code could not be sent. Try again in a minute.",
-        ),
-        _ if error.status == StatusCode::TOO_MANY_REQUESTS => (
-            Step::Email,
-            "Too many tries. Wait 15 minutes, then start again.",
-        ),
         _ => return Err(error),
     };
-    let mut response = render_page(&SignInPage {
-        step,
-        email: form.get("email"),
-        error: Some(message),
-    })?;
+    let mut response = render_page(&SignInPage { step, email: form.get("email"), error: Some(message) })?;
     *response.status_mut() = error.status;
     Ok(response)
 }

@@ -30,16 +30,9 @@ async fn show_users(state: web::Data<AppState>, staff: Staff) -> ApiResult<HttpR
 }
 
 #[post("/users/{id}/deactivate")]
-async fn deactivate_user(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn deactivate_user(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     deactivate_staff_user(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        "/staff/users",
-        "The account is deactivated and signed out.",
-    ))
+    Ok(redirect_with_notice("/staff/users", "The account is deactivated and signed out."))
 }

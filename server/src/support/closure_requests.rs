@@ -22,10 +22,5 @@ pub async fn resolve_closure_requests(
     )
     .execute(&mut *connection)
     .await?;
-    publish_event(
-        connection,
-        Audience::CarrierOwner(carrier_id),
-        Topic::Support,
-    )
-    .await
+    publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Support).await
 }

@@ -64,9 +64,7 @@ impl SupportMessage {
             invoice.amount_cents = None;
         }
         // The owner may since have retagged a bill of lading as a document that shows the rate.
-        self.attachment = self
-            .attachment
-            .filter(|document| document.is_visible_to(&member));
+        self.attachment = self.attachment.filter(|document| document.is_visible_to(&member));
         self.attachment_key = self.attachment_key.filter(|_| self.attachment.is_some());
         self
     }
@@ -87,10 +85,7 @@ pub(super) async fn list_messages(
     .await?;
     let messages = match thread_id {
         Some(thread_id) => list_thread_messages(connection, thread_id, page).await?,
-        None => Page {
-            items: Vec::new(),
-            next_cursor: None,
-        },
+        None => Page { items: Vec::new(), next_cursor: None },
     };
     Ok(messages.map(|message| message.restrict_to(member)))
 }
@@ -138,9 +133,7 @@ pub(super) async fn fetch_messages(
     let documents = find_documents(connection, &document_ids).await?;
 
     let messages = rows.into_iter().map(|row| {
-        let attachment = documents
-            .iter()
-            .find(|document| Some(document.id) == row.document_id);
+        let attachment = documents.iter().find(|document| Some(document.id) == row.document_id);
         SupportMessage {
             id: row.id,
             carrier_id: row.carrier_id,
@@ -152,16 +145,13 @@ pub(super) async fn fetch_messages(
             has_attachment: row.has_attachment,
             attachment_key: attachment.map(|document| document.storage_key.clone()),
             attachment: attachment.cloned(),
-            invoice: row
-                .invoice_id
-                .zip(row.invoice_status)
-                .map(|(id, status)| SupportInvoice {
-                    id,
-                    number: row.number,
-                    debtor_name: row.debtor_name,
-                    status,
-                    amount_cents: row.amount_cents,
-                }),
+            invoice: row.invoice_id.zip(row.invoice_status).map(|(id, status)| SupportInvoice {
+                id,
+                number: row.number,
+                debtor_name: row.debtor_name,
+                status,
+                amount_cents: row.amount_cents,
+            }),
             subject: row.subject,
             subject_id: row.subject_id,
             reference: row.reference,
@@ -173,10 +163,7 @@ pub(super) async fn fetch_messages(
     Ok(messages.collect())
 }
 
-pub(super) async fn count_unread_messages(
-    connection: &mut PgConnection,
-    member: Member,
-) -> ApiResult<i64> {
+pub(super) async fn count_unread_messages(connection: &mut PgConnection, member: Member) -> ApiResult<i64> {
     Ok(sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM support_threads t
            JOIN support_messages m ON m.thread_id = t.id AND m.sequence > t.read_sequence
@@ -205,11 +192,6 @@ pub(super) async fn mark_messages_read(
     )
     .fetch_optional(&mut *connection)
     .await?
-    .ok_or_else(|| {
-        ApiError::not_found(
-            "message_not_found",
-            format!("message {message_id} does not exist"),
-        )
-    })?;
+    .ok_or_else(|| ApiError::not_found("message_not_found", format!("message {message_id} does not exist")))?;
     publish_event(connection, Audience::User(member.user_id), Topic::Support).await
 }

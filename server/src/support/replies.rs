@@ -41,30 +41,17 @@ pub async fn send_reply(
         ..MessageRow::default()
     };
     append_message(connection, now, &thread, row).await?;
-    record_audit(
-        connection,
-        now,
-        Actor::Staff(reply.staff_user_id),
-        "support.replied",
-        thread_id,
-        json!({}),
-    )
-    .await?;
-    notify_user(
-        connection,
-        thread.user_id,
-        NotificationKind::SupportReply,
-        |language| match language {
-            Language::En => MailText::new(
-                "Milecairn support replied",
-                format!("{body}\n\nTo answer, open the app and go to More, then Support."),
-            ),
-            Language::Es => MailText::new(
-                "Soporte de Milecairn respondió",
-                format!("{body}\n\nPara responder, abre la app y ve a Más, luego a Soporte."),
-            ),
-        },
-    )
+    record_audit(connection, now, Actor::Staff(reply.staff_user_id), "support.replied", thread_id, json!({})).await?;
+    notify_user(connection, thread.user_id, NotificationKind::SupportReply, |language| match language {
+        Language::En => MailText::new(
+            "Milecairn support replied",
+            format!("{body}\n\nTo answer, open the app and go to More, then Support."),
+        ),
+        Language::Es => MailText::new(
+            "Soporte de Milecairn respondió",
+            format!("{body}\n\nPara responder, abre la app y ve a Más, luego a Soporte."),
+        ),
+    })
     .await
 }
 
@@ -77,15 +64,7 @@ pub async fn mark_thread_answered(
     seen_sequence: i64,
 ) -> ApiResult<()> {
     update_waiting_time(connection, thread_id, seen_sequence).await?;
-    record_audit(
-        connection,
-        now,
-        actor,
-        "support.marked_answered",
-        thread_id,
-        json!({}),
-    )
-    .await
+    record_audit(connection, now, actor, "support.marked_answered", thread_id, json!({})).await
 }
 
 /// Marks a request as done. Returns the id of its thread.
@@ -106,15 +85,7 @@ pub async fn resolve_request(
     .await?
     .ok_or_else(|| ApiError::conflict("request_not_open", "This request is no longer open."))?;
     let details = json!({ "reference": request.reference });
-    record_audit(
-        connection,
-        now,
-        actor,
-        "support.request_resolved",
-        request.thread_id,
-        details,
-    )
-    .await?;
+    record_audit(connection, now, actor, "support.request_resolved", request.thread_id, details).await?;
     publish_event(connection, Audience::User(request.user_id), Topic::Support).await?;
     Ok(request.thread_id)
 }
@@ -133,12 +104,7 @@ async fn update_waiting_time(
     )
     .fetch_optional(&mut *connection)
     .await?
-    .ok_or_else(|| {
-        ApiError::not_found(
-            "thread_not_found",
-            format!("thread {thread_id} does not exist"),
-        )
-    })?;
+    .ok_or_else(|| ApiError::not_found("thread_not_found", format!("thread {thread_id} does not exist")))?;
     sqlx::query!(
         "UPDATE support_threads SET waiting_since = (
              SELECT min(created_at) FROM support_messages

@@ -22,9 +22,7 @@ pub async fn request_debtor_review(
         subject: Some(debtor_name),
         ..MessageRow::default()
     };
-    file_request(connection, now, requester, request)
-        .await
-        .map(drop)
+    file_request(connection, now, requester, request).await.map(drop)
 }
 
 /// Asks staff to relay a call to a load's broker. Returns the reference that the user quotes.
@@ -55,9 +53,7 @@ pub async fn request_account_closure(
         body: "Please close my account.",
         ..MessageRow::default()
     };
-    file_request(connection, now, requester, request)
-        .await
-        .map(drop)
+    file_request(connection, now, requester, request).await.map(drop)
 }
 
 /// Returns the reference of the new request, or of an equal one that is still open.
@@ -81,20 +77,9 @@ async fn file_request(
         return Ok(reference);
     }
 
-    let reference = sqlx::query_scalar!(
-        r#"SELECT 'R-' || nextval('support_reference_numbers') AS "reference!""#
-    )
-    .fetch_one(&mut *connection)
-    .await?;
-    append_message(
-        connection,
-        now,
-        &thread,
-        MessageRow {
-            reference: Some(&reference),
-            ..request
-        },
-    )
-    .await?;
+    let reference = sqlx::query_scalar!(r#"SELECT 'R-' || nextval('support_reference_numbers') AS "reference!""#)
+        .fetch_one(&mut *connection)
+        .await?;
+    append_message(connection, now, &thread, MessageRow { reference: Some(&reference), ..request }).await?;
     Ok(reference)
 }

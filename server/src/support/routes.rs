@@ -36,9 +36,7 @@ async fn list_support_messages(
     member: Member,
     page: web::Query<PageQuery>,
 ) -> ApiResult<web::Json<Page<SupportMessage>>> {
-    Ok(web::Json(
-        list_messages(&mut *state.pool.acquire().await?, member, &page).await?,
-    ))
+    Ok(web::Json(list_messages(&mut *state.pool.acquire().await?, member, &page).await?))
 }
 
 #[utoipa::path(tag = "support", responses((status = 201, body = SupportMessage)))]
@@ -68,10 +66,7 @@ async fn mark_support_message_read(
 
 #[utoipa::path(tag = "support", responses((status = 200, body = SupportSummary)))]
 #[get("/support")]
-async fn show_support_summary(
-    state: web::Data<AppState>,
-    member: Member,
-) -> ApiResult<web::Json<SupportSummary>> {
+async fn show_support_summary(state: web::Data<AppState>, member: Member) -> ApiResult<web::Json<SupportSummary>> {
     Ok(web::Json(SupportSummary {
         unread_count: count_unread_messages(&mut *state.pool.acquire().await?, member).await?,
         phone: state.settings.factor.support_phone.clone(),

@@ -36,10 +36,7 @@ pub async fn send_message(
     message: &NewSupportMessage,
 ) -> ApiResult<SupportMessage> {
     let body = parse_body(&message.body, message.document_id.is_some())?;
-    let requester = Requester {
-        carrier_id: member.carrier_id,
-        user_id: member.user_id,
-    };
+    let requester = Requester { carrier_id: member.carrier_id, user_id: member.user_id };
     let thread = lock_thread(connection, now, requester).await?;
     let id = message.id.unwrap_or_else(Uuid::now_v7);
     if let Some(stored_message) = fetch_messages(connection, thread.id, &[id]).await?.pop() {
@@ -61,47 +58,26 @@ pub async fn send_message(
     };
     append_message(connection, now, &thread, row).await?;
     let stored_message = fetch_messages(connection, thread.id, &[id]).await?.pop();
-    Ok(stored_message
-        .context("the inserted message is missing")?
-        .restrict_to(member))
+    Ok(stored_message.context("the inserted message is missing")?.restrict_to(member))
 }
 
 /// Returns the trimmed text with no control character but line breaks and tabs.
 pub(super) fn parse_body(text: &str, may_be_empty: bool) -> ApiResult<String> {
-    let body = text.replace(
-        |character: char| character.is_control() && !matches!(character, '\n' | '\t'),
-        "",
-    );
+    let body = text.replace(|character: char| character.is_control() && !matches!(character, '\n' | '\t'), "");
     let body = body.trim();
     if body.is_empty() && !may_be_empty {
         return Err(ApiError::invalid_field("body", "required"));
     }
     if body.chars().count() > MAX_BODY_LENGTH {
-        return Err(ApiError::unprocessable(
-            "message_too_long",
-            "a message is limited to 5,000 characters",
-        ));
+        return Err(ApiError::unprocessable("message_too_long", "a message is limited to 5,000 characters"));
     }
     Ok(body.to_owned())
 }
 
-pub(super) async fn check_invoice(
-    connection: &mut PgConnection,
-    carrier_id: Uuid,
-    invoice_id: Uuid,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "SELECT id FROM invoices WHERE id = $1 AND carrier_id = $2 FOR KEY SHARE",
-        invoice_id,
-        carrier_id
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| {
-        ApiError::not_found(
-            "invoice_not_found",
-            format!("invoice {invoice_id} does not exist"),
-        )
-    })?;
+pub(super) async fn check_invoice(connection: &mut PgConnection, carrier_id: Uuid, invoice_id: Uuid) -> ApiResult<()> {
+    sqlx::query!("SELECT id FROM invoices WHERE id = $1 AND carrier_id = $2 FOR KEY SHARE", invoice_id, carrier_id)
+        .fetch_optional(connection)
+        .await?
+        .ok_or_else(|| ApiError::not_found("invoice_not_found", format!("invoice {invoice_id} does not exist")))?;
     Ok(())
 }

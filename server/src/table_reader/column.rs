@@ -9,31 +9,19 @@ pub struct Column {
 
 impl Column {
     pub const fn required(name: &'static str, aliases: &'static [&'static str]) -> Self {
-        Self {
-            name,
-            aliases,
-            is_required: true,
-        }
+        Self { name, aliases, is_required: true }
     }
 
     pub const fn optional(name: &'static str, aliases: &'static [&'static str]) -> Self {
-        Self {
-            name,
-            aliases,
-            is_required: false,
-        }
+        Self { name, aliases, is_required: false }
     }
 
     /// Returns the index of this column among headers that `normalize_label` has processed.
     pub(super) fn find_index(&self, normalized_headers: &[String]) -> Option<usize> {
-        std::iter::once(&self.name)
-            .chain(self.aliases)
-            .find_map(|label| {
-                let label = normalize_label(label);
-                normalized_headers
-                    .iter()
-                    .position(|header| *header == label)
-            })
+        std::iter::once(&self.name).chain(self.aliases).find_map(|label| {
+            let label = normalize_label(label);
+            normalized_headers.iter().position(|header| *header == label)
+        })
     }
 }
 

@@ -2,8 +2,7 @@
 
 const NOT_A_NUMBER: &str = "is not a number";
 const TOO_LARGE: &str = "is too large";
-const AMBIGUOUS_COMMA: &str =
-    "has a comma that may mark decimals or thousands; write it with a decimal point";
+const AMBIGUOUS_COMMA: &str = "has a comma that may mark decimals or thousands; write it with a decimal point";
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub(super) enum DecimalMark {
@@ -18,10 +17,7 @@ pub(super) fn infer_decimal_mark<'a>(cells: impl Iterator<Item = &'a str>) -> Op
     let (mut point_count, mut comma_count) = (0_usize, 0_usize);
     for cell in cells.filter(|cell| cell.contains(['.', ','])) {
         let (_, magnitude) = split_sign(cell);
-        match (
-            split_digits(magnitude, '.', ','),
-            split_digits(magnitude, ',', '.'),
-        ) {
+        match (split_digits(magnitude, '.', ','), split_digits(magnitude, ',', '.')) {
             (Some(_), None) => point_count += 1,
             (None, Some(_)) => comma_count += 1,
             _ => {}
@@ -35,11 +31,7 @@ pub(super) fn infer_decimal_mark<'a>(cells: impl Iterator<Item = &'a str>) -> Op
 }
 
 /// Returns `text` times 10^`scale`, rounded half away from zero, or what is wrong with it.
-pub(super) fn parse_decimal(
-    text: &str,
-    scale: u32,
-    mark: DecimalMark,
-) -> Result<i64, &'static str> {
+pub(super) fn parse_decimal(text: &str, scale: u32, mark: DecimalMark) -> Result<i64, &'static str> {
     let (is_negative, magnitude) = split_sign(text);
     let (mantissa, exponent) = match magnitude.split_once(['e', 'E']) {
         Some((mantissa, exponent)) => (mantissa, exponent.parse::<i8>().map_err(|_| NOT_A_NUMBER)?),
@@ -54,26 +46,20 @@ pub(super) fn parse_decimal(
 
     let unscaled: i128 = digits.parse().map_err(|_| TOO_LARGE)?;
     let shift = i64::from(scale) + i64::from(exponent) - fraction_length as i64;
-    let factor = u32::try_from(shift.abs())
-        .ok()
-        .and_then(|power| 10_i128.checked_pow(power));
+    let factor = u32::try_from(shift.abs()).ok().and_then(|power| 10_i128.checked_pow(power));
     let scaled = match factor {
         Some(factor) if shift >= 0 => unscaled.checked_mul(factor),
         Some(factor) => unscaled.checked_add(factor / 2).map(|sum| sum / factor),
         None => (shift < 0).then_some(0),
     };
-    let value = scaled
-        .and_then(|value| i64::try_from(value).ok())
-        .ok_or(TOO_LARGE)?;
+    let value = scaled.and_then(|value| i64::try_from(value).ok()).ok_or(TOO_LARGE)?;
     Ok(if is_negative { -value } else { value })
 }
 
 /// Removes the currency and the sign, which is a minus on either side or parentheses.
 fn split_sign(text: &str) -> (bool, &str) {
     fn trim_currency(text: &str) -> &str {
-        text.trim_start_matches("USD")
-            .trim_end_matches("USD")
-            .trim_matches(['$', ' '])
+        text.trim_start_matches("USD").trim_end_matches("USD").trim_matches(['$', ' '])
     }
     let text = trim_currency(text);
     let negated = text

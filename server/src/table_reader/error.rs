@@ -3,9 +3,7 @@
 pub enum TableError {
     #[error("The file is empty.")]
     Empty,
-    #[error(
-        "The file is not UTF-8 text or an Excel workbook. Save it as \"CSV UTF-8\" or as .xlsx."
-    )]
+    #[error("The file is not UTF-8 text or an Excel workbook. Save it as \"CSV UTF-8\" or as .xlsx.")]
     NotText,
     #[error("The workbook cannot be opened ({0}). Remove its password, if any, and save it again.")]
     UnreadableWorkbook(String),

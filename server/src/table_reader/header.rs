@@ -28,10 +28,7 @@ impl Header {
         Self {
             row_index,
             cells: cells.to_vec(),
-            cell_indexes: columns
-                .iter()
-                .map(|column| column.find_index(&labels))
-                .collect(),
+            cell_indexes: columns.iter().map(|column| column.find_index(&labels)).collect(),
         }
     }
 
@@ -43,15 +40,9 @@ impl Header {
         let missing_names: Vec<_> = columns
             .iter()
             .zip(&self.cell_indexes)
-            .filter(|(column, index)| {
-                index.is_none() && (column.is_required || self.count_matches() == 0)
-            })
+            .filter(|(column, index)| index.is_none() && (column.is_required || self.count_matches() == 0))
             .map(|(column, _)| column.name)
             .collect();
-        if missing_names.is_empty() {
-            Ok(())
-        } else {
-            Err(TableError::MissingColumns(missing_names))
-        }
+        if missing_names.is_empty() { Ok(()) } else { Err(TableError::MissingColumns(missing_names)) }
     }
 }

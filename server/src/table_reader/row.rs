@@ -19,11 +19,7 @@ pub struct Row<'table> {
 
 impl<'table> Row<'table> {
     pub(super) fn new(table: &'table Table, index: usize, number: usize) -> Self {
-        Self {
-            table,
-            index,
-            number,
-        }
+        Self { table, index, number }
     }
 
     /// The row number that a spreadsheet shows, from 1.
@@ -32,42 +28,33 @@ impl<'table> Row<'table> {
     }
 
     pub fn get_text(&self, column: &Column) -> Option<&'table str> {
-        self.table.get_cell(self.index, column).filter(|text| {
-            !NULL_MARKERS
-                .iter()
-                .any(|marker| text.eq_ignore_ascii_case(marker))
-        })
+        self.table
+            .get_cell(self.index, column)
+            .filter(|text| !NULL_MARKERS.iter().any(|marker| text.eq_ignore_ascii_case(marker)))
     }
 
     /// Returns the text without the `.0` that spreadsheets append to a numeric id.
     pub fn get_identifier(&self, column: &Column) -> Option<&'table str> {
         let text = self.get_text(column)?;
         Some(match text.split_once(['.', ',']) {
-            Some((digits, "0" | "00")) if digits.bytes().all(|byte| byte.is_ascii_digit()) => {
-                digits
-            }
+            Some((digits, "0" | "00")) if digits.bytes().all(|byte| byte.is_ascii_digit()) => digits,
             _ => text,
         })
     }
 
     /// Returns the value times 10^`scale`, rounded half away from zero: cents for a `scale` of 2.
     pub fn get_decimal(&self, column: &Column, scale: u32) -> Result<Option<i64>, CellError> {
-        self.parse_cell(column, |text| {
-            parse_decimal(text, scale, self.table.decimal_mark)
-        })
+        self.parse_cell(column, |text| parse_decimal(text, scale, self.table.decimal_mark))
     }
 
     pub fn get_date(&self, column: &Column) -> Result<Option<Date>, CellError> {
-        Ok(self
-            .get_date_time(column)?
-            .map(|date_time| date_time.date()))
+        Ok(self.get_date_time(column)?.map(|date_time| date_time.date()))
     }
 
     /// Returns the wall-clock time as written, or midnight for a date alone.
     pub fn get_date_time(&self, column: &Column) -> Result<Option<DateTime>, CellError> {
         self.parse_cell(column, |text| {
-            parse_date_time(text, self.table.date_order)
-                .ok_or("is not a date such as 2027-01-31 or 1/31/2027")
+            parse_date_time(text, self.table.date_order).ok_or("is not a date such as 2027-01-31 or 1/31/2027")
         })
     }
 
@@ -109,9 +96,6 @@ impl<'table> Row<'table> {
         column: &Column,
         parse: impl FnOnce(&str) -> Result<T, &'static str>,
     ) -> Result<Option<T>, CellError> {
-        self.get_text(column)
-            .map(parse)
-            .transpose()
-            .map_err(|problem| self.reject(column, problem))
+        self.get_text(column).map(parse).transpose().map_err(|problem| self.reject(column, problem))
     }
 }

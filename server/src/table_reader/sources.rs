@@ -17,12 +17,11 @@ const DELIMITERS: [u8; 4] = [b'|', b'\t', b';', b','];
 
 /// Reads `columns` from a CSV file or a workbook. The format is decided by content.
 pub fn read_table(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
-    let mut table =
-        if bytes.starts_with(ZIP_SIGNATURE) || bytes.starts_with(COMPOUND_FILE_SIGNATURE) {
-            read_workbook(bytes, columns)?
-        } else {
-            read_csv(bytes, columns)?
-        };
+    let mut table = if bytes.starts_with(ZIP_SIGNATURE) || bytes.starts_with(COMPOUND_FILE_SIGNATURE) {
+        read_workbook(bytes, columns)?
+    } else {
+        read_csv(bytes, columns)?
+    };
     table.date_order = infer_date_order(table.cells());
     Ok(table)
 }
@@ -49,37 +48,23 @@ fn read_csv(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
     let mut table = Table::new(columns, &header, &top_rows);
     for record in read_records(&text, delimiter).skip(header.row_index + 1) {
         let (row_number, cells) = record?;
-        if cells
-            .iter()
-            .any(|cell| contains_whole_row(cell, delimiter, header.cells.len()))
-        {
+        if cells.iter().any(|cell| contains_whole_row(cell, delimiter, header.cells.len())) {
             return Err(TableError::UnclosedQuote(row_number));
         }
-        if cells
-            .iter()
-            .skip(header.cells.len())
-            .any(|cell| !cell.trim().is_empty())
-        {
+        if cells.iter().skip(header.cells.len()).any(|cell| !cell.trim().is_empty()) {
             table.overlong_row_numbers.push(row_number);
         } else {
             table.push_row(row_number, &cells, &header);
         }
     }
     // Spreadsheets use semicolons in the locales that write decimal commas.
-    let default_mark = if delimiter == b';' {
-        DecimalMark::Unknown
-    } else {
-        DecimalMark::Point
-    };
+    let default_mark = if delimiter == b';' { DecimalMark::Unknown } else { DecimalMark::Point };
     table.decimal_mark = infer_decimal_mark(table.cells()).unwrap_or(default_mark);
     Ok(table)
 }
 
 /// Yields each record with the row number that a spreadsheet shows for it.
-fn read_records(
-    text: &str,
-    delimiter: u8,
-) -> impl Iterator<Item = Result<(usize, Vec<String>), TableError>> {
+fn read_records(text: &str, delimiter: u8) -> impl Iterator<Item = Result<(usize, Vec<String>), TableError>> {
     let mut row_number = 0;
     csv::ReaderBuilder::new()
         .delimiter(delimiter)
@@ -89,9 +74,7 @@ fn read_records(
         .into_records()
         .map(move |record| {
             let record = record.map_err(|error| TableError::UnreadableCsv(error.to_string()))?;
-            let offset = record
-                .position()
-                .map_or(0, |position| position.byte() as usize);
+            let offset = record.position().map_or(0, |position| position.byte() as usize);
             row_number += 1 + count_empty_lines(text.as_bytes(), offset);
             Ok((row_number, record.iter().map(str::to_owned).collect()))
         })
@@ -116,8 +99,7 @@ fn contains_whole_row(cell: &str, delimiter: u8, column_count: usize) -> bool {
 
 fn read_workbook(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
     let to_table_error = |error: calamine::Error| TableError::UnreadableWorkbook(error.to_string());
-    let mut workbook =
-        calamine::open_workbook_auto_from_rs(Cursor::new(bytes)).map_err(to_table_error)?;
+    let mut workbook = calamine::open_workbook_auto_from_rs(Cursor::new(bytes)).map_err(to_table_error)?;
     let sheet_names: Vec<String> = workbook
         .sheets_metadata()
         .iter()
@@ -128,9 +110,7 @@ fn read_workbook(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> 
     let mut found: Option<(String, Table)> = None;
     let mut first_error = TableError::Empty;
     for sheet_name in sheet_names {
-        let range = workbook
-            .worksheet_range(&sheet_name)
-            .map_err(to_table_error)?;
+        let range = workbook.worksheet_range(&sheet_name).map_err(to_table_error)?;
         match (read_sheet(&range, columns), &found) {
             (Ok(_), Some((first_name, _))) => {
                 return Err(TableError::SeveralSheets(first_name.clone(), sheet_name));
@@ -145,11 +125,7 @@ fn read_workbook(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> 
 
 fn read_sheet(range: &Range<Data>, columns: &[Column]) -> Result<Table, TableError> {
     let format_row = |cells: &[Data]| cells.iter().map(format_cell).collect::<Vec<_>>();
-    let top_rows: Vec<_> = range
-        .rows()
-        .take(HEADER_SEARCH_ROW_COUNT)
-        .map(format_row)
-        .collect();
+    let top_rows: Vec<_> = range.rows().take(HEADER_SEARCH_ROW_COUNT).map(format_row).collect();
     let header = Header::find(&top_rows, columns).ok_or(TableError::Empty)?;
     header.check_required_columns(columns)?;
 
@@ -168,10 +144,7 @@ fn format_cell(cell: &Data) -> String {
             format!("{year:04}-{month:02}-{day:02} {hour:02}:{minute:02}:{second:02}")
         }
         // Excel shows 15 significant digits; the rest is the binary error of a formula.
-        Data::Float(value) => format!("{value:.14e}")
-            .parse()
-            .unwrap_or(*value)
-            .to_string(),
+        Data::Float(value) => format!("{value:.14e}").parse().unwrap_or(*value).to_string(),
         other => other.to_string(),
     }
 }

@@ -51,19 +51,13 @@ impl Table {
         }
         self.row_numbers.push(row_number);
         for &index in header.cell_indexes.iter().flatten() {
-            append_words(
-                &mut self.cell_text,
-                cells.get(index).map_or("", String::as_str),
-            );
+            append_words(&mut self.cell_text, cells.get(index).map_or("", String::as_str));
             self.cell_offsets.push(self.cell_text.len());
         }
     }
 
     pub fn rows(&self) -> impl ExactSizeIterator<Item = Row<'_>> {
-        self.row_numbers
-            .iter()
-            .enumerate()
-            .map(|(index, &number)| Row::new(self, index, number))
+        self.row_numbers.iter().enumerate().map(|(index, &number)| Row::new(self, index, number))
     }
 
     pub fn has_column(&self, column: &Column) -> bool {
@@ -92,18 +86,13 @@ impl Table {
     }
 
     pub(super) fn get_cell(&self, row_index: usize, column: &Column) -> Option<&str> {
-        let column_index = self
-            .column_names
-            .iter()
-            .position(|&name| name == column.name)?;
+        let column_index = self.column_names.iter().position(|&name| name == column.name)?;
         let cell_index = row_index * self.column_names.len() + column_index;
         Some(&self.cell_text[self.cell_offsets[cell_index]..self.cell_offsets[cell_index + 1]])
     }
 
     pub(super) fn cells(&self) -> impl Iterator<Item = &str> {
-        self.cell_offsets
-            .windows(2)
-            .map(|bounds| &self.cell_text[bounds[0]..bounds[1]])
+        self.cell_offsets.windows(2).map(|bounds| &self.cell_text[bounds[0]..bounds[1]])
     }
 }
 

@@ -65,27 +65,18 @@ pub async fn send_invitation(
     request: &InvitationRequest,
 ) -> ApiResult<()> {
     let mut errors = FieldErrors::default();
-    let email = errors
-        .check("email", parse_email(&request.email))
-        .unwrap_or_default();
-    let name = parse_optional(request.name.as_deref(), |name| {
-        parse_line(name, MAX_NAME_LENGTH)
-    });
+    let email = errors.check("email", parse_email(&request.email)).unwrap_or_default();
+    let name = parse_optional(request.name.as_deref(), |name| parse_line(name, MAX_NAME_LENGTH));
     let name = errors.check("name", name).flatten();
     errors.into_result()?;
 
     let carrier = lock_carrier(connection, owner.carrier_id).await?;
     check_daily_limit(connection, now, carrier.id).await?;
-    let recipient = sqlx::query!(
-        "SELECT id, carrier_id, language FROM users WHERE email = $1 AND deleted_at IS NULL",
-        email
-    )
-    .fetch_optional(&mut *connection)
-    .await?;
-    if recipient
-        .as_ref()
-        .is_some_and(|user| user.carrier_id == Some(carrier.id))
-    {
+    let recipient =
+        sqlx::query!("SELECT id, carrier_id, language FROM users WHERE email = $1 AND deleted_at IS NULL", email)
+            .fetch_optional(&mut *connection)
+            .await?;
+    if recipient.as_ref().is_some_and(|user| user.carrier_id == Some(carrier.id)) {
         return Err(ApiError::invalid_field("email", "already_on_team"));
     }
     sqlx::query!(
@@ -108,19 +99,8 @@ pub async fn send_invitation(
         }
         None => get_user(connection, owner.user_id).await?.language,
     };
-    enqueue_mail(
-        connection,
-        write_invitation_text(&carrier.legal_name, language).into_mail(&email),
-    )
-    .await?;
-    record_change(
-        connection,
-        now,
-        owner.to_actor(),
-        "invitation.sent",
-        carrier.id,
-    )
-    .await
+    enqueue_mail(connection, write_invitation_text(&carrier.legal_name, language).into_mail(&email)).await?;
+    record_change(connection, now, owner.to_actor(), "invitation.sent", carrier.id).await
 }
 
 pub async fn cancel_invitation(
@@ -141,14 +121,7 @@ pub async fn cancel_invitation(
     if let Some(recipient_id) = recipient_id {
         publish_event(connection, Audience::User(recipient_id), Topic::Team).await?;
     }
-    record_change(
-        connection,
-        now,
-        owner.to_actor(),
-        "invitation.cancelled",
-        owner.carrier_id,
-    )
-    .await
+    record_change(connection, now, owner.to_actor(), "invitation.cancelled", owner.carrier_id).await
 }
 
 pub async fn accept_invitation(
@@ -168,22 +141,8 @@ pub async fn accept_invitation(
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| create_not_found_error(invitation_id))?;
-    join_carrier(
-        connection,
-        user_id,
-        invitation.carrier_id,
-        Role::Driver,
-        invitation.name.as_deref(),
-    )
-    .await?;
-    record_change(
-        connection,
-        now,
-        Actor::User(user_id),
-        "invitation.accepted",
-        invitation.carrier_id,
-    )
-    .await
+    join_carrier(connection, user_id, invitation.carrier_id, Role::Driver, invitation.name.as_deref()).await?;
+    record_change(connection, now, Actor::User(user_id), "invitation.accepted", invitation.carrier_id).await
 }
 
 pub async fn decline_invitation(
@@ -201,14 +160,7 @@ pub async fn decline_invitation(
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| create_not_found_error(invitation_id))?;
-    record_change(
-        connection,
-        now,
-        Actor::User(user_id),
-        "invitation.declined",
-        carrier_id,
-    )
-    .await
+    record_change(connection, now, Actor::User(user_id), "invitation.declined", carrier_id).await
 }
 
 pub async fn list_sent_invitations(
@@ -231,13 +183,7 @@ pub async fn list_sent_invitations(
         } else {
             InvitationStatus::Pending
         };
-        SentInvitation {
-            id: row.id,
-            email: row.email,
-            name: row.name,
-            status,
-            expires_at,
-        }
+        SentInvitation { id: row.id, email: row.email, name: row.name, status, expires_at }
     });
     Ok(invitations.collect())
 }
@@ -263,11 +209,7 @@ pub async fn list_received_invitations(
 }
 
 /// Counts audit rows, because cancelling an invitation must not free up the limit.
-async fn check_daily_limit(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    carrier_id: Uuid,
-) -> ApiResult<()> {
+async fn check_daily_limit(connection: &mut PgConnection, now: Timestamp, carrier_id: Uuid) -> ApiResult<()> {
     let sent_count = sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM audit_log
            WHERE subject_id = $1 AND action = 'invitation.sent' AND created_at > $2"#,
@@ -295,10 +237,7 @@ async fn record_change(
 }
 
 fn create_not_found_error(invitation_id: Uuid) -> ApiError {
-    ApiError::not_found(
-        "invitation_not_found",
-        format!("invitation {invitation_id} is unknown, cancelled or expired"),
-    )
+    ApiError::not_found("invitation_not_found", format!("invitation {invitation_id} is unknown, cancelled or expired"))
 }
 
 fn write_invitation_text(carrier_name: &str, language: Language) -> MailText {

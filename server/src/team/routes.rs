@@ -35,12 +35,7 @@ async fn get_team(state: web::Data<AppState>, owner: Owner) -> ApiResult<web::Js
     let mut connection = state.pool.acquire().await?;
     Ok(web::Json(Team {
         members: members::list_members(&mut connection, owner.carrier_id).await?,
-        invitations: invitations::list_sent_invitations(
-            &mut connection,
-            state.clock.now(),
-            owner.carrier_id,
-        )
-        .await?,
+        invitations: invitations::list_sent_invitations(&mut connection, state.clock.now(), owner.carrier_id).await?,
     }))
 }
 
@@ -61,11 +56,7 @@ async fn send_invitation(
 /// Cancels an invitation.
 #[utoipa::path(tag = "team", responses((status = 204, description = "Cancelled")))]
 #[delete("/team/invitations/{id}")]
-async fn cancel_invitation(
-    state: web::Data<AppState>,
-    owner: Owner,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn cancel_invitation(state: web::Data<AppState>, owner: Owner, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     invitations::cancel_invitation(&mut transaction, state.clock.now(), owner, *id).await?;
     transaction.commit().await?;
@@ -75,11 +66,7 @@ async fn cancel_invitation(
 /// Removes a driver, ends their sessions and locks their card.
 #[utoipa::path(tag = "team", responses((status = 204, description = "Removed")))]
 #[delete("/team/members/{id}")]
-async fn remove_driver(
-    state: web::Data<AppState>,
-    owner: Owner,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn remove_driver(state: web::Data<AppState>, owner: Owner, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     members::remove_driver(&mut transaction, state.clock.now(), owner, *id).await?;
     transaction.commit().await?;
@@ -94,20 +81,13 @@ async fn list_received_invitations(
     user: SignedIn,
 ) -> ApiResult<web::Json<Vec<ReceivedInvitation>>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        invitations::list_received_invitations(&mut connection, state.clock.now(), user.user_id)
-            .await?,
-    ))
+    Ok(web::Json(invitations::list_received_invitations(&mut connection, state.clock.now(), user.user_id).await?))
 }
 
 /// Joins the carrier as a driver. A member of another carrier gets 409.
 #[utoipa::path(tag = "team", responses((status = 204, description = "Joined")))]
 #[post("/me/invitations/{id}/accept")]
-async fn accept_invitation(
-    state: web::Data<AppState>,
-    user: SignedIn,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn accept_invitation(state: web::Data<AppState>, user: SignedIn, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     invitations::accept_invitation(&mut transaction, state.clock.now(), user.user_id, *id).await?;
     transaction.commit().await?;

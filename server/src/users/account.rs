@@ -55,20 +55,10 @@ struct Company {
     closure_requested_at: Option<Timestamp>,
 }
 
-pub async fn get_account(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    user_id: Uuid,
-) -> ApiResult<Account> {
+pub async fn get_account(connection: &mut PgConnection, now: Timestamp, user_id: Uuid) -> ApiResult<Account> {
     let user = get_user(connection, user_id).await?;
     let Some(carrier_id) = user.carrier_id else {
-        return Ok(Account {
-            user,
-            carrier: None,
-            cutoff: None,
-            today: None,
-            server_time: now,
-        });
+        return Ok(Account { user, carrier: None, cutoff: None, today: None, server_time: now });
     };
     let carrier = get_carrier(connection, carrier_id).await?;
     Ok(Account {
@@ -85,13 +75,10 @@ async fn build_account_carrier(
     carrier: Carrier,
     role: Role,
 ) -> ApiResult<AccountCarrier> {
-    let owner_name = sqlx::query_scalar!(
-        "SELECT name FROM users WHERE carrier_id = $1 AND role = 'owner'",
-        carrier.id
-    )
-    .fetch_optional(&mut *connection)
-    .await?
-    .flatten();
+    let owner_name = sqlx::query_scalar!("SELECT name FROM users WHERE carrier_id = $1 AND role = 'owner'", carrier.id)
+        .fetch_optional(&mut *connection)
+        .await?
+        .flatten();
     let time_zone = carrier.get_time_zone_name().to_owned();
     let company = match role {
         Role::Driver => None,

@@ -25,9 +25,7 @@ pub enum Role {
     Driver,
 }
 
-#[derive(
-    Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type,
-)]
+#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "user_language", rename_all = "snake_case")]
 pub enum Language {
@@ -104,11 +102,6 @@ pub async fn join_carrier(
     )
     .fetch_optional(&mut *connection)
     .await?
-    .ok_or_else(|| {
-        ApiError::conflict(
-            "already_member",
-            format!("user {user_id} already belongs to a carrier"),
-        )
-    })?;
+    .ok_or_else(|| ApiError::conflict("already_member", format!("user {user_id} already belongs to a carrier")))?;
     publish_event(connection, Audience::User(user_id), Topic::Account).await
 }

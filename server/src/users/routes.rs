@@ -30,14 +30,9 @@ struct ProfileChanges {
 /// The user, their carrier and the next same-day cut-off.
 #[utoipa::path(tag = "account", responses((status = 200, body = Account)))]
 #[get("/me")]
-async fn get_own_account(
-    state: web::Data<AppState>,
-    user: SignedIn,
-) -> ApiResult<web::Json<Account>> {
+async fn get_own_account(state: web::Data<AppState>, user: SignedIn) -> ApiResult<web::Json<Account>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(web::Json(
-        get_account(&mut connection, state.clock.now(), user.user_id).await?,
-    ))
+    Ok(web::Json(get_account(&mut connection, state.clock.now(), user.user_id).await?))
 }
 
 /// Changes the user's name, language or notification settings.
@@ -55,25 +50,13 @@ async fn update_own_profile(
     Ok(web::Json(account))
 }
 
-async fn update_profile(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    changes: &ProfileChanges,
-) -> ApiResult<()> {
-    let name = changes
-        .name
-        .as_deref()
-        .map(|name| parse_line(name, MAX_NAME_LENGTH))
-        .transpose();
+async fn update_profile(connection: &mut PgConnection, user_id: Uuid, changes: &ProfileChanges) -> ApiResult<()> {
+    let name = changes.name.as_deref().map(|name| parse_line(name, MAX_NAME_LENGTH)).transpose();
     let name = name.map_err(|code| ApiError::invalid_field("name", code))?;
-    let muted_notifications: Option<Vec<String>> =
-        changes.muted_notifications.as_ref().map(|muted_kinds| {
-            let mutable_kinds = NotificationKind::MUTABLE.iter();
-            mutable_kinds
-                .filter(|kind| muted_kinds.contains(kind))
-                .map(|kind| kind.as_str().to_owned())
-                .collect()
-        });
+    let muted_notifications: Option<Vec<String>> = changes.muted_notifications.as_ref().map(|muted_kinds| {
+        let mutable_kinds = NotificationKind::MUTABLE.iter();
+        mutable_kinds.filter(|kind| muted_kinds.contains(kind)).map(|kind| kind.as_str().to_owned()).collect()
+    });
     sqlx::query!(
         "UPDATE users SET name = coalesce($2, name), language = coalesce($3, language),
                           muted_notifications = coalesce($4, muted_notifications)

@@ -26,12 +26,7 @@ pub struct Installation {
 }
 
 impl Installation {
-    pub fn new(
-        binary_path: impl Into<PathBuf>,
-        database_url: &str,
-        smtp_url: &str,
-        file_directory: &Path,
-    ) -> Self {
+    pub fn new(binary_path: impl Into<PathBuf>, database_url: &str, smtp_url: &str, file_directory: &Path) -> Self {
         Self {
             binary_path: binary_path.into(),
             database_url: database_url.to_owned(),
@@ -44,36 +39,24 @@ impl Installation {
     pub fn build_command(&self, arguments: &[&str]) -> Command {
         let settings = create_settings("");
         let mut command = Command::new(&self.binary_path);
-        command
-            .args(arguments)
-            .env_clear()
-            .kill_on_drop(true)
-            .envs([
-                ("DATABASE_URL", self.database_url.as_str()),
-                ("SMTP_URL", &self.smtp_url),
-                ("MAIL_FROM", "Milecairn <no-reply@milecairn.example>"),
-                ("SESSION_SECRET", settings.session_secret.expose_secret()),
-                ("ENCRYPTION_KEY", settings.encryption_key.expose_secret()),
-                (
-                    "CARD_WEBHOOK_SECRET",
-                    settings.card_webhook_secret.expose_secret(),
-                ),
-                (
-                    "SIGN_IN_REQUESTS_PER_MINUTE",
-                    &settings.sign_in_requests_per_minute.to_string(),
-                ),
-                ("FACTOR_NAME", &settings.factor.name),
-                ("FACTOR_REMIT_ADDRESS", &settings.factor.remit_address),
-                ("FACTOR_BILLING_EMAIL", &settings.factor.billing_email),
-                ("SUPPORT_PHONE", &settings.factor.support_phone),
-                ("ACH_BANK_ROUTING_NUMBER", &settings.ach.bank_routing_number),
-                ("ACH_BANK_NAME", &settings.ach.bank_name),
-                ("ACH_ORIGIN_ID", &settings.ach.origin_id),
-                ("ACH_COMPANY_ID", &settings.ach.company_id),
-            ]);
-        command
-            .envs(std::env::vars().filter(|(name, _)| name.starts_with("PG")))
-            .envs(self.variables.clone());
+        command.args(arguments).env_clear().kill_on_drop(true).envs([
+            ("DATABASE_URL", self.database_url.as_str()),
+            ("SMTP_URL", &self.smtp_url),
+            ("MAIL_FROM", "Milecairn <no-reply@milecairn.example>"),
+            ("SESSION_SECRET", settings.session_secret.expose_secret()),
+            ("ENCRYPTION_KEY", settings.encryption_key.expose_secret()),
+            ("CARD_WEBHOOK_SECRET", settings.card_webhook_secret.expose_secret()),
+            ("SIGN_IN_REQUESTS_PER_MINUTE", &settings.sign_in_requests_per_minute.to_string()),
+            ("FACTOR_NAME", &settings.factor.name),
+            ("FACTOR_REMIT_ADDRESS", &settings.factor.remit_address),
+            ("FACTOR_BILLING_EMAIL", &settings.factor.billing_email),
+            ("SUPPORT_PHONE", &settings.factor.support_phone),
+            ("ACH_BANK_ROUTING_NUMBER", &settings.ach.bank_routing_number),
+            ("ACH_BANK_NAME", &settings.ach.bank_name),
+            ("ACH_ORIGIN_ID", &settings.ach.origin_id),
+            ("ACH_COMPANY_ID", &settings.ach.company_id),
+        ]);
+        command.envs(std::env::vars().filter(|(name, _)| name.starts_with("PG"))).envs(self.variables.clone());
         command
     }
 
@@ -94,12 +77,7 @@ impl Installation {
             .stderr(log_file.reopen()?)
             .spawn()
             .with_context(|| format!("cannot run {}", self.binary_path.display()))?;
-        let mut server = ServerProcess {
-            child,
-            base_url,
-            port,
-            log_file,
-        };
+        let mut server = ServerProcess { child, base_url, port, log_file };
         server.wait_until_ready().await?;
         Ok(server)
     }
@@ -117,10 +95,7 @@ impl ServerProcess {
     pub async fn wait_until_ready(&mut self) -> anyhow::Result<()> {
         let client = reqwest::Client::builder().no_proxy().build()?;
         for _ in 0..MAX_READY_POLL_COUNT {
-            let response = client
-                .get(format!("{}/health/ready", self.base_url))
-                .send()
-                .await;
+            let response = client.get(format!("{}/health/ready", self.base_url)).send().await;
             if response.is_ok_and(|response| response.status().is_success()) {
                 return Ok(());
             }

@@ -45,18 +45,11 @@ pub struct TestCarrier {
 
 impl TestCarrier {
     pub fn to_owner(&self) -> Owner {
-        Owner {
-            user_id: self.owner.id,
-            carrier_id: self.id,
-        }
+        Owner { user_id: self.owner.id, carrier_id: self.id }
     }
 
     pub fn to_driver(&self, driver: &TestUser) -> Member {
-        Member {
-            user_id: driver.id,
-            carrier_id: self.id,
-            role: Role::Driver,
-        }
+        Member { user_id: driver.id, carrier_id: self.id, role: Role::Driver }
     }
 }
 
@@ -81,14 +74,7 @@ impl TestApp {
         let clock = Arc::new(FakeClock::default());
         clock.set_time_from_text(START_TIME);
         let database = Arc::new(TestDatabase::create().await);
-        Self::start_server(
-            database,
-            Arc::new(TempDir::new().unwrap()),
-            clock,
-            Arc::default(),
-            change_settings,
-        )
-        .await
+        Self::start_server(database, Arc::new(TempDir::new().unwrap()), clock, Arc::default(), change_settings).await
     }
 
     /// Starts another server on the same database, file store, clock and mailbox.
@@ -114,10 +100,8 @@ impl TestApp {
         let base_url = format!("http://{}", listener.local_addr().unwrap());
         let mut settings = create_settings(&base_url);
         change_settings(&mut settings);
-        let database_config = DatabaseConfig {
-            database_url: database.url.clone().into(),
-            database_pool_size: POOL_SIZE,
-        };
+        let database_config =
+            DatabaseConfig { database_url: database.url.clone().into(), database_pool_size: POOL_SIZE };
         let pool = database::connect_pool(&database_config).await.unwrap();
         let credit_source = Arc::new(FakeCreditSource::new(pool.clone()));
         let dependencies = Dependencies {
@@ -139,17 +123,7 @@ impl TestApp {
         let server_handle = server.handle();
         tokio::spawn(server);
         let client = reqwest::Client::builder().no_proxy().build().unwrap();
-        Self {
-            state,
-            clock,
-            mailer,
-            credit_source,
-            base_url,
-            client,
-            file_directory,
-            database,
-            server_handle,
-        }
+        Self { state, clock, mailer, credit_source, base_url, client, file_directory, database, server_handle }
     }
 
     pub fn now(&self) -> Timestamp {
@@ -171,33 +145,21 @@ impl TestApp {
 
     /// A verified carrier in Chicago with a verified bank account and the default terms.
     pub async fn create_carrier(&self) -> TestCarrier {
-        self.create_carrier_with_status(CarrierStatus::Verified)
-            .await
+        self.create_carrier_with_status(CarrierStatus::Verified).await
     }
 
     pub async fn create_carrier_with_status(&self, status: CarrierStatus) -> TestCarrier {
-        self.create_carrier_from(CarrierFixture {
-            status,
-            ..Default::default()
-        })
-        .await
+        self.create_carrier_from(CarrierFixture { status, ..Default::default() }).await
     }
 
     pub async fn create_carrier_from(&self, fixture: CarrierFixture) -> TestCarrier {
-        let owner = carriers::create_carrier(&self.state, self.now(), &fixture)
-            .await
-            .unwrap();
-        TestCarrier {
-            id: owner.carrier_id,
-            owner: self.sign_in(&fixture.owner_email).await,
-        }
+        let owner = carriers::create_carrier(&self.state, self.now(), &fixture).await.unwrap();
+        TestCarrier { id: owner.carrier_id, owner: self.sign_in(&fixture.owner_email).await }
     }
 
     pub async fn create_driver(&self, carrier: &TestCarrier) -> TestUser {
         let email = generate_email("driver");
-        carriers::create_driver(&self.state, self.now(), carrier.id, &email, "Sam Ortega")
-            .await
-            .unwrap();
+        carriers::create_driver(&self.state, self.now(), carrier.id, &email, "Sam Ortega").await.unwrap();
         self.sign_in(&email).await
     }
 
@@ -209,27 +171,17 @@ impl TestApp {
     /// Creates a session directly. It stays valid however far a test advances the clock.
     pub async fn sign_in(&self, email: &str) -> TestUser {
         let mut connection = self.acquire().await;
-        let user = get_or_create_user(&mut connection, self.now(), email, Language::En)
-            .await
-            .unwrap();
+        let user = get_or_create_user(&mut connection, self.now(), email, Language::En).await.unwrap();
         let expires_at = "2100-01-01T00:00:00Z".parse().unwrap();
-        let token = create_session(&mut connection, &self.state.token_keys, user.id, expires_at)
-            .await
-            .unwrap();
-        TestUser {
-            id: user.id,
-            email: user.email,
-            token,
-        }
+        let token = create_session(&mut connection, &self.state.token_keys, user.id, expires_at).await.unwrap();
+        TestUser { id: user.id, email: user.email, token }
     }
 
     /// Returns when the events published so far have been dispatched.
     async fn flush_events(&self) {
         let audience = Audience::User(Uuid::new_v4());
         let mut receiver = self.state.event_hub.subscribe(audience);
-        events::publish_event(&mut *self.acquire().await, audience, Topic::Heartbeat)
-            .await
-            .unwrap();
+        events::publish_event(&mut *self.acquire().await, audience, Topic::Heartbeat).await.unwrap();
         receiver.recv().await.unwrap();
     }
 
@@ -242,13 +194,11 @@ impl TestApp {
     }
 
     pub fn build_anonymous_request(&self, method: Method, path: &str) -> RequestBuilder {
-        self.client
-            .request(method, format!("{}{path}", self.base_url))
+        self.client.request(method, format!("{}{path}", self.base_url))
     }
 
     pub fn build_request(&self, user: &TestUser, method: Method, path: &str) -> RequestBuilder {
-        self.build_anonymous_request(method, path)
-            .bearer_auth(&user.token)
+        self.build_anonymous_request(method, path).bearer_auth(&user.token)
     }
 
     pub async fn get(&self, user: &TestUser, path: &str) -> TestResponse {

@@ -35,10 +35,7 @@ impl ConsoleResponse {
         let headers = response.headers().clone();
         Self {
             status: response.status().as_u16(),
-            location: headers
-                .get(LOCATION)
-                .map_or("", |value| value.to_str().unwrap())
-                .to_owned(),
+            location: headers.get(LOCATION).map_or("", |value| value.to_str().unwrap()).to_owned(),
             headers,
             body: response.text().await.unwrap(),
         }
@@ -50,37 +47,18 @@ impl TestApp {
     pub async fn create_staff(&self) -> TestConsole {
         let email = generate_email("staff");
         let mut connection = self.acquire().await;
-        let user = create_staff_user(
-            &mut connection,
-            self.now(),
-            &self.state.cipher,
-            &email,
-            "Pat Lindqvist",
-        )
-        .await
-        .unwrap();
-        let client = reqwest::Client::builder()
-            .no_proxy()
-            .cookie_store(true)
-            .redirect(Policy::none());
-        TestConsole {
-            id: user.id,
-            email,
-            base_url: self.base_url.clone(),
-            client: client.build().unwrap(),
-        }
+        let user =
+            create_staff_user(&mut connection, self.now(), &self.state.cipher, &email, "Pat Lindqvist").await.unwrap();
+        let client = reqwest::Client::builder().no_proxy().cookie_store(true).redirect(Policy::none());
+        TestConsole { id: user.id, email, base_url: self.base_url.clone(), client: client.build().unwrap() }
     }
 
     /// Signs a new staff user in through the real forms. The session lasts 12 hours of the clock.
     pub async fn sign_in_staff(&self) -> TestConsole {
         let staff = self.create_staff().await;
         staff.pass_email_code(self).await;
-        let code = generate_totp_code(&self.state, self.now(), &staff.email)
-            .await
-            .unwrap();
-        let response = staff
-            .post_form("/staff/sign-in/totp", &[("code", &code)])
-            .await;
+        let code = generate_totp_code(&self.state, self.now(), &staff.email).await.unwrap();
+        let response = staff.post_form("/staff/sign-in/totp", &[("code", &code)]).await;
         assert_eq!(response.status, 303, "{}", response.body);
         staff
     }
@@ -93,29 +71,18 @@ impl TestConsole {
 
     /// The same session, for another server on this host and database.
     pub fn with_base_url(&self, base_url: &str) -> Self {
-        Self {
-            id: self.id,
-            email: self.email.clone(),
-            base_url: base_url.to_owned(),
-            client: self.client.clone(),
-        }
+        Self { id: self.id, email: self.email.clone(), base_url: base_url.to_owned(), client: self.client.clone() }
     }
 
     /// Completes the first two steps of signing in.
     pub async fn pass_email_code(&self, app: &TestApp) -> ConsoleResponse {
-        self.post_form("/staff/sign-in", &[("email", &self.email)])
-            .await;
+        self.post_form("/staff/sign-in", &[("email", &self.email)]).await;
         let code = app.mailer.get_latest_code(&self.email);
-        self.post_form(
-            "/staff/sign-in/code",
-            &[("email", &self.email), ("code", &code)],
-        )
-        .await
+        self.post_form("/staff/sign-in/code", &[("email", &self.email), ("code", &code)]).await
     }
 
     pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
-        self.client
-            .request(method, format!("{}{path}", self.base_url))
+        self.client.request(method, format!("{}{path}", self.base_url))
     }
 
     pub async fn get(&self, path: &str) -> ConsoleResponse {
@@ -135,36 +102,19 @@ impl TestConsole {
     }
 
     /// Posts from the page at `page_path` as a browser does, and returns the page shown next.
-    pub async fn submit_form(
-        &self,
-        page_path: &str,
-        path: &str,
-        fields: &[(&str, &str)],
-    ) -> String {
-        let request = self
-            .build_post(path)
-            .header(REFERER, format!("{}{page_path}", self.base_url));
+    pub async fn submit_form(&self, page_path: &str, path: &str, fields: &[(&str, &str)]) -> String {
+        let request = self.build_post(path).header(REFERER, format!("{}{page_path}", self.base_url));
         let response = ConsoleResponse::send(request.form(fields)).await;
         assert_eq!(response.status, 303, "POST {path}: {}", response.body);
         self.get_page(&response.location).await
     }
 
-    pub async fn post_file(
-        &self,
-        path: &str,
-        file_name: &str,
-        content: impl AsRef<[u8]>,
-    ) -> ConsoleResponse {
+    pub async fn post_file(&self, path: &str, file_name: &str, content: impl AsRef<[u8]>) -> ConsoleResponse {
         let part = Part::bytes(content.as_ref().to_vec()).file_name(file_name.to_owned());
-        ConsoleResponse::send(
-            self.build_post(path)
-                .multipart(Form::new().part("file", part)),
-        )
-        .await
+        ConsoleResponse::send(self.build_post(path).multipart(Form::new().part("file", part))).await
     }
 
     pub fn build_post(&self, path: &str) -> RequestBuilder {
-        self.build_request(Method::POST, path)
-            .header(ORIGIN, &self.base_url)
+        self.build_request(Method::POST, path).header(ORIGIN, &self.base_url)
     }
 }

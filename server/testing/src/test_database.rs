@@ -30,15 +30,8 @@ impl TestDatabase {
     pub async fn copy_template(template_name: &str) -> Self {
         let mut connection = connect_database("postgres").await;
         let name = format!("milecairn_test_{}", Uuid::new_v4().simple());
-        execute_statement(
-            &mut connection,
-            format!(r#"CREATE DATABASE {name} TEMPLATE "{template_name}""#),
-        )
-        .await;
-        Self {
-            url: build_database_url(&name),
-            name,
-        }
+        execute_statement(&mut connection, format!(r#"CREATE DATABASE {name} TEMPLATE "{template_name}""#)).await;
+        Self { url: build_database_url(&name), name }
     }
 }
 
@@ -47,13 +40,8 @@ impl Drop for TestDatabase {
         let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
         // The test's runtime cannot be blocked on from inside, so this uses one of its own.
         let cleanup = std::thread::spawn(|| {
-            let runtime = tokio::runtime::Builder::new_current_thread()
-                .enable_all()
-                .build()
-                .unwrap();
-            runtime.block_on(async {
-                execute_statement(&mut connect_database("postgres").await, statement).await
-            });
+            let runtime = tokio::runtime::Builder::new_current_thread().enable_all().build().unwrap();
+            runtime.block_on(async { execute_statement(&mut connect_database("postgres").await, statement).await });
         });
         if cleanup.join().is_err() {
             eprintln!("cannot drop test database {}", self.name);
@@ -63,52 +51,27 @@ impl Drop for TestDatabase {
 
 /// Rebuilds the template if its comment is not the hash of the current migrations.
 async fn prepare_template(connection: &mut PgConnection) -> String {
-    let name = format!(
-        "{}_test_template",
-        parse_database_url().path().trim_start_matches('/')
-    );
+    let name = format!("{}_test_template", parse_database_url().path().trim_start_matches('/'));
     let mut hasher = DefaultHasher::new();
-    MIGRATOR
-        .iter()
-        .for_each(|migration| migration.checksum.hash(&mut hasher));
+    MIGRATOR.iter().for_each(|migration| migration.checksum.hash(&mut hasher));
     let migrations_hash = hasher.finish().to_string();
 
-    execute_statement(
-        connection,
-        format!("SELECT pg_advisory_lock({TEMPLATE_LOCK_ID})"),
-    )
-    .await;
-    let comment: Option<Option<String>> = sqlx::query_scalar(
-        "SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = $1",
-    )
-    .bind(&name)
-    .fetch_optional(&mut *connection)
-    .await
-    .unwrap();
-    if comment.flatten().as_ref() != Some(&migrations_hash) {
-        execute_statement(
-            connection,
-            format!(r#"DROP DATABASE IF EXISTS "{name}" WITH (FORCE)"#),
-        )
-        .await;
-        execute_statement(connection, format!(r#"CREATE DATABASE "{name}""#)).await;
-        let mut template_connection = connect_database(&name).await;
-        MIGRATOR
-            .run_direct(None, &mut template_connection, false)
+    execute_statement(connection, format!("SELECT pg_advisory_lock({TEMPLATE_LOCK_ID})")).await;
+    let comment: Option<Option<String>> =
+        sqlx::query_scalar("SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = $1")
+            .bind(&name)
+            .fetch_optional(&mut *connection)
             .await
             .unwrap();
+    if comment.flatten().as_ref() != Some(&migrations_hash) {
+        execute_statement(connection, format!(r#"DROP DATABASE IF EXISTS "{name}" WITH (FORCE)"#)).await;
+        execute_statement(connection, format!(r#"CREATE DATABASE "{name}""#)).await;
+        let mut template_connection = connect_database(&name).await;
+        MIGRATOR.run_direct(None, &mut template_connection, false).await.unwrap();
         template_connection.close().await.unwrap();
-        execute_statement(
-            connection,
-            format!(r#"COMMENT ON DATABASE "{name}" IS '{migrations_hash}'"#),
-        )
-        .await;
+        execute_statement(connection, format!(r#"COMMENT ON DATABASE "{name}" IS '{migrations_hash}'"#)).await;
     }
-    execute_statement(
-        connection,
-        format!("SELECT pg_advisory_unlock({TEMPLATE_LOCK_ID})"),
-    )
-    .await;
+    execute_statement(connection, format!("SELECT pg_advisory_unlock({TEMPLATE_LOCK_ID})")).await;
     name
 }
 
@@ -130,8 +93,5 @@ pub async fn connect_database(database_name: &str) -> PgConnection {
 }
 
 async fn execute_statement(connection: &mut PgConnection, statement: String) {
-    sqlx::raw_sql(AssertSqlSafe(statement))
-        .execute(connection)
-        .await
-        .unwrap();
+    sqlx::raw_sql(AssertSqlSafe(statement)).execute(connection).await.unwrap();
 }

@@ -14,27 +14,16 @@ pub struct TestSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 impl TestSocket {
     /// Connects and sends `token`, without waiting for the answer.
     pub async fn connect(base_url: &str, token: &str) -> Self {
-        let (mut stream, _) =
-            connect_async(format!("{}/events", base_url.replacen("http", "ws", 1)))
-                .await
-                .unwrap();
-        stream
-            .send(Message::text(json!({ "token": token }).to_string()))
-            .await
-            .unwrap();
+        let (mut stream, _) = connect_async(format!("{}/events", base_url.replacen("http", "ws", 1))).await.unwrap();
+        stream.send(Message::text(json!({ "token": token }).to_string())).await.unwrap();
         Self(stream)
     }
 
     /// Returns the next event, or the close code.
     pub async fn receive_event(&mut self) -> Result<Value, u16> {
         loop {
-            let message = tokio::time::timeout(RECEIVE_TIMEOUT, self.0.next())
-                .await
-                .expect("an event arrives");
-            match message
-                .expect("the socket closes with a close frame")
-                .unwrap()
-            {
+            let message = tokio::time::timeout(RECEIVE_TIMEOUT, self.0.next()).await.expect("an event arrives");
+            match message.expect("the socket closes with a close frame").unwrap() {
                 Message::Text(text) => return Ok(serde_json::from_str(&text).unwrap()),
                 Message::Close(frame) => {
                     return Err(frame.expect("the close frame has a code").code.into());

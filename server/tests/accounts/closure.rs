@@ -8,9 +8,7 @@ use milecairn_testing::{TestApp, TestCarrier};
 use serde_json::{Value, json};
 
 async fn request_closure(app: &TestApp, carrier: &TestCarrier) {
-    app.post(&carrier.owner, "/carrier/closure-request", json!({}))
-        .await
-        .assert_success();
+    app.post(&carrier.owner, "/carrier/closure-request", json!({})).await.assert_success();
 }
 
 async fn close_as_staff(app: &TestApp, carrier: &TestCarrier) -> ApiResult<()> {
@@ -21,13 +19,7 @@ async fn close_as_staff(app: &TestApp, carrier: &TestCarrier) -> ApiResult<()> {
 
 async fn get_card_status(app: &TestApp, carrier: &TestCarrier, card: &TestCard) -> Value {
     let cards = app.get(&carrier.owner, "/fuel/cards").await.json["cards"].clone();
-    cards
-        .as_array()
-        .unwrap()
-        .iter()
-        .find(|item| item["id"] == json!(card.id))
-        .unwrap()["status"]
-        .clone()
+    cards.as_array().unwrap().iter().find(|item| item["id"] == json!(card.id)).unwrap()["status"].clone()
 }
 
 #[tokio::test]
@@ -46,11 +38,7 @@ async fn deleting_a_driver_locks_their_card() {
     let app = TestApp::start().await;
     let carrier = app.create_carrier().await;
     let driver = app.create_driver(&carrier).await;
-    let fixture = CardFixture {
-        user_id: Some(driver.id),
-        truck_unit: None,
-        ..Default::default()
-    };
+    let fixture = CardFixture { user_id: Some(driver.id), truck_unit: None, ..Default::default() };
     let card = app.create_card_from(&carrier, fixture).await;
 
     app.delete(&driver, "/me").await.assert_success();
@@ -65,24 +53,17 @@ async fn closing_is_refused_while_an_invoice_is_open() {
     create_invoice_in_status(&app, &carrier, InvoiceStatus::Funded).await;
     request_closure(&app, &carrier).await;
 
-    assert_eq!(
-        close_as_staff(&app, &carrier).await.unwrap_err().code,
-        "carrier_has_open_items"
-    );
+    assert_eq!(close_as_staff(&app, &carrier).await.unwrap_err().code, "carrier_has_open_items");
 }
 
 #[tokio::test]
 async fn closing_is_refused_while_fuel_is_owed() {
     let app = TestApp::start().await;
     let carrier = app.create_carrier().await;
-    app.spend_on_card(&app.create_card(&carrier).await, 100)
-        .await;
+    app.spend_on_card(&app.create_card(&carrier).await, 100).await;
     request_closure(&app, &carrier).await;
 
-    assert_eq!(
-        close_as_staff(&app, &carrier).await.unwrap_err().code,
-        "carrier_has_open_items"
-    );
+    assert_eq!(close_as_staff(&app, &carrier).await.unwrap_err().code, "carrier_has_open_items");
 }
 
 #[tokio::test]
@@ -91,14 +72,9 @@ async fn closing_is_refused_after_the_owner_cancels_the_request() {
     let carrier = app.create_carrier().await;
     request_closure(&app, &carrier).await;
 
-    app.delete(&carrier.owner, "/carrier/closure-request")
-        .await
-        .assert_success();
+    app.delete(&carrier.owner, "/carrier/closure-request").await.assert_success();
 
-    assert_eq!(
-        close_as_staff(&app, &carrier).await.unwrap_err().code,
-        "closure_not_requested"
-    );
+    assert_eq!(close_as_staff(&app, &carrier).await.unwrap_err().code, "closure_not_requested");
 }
 
 #[tokio::test]
@@ -110,13 +86,7 @@ async fn closing_signs_out_the_owner_and_the_drivers() {
 
     close_as_staff(&app, &carrier).await.unwrap();
 
-    assert_eq!(
-        (
-            app.get(&carrier.owner, "/me").await.status,
-            app.get(&driver, "/me").await.status
-        ),
-        (401, 401)
-    );
+    assert_eq!((app.get(&carrier.owner, "/me").await.status, app.get(&driver, "/me").await.status), (401, 401));
 }
 
 #[tokio::test]
@@ -128,11 +98,10 @@ async fn closing_keeps_the_ledger_and_its_invoices() {
 
     close_as_staff(&app, &carrier).await.unwrap();
 
-    let has_records: bool = sqlx::query_scalar(
-        "SELECT EXISTS (SELECT FROM ledger_transactions JOIN invoices ON invoices.id = invoice_id)",
-    )
-    .fetch_one(&app.state.pool)
-    .await
-    .unwrap();
+    let has_records: bool =
+        sqlx::query_scalar("SELECT EXISTS (SELECT FROM ledger_transactions JOIN invoices ON invoices.id = invoice_id)")
+            .fetch_one(&app.state.pool)
+            .await
+            .unwrap();
     assert!(has_records);
 }

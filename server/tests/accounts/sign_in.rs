@@ -9,8 +9,7 @@ use serde_json::json;
 const EMAIL: &str = "robin@carrier.example";
 
 async fn request_code(app: &TestApp, email: &str) -> TestResponse {
-    app.post_anonymously("/auth/code", json!({ "email": email }))
-        .await
+    app.post_anonymously("/auth/code", json!({ "email": email })).await
 }
 
 async fn receive_code(app: &TestApp) -> String {
@@ -19,8 +18,7 @@ async fn receive_code(app: &TestApp) -> String {
 }
 
 async fn verify_code(app: &TestApp, code: &str) -> TestResponse {
-    app.post_anonymously("/auth/verify", json!({ "email": EMAIL, "code": code }))
-        .await
+    app.post_anonymously("/auth/verify", json!({ "email": EMAIL, "code": code })).await
 }
 
 async fn sign_in_with_code(app: &TestApp) -> TestUser {
@@ -48,26 +46,18 @@ async fn new_address_signs_in_as_an_owner_with_no_carrier() {
 
     let account = app.get(&user, "/me").await.json;
 
-    assert_eq!(
-        (&account["user"]["role"], &account["carrier"]),
-        (&json!("owner"), &json!(null))
-    );
+    assert_eq!((&account["user"]["role"], &account["carrier"]), (&json!("owner"), &json!(null)));
 }
 
 #[tokio::test]
 async fn address_is_trimmed_and_case_insensitive() {
     let app = TestApp::start().await;
     let existing_user = app.sign_in(EMAIL).await;
-    request_code(&app, " Robin@Carrier.EXAMPLE ")
-        .await
-        .assert_success();
+    request_code(&app, " Robin@Carrier.EXAMPLE ").await.assert_success();
 
     let response = verify_code(&app, &app.mailer.get_latest_code(EMAIL)).await;
 
-    assert_eq!(
-        response.assert_success()["user"]["id"],
-        json!(existing_user.id)
-    );
+    assert_eq!(response.assert_success()["user"]["id"], json!(existing_user.id));
 }
 
 #[tokio::test]
@@ -78,18 +68,13 @@ async fn known_and_unknown_addresses_get_the_same_reply() {
     let known_reply = request_code(&app, &known_user.email).await;
     let unknown_reply = request_code(&app, EMAIL).await;
 
-    assert_eq!(
-        (known_reply.status, known_reply.bytes),
-        (unknown_reply.status, unknown_reply.bytes)
-    );
+    assert_eq!((known_reply.status, known_reply.bytes), (unknown_reply.status, unknown_reply.bytes));
 }
 
 #[tokio::test]
 async fn malformed_address_gets_a_field_error() {
     let app = TestApp::start().await;
-    request_code(&app, "robin@carrier.example\r\nBcc: x@y.example")
-        .await
-        .assert_field_error("email", "email_invalid");
+    request_code(&app, "robin@carrier.example\r\nBcc: x@y.example").await.assert_field_error("email", "email_invalid");
 }
 
 #[tokio::test]
@@ -114,13 +99,7 @@ async fn code_works_once_when_sent_concurrently() {
 
     let responses = join_all((0..4).map(|_| verify_code(&app, &code))).await;
 
-    assert_eq!(
-        responses
-            .iter()
-            .filter(|response| response.status == 200)
-            .count(),
-        1
-    );
+    assert_eq!(responses.iter().filter(|response| response.status == 200).count(), 1);
 }
 
 #[tokio::test]
@@ -129,9 +108,7 @@ async fn code_expires_after_ten_minutes() {
     let code = receive_code(&app).await;
     app.clock.advance_time(SignedDuration::from_mins(10));
 
-    verify_code(&app, &code)
-        .await
-        .assert_error(400, "code_expired");
+    verify_code(&app, &code).await.assert_error(400, "code_expired");
 }
 
 #[tokio::test]
@@ -139,10 +116,7 @@ async fn fifth_wrong_code_returns_429() {
     let app = TestApp::start().await;
     receive_code(&app).await;
 
-    assert_eq!(
-        send_wrong_codes(&app, 6).await,
-        [400, 400, 400, 400, 429, 429]
-    );
+    assert_eq!(send_wrong_codes(&app, 6).await, [400, 400, 400, 400, 429, 429]);
 }
 
 #[tokio::test]
@@ -161,13 +135,7 @@ async fn concurrent_wrong_codes_are_counted_before_hashing() {
 
     let responses = join_all((0..20).map(|_| verify_code(&app, "wrong"))).await;
 
-    assert_eq!(
-        responses
-            .iter()
-            .filter(|response| response.status == 400)
-            .count(),
-        4
-    );
+    assert_eq!(responses.iter().filter(|response| response.status == 400).count(), 4);
 }
 
 #[tokio::test]
@@ -176,9 +144,7 @@ async fn new_code_does_not_reset_the_attempt_limit() {
     receive_code(&app).await;
     send_wrong_codes(&app, 5).await;
 
-    verify_code(&app, &receive_code(&app).await)
-        .await
-        .assert_error(429, "too_many_attempts");
+    verify_code(&app, &receive_code(&app).await).await.assert_error(429, "too_many_attempts");
 }
 
 #[tokio::test]
@@ -188,9 +154,7 @@ async fn attempt_limit_ends_after_fifteen_minutes() {
     send_wrong_codes(&app, 5).await;
     app.clock.advance_time(SignedDuration::from_mins(15));
 
-    verify_code(&app, &receive_code(&app).await)
-        .await
-        .assert_success();
+    verify_code(&app, &receive_code(&app).await).await.assert_success();
 }
 
 #[tokio::test]
@@ -200,22 +164,15 @@ async fn sixth_code_request_returns_429() {
         receive_code(&app).await;
     }
 
-    request_code(&app, EMAIL)
-        .await
-        .assert_error(429, "too_many_codes");
+    request_code(&app, EMAIL).await.assert_error(429, "too_many_codes");
 }
 
 #[tokio::test]
 async fn client_ip_address_is_rate_limited_across_addresses() {
-    let app = TestApp::start_with_settings(|settings| {
-        settings.sign_in_requests_per_minute = NonZeroU32::MIN
-    })
-    .await;
+    let app = TestApp::start_with_settings(|settings| settings.sign_in_requests_per_minute = NonZeroU32::MIN).await;
     request_code(&app, EMAIL).await.assert_success();
 
-    request_code(&app, "other@carrier.example")
-        .await
-        .assert_error(429, "too_many_requests");
+    request_code(&app, "other@carrier.example").await.assert_error(429, "too_many_requests");
 }
 
 #[tokio::test]
@@ -223,9 +180,7 @@ async fn code_request_returns_503_when_mail_is_down() {
     let app = TestApp::start().await;
     app.mailer.set_failing(true);
 
-    request_code(&app, EMAIL)
-        .await
-        .assert_error(503, "mail_unavailable");
+    request_code(&app, EMAIL).await.assert_error(503, "mail_unavailable");
 }
 
 #[tokio::test]
@@ -233,13 +188,9 @@ async fn request_with_a_forged_token_returns_401() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
     let (signed_part, _) = user.token.rsplit_once('.').unwrap();
-    let request = app
-        .build_anonymous_request(Method::GET, "/me")
-        .bearer_auth(format!("{signed_part}.AAAA"));
+    let request = app.build_anonymous_request(Method::GET, "/me").bearer_auth(format!("{signed_part}.AAAA"));
 
-    TestResponse::send(request)
-        .await
-        .assert_error(401, "unauthorized");
+    TestResponse::send(request).await.assert_error(401, "unauthorized");
 }
 
 #[tokio::test]
@@ -248,9 +199,7 @@ async fn session_expires_after_ninety_days() {
     let user = sign_in_with_code(&app).await;
     app.clock.advance_time(SignedDuration::from_hours(90 * 24));
 
-    app.get(&user, "/me")
-        .await
-        .assert_error(401, "unauthorized");
+    app.get(&user, "/me").await.assert_error(401, "unauthorized");
 }
 
 #[tokio::test]
@@ -258,17 +207,9 @@ async fn sign_out_ends_only_this_session() {
     let app = TestApp::start().await;
     let (phone, tablet) = (app.sign_in(EMAIL).await, app.sign_in(EMAIL).await);
 
-    app.post(&phone, "/auth/sign-out", json!({}))
-        .await
-        .assert_success();
+    app.post(&phone, "/auth/sign-out", json!({})).await.assert_success();
 
-    assert_eq!(
-        (
-            app.get(&phone, "/me").await.status,
-            app.get(&tablet, "/me").await.status
-        ),
-        (401, 200)
-    );
+    assert_eq!((app.get(&phone, "/me").await.status, app.get(&tablet, "/me").await.status), (401, 200));
 }
 
 #[tokio::test]
@@ -276,11 +217,7 @@ async fn sign_out_everywhere_ends_the_other_sessions() {
     let app = TestApp::start().await;
     let (phone, tablet) = (app.sign_in(EMAIL).await, app.sign_in(EMAIL).await);
 
-    app.post(&phone, "/auth/sign-out-everywhere", json!({}))
-        .await
-        .assert_success();
+    app.post(&phone, "/auth/sign-out-everywhere", json!({})).await.assert_success();
 
-    app.get(&tablet, "/me")
-        .await
-        .assert_error(401, "unauthorized");
+    app.get(&tablet, "/me").await.assert_error(401, "unauthorized");
 }

@@ -34,23 +34,13 @@ fn assert_none(violations: &[String]) {
 
 fn contains_any(response: &TestResponse, markers: &[&str]) -> bool {
     let text = response.get_text().to_uppercase();
-    markers
-        .iter()
-        .any(|marker| text.contains(&marker.to_uppercase()))
+    markers.iter().any(|marker| text.contains(&marker.to_uppercase()))
 }
 
 async fn read_owner_view(scenario: &Scenario) -> Vec<String> {
     let mut bodies = Vec::new();
-    for route in list_routes()
-        .iter()
-        .filter(|route| route.method == Method::GET && !route.path.ends_with("/packet"))
-    {
-        bodies.push(
-            scenario
-                .send_as(Some(&scenario.carrier.owner), route)
-                .await
-                .get_text(),
-        );
+    for route in list_routes().iter().filter(|route| route.method == Method::GET && !route.path.ends_with("/packet")) {
+        bodies.push(scenario.send_as(Some(&scenario.carrier.owner), route).await.get_text());
     }
     bodies
 }
@@ -62,13 +52,7 @@ async fn sample_reads_succeed_for_the_owner() {
     let is_read = |route: &Route| route.method == Method::GET && route.access > Access::Public;
 
     assert_none(
-        &find_violations(
-            &scenario,
-            Some(&scenario.carrier.owner),
-            is_read,
-            |response| response.status != 200,
-        )
-        .await,
+        &find_violations(&scenario, Some(&scenario.carrier.owner), is_read, |response| response.status != 200).await,
     );
 }
 
@@ -78,15 +62,7 @@ async fn sample_bodies_are_well_formed() {
     let has_body = |route: &Route| route.body.is_some() && route.access > Access::Public;
     let is_malformed = |response: &TestResponse| response.json["code"] == "malformed_request";
 
-    assert_none(
-        &find_violations(
-            &scenario,
-            Some(&scenario.carrier.owner),
-            has_body,
-            is_malformed,
-        )
-        .await,
-    );
+    assert_none(&find_violations(&scenario, Some(&scenario.carrier.owner), has_body, is_malformed).await);
 }
 
 #[tokio::test]
@@ -94,13 +70,8 @@ async fn request_without_a_token_gets_401() {
     let scenario = Scenario::create().await;
 
     assert_none(
-        &find_violations(
-            &scenario,
-            None,
-            |route| route.access > Access::Public,
-            |response| response.status != 401,
-        )
-        .await,
+        &find_violations(&scenario, None, |route| route.access > Access::Public, |response| response.status != 401)
+            .await,
     );
 }
 
@@ -126,13 +97,7 @@ async fn driver_gets_403_on_owner_routes() {
     let is_owner_route = |route: &Route| route.access == Access::Owner;
 
     assert_none(
-        &find_violations(
-            &scenario,
-            Some(&scenario.driver),
-            is_owner_route,
-            |response| response.status != 403,
-        )
-        .await,
+        &find_violations(&scenario, Some(&scenario.driver), is_owner_route, |response| response.status != 403).await,
     );
 }
 
@@ -151,13 +116,8 @@ async fn driver_receives_no_funding_amount_term_or_rejection_note() {
     ];
 
     assert_none(
-        &find_violations(
-            &scenario,
-            Some(&scenario.driver),
-            |_| true,
-            |response| contains_any(response, &markers),
-        )
-        .await,
+        &find_violations(&scenario, Some(&scenario.driver), |_| true, |response| contains_any(response, &markers))
+            .await,
     );
 }
 
@@ -167,13 +127,7 @@ async fn driver_cannot_reach_a_rate_confirmation_of_the_owner() {
     let is_about_document = |route: &Route| route.path.contains("<rateConfirmation>");
 
     assert_none(
-        &find_violations(
-            &scenario,
-            Some(&scenario.driver),
-            is_about_document,
-            |response| response.status < 400,
-        )
-        .await,
+        &find_violations(&scenario, Some(&scenario.driver), is_about_document, |response| response.status < 400).await,
     );
 }
 
@@ -182,18 +136,10 @@ async fn another_carrier_reads_nothing() {
     let scenario = Scenario::create().await;
     let other_carrier = scenario.app.create_carrier().await;
     let other_driver = scenario.app.create_driver(&other_carrier).await;
-    let markers = [
-        TEXT_MARKER,
-        &AMOUNT_CENTS.to_string(),
-        "87644.13",
-        "Prairie Lantern",
-        &scenario.driver.email,
-    ];
+    let markers = [TEXT_MARKER, &AMOUNT_CENTS.to_string(), "87644.13", "Prairie Lantern", &scenario.driver.email];
 
     for user in [&other_driver, &other_carrier.owner] {
-        let is_leak = |response: &TestResponse| {
-            contains_any(response, &markers) || response.bytes.starts_with(b"%PDF")
-        };
+        let is_leak = |response: &TestResponse| contains_any(response, &markers) || response.bytes.starts_with(b"%PDF");
         assert_none(&find_violations(&scenario, Some(user), |_| true, is_leak).await);
     }
 }
@@ -227,16 +173,7 @@ async fn another_carrier_changes_nothing() {
 #[tokio::test]
 async fn no_response_holds_the_ein_or_the_account_number() {
     let scenario = Scenario::create().await;
-    let has_secret =
-        |response: &TestResponse| contains_any(response, &[EIN, "57-3918264", ACCOUNT_NUMBER]);
+    let has_secret = |response: &TestResponse| contains_any(response, &[EIN, "57-3918264", ACCOUNT_NUMBER]);
 
-    assert_none(
-        &find_violations(
-            &scenario,
-            Some(&scenario.carrier.owner),
-            |_| true,
-            has_secret,
-        )
-        .await,
-    );
+    assert_none(&find_violations(&scenario, Some(&scenario.carrier.owner), |_| true, has_secret).await);
 }

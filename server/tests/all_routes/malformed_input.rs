@@ -23,18 +23,8 @@ fn list_unusual_values() -> Vec<Value> {
         "-009999-01-01",
         "00000000-0000-0000-0000-000000000000",
     ];
-    let numbers = [
-        -1,
-        0,
-        9999,
-        -9999,
-        i16::MAX.into(),
-        u16::MAX.into(),
-        i32::MAX.into(),
-        i32::MIN.into(),
-        i64::MAX,
-        i64::MIN,
-    ];
+    let numbers =
+        [-1, 0, 9999, -9999, i16::MAX.into(), u16::MAX.into(), i32::MAX.into(), i32::MIN.into(), i64::MAX, i64::MIN];
     let others = [
         json!("9".repeat(6000)),
         json!(1e300),
@@ -45,20 +35,12 @@ fn list_unusual_values() -> Vec<Value> {
         json!([null]),
         json!({}),
     ];
-    texts
-        .map(Value::from)
-        .into_iter()
-        .chain(numbers.map(Value::from))
-        .chain(others)
-        .collect()
+    texts.map(Value::from).into_iter().chain(numbers.map(Value::from)).chain(others).collect()
 }
 
 /// Cursors that decode, in the shapes of the lists' sort keys, with extreme values.
 fn list_unusual_cursors() -> Vec<Value> {
-    let (id, time) = (
-        "ffffffff-ffff-ffff-ffff-ffffffffffff",
-        "-009000-01-01T00:00:00Z",
-    );
+    let (id, time) = ("ffffffff-ffff-ffff-ffff-ffffffffffff", "-009000-01-01T00:00:00Z");
     let keys = [
         json!(i64::MIN),
         json!([time, id]),
@@ -66,15 +48,11 @@ fn list_unusual_cursors() -> Vec<Value> {
         json!([i64::MAX, "\0"]),
         json!([time, "\0"]),
     ];
-    keys.iter()
-        .map(|key| BASE64_URL_SAFE_NO_PAD.encode(key.to_string()).into())
-        .collect()
+    keys.iter().map(|key| BASE64_URL_SAFE_NO_PAD.encode(key.to_string()).into()).collect()
 }
 
 fn format_value(value: &Value) -> String {
-    value
-        .as_str()
-        .map_or_else(|| value.to_string(), str::to_owned)
+    value.as_str().map_or_else(|| value.to_string(), str::to_owned)
 }
 
 fn parse_url(path: &str) -> Url {
@@ -82,52 +60,23 @@ fn parse_url(path: &str) -> Url {
 }
 
 fn with_url(route: &Route, url: &Url) -> Route {
-    let path = url
-        .as_str()
-        .replace("http://localhost", "")
-        .replace("%3C", "<")
-        .replace("%3E", ">");
-    Route {
-        path,
-        ..route.clone()
-    }
+    let path = url.as_str().replace("http://localhost", "").replace("%3C", "<").replace("%3E", ">");
+    Route { path, ..route.clone() }
 }
 
 fn vary_parameters(route: &Route) -> Vec<Route> {
     let original_url = parse_url(&route.path);
     let mut variants = Vec::new();
-    for parameter in route.find_operation()["parameters"]
-        .as_array()
-        .into_iter()
-        .flatten()
-    {
+    for parameter in route.find_operation()["parameters"].as_array().into_iter().flatten() {
         let name = parameter["name"].as_str().unwrap();
-        let cursors = if name == "cursor" {
-            list_unusual_cursors()
-        } else {
-            Vec::new()
-        };
-        for text in list_unusual_values()
-            .iter()
-            .chain(&cursors)
-            .map(format_value)
-        {
+        let cursors = if name == "cursor" { list_unusual_cursors() } else { Vec::new() };
+        for text in list_unusual_values().iter().chain(&cursors).map(format_value) {
             let mut url = original_url.clone();
             if parameter["in"] == "query" {
                 let other_pairs = original_url.query_pairs().filter(|(key, _)| key != name);
-                url.query_pairs_mut()
-                    .clear()
-                    .extend_pairs(other_pairs)
-                    .append_pair(name, &text);
+                url.query_pairs_mut().clear().extend_pairs(other_pairs).append_pair(name, &text);
             } else if parameter["in"] == "path" {
-                let mut segments: Vec<_> = route
-                    .path
-                    .split('?')
-                    .next()
-                    .unwrap()
-                    .split('/')
-                    .skip(1)
-                    .collect();
+                let mut segments: Vec<_> = route.path.split('?').next().unwrap().split('/').skip(1).collect();
                 segments[find_segment_index(route, name)] = &text;
                 url.path_segments_mut().unwrap().clear().extend(segments);
             }
@@ -140,71 +89,38 @@ fn vary_parameters(route: &Route) -> Vec<Route> {
 fn find_segment_index(route: &Route, parameter_name: &str) -> usize {
     let operation = route.find_operation();
     let mut paths = OPENAPI["paths"].as_object().unwrap().iter();
-    let (template, _) = paths
-        .find(|(_, path)| {
-            path.as_object()
-                .unwrap()
-                .values()
-                .any(|other| other == operation)
-        })
-        .unwrap();
-    template
-        .split('/')
-        .skip(1)
-        .position(|part| part == format!("{{{parameter_name}}}"))
-        .unwrap()
+    let (template, _) =
+        paths.find(|(_, path)| path.as_object().unwrap().values().any(|other| other == operation)).unwrap();
+    template.split('/').skip(1).position(|part| part == format!("{{{parameter_name}}}")).unwrap()
 }
 
 fn list_property_names(schema: &Value) -> Vec<String> {
     if let Some(reference) = schema["$ref"].as_str() {
         return list_property_names(OPENAPI.pointer(&reference[1..]).unwrap());
     }
-    let own_names = schema["properties"]
-        .as_object()
-        .into_iter()
-        .flatten()
-        .map(|(name, _)| name.clone());
-    let parts = ["allOf", "oneOf"]
-        .into_iter()
-        .flat_map(|keyword| schema[keyword].as_array().into_iter().flatten());
-    own_names
-        .chain(parts.flat_map(list_property_names))
-        .collect()
+    let own_names = schema["properties"].as_object().into_iter().flatten().map(|(name, _)| name.clone());
+    let parts = ["allOf", "oneOf"].into_iter().flat_map(|keyword| schema[keyword].as_array().into_iter().flatten());
+    own_names.chain(parts.flat_map(list_property_names)).collect()
 }
 
 fn list_pointers(value: &Value, pointer: String) -> Vec<String> {
     let children: Vec<(String, &Value)> = match value {
-        Value::Object(fields) => fields
-            .iter()
-            .map(|(name, child)| (name.clone(), child))
-            .collect(),
-        Value::Array(items) => items
-            .iter()
-            .enumerate()
-            .map(|(index, child)| (index.to_string(), child))
-            .collect(),
+        Value::Object(fields) => fields.iter().map(|(name, child)| (name.clone(), child)).collect(),
+        Value::Array(items) => items.iter().enumerate().map(|(index, child)| (index.to_string(), child)).collect(),
         _ => Vec::new(),
     };
-    let descendants = children
-        .into_iter()
-        .flat_map(|(key, child)| list_pointers(child, format!("{pointer}/{key}")));
+    let descendants = children.into_iter().flat_map(|(key, child)| list_pointers(child, format!("{pointer}/{key}")));
     descendants.chain([pointer.clone()]).collect()
 }
 
 /// Varies each value of the sample body, and each property that the schema has besides.
 fn vary_body(route: &Route) -> Vec<Route> {
-    let Some(sample) = route
-        .body
-        .as_deref()
-        .map(|body| serde_json::from_str::<Value>(body).unwrap())
-    else {
+    let Some(sample) = route.body.as_deref().map(|body| serde_json::from_str::<Value>(body).unwrap()) else {
         return Vec::new();
     };
     let schema = &route.find_operation()["requestBody"]["content"]["application/json"]["schema"];
-    let other_names: Vec<_> = list_property_names(schema)
-        .into_iter()
-        .filter(|name| sample.get(name).is_none())
-        .collect();
+    let other_names: Vec<_> =
+        list_property_names(schema).into_iter().filter(|name| sample.get(name).is_none()).collect();
     let mut bodies = Vec::new();
     for value in list_unusual_values() {
         for pointer in list_pointers(&sample, String::new()) {
@@ -218,13 +134,7 @@ fn vary_body(route: &Route) -> Vec<Route> {
             bodies.push(body);
         }
     }
-    bodies
-        .iter()
-        .map(|body| Route {
-            body: Some(body.to_string()),
-            ..route.clone()
-        })
-        .collect()
+    bodies.iter().map(|body| Route { body: Some(body.to_string()), ..route.clone() }).collect()
 }
 
 async fn assert_no_server_error(create_variants: fn(&Route) -> Vec<Route>) {
@@ -236,12 +146,7 @@ async fn assert_no_server_error(create_variants: fn(&Route) -> Vec<Route>) {
 
     let mut failures = Vec::new();
     for variant in variants {
-        if scenario
-            .send_as(Some(&scenario.carrier.owner), &variant)
-            .await
-            .status
-            >= 500
-        {
+        if scenario.send_as(Some(&scenario.carrier.owner), &variant).await.status >= 500 {
             failures.push(format!(
                 "{} {:.200} {:.200}",
                 variant.method,

@@ -7,8 +7,7 @@ use milecairn::http::build_openapi;
 use reqwest::Method;
 use serde_json::Value;
 
-pub static OPENAPI: LazyLock<Value> =
-    LazyLock::new(|| serde_json::to_value(build_openapi()).unwrap());
+pub static OPENAPI: LazyLock<Value> = LazyLock::new(|| serde_json::to_value(build_openapi()).unwrap());
 
 #[derive(Clone, Copy, Debug, PartialEq, PartialOrd)]
 pub enum Access {
@@ -33,10 +32,7 @@ impl Route {
         let is_matching = |template: &str| {
             let parts: Vec<_> = template.split('/').collect();
             parts.len() == segments.len()
-                && parts
-                    .iter()
-                    .zip(&segments)
-                    .all(|(part, segment)| part == segment || part.starts_with('{'))
+                && parts.iter().zip(&segments).all(|(part, segment)| part == segment || part.starts_with('{'))
         };
         let paths = OPENAPI["paths"].as_object().unwrap().iter();
         paths
@@ -49,10 +45,7 @@ impl Route {
 
 pub fn list_routes() -> Vec<Route> {
     let lines = include_str!("routes.txt").lines();
-    lines
-        .filter(|line| !line.is_empty() && !line.starts_with('#'))
-        .map(parse_route)
-        .collect()
+    lines.filter(|line| !line.is_empty() && !line.starts_with('#')).map(parse_route).collect()
 }
 
 fn parse_route(line: &str) -> Route {
@@ -78,22 +71,15 @@ fn parse_route(line: &str) -> Route {
 fn list_operation_ids() -> Vec<&'static str> {
     let paths = OPENAPI["paths"].as_object().unwrap().values();
     let operations = paths.flat_map(|path| path.as_object().unwrap().values());
-    operations
-        .map(|operation| operation["operationId"].as_str().unwrap())
-        .collect()
+    operations.map(|operation| operation["operationId"].as_str().unwrap()).collect()
 }
 
 #[test]
 fn every_operation_has_a_sample_request() {
-    let sampled_ids: Vec<_> = list_routes()
-        .iter()
-        .map(|route| &route.find_operation()["operationId"])
-        .collect();
+    let sampled_ids: Vec<_> = list_routes().iter().map(|route| &route.find_operation()["operationId"]).collect();
 
-    let missing_ids: Vec<_> = list_operation_ids()
-        .into_iter()
-        .filter(|id| !sampled_ids.iter().any(|sampled| sampled == id))
-        .collect();
+    let missing_ids: Vec<_> =
+        list_operation_ids().into_iter().filter(|id| !sampled_ids.iter().any(|sampled| sampled == id)).collect();
 
     assert_eq!(missing_ids, [""; 0]);
 }
@@ -102,8 +88,5 @@ fn every_operation_has_a_sample_request() {
 fn operation_ids_are_unique() {
     let operation_ids = list_operation_ids();
 
-    assert_eq!(
-        operation_ids.iter().collect::<BTreeSet<_>>().len(),
-        operation_ids.len()
-    );
+    assert_eq!(operation_ids.iter().collect::<BTreeSet<_>>().len(), operation_ids.len());
 }

@@ -21,25 +21,13 @@ async fn a_new_debtor_is_unknown_and_not_approved_whatever_the_request_says() {
 async fn another_carrier_cannot_find_read_or_check_a_private_debtor() {
     let (app, carrier) = start_with_carrier().await;
     let other_carrier = app.create_carrier().await;
-    let debtor_id = create_private_debtor(
-        &app,
-        &carrier,
-        json!({ "name": "Fennick", "mcNumber": "1234" }),
-    )
-    .await;
+    let debtor_id = create_private_debtor(&app, &carrier, json!({ "name": "Fennick", "mcNumber": "1234" })).await;
 
     for text in ["fennick", "fenick", "1234"] {
-        assert!(
-            search_names(&app, &other_carrier, text).await.is_empty(),
-            "q={text}"
-        );
+        assert!(search_names(&app, &other_carrier, text).await.is_empty(), "q={text}");
     }
-    app.get(&other_carrier.owner, &format!("/debtors/{debtor_id}"))
-        .await
-        .assert_error(404, "debtor_not_found");
-    check_credit(&app, &other_carrier, debtor_id)
-        .await
-        .assert_error(404, "debtor_not_found");
+    app.get(&other_carrier.owner, &format!("/debtors/{debtor_id}")).await.assert_error(404, "debtor_not_found");
+    check_credit(&app, &other_carrier, debtor_id).await.assert_error(404, "debtor_not_found");
 }
 
 #[tokio::test]
@@ -50,10 +38,7 @@ async fn two_carriers_can_each_create_the_same_mc_number() {
 
     let first_id = create_private_debtor(&app, &carrier, body.clone()).await;
 
-    assert_ne!(
-        create_private_debtor(&app, &other_carrier, body).await,
-        first_id
-    );
+    assert_ne!(create_private_debtor(&app, &other_carrier, body).await, first_id);
 }
 
 #[tokio::test]
@@ -71,13 +56,8 @@ async fn returns_409_with_the_shared_debtor_that_has_the_mc_number() {
     let (app, carrier) = start_with_carrier().await;
     let shared = create_approved_debtor(&app).await;
 
-    let response = app
-        .post(
-            &carrier.owner,
-            "/debtors",
-            json!({ "name": "Fennick", "mcNumber": shared.mc_number }),
-        )
-        .await;
+    let response =
+        app.post(&carrier.owner, "/debtors", json!({ "name": "Fennick", "mcNumber": shared.mc_number })).await;
 
     response.assert_error(409, "debtor_exists");
     assert_eq!(response.json["details"]["debtor"]["id"], json!(shared.id));
@@ -86,8 +66,7 @@ async fn returns_409_with_the_shared_debtor_that_has_the_mc_number() {
 #[tokio::test]
 async fn reports_every_invalid_field() {
     let (app, carrier) = start_with_carrier().await;
-    let body =
-        json!({ "name": "a\0b", "mcNumber": "123456789", "dotNumber": "x", "billingEmail": "ap@" });
+    let body = json!({ "name": "a\0b", "mcNumber": "123456789", "dotNumber": "x", "billingEmail": "ap@" });
 
     let response = app.post(&carrier.owner, "/debtors", body).await;
 
@@ -100,7 +79,5 @@ async fn reports_every_invalid_field() {
 #[tokio::test]
 async fn refuses_a_name_that_no_search_could_find() {
     let (app, carrier) = start_with_carrier().await;
-    app.post(&carrier.owner, "/debtors", json!({ "name": "--" }))
-        .await
-        .assert_field_error("name", "text_invalid");
+    app.post(&carrier.owner, "/debtors", json!({ "name": "--" })).await.assert_field_error("name", "text_invalid");
 }

@@ -5,23 +5,14 @@ use uuid::Uuid;
 
 use crate::setup::*;
 
-async fn find_id(
-    app: &TestApp,
-    carrier: &TestCarrier,
-    mc_number: Option<&str>,
-    name: &str,
-) -> Option<Uuid> {
-    let debtor =
-        find_matching_debtor(&mut *app.acquire().await, carrier.id, mc_number, Some(name)).await;
+async fn find_id(app: &TestApp, carrier: &TestCarrier, mc_number: Option<&str>, name: &str) -> Option<Uuid> {
+    let debtor = find_matching_debtor(&mut *app.acquire().await, carrier.id, mc_number, Some(name)).await;
     debtor.unwrap().map(|debtor| debtor.id)
 }
 
 #[test]
 fn normalization_drops_case_accents_punctuation_and_legal_suffixes() {
-    assert_eq!(
-        normalize_name("The O'Neil & Peña Co., L.L.C."),
-        "oneil and pena"
-    );
+    assert_eq!(normalize_name("The O'Neil & Peña Co., L.L.C."), "oneil and pena");
 }
 
 #[test]
@@ -35,10 +26,7 @@ async fn an_mc_number_wins_over_a_name() {
     let debtor = create_named_debtor(&app, "Copperwick Freight").await;
     create_private_debtor(&app, &carrier, json!({ "name": "Fennick" })).await;
 
-    assert_eq!(
-        find_id(&app, &carrier, debtor.mc_number.as_deref(), "Fennick").await,
-        Some(debtor.id)
-    );
+    assert_eq!(find_id(&app, &carrier, debtor.mc_number.as_deref(), "Fennick").await, Some(debtor.id));
 }
 
 #[tokio::test]
@@ -46,10 +34,7 @@ async fn a_unique_name_matches_with_another_suffix() {
     let (app, carrier) = start_with_carrier().await;
     let debtor = create_named_debtor(&app, "Copperwick Freight").await;
 
-    assert_eq!(
-        find_id(&app, &carrier, None, "COPPERWICK FREIGHT, INC.").await,
-        Some(debtor.id)
-    );
+    assert_eq!(find_id(&app, &carrier, None, "COPPERWICK FREIGHT, INC.").await, Some(debtor.id));
 }
 
 #[tokio::test]
@@ -58,10 +43,7 @@ async fn a_name_that_two_debtors_have_matches_neither() {
     create_named_debtor(&app, "Copperwick Freight").await;
     create_named_debtor(&app, "Copperwick Freight LLC").await;
 
-    assert_eq!(
-        find_id(&app, &carrier, None, "Copperwick Freight").await,
-        None
-    );
+    assert_eq!(find_id(&app, &carrier, None, "Copperwick Freight").await, None);
 }
 
 #[tokio::test]
@@ -69,8 +51,5 @@ async fn a_name_with_another_mc_number_is_no_match() {
     let (app, carrier) = start_with_carrier().await;
     create_named_debtor(&app, "Copperwick Freight").await;
 
-    assert_eq!(
-        find_id(&app, &carrier, Some("77"), "Copperwick Freight").await,
-        None
-    );
+    assert_eq!(find_id(&app, &carrier, Some("77"), "Copperwick Freight").await, None);
 }

@@ -14,38 +14,17 @@ fn rate(file_grade: CreditGrade, paid_invoice_count: i32, paid_days_to_pay: i32)
 
 #[test]
 fn four_paid_invoices_leave_the_credit_file_in_force() {
-    assert_eq!(
-        rate(B, 4, 90),
-        Rating {
-            grade: B,
-            avg_days_to_pay: Some(32),
-            basis: GradeBasis::CreditFile
-        }
-    );
+    assert_eq!(rate(B, 4, 90), Rating { grade: B, avg_days_to_pay: Some(32), basis: GradeBasis::CreditFile });
 }
 
 #[test]
 fn five_slow_payments_lower_the_grade() {
-    assert_eq!(
-        rate(B, 5, 50),
-        Rating {
-            grade: C,
-            avg_days_to_pay: Some(50),
-            basis: GradeBasis::PaymentHistory
-        }
-    );
+    assert_eq!(rate(B, 5, 50), Rating { grade: C, avg_days_to_pay: Some(50), basis: GradeBasis::PaymentHistory });
 }
 
 #[test]
 fn fast_payments_set_days_to_pay_but_do_not_raise_the_grade() {
-    assert_eq!(
-        rate(C, 5, 12),
-        Rating {
-            grade: C,
-            avg_days_to_pay: Some(12),
-            basis: GradeBasis::CreditFile
-        }
-    );
+    assert_eq!(rate(C, 5, 12), Rating { grade: C, avg_days_to_pay: Some(12), basis: GradeBasis::CreditFile });
 }
 
 #[test]

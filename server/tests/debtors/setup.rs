@@ -12,14 +12,7 @@ pub async fn start_with_carrier() -> (TestApp, TestCarrier) {
 }
 
 pub async fn create_named_debtor(app: &TestApp, name: &str) -> Debtor {
-    create_debtor_from(
-        app,
-        DebtorFixture {
-            name: name.to_owned(),
-            ..Default::default()
-        },
-    )
-    .await
+    create_debtor_from(app, DebtorFixture { name: name.to_owned(), ..Default::default() }).await
 }
 
 pub async fn create_private_debtor(app: &TestApp, carrier: &TestCarrier, body: Value) -> Uuid {
@@ -27,18 +20,11 @@ pub async fn create_private_debtor(app: &TestApp, carrier: &TestCarrier, body: V
 }
 
 pub async fn read_record(app: &TestApp, debtor_id: Uuid) -> DebtorRecord {
-    get_debtor_record(&mut *app.acquire().await, debtor_id)
-        .await
-        .unwrap()
+    get_debtor_record(&mut *app.acquire().await, debtor_id).await.unwrap()
 }
 
 pub async fn check_credit(app: &TestApp, carrier: &TestCarrier, debtor_id: Uuid) -> TestResponse {
-    app.post(
-        &carrier.owner,
-        &format!("/debtors/{debtor_id}/check"),
-        json!({}),
-    )
-    .await
+    app.post(&carrier.owner, &format!("/debtors/{debtor_id}/check"), json!({})).await
 }
 
 pub async fn send_search(app: &TestApp, carrier: &TestCarrier, text: &str) -> TestResponse {
@@ -49,10 +35,7 @@ pub async fn send_search(app: &TestApp, carrier: &TestCarrier, text: &str) -> Te
 /// Returns the text field `field` of each item of a page.
 pub fn collect_field(response: &TestResponse, field: &str) -> Vec<String> {
     let items = response.assert_success()["items"].as_array().unwrap();
-    items
-        .iter()
-        .map(|item| item[field].as_str().unwrap().to_owned())
-        .collect()
+    items.iter().map(|item| item[field].as_str().unwrap().to_owned()).collect()
 }
 
 pub async fn search_names(app: &TestApp, carrier: &TestCarrier, text: &str) -> Vec<String> {

@@ -13,14 +13,9 @@ async fn review_shows_a_private_debtor_to_every_carrier() {
     let (app, carrier) = start_with_carrier().await;
     let debtor_id = create_private_debtor(&app, &carrier, json!({ "name": "Fennick" })).await;
 
-    debtors::review_debtor(&mut *app.acquire().await, app.now(), ACTOR, debtor_id)
-        .await
-        .unwrap();
+    debtors::review_debtor(&mut *app.acquire().await, app.now(), ACTOR, debtor_id).await.unwrap();
 
-    assert_eq!(
-        search_names(&app, &app.create_carrier().await, "fennick").await,
-        ["Fennick"]
-    );
+    assert_eq!(search_names(&app, &app.create_carrier().await, "fennick").await, ["Fennick"]);
 }
 
 #[tokio::test]
@@ -30,13 +25,9 @@ async fn review_refuses_a_second_shared_debtor_with_one_mc_number() {
     let first_id = create_private_debtor(&app, &carrier, body.clone()).await;
     let second_id = create_private_debtor(&app, &app.create_carrier().await, body).await;
     let mut connection = app.acquire().await;
-    debtors::review_debtor(&mut connection, app.now(), ACTOR, first_id)
-        .await
-        .unwrap();
+    debtors::review_debtor(&mut connection, app.now(), ACTOR, first_id).await.unwrap();
 
-    let error = debtors::review_debtor(&mut connection, app.now(), ACTOR, second_id)
-        .await
-        .unwrap_err();
+    let error = debtors::review_debtor(&mut connection, app.now(), ACTOR, second_id).await.unwrap_err();
 
     assert_eq!(error.code, "debtor_number_taken");
 }
@@ -47,10 +38,7 @@ async fn the_review_list_holds_only_private_debtors() {
     create_approved_debtor(&app).await;
     let debtor_id = create_private_debtor(&app, &carrier, json!({ "name": "Fennick" })).await;
 
-    let page =
-        debtors::list_debtors_awaiting_review(&mut *app.acquire().await, &PageQuery::default())
-            .await
-            .unwrap();
+    let page = debtors::list_debtors_awaiting_review(&mut *app.acquire().await, &PageQuery::default()).await.unwrap();
 
     assert_eq!(page.map(|debtor| debtor.id).items, [debtor_id]);
 }
@@ -60,9 +48,7 @@ async fn a_private_debtor_cannot_be_approved() {
     let (app, carrier) = start_with_carrier().await;
     let debtor_id = create_private_debtor(&app, &carrier, json!({ "name": "Fennick" })).await;
 
-    let result =
-        debtors::set_debtor_approval(&mut *app.acquire().await, app.now(), ACTOR, debtor_id, true)
-            .await;
+    let result = debtors::set_debtor_approval(&mut *app.acquire().await, app.now(), ACTOR, debtor_id, true).await;
 
     assert_eq!(result.unwrap_err().code, "debtor_not_reviewed");
 }
@@ -71,25 +57,11 @@ async fn a_private_debtor_cannot_be_approved() {
 async fn a_renamed_debtor_is_found_by_its_new_name() {
     let (app, carrier) = start_with_carrier().await;
     let debtor_id = create_approved_debtor(&app).await.id;
-    let identity = DebtorIdentity {
-        name: "Wrenfall Express".to_owned(),
-        ..Default::default()
-    };
+    let identity = DebtorIdentity { name: "Wrenfall Express".to_owned(), ..Default::default() };
 
-    debtors::update_debtor_identity(
-        &mut *app.acquire().await,
-        app.now(),
-        ACTOR,
-        debtor_id,
-        &identity,
-    )
-    .await
-    .unwrap();
+    debtors::update_debtor_identity(&mut *app.acquire().await, app.now(), ACTOR, debtor_id, &identity).await.unwrap();
 
-    assert_eq!(
-        search_names(&app, &carrier, "wrenfal express").await,
-        ["Wrenfall Express"]
-    );
+    assert_eq!(search_names(&app, &carrier, "wrenfal express").await, ["Wrenfall Express"]);
 }
 
 #[tokio::test]
@@ -97,40 +69,20 @@ async fn grading_refuses_negative_days_to_pay() {
     let (app, _) = start_with_carrier().await;
     let debtor_id = create_approved_debtor(&app).await.id;
 
-    let result = debtors::set_debtor_grade(
-        &mut *app.acquire().await,
-        app.now(),
-        ACTOR,
-        debtor_id,
-        CreditGrade::A,
-        Some(-1),
-    )
-    .await;
+    let result =
+        debtors::set_debtor_grade(&mut *app.acquire().await, app.now(), ACTOR, debtor_id, CreditGrade::A, Some(-1))
+            .await;
 
-    assert_eq!(
-        result.unwrap_err().details["fields"]["daysToPay"],
-        "out_of_range"
-    );
+    assert_eq!(result.unwrap_err().details["fields"]["daysToPay"], "out_of_range");
 }
 
 #[tokio::test]
 async fn a_changed_billing_address_is_unverified() {
     let (app, _) = start_with_carrier().await;
     let debtor_id = create_approved_debtor(&app).await.id;
-    let address = BillingAddress {
-        email: "ap@elsewhere.example".to_owned(),
-        postal_address: None,
-    };
+    let address = BillingAddress { email: "ap@elsewhere.example".to_owned(), postal_address: None };
 
-    debtors::set_billing_address(
-        &mut *app.acquire().await,
-        app.now(),
-        ACTOR,
-        debtor_id,
-        &address,
-    )
-    .await
-    .unwrap();
+    debtors::set_billing_address(&mut *app.acquire().await, app.now(), ACTOR, debtor_id, &address).await.unwrap();
 
     assert_eq!(read_record(&app, debtor_id).await.billing_verified_at, None);
 }
@@ -140,14 +92,9 @@ async fn verification_refuses_an_address_other_than_the_one_that_staff_saw() {
     let (app, _) = start_with_carrier().await;
     let debtor_id = create_approved_debtor(&app).await.id;
 
-    let result = debtors::verify_billing_address(
-        &mut *app.acquire().await,
-        app.now(),
-        ACTOR,
-        debtor_id,
-        "old@broker.example",
-    )
-    .await;
+    let result =
+        debtors::verify_billing_address(&mut *app.acquire().await, app.now(), ACTOR, debtor_id, "old@broker.example")
+            .await;
 
     assert_eq!(result.unwrap_err().code, "billing_address_changed");
 }

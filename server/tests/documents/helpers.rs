@@ -15,30 +15,15 @@ pub async fn start_with_carrier() -> (TestApp, TestCarrier) {
 }
 
 /// Every file is named and declared as a JPEG, whatever it holds.
-pub async fn upload(
-    app: &TestApp,
-    user: &TestUser,
-    fields: &[(&str, &str)],
-    files: Vec<Vec<u8>>,
-) -> TestResponse {
+pub async fn upload(app: &TestApp, user: &TestUser, fields: &[(&str, &str)], files: Vec<Vec<u8>>) -> TestResponse {
     let mut form = Form::new();
     for (name, value) in fields {
         form = form.text(name.to_string(), value.to_string());
     }
     for file in files {
-        form = form.part(
-            "file",
-            Part::bytes(file)
-                .file_name("scan.jpg")
-                .mime_str("image/jpeg")
-                .unwrap(),
-        );
+        form = form.part("file", Part::bytes(file).file_name("scan.jpg").mime_str("image/jpeg").unwrap());
     }
-    TestResponse::send(
-        app.build_request(user, Method::POST, "/documents")
-            .multipart(form),
-    )
-    .await
+    TestResponse::send(app.build_request(user, Method::POST, "/documents").multipart(form)).await
 }
 
 pub async fn upload_files(app: &TestApp, user: &TestUser, files: Vec<Vec<u8>>) -> TestResponse {
@@ -46,30 +31,14 @@ pub async fn upload_files(app: &TestApp, user: &TestUser, files: Vec<Vec<u8>>) -
 }
 
 /// Uploads a small image, one minute after the previous upload.
-pub async fn upload_tagged(
-    app: &TestApp,
-    user: &TestUser,
-    document_type: &str,
-    load_ref: &str,
-) -> Uuid {
+pub async fn upload_tagged(app: &TestApp, user: &TestUser, document_type: &str, load_ref: &str) -> Uuid {
     app.clock.advance_time(SignedDuration::from_mins(1));
-    upload(
-        app,
-        user,
-        &[("type", document_type), ("loadRef", load_ref)],
-        vec![create_jpeg(16, 16)],
-    )
-    .await
-    .get_id()
+    upload(app, user, &[("type", document_type), ("loadRef", load_ref)], vec![create_jpeg(16, 16)]).await.get_id()
 }
 
 pub fn count_stored_files(app: &TestApp) -> usize {
     fn count_files(path: &Path) -> usize {
-        path.read_dir().map_or(1, |entries| {
-            entries
-                .map(|entry| count_files(&entry.unwrap().path()))
-                .sum()
-        })
+        path.read_dir().map_or(1, |entries| entries.map(|entry| count_files(&entry.unwrap().path())).sum())
     }
     count_files(app.file_directory.path())
 }

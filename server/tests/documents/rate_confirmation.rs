@@ -18,17 +18,12 @@ pub type Fields = BTreeMap<String, String>;
 const CARRIER_MC_NUMBER: &str = "9127740";
 
 fn create_carrier(mc_number: &str) -> CarrierIdentity {
-    CarrierIdentity {
-        legal_name: "Bramlett Ridge Hauling LLC".into(),
-        mc_number: Some(mc_number.into()),
-    }
+    CarrierIdentity { legal_name: "Bramlett Ridge Hauling LLC".into(), mc_number: Some(mc_number.into()) }
 }
 
 fn extract_lines(pdf: Vec<u8>) -> Vec<TextLine> {
     let reader = PdfReader::open(pdf).unwrap();
-    (0..reader.count_pages())
-        .flat_map(|index| reader.read_lines(index).unwrap())
-        .collect()
+    (0..reader.count_pages()).flat_map(|index| reader.read_lines(index).unwrap()).collect()
 }
 
 fn read_lines(lines: &[TextLine]) -> RateConfirmation {
@@ -45,27 +40,16 @@ fn read_sketch(sketch: &str) -> RateConfirmation {
 
 fn format_charges(charges: &[Charge]) -> String {
     let format_charge = |charge: &Charge| {
-        format!(
-            "{} {}",
-            serde_json::to_value(charge.kind).unwrap().as_str().unwrap(),
-            charge.amount_cents
-        )
+        format!("{} {}", serde_json::to_value(charge.kind).unwrap().as_str().unwrap(), charge.amount_cents)
     };
-    charges
-        .iter()
-        .map(format_charge)
-        .collect::<Vec<_>>()
-        .join(", ")
+    charges.iter().map(format_charge).collect::<Vec<_>>().join(", ")
 }
 
 fn list_fields(reading: RateConfirmation) -> Fields {
     [
         ("broker", reading.broker_name),
         ("load", reading.load_ref),
-        (
-            "amount",
-            reading.amount_cents.map(|cents| cents.to_string()),
-        ),
+        ("amount", reading.amount_cents.map(|cents| cents.to_string())),
         ("charges", reading.charges.as_deref().map(format_charges)),
         ("origin", reading.origin),
         ("destination", reading.destination),
@@ -77,9 +61,7 @@ fn list_fields(reading: RateConfirmation) -> Fields {
 
 /// Returns the file's name, its expected fields and the fields read from it.
 pub fn read_layouts(directory: &str, carrier_mc_number: &str) -> Vec<(String, Fields, Fields)> {
-    let directory = Path::new(env!("CARGO_MANIFEST_DIR"))
-        .join("tests/documents")
-        .join(directory);
+    let directory = Path::new(env!("CARGO_MANIFEST_DIR")).join("tests/documents").join(directory);
     let read_layout = |path: &Path| {
         let content = fs::read_to_string(path).unwrap();
         let (header, sketch) = content.split_once("===\n").unwrap();
@@ -97,35 +79,22 @@ pub fn read_layouts(directory: &str, carrier_mc_number: &str) -> Vec<(String, Fi
             )),
         )
     };
-    fs::read_dir(directory)
-        .unwrap()
-        .map(|entry| read_layout(&entry.unwrap().path()))
-        .collect()
+    fs::read_dir(directory).unwrap().map(|entry| read_layout(&entry.unwrap().path())).collect()
 }
 
 #[test]
 fn reader_returns_the_expected_fields_of_every_layout() {
     let layouts = read_layouts("layouts", CARRIER_MC_NUMBER);
 
-    let mismatches: Vec<_> = layouts
-        .iter()
-        .filter(|(_, expected, actual)| expected != actual)
-        .collect();
+    let mismatches: Vec<_> = layouts.iter().filter(|(_, expected, actual)| expected != actual).collect();
 
     assert!(layouts.len() >= 12);
-    assert!(
-        mismatches.is_empty(),
-        "(file, expected, actual): {mismatches:#?}"
-    );
+    assert!(mismatches.is_empty(), "(file, expected, actual): {mismatches:#?}");
 }
 
 #[test]
 fn reader_returns_every_field_of_the_sample() {
-    let shipment = Shipment {
-        amount_cents: 245_000,
-        lumper_cents: 25_000,
-        ..Shipment::default()
-    };
+    let shipment = Shipment { amount_cents: 245_000, lumper_cents: 25_000, ..Shipment::default() };
 
     let reading = read_pdf(write_rate_confirmation(&shipment));
 
@@ -133,24 +102,15 @@ fn reader_returns_every_field_of_the_sample() {
     assert_eq!(reading.broker_mc_number, Some(shipment.broker_mc_number));
     assert_eq!(reading.load_ref, Some(shipment.load_ref));
     assert_eq!(reading.amount_cents, Some(245_000));
-    assert_eq!(
-        format_charges(&reading.charges.unwrap()),
-        "linehaul 220000, lumper 25000"
-    );
-    assert_eq!(
-        (reading.origin, reading.destination),
-        (Some(shipment.origin), Some(shipment.destination))
-    );
+    assert_eq!(format_charges(&reading.charges.unwrap()), "linehaul 220000, lumper 25000");
+    assert_eq!((reading.origin, reading.destination), (Some(shipment.origin), Some(shipment.destination)));
 }
 
 #[test]
 fn reader_never_names_the_carrier_as_the_broker() {
     let reading = read_sketch("Bramlett Ridge Hauling, LLC\nMC 9127740\nTotal: $900.00");
 
-    assert_eq!(
-        (reading.broker_name, reading.broker_mc_number),
-        (None, None)
-    );
+    assert_eq!((reading.broker_name, reading.broker_mc_number), (None, None));
 }
 
 #[test]
@@ -173,10 +133,7 @@ fn reader_leaves_the_amount_empty_when_in_doubt() {
         "Linehaul: $2,000.00\nTotal: $150.00",
     ];
 
-    let misread: Vec<_> = sketches
-        .into_iter()
-        .filter(|sketch| read_sketch(sketch).amount_cents.is_some())
-        .collect();
+    let misread: Vec<_> = sketches.into_iter().filter(|sketch| read_sketch(sketch).amount_cents.is_some()).collect();
 
     assert_eq!(misread, [""; 0]);
 }
@@ -184,18 +141,9 @@ fn reader_leaves_the_amount_empty_when_in_doubt() {
 fn build_lines(rows: &[Vec<String>]) -> Vec<TextLine> {
     let build_cell = |(index, text): (usize, &String)| {
         let left = index as f64 * 150.0;
-        TextCell {
-            text: text.clone(),
-            left,
-            right: left + 120.0,
-            font_size: 9.0,
-        }
+        TextCell { text: text.clone(), left, right: left + 120.0, font_size: 9.0 }
     };
-    rows.iter()
-        .map(|row| TextLine {
-            cells: row.iter().enumerate().map(build_cell).collect(),
-        })
-        .collect()
+    rows.iter().map(|row| TextLine { cells: row.iter().enumerate().map(build_cell).collect() }).collect()
 }
 
 fn generate_cell() -> impl Strategy<Value = String> {

@@ -15,9 +15,7 @@ use crate::sample_files::{create_jpeg, create_pdf, create_stream, set_jpeg_dimen
 async fn assert_refused(files: Vec<Vec<u8>>, expected_status: u16, expected_code: &str) {
     let (app, carrier) = start_with_carrier().await;
 
-    upload_files(&app, &carrier.owner, files)
-        .await
-        .assert_error(expected_status, expected_code);
+    upload_files(&app, &carrier.owner, files).await.assert_error(expected_status, expected_code);
 
     assert_eq!(count_stored_files(&app), 0);
 }
@@ -31,15 +29,8 @@ async fn upload_takes_type_and_page_count_from_the_content() {
 
     let document = response.assert_success();
     assert_eq!(
-        ["type", "loadRef", "pages", "mediaType", "uploadState"]
-            .map(|field| document[field].clone()),
-        [
-            json!("bol"),
-            json!("LD-48213"),
-            json!(3),
-            json!("application/pdf"),
-            json!("done")
-        ],
+        ["type", "loadRef", "pages", "mediaType", "uploadState"].map(|field| document[field].clone()),
+        [json!("bol"), json!("LD-48213"), json!(3), json!("application/pdf"), json!("done")],
     );
 }
 
@@ -47,13 +38,9 @@ async fn upload_takes_type_and_page_count_from_the_content() {
 async fn download_returns_a_single_upload_unchanged() {
     let (app, carrier) = start_with_carrier().await;
     let jpeg = create_jpeg(64, 48);
-    let id = upload_files(&app, &carrier.owner, vec![jpeg.clone()])
-        .await
-        .get_id();
+    let id = upload_files(&app, &carrier.owner, vec![jpeg.clone()]).await.get_id();
 
-    let response = app
-        .get(&carrier.owner, &format!("/documents/{id}/file"))
-        .await;
+    let response = app.get(&carrier.owner, &format!("/documents/{id}/file")).await;
 
     assert_eq!(response.headers["content-type"], "image/jpeg");
     assert_eq!(response.bytes, jpeg);
@@ -62,22 +49,12 @@ async fn download_returns_a_single_upload_unchanged() {
 #[tokio::test]
 async fn download_returns_several_images_as_one_pdf_in_order() {
     let (app, carrier) = start_with_carrier().await;
-    let id = upload_files(
-        &app,
-        &carrier.owner,
-        vec![create_jpeg(64, 48), create_jpeg(48, 64)],
-    )
-    .await
-    .get_id();
+    let id = upload_files(&app, &carrier.owner, vec![create_jpeg(64, 48), create_jpeg(48, 64)]).await.get_id();
 
-    let response = app
-        .get(&carrier.owner, &format!("/documents/{id}/file"))
-        .await;
+    let response = app.get(&carrier.owner, &format!("/documents/{id}/file")).await;
 
     let pdf = PdfReader::open(response.bytes).unwrap();
-    let widths: Vec<_> = (0..pdf.count_pages())
-        .map(|index| pdf.render_page(index, 100).unwrap().width())
-        .collect();
+    let widths: Vec<_> = (0..pdf.count_pages()).map(|index| pdf.render_page(index, 100).unwrap().width()).collect();
     assert_eq!(widths, [100, 77]);
 }
 
@@ -88,9 +65,7 @@ async fn concurrent_repeats_of_an_upload_make_one_document() {
     let id_text = id.to_string();
     let fields = [("id", id_text.as_str()), ("type", "bol")];
 
-    let responses =
-        join_all((0..4).map(|_| upload(&app, &carrier.owner, &fields, vec![create_jpeg(16, 16)])))
-            .await;
+    let responses = join_all((0..4).map(|_| upload(&app, &carrier.owner, &fields, vec![create_jpeg(16, 16)]))).await;
 
     assert!(responses.iter().all(|response| response.get_id() == id));
     assert_eq!(count_stored_files(&app), 1);
@@ -99,18 +74,9 @@ async fn concurrent_repeats_of_an_upload_make_one_document() {
 #[tokio::test]
 async fn upload_returns_409_when_the_id_holds_other_content() {
     let (app, carrier) = start_with_carrier().await;
-    let id = upload_files(&app, &carrier.owner, vec![create_jpeg(16, 16)])
-        .await
-        .get_id()
-        .to_string();
+    let id = upload_files(&app, &carrier.owner, vec![create_jpeg(16, 16)]).await.get_id().to_string();
 
-    let response = upload(
-        &app,
-        &carrier.owner,
-        &[("id", &id), ("type", "bol")],
-        vec![create_jpeg(32, 32)],
-    )
-    .await;
+    let response = upload(&app, &carrier.owner, &[("id", &id), ("type", "bol")], vec![create_jpeg(32, 32)]).await;
 
     response.assert_error(409, "document_id_conflict");
 }
@@ -118,19 +84,10 @@ async fn upload_returns_409_when_the_id_holds_other_content() {
 #[tokio::test]
 async fn upload_returns_409_when_the_id_belongs_to_another_carrier() {
     let (app, carrier) = start_with_carrier().await;
-    let id = upload_files(&app, &carrier.owner, vec![create_jpeg(16, 16)])
-        .await
-        .get_id()
-        .to_string();
+    let id = upload_files(&app, &carrier.owner, vec![create_jpeg(16, 16)]).await.get_id().to_string();
     let other_carrier = app.create_carrier().await;
 
-    let response = upload(
-        &app,
-        &other_carrier.owner,
-        &[("id", &id), ("type", "bol")],
-        vec![create_jpeg(16, 16)],
-    )
-    .await;
+    let response = upload(&app, &other_carrier.owner, &[("id", &id), ("type", "bol")], vec![create_jpeg(16, 16)]).await;
 
     response.assert_error(409, "document_id_conflict");
 }
@@ -138,20 +95,11 @@ async fn upload_returns_409_when_the_id_belongs_to_another_carrier() {
 #[tokio::test]
 async fn upload_commits_no_row_when_the_file_store_fails() {
     let (app, carrier) = start_with_carrier().await;
-    std::fs::write(
-        app.file_directory.path().join("documents"),
-        "a file where a directory is needed",
-    )
-    .unwrap();
+    std::fs::write(app.file_directory.path().join("documents"), "a file where a directory is needed").unwrap();
 
-    upload_files(&app, &carrier.owner, vec![create_jpeg(16, 16)])
-        .await
-        .assert_error(503, "service_unavailable");
+    upload_files(&app, &carrier.owner, vec![create_jpeg(16, 16)]).await.assert_error(503, "service_unavailable");
 
-    assert_eq!(
-        app.get(&carrier.owner, "/documents").await.json["items"],
-        json!([])
-    );
+    assert_eq!(app.get(&carrier.owner, "/documents").await.json["items"], json!([]));
 }
 
 #[tokio::test]
@@ -160,9 +108,7 @@ async fn upload_notifies_the_carrier() {
     let driver = app.create_driver(&carrier).await;
     let mut socket = app.connect_socket(&carrier.owner).await;
 
-    upload_files(&app, &driver, vec![create_jpeg(16, 16)])
-        .await
-        .assert_success();
+    upload_files(&app, &driver, vec![create_jpeg(16, 16)]).await.assert_success();
 
     socket.wait_for_topic("documents").await;
 }
@@ -175,22 +121,12 @@ async fn upload_names_the_invalid_field() {
         (&[], "type", "required"),
         (&[("type", "selfie")], "type", "invalid"),
         (&[("type", "bol"), ("id", "7")], "id", "invalid"),
-        (
-            &[("type", "bol"), ("loadRef", "a\0b")],
-            "loadRef",
-            "text_invalid",
-        ),
-        (
-            &[("type", "bol"), ("loadRef", &long_text)],
-            "loadRef",
-            "too_long",
-        ),
+        (&[("type", "bol"), ("loadRef", "a\0b")], "loadRef", "text_invalid"),
+        (&[("type", "bol"), ("loadRef", &long_text)], "loadRef", "too_long"),
     ];
 
     for (fields, field, expected_code) in cases {
-        upload(&app, &carrier.owner, fields, vec![create_jpeg(16, 16)])
-            .await
-            .assert_field_error(field, expected_code);
+        upload(&app, &carrier.owner, fields, vec![create_jpeg(16, 16)]).await.assert_field_error(field, expected_code);
     }
 }
 
@@ -198,17 +134,13 @@ async fn upload_names_the_invalid_field() {
 async fn upload_returns_400_for_a_body_that_is_not_multipart() {
     let (app, carrier) = start_with_carrier().await;
 
-    app.post(&carrier.owner, "/documents", json!({}))
-        .await
-        .assert_error(400, "malformed_request");
+    app.post(&carrier.owner, "/documents", json!({})).await.assert_error(400, "malformed_request");
 }
 
 #[tokio::test]
 async fn upload_refuses_a_declared_length_over_25_mb_without_reading_the_body() {
     let (app, carrier) = start_with_carrier().await;
-    let mut stream = TcpStream::connect(app.base_url.trim_start_matches("http://"))
-        .await
-        .unwrap();
+    let mut stream = TcpStream::connect(app.base_url.trim_start_matches("http://")).await.unwrap();
     let headers = [
         "POST /documents HTTP/1.1",
         "Host: localhost",
@@ -218,10 +150,7 @@ async fn upload_refuses_a_declared_length_over_25_mb_without_reading_the_body() 
         "\r\n",
     ];
 
-    stream
-        .write_all(headers.join("\r\n").as_bytes())
-        .await
-        .unwrap();
+    stream.write_all(headers.join("\r\n").as_bytes()).await.unwrap();
 
     let mut status_line = [0; 12];
     stream.read_exact(&mut status_line).await.unwrap();
@@ -230,12 +159,7 @@ async fn upload_refuses_a_declared_length_over_25_mb_without_reading_the_body() 
 
 #[tokio::test]
 async fn upload_refuses_parts_that_together_pass_25_mb() {
-    assert_refused(
-        vec![vec![0; 13 * 1024 * 1024], vec![0; 12 * 1024 * 1024 + 1]],
-        413,
-        "document_too_large",
-    )
-    .await;
+    assert_refused(vec![vec![0; 13 * 1024 * 1024], vec![0; 12 * 1024 * 1024 + 1]], 413, "document_too_large").await;
 }
 
 #[tokio::test]
@@ -250,32 +174,17 @@ async fn upload_refuses_an_empty_file() {
 
 #[tokio::test]
 async fn upload_refuses_heic_named_as_jpeg() {
-    assert_refused(
-        vec![b"\0\0\0\x18ftypheic\0\0\0\0mif1heic".to_vec()],
-        415,
-        "file_heic",
-    )
-    .await;
+    assert_refused(vec![b"\0\0\0\x18ftypheic\0\0\0\0mif1heic".to_vec()], 415, "file_heic").await;
 }
 
 #[tokio::test]
 async fn upload_refuses_html() {
-    assert_refused(
-        vec![b"<html><script>alert(1)</script>".to_vec()],
-        415,
-        "file_type_unsupported",
-    )
-    .await;
+    assert_refused(vec![b"<html><script>alert(1)</script>".to_vec()], 415, "file_type_unsupported").await;
 }
 
 #[tokio::test]
 async fn upload_refuses_a_pdf_that_needs_a_password() {
-    assert_refused(
-        vec![include_bytes!("files/user-password.pdf").to_vec()],
-        422,
-        "pdf_password_protected",
-    )
-    .await;
+    assert_refused(vec![include_bytes!("files/user-password.pdf").to_vec()], 422, "pdf_password_protected").await;
 }
 
 #[tokio::test]
@@ -292,12 +201,7 @@ async fn upload_refuses_a_truncated_jpeg() {
 
 #[tokio::test]
 async fn upload_refuses_a_pdf_mixed_with_images() {
-    assert_refused(
-        vec![create_jpeg(16, 16), create_pdf(1, "", &[])],
-        422,
-        "mixed_files",
-    )
-    .await;
+    assert_refused(vec![create_jpeg(16, 16), create_pdf(1, "", &[])], 422, "mixed_files").await;
 }
 
 #[tokio::test]
@@ -321,21 +225,12 @@ async fn upload_refuses_51_images() {
 
 #[tokio::test]
 async fn upload_refuses_an_image_over_50_megapixels() {
-    assert_refused(
-        vec![set_jpeg_dimensions(create_jpeg(16, 16), 10_000, 5_001)],
-        422,
-        "image_too_large",
-    )
-    .await;
+    assert_refused(vec![set_jpeg_dimensions(create_jpeg(16, 16), 10_000, 5_001)], 422, "image_too_large").await;
 }
 
 #[tokio::test]
 async fn upload_refuses_a_progressive_jpeg_over_25_megapixels() {
-    let jpeg = set_jpeg_dimensions(
-        include_bytes!("files/progressive.jpg").to_vec(),
-        5_000,
-        5_001,
-    );
+    let jpeg = set_jpeg_dimensions(include_bytes!("files/progressive.jpg").to_vec(), 5_000, 5_001);
     assert_refused(vec![jpeg], 422, "image_too_large").await;
 }
 
@@ -350,10 +245,5 @@ async fn upload_refuses_a_pdf_whose_content_inflates_past_the_limit() {
     let mut encoder = ZlibEncoder::new(Vec::new(), Compression::fast());
     encoder.write_all(&vec![b' '; 33 * 1024 * 1024]).unwrap();
     let content = create_stream("/Filter /FlateDecode", &encoder.finish().unwrap());
-    assert_refused(
-        vec![create_pdf(1, "/Contents 3 0 R", &[&content])],
-        422,
-        "image_too_large",
-    )
-    .await;
+    assert_refused(vec![create_pdf(1, "/Contents 3 0 R", &[&content])], 422, "image_too_large").await;
 }

@@ -25,11 +25,7 @@ async fn killed_server_loses_nothing_and_pays_nothing_twice() {
         workload.wait_until(is_under_way).await;
         server.child.kill().await.unwrap();
         workload.wait_until(has_failures).await;
-        server = site
-            .installation
-            .start_server_on_port(server.port)
-            .await
-            .unwrap();
+        server = site.installation.start_server_on_port(server.port).await.unwrap();
     });
 
     workload.assert_funded_once(&invoices).await;
@@ -46,9 +42,7 @@ async fn database_crash_loses_nothing_and_pays_nothing_twice() {
     let (invoices, ()) = tokio::join!(workload.fund_invoices(), async {
         workload.wait_until(is_under_way).await;
         cluster.crash();
-        workload
-            .wait_until(|progress| progress.failure_count > 0)
-            .await;
+        workload.wait_until(|progress| progress.failure_count > 0).await;
         cluster.start();
     });
 
@@ -81,19 +75,13 @@ async fn each_packet_is_mailed_once_after_an_smtp_outage() {
     let site = Site::create().await;
     site.smtp_server.set_stopped(true);
     let server = site.installation.start_server().await.unwrap();
-    let invoices = Workload::new(&site, &[&server.base_url])
-        .fund_invoices()
-        .await;
+    let invoices = Workload::new(&site, &[&server.base_url]).fund_invoices().await;
 
     site.smtp_server.set_stopped(false);
     wait_for_empty_queue(&site).await;
 
     let transcripts = site.smtp_server.list_transcripts();
-    let is_packet = |lines: &&Vec<String>| {
-        lines
-            .iter()
-            .any(|line| line == "Content-Type: application/pdf")
-    };
+    let is_packet = |lines: &&Vec<String>| lines.iter().any(|line| line == "Content-Type: application/pdf");
     assert_eq!(transcripts.iter().filter(is_packet).count(), invoices.len());
 }
 
@@ -120,17 +108,10 @@ async fn wait_for_empty_queue(site: &Site) {
 async fn two_servers_share_the_work() {
     let mut site = Site::create().await;
     if std::env::var("FILE_STORE_BUCKET").is_ok() {
-        let names = [
-            "FILE_STORE_BUCKET",
-            "AWS_ENDPOINT",
-            "AWS_ALLOW_HTTP",
-            "AWS_ACCESS_KEY_ID",
-            "AWS_SECRET_ACCESS_KEY",
-        ];
-        site.installation.variables = names
-            .into_iter()
-            .filter_map(|name| Some((name, std::env::var(name).ok()?)))
-            .collect();
+        let names =
+            ["FILE_STORE_BUCKET", "AWS_ENDPOINT", "AWS_ALLOW_HTTP", "AWS_ACCESS_KEY_ID", "AWS_SECRET_ACCESS_KEY"];
+        site.installation.variables =
+            names.into_iter().filter_map(|name| Some((name, std::env::var(name).ok()?))).collect();
     }
     let first_server = site.installation.start_server().await.unwrap();
     let second_server = site.installation.start_server().await.unwrap();
@@ -148,18 +129,10 @@ async fn backup_taken_under_load_restores_and_reconciles() {
     let workload = Workload::new(&site, &[&server.base_url]);
 
     let (_, cluster) = tokio::join!(workload.fund_invoices(), async {
-        workload
-            .wait_until(|progress| progress.request_count >= 60)
-            .await;
+        workload.wait_until(|progress| progress.request_count >= 60).await;
         let source_url = site.installation.database_url.clone();
-        tokio::task::spawn_blocking(move || PostgresCluster::restore_from(&source_url))
-            .await
-            .unwrap()
+        tokio::task::spawn_blocking(move || PostgresCluster::restore_from(&source_url)).await.unwrap()
     });
 
-    assert_reconciled(&Installation {
-        database_url: cluster.url.clone(),
-        ..site.installation.clone()
-    })
-    .await;
+    assert_reconciled(&Installation { database_url: cluster.url.clone(), ..site.installation.clone() }).await;
 }

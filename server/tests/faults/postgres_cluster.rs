@@ -19,14 +19,8 @@ pub struct PostgresCluster {
 
 #[track_caller]
 fn run_command(command: &mut Command) -> String {
-    let output = command
-        .output()
-        .unwrap_or_else(|error| panic!("cannot run {command:?}: {error}"));
-    assert!(
-        output.status.success(),
-        "{command:?}: {}",
-        String::from_utf8_lossy(&output.stderr)
-    );
+    let output = command.output().unwrap_or_else(|error| panic!("cannot run {command:?}: {error}"));
+    assert!(output.status.success(), "{command:?}: {}", String::from_utf8_lossy(&output.stderr));
     String::from_utf8(output.stdout).unwrap()
 }
 
@@ -47,47 +41,23 @@ impl PostgresCluster {
         if directory.path().metadata().unwrap().uid() == 0 {
             chown(&directory, Some(NOBODY_USER_ID), None).unwrap();
         }
-        let port = TcpListener::bind("127.0.0.1:0")
-            .unwrap()
-            .local_addr()
-            .unwrap()
-            .port();
-        let cluster = Self {
-            url: format!("postgres://postgres@127.0.0.1:{port}/postgres"),
-            directory,
-            port,
-        };
-        let arguments = [
-            "--username=postgres",
-            "--auth=trust",
-            "--encoding=UTF8",
-            "--no-locale",
-            "--no-sync",
-        ];
+        let port = TcpListener::bind("127.0.0.1:0").unwrap().local_addr().unwrap().port();
+        let cluster = Self { url: format!("postgres://postgres@127.0.0.1:{port}/postgres"), directory, port };
+        let arguments = ["--username=postgres", "--auth=trust", "--encoding=UTF8", "--no-locale", "--no-sync"];
         run_command(cluster.build_server_command("initdb").args(arguments));
         cluster.start();
 
         let backup = NamedTempFile::new().unwrap();
         std::fs::write(&backup, dump_database(source_url)).unwrap();
         run_command(
-            build_tool_command("psql")
-                .args(["--set=ON_ERROR_STOP=1", &cluster.url, "--file"])
-                .arg(backup.path()),
+            build_tool_command("psql").args(["--set=ON_ERROR_STOP=1", &cluster.url, "--file"]).arg(backup.path()),
         );
         cluster
     }
 
     pub fn start(&self) {
-        let options = format!(
-            "-c port={} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''",
-            self.port
-        );
-        run_command(self.build_server_command("pg_ctl").args([
-            "start",
-            "--log=server.log",
-            "--options",
-            &options,
-        ]));
+        let options = format!("-c port={} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''", self.port);
+        run_command(self.build_server_command("pg_ctl").args(["start", "--log=server.log", "--options", &options]));
     }
 
     /// Stops without a checkpoint, so that the next start recovers from the write-ahead log.
@@ -104,10 +74,7 @@ impl PostgresCluster {
     fn build_server_command(&self, name: &str) -> Command {
         let path = self.directory.path();
         let mut command = build_tool_command(name);
-        command
-            .uid(path.metadata().unwrap().uid())
-            .current_dir(path)
-            .env("PGDATA", path.join("data"));
+        command.uid(path.metadata().unwrap().uid()).current_dir(path).env("PGDATA", path.join("data"));
         command
     }
 }

@@ -44,10 +44,6 @@ impl Site {
 }
 
 pub async fn assert_reconciled(installation: &Installation) {
-    let output = installation
-        .build_command(&["reconcile"])
-        .output()
-        .await
-        .unwrap();
+    let output = installation.build_command(&["reconcile"]).output().await.unwrap();
     assert!(output.status.success(), "{output:?}");
 }

@@ -51,11 +51,7 @@ impl<'a> Workload<'a> {
     }
 
     pub async fn wait_until(&self, is_reached: impl FnMut(&Progress) -> bool) {
-        self.progress
-            .subscribe()
-            .wait_for(is_reached)
-            .await
-            .unwrap();
+        self.progress.subscribe().wait_for(is_reached).await.unwrap();
     }
 
     pub async fn fund_invoices(&self) -> Vec<FundedInvoice<'a>> {
@@ -73,25 +69,16 @@ impl<'a> Workload<'a> {
     pub async fn assert_funded_once(&self, invoices: &[FundedInvoice<'_>]) {
         for invoice in invoices {
             let detail = self
-                .send_as_owner(
-                    invoice.carrier,
-                    Method::GET,
-                    &format!("/invoices/{}", invoice.id),
-                    |request| request,
-                )
+                .send_as_owner(invoice.carrier, Method::GET, &format!("/invoices/{}", invoice.id), |request| request)
                 .await;
             assert_eq!(detail.json["status"], "funded");
             for document_id in invoice.document_ids {
                 let path = format!("/documents/{document_id}/file");
-                let file = self
-                    .send_as_owner(invoice.carrier, Method::GET, &path, |request| request)
-                    .await;
+                let file = self.send_as_owner(invoice.carrier, Method::GET, &path, |request| request).await;
                 assert!(file.bytes == self.paper, "{path} differs from the upload");
             }
         }
-        let mut connection = PgConnection::connect(&self.site.installation.database_url)
-            .await
-            .unwrap();
+        let mut connection = PgConnection::connect(&self.site.installation.database_url).await.unwrap();
         let totals: (i64, i64) = sqlx::query_as(
             "SELECT (SELECT count(*) FROM documents),
                     (SELECT -sum(amount_cents)::bigint FROM ledger_entries WHERE account = 'cash')",
@@ -106,63 +93,36 @@ impl<'a> Workload<'a> {
 
     async fn fund_invoice(&self, carrier: &'a TestCarrier) -> FundedInvoice<'a> {
         let id = Uuid::new_v4();
-        let document_ids = [
-            self.upload_paper(carrier, "rate_confirmation").await,
-            self.upload_paper(carrier, "bol").await,
-        ];
+        let document_ids =
+            [self.upload_paper(carrier, "rate_confirmation").await, self.upload_paper(carrier, "bol").await];
         let reference = &id.to_string()[..8];
         let draft = json!({
             "id": id, "debtorId": self.site.debtor_id, "number": reference, "loadRef": reference,
             "amountCents": 200_000, "documentIds": document_ids,
         });
-        self.send_as_owner(carrier, Method::POST, "/invoices", |request| {
-            request.json(&draft)
-        })
-        .await;
+        self.send_as_owner(carrier, Method::POST, "/invoices", |request| request.json(&draft)).await;
         let version = json!({ "version": 1 });
-        self.send_as_owner(
-            carrier,
-            Method::POST,
-            &format!("/invoices/{id}/submit"),
-            |request| request.json(&version),
-        )
-        .await;
-        self.send_as_staff(
-            &format!("/staff/invoices/{id}/approve"),
-            &[("version", "1")],
-        )
-        .await;
-
-        let payouts = self
-            .send_as_owner(carrier, Method::GET, "/payouts", |request| request)
+        self.send_as_owner(carrier, Method::POST, &format!("/invoices/{id}/submit"), |request| request.json(&version))
             .await;
+        self.send_as_staff(&format!("/staff/invoices/{id}/approve"), &[("version", "1")]).await;
+
+        let payouts = self.send_as_owner(carrier, Method::GET, "/payouts", |request| request).await;
         let payout_id = payouts.json["items"][0]["id"].as_str().unwrap();
         self.send_as_staff(
             &format!("/staff/payouts/{payout_id}/transfer"),
             &[("method", "wire"), ("reference", reference)],
         )
         .await;
-        FundedInvoice {
-            carrier,
-            id,
-            document_ids,
-        }
+        FundedInvoice { carrier, id, document_ids }
     }
 
     async fn upload_paper(&self, carrier: &TestCarrier, document_type: &'static str) -> Uuid {
         let id = Uuid::new_v4();
         let add_form = |request: RequestBuilder| {
             let file = Part::bytes(self.paper.clone()).file_name("paper.pdf");
-            request.multipart(
-                Form::new()
-                    .text("id", id.to_string())
-                    .text("type", document_type)
-                    .part("file", file),
-            )
+            request.multipart(Form::new().text("id", id.to_string()).text("type", document_type).part("file", file))
         };
-        self.send_as_owner(carrier, Method::POST, "/documents", add_form)
-            .await
-            .get_id()
+        self.send_as_owner(carrier, Method::POST, "/documents", add_form).await.get_id()
     }
 
     async fn send_as_owner(
@@ -188,35 +148,18 @@ impl<'a> Workload<'a> {
 
     /// A 409 answers the repeat of a request that had succeeded.
     async fn send_as_staff(&self, path: &str, fields: &[(&str, &str)]) {
-        let build_request = |base_url: &str| {
-            self.site
-                .staff
-                .with_base_url(base_url)
-                .build_post(path)
-                .form(fields)
-        };
+        let build_request = |base_url: &str| self.site.staff.with_base_url(base_url).build_post(path).form(fields);
         let response = self.send_until_answered(build_request).await;
-        assert!(
-            [303, 409].contains(&response.status),
-            "{path} returned {}",
-            response.status
-        );
+        assert!([303, 409].contains(&response.status), "{path} returned {}", response.status);
     }
 
-    async fn send_until_answered(
-        &self,
-        build_request: impl Fn(&str) -> RequestBuilder,
-    ) -> TestResponse {
+    async fn send_until_answered(&self, build_request: impl Fn(&str) -> RequestBuilder) -> TestResponse {
         for _ in 0..MAX_ATTEMPT_COUNT {
-            self.progress
-                .send_modify(|progress| progress.request_count += 1);
-            let base_url =
-                &self.base_urls[self.progress.borrow().request_count % self.base_urls.len()];
+            self.progress.send_modify(|progress| progress.request_count += 1);
+            let base_url = &self.base_urls[self.progress.borrow().request_count % self.base_urls.len()];
             match TestResponse::try_send(build_request(base_url)).await {
                 Ok(response) if response.status < 500 => return response,
-                _ => self
-                    .progress
-                    .send_modify(|progress| progress.failure_count += 1),
+                _ => self.progress.send_modify(|progress| progress.failure_count += 1),
             }
             tokio::time::sleep(RETRY_DELAY).await;
         }

@@ -10,20 +10,13 @@ use serde_json::{Value, json};
 use crate::support::CardTest;
 
 fn sum_approved_cents(decisions: &[Value]) -> i64 {
-    decisions
-        .iter()
-        .map(|decision| decision["approvedCents"].as_i64().unwrap())
-        .sum()
+    decisions.iter().map(|decision| decision["approvedCents"].as_i64().unwrap()).sum()
 }
 
 async fn list_decline_mail_bodies(test: &CardTest) -> Vec<String> {
     test.app.run_jobs().await;
     let messages = test.app.mailer.list_messages(&test.carrier.owner.email);
-    messages
-        .into_iter()
-        .filter(|mail| mail.subject.contains("declined"))
-        .map(|mail| mail.body)
-        .collect()
+    messages.into_iter().filter(|mail| mail.subject.contains("declined")).map(|mail| mail.body).collect()
 }
 
 #[tokio::test]
@@ -34,7 +27,8 @@ async fn approval_holds_the_amount_and_names_the_allowed_products() {
 
     let expected = json!({ "approved": true, "approvedCents": 40_000, "allowedProducts": ["diesel", "def", "reefer"], "declineReason": null });
     assert_eq!(decision, expected);
-    let expected_account = json!({ "creditLimitCents": 500_000, "balanceCents": 0, "heldCents": 40_000, "availableCents": 460_000 });
+    let expected_account =
+        json!({ "creditLimitCents": 500_000, "balanceCents": 0, "heldCents": 40_000, "availableCents": 460_000 });
     assert_eq!(test.get_account().await, expected_account);
 }
 
@@ -42,10 +36,7 @@ async fn approval_holds_the_amount_and_names_the_allowed_products() {
 async fn purchase_of_400_is_declined_with_700_of_1000_spent() {
     let test = CardTest::start().await;
     test.app.spend_on_card(&test.card, 70_000).await;
-    assert_eq!(
-        test.authorize_amount(Some(40_000)).await["declineReason"],
-        "daily_limit"
-    );
+    assert_eq!(test.authorize_amount(Some(40_000)).await["declineReason"], "daily_limit");
 }
 
 #[tokio::test]
@@ -63,28 +54,16 @@ async fn open_amount_stops_at_the_credit_limit_that_all_cards_share() {
     test.app.spend_on_card(&other_card, 490_000).await;
 
     assert_eq!(test.authorize_amount(None).await["approvedCents"], 10_000);
-    assert_eq!(
-        test.authorize_amount(None).await["declineReason"],
-        "credit_limit"
-    );
+    assert_eq!(test.authorize_amount(None).await["declineReason"], "credit_limit");
 }
 
 #[tokio::test]
 async fn lock_applies_to_the_next_authorization_and_unlock_lifts_it() {
     let test = CardTest::start().await;
 
-    assert_eq!(
-        test.post_card_action("lock").await.assert_success()["status"],
-        "locked"
-    );
-    assert_eq!(
-        test.authorize_amount(Some(100)).await["declineReason"],
-        "card_locked"
-    );
-    assert_eq!(
-        test.post_card_action("unlock").await.assert_success()["status"],
-        "active"
-    );
+    assert_eq!(test.post_card_action("lock").await.assert_success()["status"], "locked");
+    assert_eq!(test.authorize_amount(Some(100)).await["declineReason"], "card_locked");
+    assert_eq!(test.post_card_action("unlock").await.assert_success()["status"], "active");
     assert_eq!(test.authorize_amount(Some(100)).await["approved"], true);
 }
 
@@ -92,15 +71,9 @@ async fn lock_applies_to_the_next_authorization_and_unlock_lifts_it() {
 async fn pending_and_suspended_carriers_cannot_spend() {
     let app = TestApp::start().await;
     for status in [CarrierStatus::Pending, CarrierStatus::Suspended] {
-        let card = app
-            .create_card(&app.create_carrier_with_status(status).await)
-            .await;
-        let response = app
-            .send_card_event(
-                &card.id.to_string(),
-                &CardEvent::Authorization(card.build_authorization(None)),
-            )
-            .await;
+        let card = app.create_card(&app.create_carrier_with_status(status).await).await;
+        let response =
+            app.send_card_event(&card.id.to_string(), &CardEvent::Authorization(card.build_authorization(None))).await;
         assert_eq!(response.json["declineReason"], "carrier_not_verified");
     }
 }
@@ -108,32 +81,18 @@ async fn pending_and_suspended_carriers_cannot_spend() {
 #[tokio::test]
 async fn product_that_is_turned_off_is_declined_and_named() {
     let test = CardTest::start().await;
-    let request = Authorization {
-        products: vec![Product::Diesel, Product::Other],
-        ..test.card.build_authorization(Some(3_850))
-    };
+    let request =
+        Authorization { products: vec![Product::Diesel, Product::Other], ..test.card.build_authorization(Some(3_850)) };
 
-    assert_eq!(
-        test.send_authorization("evt_1", request).await["declineReason"],
-        "product_not_allowed"
-    );
-    assert_eq!(
-        test.list_transactions().await[0]["declinedProduct"],
-        "other"
-    );
+    assert_eq!(test.send_authorization("evt_1", request).await["declineReason"], "product_not_allowed");
+    assert_eq!(test.list_transactions().await[0]["declinedProduct"], "other");
 }
 
 #[tokio::test]
 async fn unknown_card_is_declined() {
     let test = CardTest::start().await;
-    let request = Authorization {
-        card_id: "card_unknown".to_owned(),
-        ..test.card.build_authorization(None)
-    };
-    assert_eq!(
-        test.send_authorization("evt_1", request).await["declineReason"],
-        "card_unknown"
-    );
+    let request = Authorization { card_id: "card_unknown".to_owned(), ..test.card.build_authorization(None) };
+    assert_eq!(test.send_authorization("evt_1", request).await["declineReason"], "card_unknown");
 }
 
 #[tokio::test]
@@ -143,14 +102,8 @@ async fn fifty_concurrent_authorizations_on_two_servers_never_exceed_the_daily_l
     let event = CardEvent::Authorization(test.card.build_authorization(Some(7_000)));
 
     let decisions = join_all((0..50).map(async |index| {
-        let app = if index % 2 == 0 {
-            &test.app
-        } else {
-            &second_app
-        };
-        app.send_card_event(&format!("evt_{index}"), &event)
-            .await
-            .json
+        let app = if index % 2 == 0 { &test.app } else { &second_app };
+        app.send_card_event(&format!("evt_{index}"), &event).await.json
     }))
     .await;
 
@@ -165,23 +118,13 @@ async fn fifty_concurrent_open_amounts_on_ten_cards_never_exceed_the_credit_limi
     for _ in 0..10 {
         cards.push(
             test.app
-                .create_card_from(
-                    &test.carrier,
-                    CardFixture {
-                        credit_limit_cents: 345_678,
-                        ..Default::default()
-                    },
-                )
+                .create_card_from(&test.carrier, CardFixture { credit_limit_cents: 345_678, ..Default::default() })
                 .await,
         );
     }
 
     let decisions = join_all((0..50).map(async |index| {
-        test.send_authorization(
-            &format!("evt_{index}"),
-            cards[index % 10].build_authorization(None),
-        )
-        .await
+        test.send_authorization(&format!("evt_{index}"), cards[index % 10].build_authorization(None)).await
     }))
     .await;
 
@@ -193,9 +136,7 @@ async fn authorization_does_not_wait_for_another_carriers_lock() {
     let test = CardTest::start().await;
     let other_carrier = test.app.create_carrier().await;
     let mut blocking_transaction = test.app.begin().await;
-    lock_carrier(&mut blocking_transaction, other_carrier.id)
-        .await
-        .unwrap();
+    lock_carrier(&mut blocking_transaction, other_carrier.id).await.unwrap();
 
     assert_eq!(test.authorize_amount(None).await["approved"], true);
 }
@@ -206,12 +147,7 @@ async fn repeated_authorization_gets_the_same_answer_and_one_hold() {
 
     let decisions = join_all((0..5).map(|_| test.authorize_as("evt_1", None))).await;
 
-    assert!(
-        decisions
-            .iter()
-            .all(|decision| decision["approvedCents"] == 100_000),
-        "{decisions:?}"
-    );
+    assert!(decisions.iter().all(|decision| decision["approvedCents"] == 100_000), "{decisions:?}");
     assert_eq!(test.list_statuses().await, ["pending"]);
 }
 
@@ -222,10 +158,7 @@ async fn repeated_decline_stays_declined_after_the_card_is_unlocked() {
     test.authorize_as("evt_1", None).await;
     test.post_card_action("unlock").await.assert_success();
 
-    assert_eq!(
-        test.authorize_as("evt_1", None).await["declineReason"],
-        "card_locked"
-    );
+    assert_eq!(test.authorize_as("evt_1", None).await["declineReason"], "card_locked");
 }
 
 #[tokio::test]
@@ -233,35 +166,21 @@ async fn daily_limit_resets_at_midnight_in_the_carriers_time_zone() {
     let test = CardTest::start().await;
     test.app.spend_on_card(&test.card, 100_000).await;
 
-    test.app
-        .clock
-        .set_time_from_text("2027-01-12T23:59:59-06:00");
-    assert_eq!(
-        test.authorize_amount(None).await["declineReason"],
-        "daily_limit"
-    );
-    test.app
-        .clock
-        .set_time_from_text("2027-01-13T00:00:00-06:00");
+    test.app.clock.set_time_from_text("2027-01-12T23:59:59-06:00");
+    assert_eq!(test.authorize_amount(None).await["declineReason"], "daily_limit");
+    test.app.clock.set_time_from_text("2027-01-13T00:00:00-06:00");
     assert_eq!(test.authorize_amount(None).await["approvedCents"], 100_000);
 }
 
 #[tokio::test]
 async fn daily_limit_covers_all_25_hours_of_the_day_that_daylight_saving_ends() {
     let test = CardTest::start().await;
-    test.app
-        .clock
-        .set_time_from_text("2027-11-07T00:00:00-05:00");
+    test.app.clock.set_time_from_text("2027-11-07T00:00:00-05:00");
     test.app.spend_on_card(&test.card, 100_000).await;
 
-    test.app
-        .clock
-        .set_time_from_text("2027-11-07T23:30:00-06:00");
+    test.app.clock.set_time_from_text("2027-11-07T23:30:00-06:00");
 
-    assert_eq!(
-        test.authorize_amount(None).await["declineReason"],
-        "daily_limit"
-    );
+    assert_eq!(test.authorize_amount(None).await["declineReason"], "daily_limit");
 }
 
 #[tokio::test]
@@ -269,9 +188,7 @@ async fn hold_stops_counting_after_72_hours_even_before_the_job_runs() {
     let test = CardTest::start().await;
     test.authorize_amount(Some(40_000)).await;
 
-    test.app
-        .clock
-        .advance_time(SignedDuration::from_hours(72) - SignedDuration::from_secs(1));
+    test.app.clock.advance_time(SignedDuration::from_hours(72) - SignedDuration::from_secs(1));
     assert_eq!(test.get_account().await["heldCents"], 40_000);
     test.app.clock.advance_time(SignedDuration::from_secs(1));
     assert_eq!(test.get_account().await["heldCents"], 0);
@@ -284,9 +201,7 @@ async fn expiry_job_marks_only_expired_holds() {
     test.app.clock.advance_time(SignedDuration::from_hours(73));
     test.authorize_amount(Some(40_000)).await;
 
-    enqueue_job(&mut *test.app.acquire().await, Job::ExpireCardHolds)
-        .await
-        .unwrap();
+    enqueue_job(&mut *test.app.acquire().await, Job::ExpireCardHolds).await.unwrap();
     test.app.run_jobs().await;
 
     assert_eq!(test.list_statuses().await, ["pending", "expired"]);
@@ -302,16 +217,8 @@ async fn owner_gets_one_mail_for_a_decline_and_its_retries() {
     let bodies = list_decline_mail_bodies(&test).await;
 
     assert_eq!(bodies.len(), 1);
-    assert!(
-        bodies[0].contains("($1,200.00) at Prairie Lantern, Grand Island, NE"),
-        "{}",
-        bodies[0]
-    );
-    assert!(
-        bodies[0].contains("over the card's daily limit"),
-        "{}",
-        bodies[0]
-    );
+    assert!(bodies[0].contains("($1,200.00) at Prairie Lantern, Grand Island, NE"), "{}", bodies[0]);
+    assert!(bodies[0].contains("over the card's daily limit"), "{}", bodies[0]);
 }
 
 #[tokio::test]
@@ -321,8 +228,5 @@ async fn authorization_reaches_the_open_app() {
 
     test.authorize_amount(None).await;
 
-    assert_eq!(
-        socket.wait_for_topic("fuelCards").await.last(),
-        Some(&json!({ "topic": "fuelCards" }))
-    );
+    assert_eq!(socket.wait_for_topic("fuelCards").await.last(), Some(&json!({ "topic": "fuelCards" })));
 }

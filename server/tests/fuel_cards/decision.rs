@@ -1,6 +1,4 @@
-use milecairn::fuel_cards::{
-    CardStatus, DeclineReason, Product, SpendingControls, calculate_fuel_cents,
-};
+use milecairn::fuel_cards::{CardStatus, DeclineReason, Product, SpendingControls, calculate_fuel_cents};
 use milecairn_testing::create_proptest_config;
 use milecairn_testing::fixtures::fuel_cards::build_fuel_line;
 use proptest::prelude::*;
@@ -22,18 +20,12 @@ fn fuel_cost_of_150_gallons_at_3459_mills_is_51885_cents() {
 
 #[test]
 fn savings_are_zero_when_the_card_price_is_above_the_posted_price() {
-    assert_eq!(
-        build_fuel_line(Product::Diesel, 100_000, 3_799, 3_739).calculate_savings_cents(),
-        0
-    );
+    assert_eq!(build_fuel_line(Product::Diesel, 100_000, 3_799, 3_739).calculate_savings_cents(), 0);
 }
 
 #[test]
 fn credit_limit_is_named_when_both_limits_are_exceeded() {
-    assert_eq!(
-        build_controls(100, 200).decide_authorization(Some(300), &[]),
-        Err(DeclineReason::CreditLimit)
-    );
+    assert_eq!(build_controls(100, 200).decide_authorization(Some(300), &[]), Err(DeclineReason::CreditLimit));
 }
 
 proptest! {

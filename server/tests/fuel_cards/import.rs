@@ -11,10 +11,7 @@ pub const STATEMENT_TOTAL_CENTS: i64 = 66_613;
 const FIRST_INVOICE_CENTS: i64 = 37_451;
 
 pub fn build_statement_card() -> CardFixture {
-    CardFixture {
-        last4: "0541".to_owned(),
-        ..Default::default()
-    }
+    CardFixture { last4: "0541".to_owned(), ..Default::default() }
 }
 
 async fn start_test() -> CardTest {
@@ -22,52 +19,32 @@ async fn start_test() -> CardTest {
 }
 
 pub async fn import_statement(test: &CardTest, content: &str) -> ImportReport {
-    test.app
-        .import_file(ImportKind::CardTransactions, content)
-        .await
+    test.app.import_file(ImportKind::CardTransactions, content).await
 }
 
 fn build_first_invoice() -> VendorInvoice {
-    VendorInvoice {
-        number: "48213".to_owned(),
-        date: jiff::civil::date(2027, 1, 5),
-    }
+    VendorInvoice { number: "48213".to_owned(), date: jiff::civil::date(2027, 1, 5) }
 }
 
 async fn settle_first_invoice(test: &CardTest, total_cents: i64) {
     test.app
-        .settle_purchase(
-            &test.card,
-            Purchase {
-                invoice: build_first_invoice(),
-                ..test.build_total(total_cents)
-            },
-        )
+        .settle_purchase(&test.card, Purchase { invoice: build_first_invoice(), ..test.build_total(total_cents) })
         .await;
 }
 
 fn get_counts(report: &ImportReport) -> (usize, usize, usize) {
-    (
-        report.added_count,
-        report.unchanged_count,
-        report.skipped_count,
-    )
+    (report.added_count, report.unchanged_count, report.skipped_count)
 }
 
 #[tokio::test]
 async fn rows_of_one_invoice_become_one_purchase_with_the_billed_amounts_and_fees() {
     let test = start_test().await;
 
-    assert_eq!(
-        get_counts(&import_statement(&test, STATEMENT).await),
-        (4, 0, 0)
-    );
+    assert_eq!(get_counts(&import_statement(&test, STATEMENT).await), (4, 0, 0));
 
     let transactions = test.list_transactions().await;
-    let figures: Vec<_> = transactions
-        .iter()
-        .map(|item| json!([item["at"], item["gallons"], item["totalCents"]]))
-        .collect();
+    let figures: Vec<_> =
+        transactions.iter().map(|item| json!([item["at"], item["gallons"], item["totalCents"]])).collect();
     let expected = [
         json!(["2027-01-07T18:00:00Z", 60.0, 21_264]),
         json!(["2027-01-05T18:00:00Z", 97.9, FIRST_INVOICE_CENTS]),
@@ -81,31 +58,17 @@ async fn rows_of_one_invoice_become_one_purchase_with_the_billed_amounts_and_fee
 async fn repeated_import_changes_nothing_even_once_another_card_has_the_same_digits() {
     let test = start_test().await;
     import_statement(&test, STATEMENT).await;
-    test.app
-        .create_card_from(&test.app.create_carrier().await, build_statement_card())
-        .await;
+    test.app.create_card_from(&test.app.create_carrier().await, build_statement_card()).await;
 
-    assert_eq!(
-        get_counts(&import_statement(&test, STATEMENT).await),
-        (0, 4, 0)
-    );
-    assert_eq!(
-        test.get_account().await["balanceCents"],
-        STATEMENT_TOTAL_CENTS
-    );
+    assert_eq!(get_counts(&import_statement(&test, STATEMENT).await), (0, 4, 0));
+    assert_eq!(test.get_account().await["balanceCents"], STATEMENT_TOTAL_CENTS);
 }
 
 #[tokio::test]
 async fn concurrent_imports_of_one_statement_bill_it_once() {
     let test = start_test().await;
-    tokio::join!(
-        import_statement(&test, STATEMENT),
-        import_statement(&test, STATEMENT)
-    );
-    assert_eq!(
-        test.get_account().await["balanceCents"],
-        STATEMENT_TOTAL_CENTS
-    );
+    tokio::join!(import_statement(&test, STATEMENT), import_statement(&test, STATEMENT));
+    assert_eq!(test.get_account().await["balanceCents"], STATEMENT_TOTAL_CENTS);
 }
 
 #[tokio::test]
@@ -113,14 +76,8 @@ async fn purchase_that_arrived_as_an_event_is_not_imported_again() {
     let test = start_test().await;
     settle_first_invoice(&test, FIRST_INVOICE_CENTS).await;
 
-    assert_eq!(
-        get_counts(&import_statement(&test, STATEMENT).await),
-        (2, 2, 0)
-    );
-    assert_eq!(
-        test.get_account().await["balanceCents"],
-        STATEMENT_TOTAL_CENTS
-    );
+    assert_eq!(get_counts(&import_statement(&test, STATEMENT).await), (2, 2, 0));
+    assert_eq!(test.get_account().await["balanceCents"], STATEMENT_TOTAL_CENTS);
 }
 
 #[tokio::test]
@@ -132,15 +89,9 @@ async fn events_total_wins_over_the_statements_in_either_order() {
     import_statement(&statement_first, STATEMENT).await;
     settle_first_invoice(&statement_first, FIRST_INVOICE_CENTS - 100).await;
 
-    assert_eq!(
-        report.skipped_rows[0].cause,
-        "This invoice is already recorded as $373.51, not $374.51"
-    );
+    assert_eq!(report.skipped_rows[0].cause, "This invoice is already recorded as $373.51, not $374.51");
     for test in [event_first, statement_first] {
-        assert_eq!(
-            test.get_account().await["balanceCents"],
-            STATEMENT_TOTAL_CENTS - 100
-        );
+        assert_eq!(test.get_account().await["balanceCents"], STATEMENT_TOTAL_CENTS - 100);
         assert_eq!(test.list_transactions().await.len(), 3);
         test.assert_reconciled().await;
     }
@@ -151,10 +102,7 @@ async fn imported_purchase_settles_the_hold_that_carries_its_invoice() {
     let test = start_test().await;
     test.send_authorization(
         "evt_auth",
-        Authorization {
-            invoice: Some(build_first_invoice()),
-            ..test.card.build_authorization(None)
-        },
+        Authorization { invoice: Some(build_first_invoice()), ..test.card.build_authorization(None) },
     )
     .await;
 
@@ -167,24 +115,14 @@ async fn imported_purchase_settles_the_hold_that_carries_its_invoice() {
 async fn digits_that_two_carriers_share_bill_neither() {
     let test = start_test().await;
     let other_carrier = test.app.create_carrier().await;
-    test.app
-        .create_card_from(&other_carrier, build_statement_card())
-        .await;
+    test.app.create_card_from(&other_carrier, build_statement_card()).await;
 
     let report = import_statement(&test, STATEMENT).await;
 
     assert_eq!(get_counts(&report), (0, 0, 4));
-    assert!(
-        report.skipped_rows[0]
-            .cause
-            .starts_with("2 cards end in 0541"),
-        "{report:?}"
-    );
+    assert!(report.skipped_rows[0].cause.starts_with("2 cards end in 0541"), "{report:?}");
     for owner in [&test.carrier.owner, &other_carrier.owner] {
-        assert_eq!(
-            test.app.get(owner, "/fuel/cards").await.json["account"]["balanceCents"],
-            0
-        );
+        assert_eq!(test.app.get(owner, "/fuel/cards").await.json["account"]["balanceCents"], 0);
     }
 }
 
@@ -195,38 +133,19 @@ async fn faulty_row_skips_its_whole_invoice_so_that_the_corrected_file_adds_it()
     let report = import_statement(&test, &STATEMENT.replace("31.97", "call us")).await;
 
     assert_eq!(get_counts(&report), (2, 0, 2));
-    assert_eq!(
-        report.skipped_rows[0].cause,
-        "Row 3 of the same invoice has an error"
-    );
-    assert_eq!(
-        get_counts(&import_statement(&test, STATEMENT).await),
-        (2, 2, 0)
-    );
-    assert_eq!(
-        test.get_account().await["balanceCents"],
-        STATEMENT_TOTAL_CENTS
-    );
+    assert_eq!(report.skipped_rows[0].cause, "Row 3 of the same invoice has an error");
+    assert_eq!(get_counts(&import_statement(&test, STATEMENT).await), (2, 2, 0));
+    assert_eq!(test.get_account().await["balanceCents"], STATEMENT_TOTAL_CENTS);
 }
 
 #[tokio::test]
 async fn negative_amount_is_a_refund_of_its_gallons() {
     let test = start_test().await;
 
-    import_statement(
-        &test,
-        &STATEMENT.replace(
-            "1.50,ULSD,3.519,60.0,211.14",
-            "0.00,ULSD,3.519,60.0,-211.14",
-        ),
-    )
-    .await;
+    import_statement(&test, &STATEMENT.replace("1.50,ULSD,3.519,60.0,211.14", "0.00,ULSD,3.519,60.0,-211.14")).await;
 
     let refund = &test.list_transactions().await[0];
-    assert_eq!(
-        json!([refund["status"], refund["gallons"], refund["totalCents"]]),
-        json!(["refund", -60.0, -21_114])
-    );
+    assert_eq!(json!([refund["status"], refund["gallons"], refund["totalCents"]]), json!(["refund", -60.0, -21_114]));
     test.assert_reconciled().await;
 }
 
@@ -234,14 +153,7 @@ async fn negative_amount_is_a_refund_of_its_gallons() {
 async fn every_usual_spelling_of_the_card_finds_it() {
     let test = start_test().await;
     import_statement(&test, STATEMENT).await;
-    for spelling in [
-        "0541",
-        "541",
-        "541.0",
-        "XXXX-XXXX-0541",
-        "708305******0541",
-        "7083 0500 0000 0541",
-    ] {
+    for spelling in ["0541", "541", "541.0", "XXXX-XXXX-0541", "708305******0541", "7083 0500 0000 0541"] {
         assert_eq!(
             get_counts(&import_statement(&test, &STATEMENT.replace("*0541", spelling)).await),
             (0, 4, 0),
@@ -255,38 +167,23 @@ async fn card_number_without_its_last_four_digits_is_skipped_and_not_quoted() {
     let test = start_test().await;
     for spelling in ["7.08305E+15", "*541", "708305******41", "0541****"] {
         let report = import_statement(&test, &STATEMENT.replace("*0541", spelling)).await;
-        assert_eq!(
-            report.skipped_rows[3].cause, "Card # does not end in the card's last four digits",
-            "{spelling}"
-        );
+        assert_eq!(report.skipped_rows[3].cause, "Card # does not end in the card's last four digits", "{spelling}");
     }
 }
 
 #[tokio::test]
 async fn row_dated_in_the_future_is_skipped() {
     let test = start_test().await;
-    assert_eq!(
-        get_counts(&import_statement(&test, &STATEMENT.replace("2027-01-07", "2027-07-01")).await),
-        (3, 0, 1)
-    );
+    assert_eq!(get_counts(&import_statement(&test, &STATEMENT.replace("2027-01-07", "2027-07-01")).await), (3, 0, 1));
 }
 
 #[tokio::test]
 async fn same_digits_date_and_invoice_number_at_two_stations_are_queued_apart() {
     let test = CardTest::start().await;
 
-    import_statement(
-        &test,
-        &STATEMENT.replace("2027-01-07,77120", "2027-01-05,48213"),
-    )
-    .await;
+    import_statement(&test, &STATEMENT.replace("2027-01-07,77120", "2027-01-05,48213")).await;
 
-    let queue = test
-        .app
-        .sign_in_staff()
-        .await
-        .get_page("/staff/cards/unmatched")
-        .await;
+    let queue = test.app.sign_in_staff().await.get_page("/staff/cards/unmatched").await;
     assert!(queue.contains("$374.51 at Prairie Lantern"));
     assert!(queue.contains("$212.64 at Wagonmark Plaza"));
 }

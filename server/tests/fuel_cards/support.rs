@@ -30,21 +30,15 @@ impl CardTest {
     }
 
     pub async fn send_authorization(&self, event_id: &str, request: Authorization) -> Value {
-        self.app
-            .send_card_event(event_id, &CardEvent::Authorization(request))
-            .await
-            .assert_success()
-            .clone()
+        self.app.send_card_event(event_id, &CardEvent::Authorization(request)).await.assert_success().clone()
     }
 
     pub async fn authorize_as(&self, event_id: &str, amount_cents: Option<i64>) -> Value {
-        self.send_authorization(event_id, self.card.build_authorization(amount_cents))
-            .await
+        self.send_authorization(event_id, self.card.build_authorization(amount_cents)).await
     }
 
     pub async fn authorize_amount(&self, amount_cents: Option<i64>) -> Value {
-        self.authorize_as(&generate_processor_id("evt"), amount_cents)
-            .await
+        self.authorize_as(&generate_processor_id("evt"), amount_cents).await
     }
 
     pub async fn send_event(&self, event_id: &str, event: &CardEvent) {
@@ -52,18 +46,11 @@ impl CardTest {
     }
 
     pub fn build_total(&self, total_cents: i64) -> Purchase {
-        Purchase {
-            total_cents,
-            ..build_purchase(self.app.now(), Vec::new())
-        }
+        Purchase { total_cents, ..build_purchase(self.app.now(), Vec::new()) }
     }
 
     pub async fn get_json(&self, path: &str) -> Value {
-        self.app
-            .get(&self.carrier.owner, path)
-            .await
-            .assert_success()
-            .clone()
+        self.app.get(&self.carrier.owner, path).await.assert_success().clone()
     }
 
     pub async fn get_account(&self) -> Value {
@@ -79,51 +66,25 @@ impl CardTest {
     }
 
     pub async fn post_card_action(&self, action: &str) -> TestResponse {
-        self.app
-            .post(
-                &self.carrier.owner,
-                &format!("{}/{action}", self.get_card_path()),
-                json!({}),
-            )
-            .await
+        self.app.post(&self.carrier.owner, &format!("{}/{action}", self.get_card_path()), json!({})).await
     }
 
     pub async fn list_transactions(&self) -> Vec<Value> {
-        self.get_json("/fuel/transactions?limit=100").await["items"]
-            .as_array()
-            .unwrap()
-            .clone()
+        self.get_json("/fuel/transactions?limit=100").await["items"].as_array().unwrap().clone()
     }
 
     pub async fn list_statuses(&self) -> Vec<Value> {
-        self.list_transactions()
-            .await
-            .iter()
-            .map(|transaction| transaction["status"].clone())
-            .collect()
+        self.list_transactions().await.iter().map(|transaction| transaction["status"].clone()).collect()
     }
 
     pub async fn assert_reconciled(&self) {
-        assert_eq!(
-            find_discrepancies(&mut *self.app.acquire().await)
-                .await
-                .unwrap(),
-            []
-        );
+        assert_eq!(find_discrepancies(&mut *self.app.acquire().await).await.unwrap(), []);
     }
 }
 
 /// Diesel at $3.299 a gallon against a posted $3.739, which saves 44¢ a gallon.
 pub fn build_diesel_purchase(time: Timestamp, gallons: i64) -> Purchase {
-    build_purchase(
-        time,
-        vec![build_fuel_line(
-            Product::Diesel,
-            gallons * 1000,
-            3_299,
-            3_739,
-        )],
-    )
+    build_purchase(time, vec![build_fuel_line(Product::Diesel, gallons * 1000, 3_299, 3_739)])
 }
 
 pub fn parse_time(text: &str) -> Timestamp {

@@ -20,18 +20,11 @@ async fn import_rows(app: &TestApp, rows: &[&str]) -> ImportReport {
 
 async fn get_station(app: &TestApp, id: &str) -> FuelStation {
     let stations = list_stations(&mut *app.acquire().await).await.unwrap();
-    stations
-        .into_iter()
-        .find(|station| station.id == id)
-        .expect("the station was imported")
+    stations.into_iter().find(|station| station.id == id).expect("the station was imported")
 }
 
 fn list_skipped_rows(report: &ImportReport) -> Vec<String> {
-    report
-        .skipped_rows
-        .iter()
-        .map(|row| format!("{}: {}", row.row_number, row.cause))
-        .collect()
+    report.skipped_rows.iter().map(|row| format!("{}: {}", row.row_number, row.cause)).collect()
 }
 
 #[tokio::test]
@@ -39,10 +32,7 @@ async fn opis_prices_are_rounded_to_mills_and_have_no_discount() {
     let app = TestApp::start().await;
     import_prices(&app, OPIS_PRICES).await;
     let station = get_station(&app, "opis-7004").await;
-    assert_eq!(
-        (station.diesel_mills, station.card_diesel_mills),
-        (3_200, 3_200)
-    );
+    assert_eq!((station.diesel_mills, station.card_diesel_mills), (3_200, 3_200));
 }
 
 #[tokio::test]
@@ -59,10 +49,7 @@ async fn report_names_repeated_and_canadian_rows() {
     assert_eq!(report.added_count, 3);
     assert_eq!(
         list_skipped_rows(&report),
-        [
-            "3: The station is repeated in row 5, which replaces this one",
-            "4: State \"ON\" is not a US state"
-        ]
+        ["3: The station is repeated in row 5, which replaces this one", "4: State \"ON\" is not a US state"]
     );
 }
 
@@ -71,21 +58,14 @@ async fn station_without_coordinates_is_placed_approximately_at_its_city() {
     let app = TestApp::start().await;
     import_prices(&app, OPIS_PRICES).await;
     let station = get_station(&app, "opis-7004").await;
-    assert_eq!(
-        station.coordinate(),
-        find_city("Fort Worth", "TX").unwrap().coordinate
-    );
+    assert_eq!(station.coordinate(), find_city("Fort Worth", "TX").unwrap().coordinate);
     assert!(station.is_location_approximate);
 }
 
 #[tokio::test]
 async fn known_station_keeps_what_a_later_row_leaves_out() {
     let app = TestApp::start().await;
-    import_rows(
-        &app,
-        &["1,Aurora,NE,3.799,,,40.82391,-97.99672,CAT Scale; Showers"],
-    )
-    .await;
+    import_rows(&app, &["1,Aurora,NE,3.799,,,40.82391,-97.99672,CAT Scale; Showers"]).await;
 
     import_rows(&app, &["001,AURORA,NE,3.699,,,,,"]).await;
 
@@ -100,10 +80,7 @@ async fn store_layout_gives_card_price_coordinates_and_local_midnight() {
     let app = TestApp::start().await;
     import_prices(&app, STORE_PRICES).await;
     let station = get_station(&app, "store-412-aurora-ne").await;
-    assert_eq!(
-        (station.diesel_mills, station.card_diesel_mills),
-        (3_799, 3_248)
-    );
+    assert_eq!((station.diesel_mills, station.card_diesel_mills), (3_799, 3_248));
     assert_eq!((station.lat, station.lng), (40.82391, -97.99672));
     assert_eq!(station.updated_at.to_string(), "2027-01-12T06:00:00Z");
 }
@@ -112,12 +89,7 @@ async fn store_layout_gives_card_price_coordinates_and_local_midnight() {
 async fn card_price_above_the_posted_price_becomes_the_posted_price() {
     let app = TestApp::start().await;
     import_prices(&app, STORE_PRICES).await;
-    assert_eq!(
-        get_station(&app, "store-518-hudson-co")
-            .await
-            .card_diesel_mills,
-        3_659
-    );
+    assert_eq!(get_station(&app, "store-518-hudson-co").await.card_diesel_mills, 3_659);
 }
 
 #[tokio::test]
@@ -125,15 +97,9 @@ async fn site_workbook_gives_diesel_rows_with_the_date_above_the_header() {
     let app = TestApp::start().await;
     let report = import_prices(&app, SITE_PRICES).await;
     let station = get_station(&app, "site-412-aurora-ne").await;
-    assert_eq!(
-        (station.diesel_mills, station.card_diesel_mills),
-        (3_849, 3_341)
-    );
+    assert_eq!((station.diesel_mills, station.card_diesel_mills), (3_849, 3_341));
     assert_eq!(station.updated_at.to_string(), "2027-01-11T06:00:00Z");
-    assert_eq!(
-        list_skipped_rows(&report),
-        ["6: Prod \"DEF\" is not diesel"]
-    );
+    assert_eq!(list_skipped_rows(&report), ["6: Prod \"DEF\" is not diesel"]);
 }
 
 #[tokio::test]
@@ -153,14 +119,7 @@ async fn repeated_import_changes_nothing_even_a_day_later() {
 
     let report = import_prices(&app, OPIS_PRICES).await;
 
-    assert_eq!(
-        (
-            report.added_count,
-            report.changed_count,
-            report.unchanged_count
-        ),
-        (0, 0, 3)
-    );
+    assert_eq!((report.added_count, report.changed_count, report.unchanged_count), (0, 0, 3));
     assert_eq!(get_station(&app, "opis-7001").await, expected);
 }
 

@@ -28,15 +28,11 @@ impl Lane {
     }
 
     pub async fn save_stations(&self, stations: &[FuelStation]) {
-        save_stations(&mut *self.app.acquire().await, stations)
-            .await
-            .unwrap();
+        save_stations(&mut *self.app.acquire().await, stations).await.unwrap();
     }
 
     /// Requests `path` from Omaha, with the further parameters in `query`.
     pub async fn get(&self, path: &str, query: &str) -> TestResponse {
-        self.app
-            .get(&self.user, &format!("{path}?{OMAHA}&{query}"))
-            .await
+        self.app.get(&self.user, &format!("{path}?{OMAHA}&{query}")).await
     }
 }

@@ -28,18 +28,12 @@ fn list_purchases(problem: &FuelProblem) -> Vec<(usize, usize)> {
     let Solution::Purchases { purchases, .. } = problem.solve() else {
         panic!("expected a plan");
     };
-    purchases
-        .iter()
-        .map(|purchase| (purchase.option_index, purchase.gallons))
-        .collect()
+    purchases.iter().map(|purchase| (purchase.option_index, purchase.gallons)).collect()
 }
 
 #[test]
 fn buys_nothing_when_the_tank_covers_the_trip() {
-    assert_eq!(
-        list_purchases(&build_problem(20, vec![build_option(5, 3_000)])),
-        []
-    );
+    assert_eq!(list_purchases(&build_problem(20, vec![build_option(5, 3_000)])), []);
 }
 
 #[test]
@@ -62,10 +56,7 @@ fn skips_a_stop_that_saves_less_than_it_costs() {
 
 #[test]
 fn prefers_a_dearer_station_to_a_costly_detour() {
-    let distant_option = StopOption {
-        detour_tenths: 10,
-        ..build_option(12, 3_450)
-    };
+    let distant_option = StopOption { detour_tenths: 10, ..build_option(12, 3_450) };
     let problem = build_problem(60, vec![build_option(10, 3_500), distant_option]);
     assert_eq!(list_purchases(&problem), [(0, 40)]);
 }
@@ -73,43 +64,24 @@ fn prefers_a_dearer_station_to_a_costly_detour() {
 #[test]
 fn truck_below_its_reserve_stops_at_the_nearest_pump() {
     let options = vec![build_option(2, 4_000), build_option(4, 3_990)];
-    let problem = FuelProblem {
-        start_tenths: 80,
-        ..build_problem(50, options)
-    };
+    let problem = FuelProblem { start_tenths: 80, ..build_problem(50, options) };
     assert_eq!(list_purchases(&problem), [(0, 52)]);
 }
 
 #[test]
 fn reports_the_last_reachable_station_before_a_gap() {
     let problem = build_problem(200, vec![build_option(10, 3_500), build_option(101, 3_500)]);
-    assert_eq!(
-        problem.solve(),
-        Solution::Gap {
-            last_reachable_index: Some(0)
-        }
-    );
+    assert_eq!(problem.solve(), Solution::Gap { last_reachable_index: Some(0) });
 }
 
 /// Drives the trip buying `gallons[index]` at each option, and returns its cost if it is legal.
 fn simulate_trip(problem: &FuelProblem, gallons: &[usize]) -> Option<i64> {
-    let nearest_pump_tenths = problem
-        .options
-        .iter()
-        .map(|option| option.position_tenths + option.detour_tenths)
-        .min();
+    let nearest_pump_tenths = problem.options.iter().map(|option| option.position_tenths + option.detour_tenths).min();
     let mut min_level = nearest_pump_tenths
         .and_then(|tenths| problem.start_tenths.checked_sub(tenths))
-        .map_or(problem.reserve_tenths, |level| {
-            level.min(problem.reserve_tenths)
-        });
+        .map_or(problem.reserve_tenths, |level| level.min(problem.reserve_tenths));
     let (mut level, mut position, mut cost_mills) = (problem.start_tenths, 0, 0);
-    for (option, &count) in problem
-        .options
-        .iter()
-        .zip(gallons)
-        .filter(|(_, count)| **count > 0)
-    {
+    for (option, &count) in problem.options.iter().zip(gallons).filter(|(_, count)| **count > 0) {
         level = level.checked_sub(option.position_tenths - position + option.detour_tenths)?;
         if level < min_level || level + count * TENTHS_PER_GALLON > problem.tank_tenths {
             return None;

@@ -1,6 +1,4 @@
-use milecairn::geo::{
-    City, CityError, Coordinate, find_city, find_nearest_city, resolve_city, search_cities,
-};
+use milecairn::geo::{City, CityError, Coordinate, find_city, find_nearest_city, resolve_city, search_cities};
 use milecairn_testing::create_proptest_config;
 use proptest::prelude::*;
 
@@ -10,11 +8,7 @@ fn format_city(city: &City) -> String {
 
 #[track_caller]
 fn assert_resolves(query: &str, expected: &str) {
-    assert_eq!(
-        resolve_city(query).ok().map(format_city).as_deref(),
-        Some(expected),
-        "{query}"
-    );
+    assert_eq!(resolve_city(query).ok().map(format_city).as_deref(), Some(expected), "{query}");
 }
 
 fn search_labels(query: &str) -> Vec<String> {
@@ -55,10 +49,7 @@ fn resolve_accepts_a_zip_code() {
 
 #[test]
 fn zip_code_gives_the_coordinate_of_its_city() {
-    assert_eq!(
-        resolve_city("80249").unwrap(),
-        resolve_city("Denver, CO").unwrap()
-    );
+    assert_eq!(resolve_city("80249").unwrap(), resolve_city("Denver, CO").unwrap());
 }
 
 #[test]
@@ -92,10 +83,7 @@ fn resolve_suggests_the_intended_city_for_a_typo() {
 
 #[test]
 fn search_ranks_prefix_matches_by_population() {
-    assert_eq!(
-        search_labels("Des")[..2],
-        ["Des Moines, IA", "Des Plaines, IL"]
-    );
+    assert_eq!(search_labels("Des")[..2], ["Des Moines, IA", "Des Plaines, IL"]);
 }
 
 #[test]
@@ -123,22 +111,13 @@ fn find_city_requires_the_right_state() {
 
 #[test]
 fn town_known_only_by_zip_code_has_the_local_time_zone() {
-    assert_eq!(
-        find_city("Breezewood", "PA").unwrap().time_zone,
-        "America/New_York"
-    );
+    assert_eq!(find_city("Breezewood", "PA").unwrap().time_zone, "America/New_York");
 }
 
 #[test]
 fn nearest_city_gives_the_time_zone_of_a_point() {
-    let near_flagstaff = Coordinate {
-        lat: 35.2,
-        lng: -111.6,
-    };
-    assert_eq!(
-        find_nearest_city(near_flagstaff).time_zone,
-        "America/Phoenix"
-    );
+    let near_flagstaff = Coordinate { lat: 35.2, lng: -111.6 };
+    assert_eq!(find_nearest_city(near_flagstaff).time_zone, "America/Phoenix");
 }
 
 proptest! {

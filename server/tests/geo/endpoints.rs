@@ -36,10 +36,7 @@ async fn routes_are_listed_best_first_with_their_highways() {
 #[tokio::test]
 async fn routes_pass_through_the_via_city() {
     let path = format!("/geo/routes?{DES_MOINES}&destination=Denver&viaCity=Kansas City, MO");
-    assert_eq!(
-        get_as_owner(&path).await.assert_success()[0]["highwayNames"][0],
-        "I-70"
-    );
+    assert_eq!(get_as_owner(&path).await.assert_success()[0]["highwayNames"][0], "I-70");
 }
 
 #[tokio::test]

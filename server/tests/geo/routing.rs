@@ -1,6 +1,5 @@
 use milecairn::geo::{
-    Coordinate, PointIndex, RoadDistances, Route, calculate_road_miles, find_route, find_routes,
-    resolve_city,
+    Coordinate, PointIndex, RoadDistances, Route, calculate_road_miles, find_route, find_routes, resolve_city,
 };
 use milecairn_testing::create_proptest_config;
 use proptest::prelude::*;
@@ -32,19 +31,13 @@ fn reference_lanes_are_within_two_percent() {
     for (origin, destination, expected_miles) in REFERENCE_LANES {
         let miles = find_city_route(origin, destination).distance_miles();
         let error = (miles - expected_miles).abs() / expected_miles;
-        assert!(
-            error <= 0.02,
-            "{origin} to {destination}: {miles} mi, expected {expected_miles}"
-        );
+        assert!(error <= 0.02, "{origin} to {destination}: {miles} mi, expected {expected_miles}");
     }
 }
 
 #[test]
 fn route_names_its_longest_highway_first() {
-    assert_eq!(
-        find_city_route("Omaha, NE", "Denver, CO").list_highway_names(),
-        ["I-80", "I-76"]
-    );
+    assert_eq!(find_city_route("Omaha, NE", "Denver, CO").list_highway_names(), ["I-80", "I-76"]);
 }
 
 #[test]
@@ -66,19 +59,13 @@ fn alternatives_follow_other_highways() {
 #[test]
 fn smaller_max_count_gives_a_prefix_of_the_alternatives() {
     let waypoints = [locate("Chicago, IL"), locate("Los Angeles, CA")];
-    assert_eq!(
-        find_routes(&waypoints, 2)[1].points(),
-        find_routes(&waypoints, 3)[1].points()
-    );
+    assert_eq!(find_routes(&waypoints, 2)[1].points(), find_routes(&waypoints, 3)[1].points());
 }
 
 #[test]
 fn via_city_moves_the_route_to_its_corridor() {
     let waypoints = ["Des Moines, IA", "Kansas City, MO", "Denver, CO"].map(locate);
-    assert_eq!(
-        find_routes(&waypoints, 1)[0].list_highway_names()[0],
-        "I-70"
-    );
+    assert_eq!(find_routes(&waypoints, 1)[0].list_highway_names()[0], "I-70");
 }
 
 #[test]
@@ -93,10 +80,7 @@ fn two_points_on_one_edge_are_joined_directly_in_both_directions() {
 
 #[test]
 fn route_to_the_same_place_has_no_length() {
-    assert_eq!(
-        find_city_route("Omaha, NE", "Omaha, NE").distance_miles(),
-        0.0
-    );
+    assert_eq!(find_city_route("Omaha, NE", "Omaha, NE").distance_miles(), 0.0);
 }
 
 #[test]

@@ -5,9 +5,7 @@ use milecairn_testing::{TestApp, TestSocket};
 use serde_json::{Value, json};
 
 async fn publish_committed_event(app: &TestApp, audience: Audience, topic: Topic) {
-    publish_event(&mut *app.acquire().await, audience, topic)
-        .await
-        .unwrap();
+    publish_event(&mut *app.acquire().await, audience, topic).await.unwrap();
 }
 
 /// Publishes two marker events in turn, and returns the events received up to the second.
@@ -34,10 +32,7 @@ async fn event_reaches_a_socket_on_another_server_and_carries_no_data() {
 
     publish_committed_event(&app, Audience::Carrier(carrier.id), Topic::Invoices).await;
 
-    assert_eq!(
-        socket.wait_for_topic("invoices").await.pop(),
-        Some(json!({ "topic": "invoices" }))
-    );
+    assert_eq!(socket.wait_for_topic("invoices").await.pop(), Some(json!({ "topic": "invoices" })));
 }
 
 #[tokio::test]
@@ -87,9 +82,7 @@ async fn event_of_a_rolled_back_transaction_is_not_delivered() {
     let mut socket = app.connect_socket(&app.create_user().await).await;
 
     let mut transaction = app.begin().await;
-    publish_event(&mut transaction, Audience::Everyone, Topic::Invoices)
-        .await
-        .unwrap();
+    publish_event(&mut transaction, Audience::Everyone, Topic::Invoices).await.unwrap();
     transaction.rollback().await.unwrap();
 
     assert_not_received(&app, &mut socket, "invoices").await;
@@ -99,13 +92,7 @@ async fn event_of_a_rolled_back_transaction_is_not_delivered() {
 async fn socket_with_an_invalid_token_is_closed() {
     let app = TestApp::start().await;
 
-    assert_eq!(
-        TestSocket::connect(&app.base_url, "invalid")
-            .await
-            .receive_event()
-            .await,
-        Err(4401)
-    );
+    assert_eq!(TestSocket::connect(&app.base_url, "invalid").await.receive_event().await, Err(4401));
 }
 
 #[tokio::test]
@@ -114,9 +101,7 @@ async fn sign_out_closes_the_socket() {
     let user = app.create_user().await;
     let mut socket = app.connect_socket(&user).await;
 
-    app.post(&user, "/auth/sign-out", json!({}))
-        .await
-        .assert_success();
+    app.post(&user, "/auth/sign-out", json!({})).await.assert_success();
 
     assert_eq!(socket.wait_for_close_code().await, 4401);
 }

@@ -7,17 +7,11 @@ use milecairn_testing::TestApp;
 const RECIPIENT: &str = "robin@carrier.example";
 
 fn create_mail() -> Mail {
-    Mail {
-        to: RECIPIENT.to_owned(),
-        subject: "Subject".to_owned(),
-        body: "Body".to_owned(),
-    }
+    Mail { to: RECIPIENT.to_owned(), subject: "Subject".to_owned(), body: "Body".to_owned() }
 }
 
 async fn enqueue_committed_mail(app: &TestApp) {
-    enqueue_mail(&mut *app.acquire().await, create_mail())
-        .await
-        .unwrap();
+    enqueue_mail(&mut *app.acquire().await, create_mail()).await.unwrap();
 }
 
 fn count_sent_mail(app: &TestApp) -> usize {
@@ -32,18 +26,11 @@ async fn exhaust_attempts(app: &TestApp) -> FailedJob {
         app.clock.advance_time(SignedDuration::from_hours(24));
     }
     app.mailer.set_failing(false);
-    list_failed_jobs(&mut *app.acquire().await, &PageQuery::default())
-        .await
-        .unwrap()
-        .items
-        .remove(0)
+    list_failed_jobs(&mut *app.acquire().await, &PageQuery::default()).await.unwrap().items.remove(0)
 }
 
 async fn count_jobs(app: &TestApp) -> i64 {
-    sqlx::query_scalar("SELECT count(*) FROM jobs")
-        .fetch_one(&app.state.pool)
-        .await
-        .unwrap()
+    sqlx::query_scalar("SELECT count(*) FROM jobs").fetch_one(&app.state.pool).await.unwrap()
 }
 
 #[tokio::test]
@@ -78,10 +65,7 @@ async fn failed_job_is_retried_only_after_its_delay() {
 async fn job_that_used_all_attempts_is_listed_with_its_error() {
     let app = TestApp::start().await;
 
-    assert_eq!(
-        exhaust_attempts(&app).await.last_error.as_deref(),
-        Some("the mail server is unreachable")
-    );
+    assert_eq!(exhaust_attempts(&app).await.last_error.as_deref(), Some("the mail server is unreachable"));
 }
 
 #[tokio::test]
@@ -89,9 +73,7 @@ async fn retry_runs_a_failed_job_again() {
     let app = TestApp::start().await;
     let job = exhaust_attempts(&app).await;
 
-    retry_failed_job(&mut *app.acquire().await, job.id)
-        .await
-        .unwrap();
+    retry_failed_job(&mut *app.acquire().await, job.id).await.unwrap();
     app.run_jobs().await;
 
     assert_eq!(count_sent_mail(&app), 1);
@@ -113,14 +95,10 @@ async fn two_servers_run_each_job_once() {
 #[tokio::test]
 async fn periodic_jobs_are_enqueued_once_per_period() {
     let app = TestApp::start().await;
-    enqueue_periodic_jobs(&mut *app.acquire().await, app.now())
-        .await
-        .unwrap();
+    enqueue_periodic_jobs(&mut *app.acquire().await, app.now()).await.unwrap();
     let first_count = count_jobs(&app).await;
 
-    enqueue_periodic_jobs(&mut *app.acquire().await, app.now())
-        .await
-        .unwrap();
+    enqueue_periodic_jobs(&mut *app.acquire().await, app.now()).await.unwrap();
 
     assert!(first_count > 0);
     assert_eq!(count_jobs(&app).await, first_count);

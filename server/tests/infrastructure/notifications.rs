@@ -22,9 +22,7 @@ async fn assert_mail_follows_setting(
     for (muted_kinds, expected_count) in [(other_kinds, 1), (vec![kind], 0)] {
         let carrier = app.create_carrier().await;
         let settings = json!({ "mutedNotifications": muted_kinds });
-        app.patch(&carrier.owner, "/me", settings)
-            .await
-            .assert_success();
+        app.patch(&carrier.owner, "/me", settings).await.assert_success();
 
         trigger(&app, &carrier).await;
 
@@ -50,12 +48,7 @@ async fn rejected_mail_follows_the_setting() {
         create_invoice_in_status(app, carrier, InvoiceStatus::Rejected).await;
     };
 
-    assert_mail_follows_setting(
-        NotificationKind::InvoiceRejected,
-        "needs a fix",
-        reject_invoice,
-    )
-    .await;
+    assert_mail_follows_setting(NotificationKind::InvoiceRejected, "needs a fix", reject_invoice).await;
 }
 
 #[tokio::test]
@@ -63,21 +56,12 @@ async fn returned_mail_follows_the_setting() {
     let return_advance = async |app: &TestApp, carrier: &TestCarrier| {
         let invoice_id = create_invoice_in_status(app, carrier, InvoiceStatus::Funded).await;
         let mut transaction = app.begin().await;
-        let payout_id = get_active_advance_id(&mut transaction, invoice_id)
-            .await
-            .unwrap();
-        return_payout(&mut transaction, app.now(), Actor::System, payout_id, "R16")
-            .await
-            .unwrap();
+        let payout_id = get_active_advance_id(&mut transaction, invoice_id).await.unwrap();
+        return_payout(&mut transaction, app.now(), Actor::System, payout_id, "R16").await.unwrap();
         transaction.commit().await.unwrap();
     };
 
-    assert_mail_follows_setting(
-        NotificationKind::PayoutReturned,
-        "returned a payout",
-        return_advance,
-    )
-    .await;
+    assert_mail_follows_setting(NotificationKind::PayoutReturned, "returned a payout", return_advance).await;
 }
 
 #[tokio::test]
@@ -85,9 +69,7 @@ async fn declined_mail_follows_the_setting() {
     let exceed_limit = async |app: &TestApp, carrier: &TestCarrier| {
         let card = app.create_card(carrier).await;
         let event = CardEvent::Authorization(card.build_authorization(Some(900_000)));
-        app.send_card_event(&generate_processor_id("evt"), &event)
-            .await
-            .assert_success();
+        app.send_card_event(&generate_processor_id("evt"), &event).await.assert_success();
     };
 
     assert_mail_follows_setting(NotificationKind::CardDeclined, "was declined", exceed_limit).await;
@@ -98,26 +80,11 @@ async fn support_reply_mail_follows_the_setting() {
     let answer_question = async |app: &TestApp, carrier: &TestCarrier| {
         app.create_staff().await;
         let question = json!({ "body": "When do I get paid?" });
-        app.post(&carrier.owner, "/support/messages", question)
-            .await
-            .assert_success();
+        app.post(&carrier.owner, "/support/messages", question).await.assert_success();
         let mut transaction = app.begin().await;
-        reply_to_user(
-            &mut transaction,
-            app.now(),
-            carrier.owner.id,
-            "Today.",
-            None,
-        )
-        .await
-        .unwrap();
+        reply_to_user(&mut transaction, app.now(), carrier.owner.id, "Today.", None).await.unwrap();
         transaction.commit().await.unwrap();
     };
 
-    assert_mail_follows_setting(
-        NotificationKind::SupportReply,
-        "support replied",
-        answer_question,
-    )
-    .await;
+    assert_mail_follows_setting(NotificationKind::SupportReply, "support replied", answer_question).await;
 }

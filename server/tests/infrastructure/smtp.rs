@@ -9,18 +9,11 @@ async fn send_over_loopback(
 ) -> anyhow::Result<Vec<String>> {
     let server = FakeSmtpServer::start().await;
     server.set_recipient_reply(recipient_reply);
-    let config = SmtpConfig {
-        smtp_url: server.url.clone().into(),
-        mail_from: "Milecairn <no-reply@factor.example>".to_owned(),
-    };
-    let mail = Mail {
-        to: "robin@carrier.example".to_owned(),
-        subject: subject.to_owned(),
-        body: "Paid today.".to_owned(),
-    };
-    SmtpMailer::new(&config)?
-        .send_mail(&mail, attachment)
-        .await?;
+    let config =
+        SmtpConfig { smtp_url: server.url.clone().into(), mail_from: "Milecairn <no-reply@factor.example>".to_owned() };
+    let mail =
+        Mail { to: "robin@carrier.example".to_owned(), subject: subject.to_owned(), body: "Paid today.".to_owned() };
+    SmtpMailer::new(&config)?.send_mail(&mail, attachment).await?;
     Ok(server.list_transcripts().remove(0))
 }
 
@@ -28,51 +21,32 @@ async fn send_over_loopback(
 async fn smtp_mailer_sends_envelope_subject_and_body() {
     let transcript = send_over_loopback("Funded", None, "250 ok").await.unwrap();
 
-    for expected_line in [
-        "MAIL FROM:<no-reply@factor.example>",
-        "RCPT TO:<robin@carrier.example>",
-        "Subject: Funded",
-        "Paid today.",
-    ] {
-        assert!(
-            transcript.iter().any(|line| line == expected_line),
-            "{expected_line} not in {transcript:?}"
-        );
+    for expected_line in
+        ["MAIL FROM:<no-reply@factor.example>", "RCPT TO:<robin@carrier.example>", "Subject: Funded", "Paid today."]
+    {
+        assert!(transcript.iter().any(|line| line == expected_line), "{expected_line} not in {transcript:?}");
     }
 }
 
 #[tokio::test]
 async fn line_break_in_a_subject_adds_no_header() {
-    let transcript = send_over_loopback("Funded\r\nBcc: other@carrier.example", None, "250 ok")
-        .await
-        .unwrap();
+    let transcript = send_over_loopback("Funded\r\nBcc: other@carrier.example", None, "250 ok").await.unwrap();
 
     assert!(!transcript.iter().any(|line| line.starts_with("Bcc:")));
 }
 
 #[tokio::test]
 async fn smtp_mailer_attaches_a_pdf() {
-    let attachment = PdfAttachment {
-        file_name: "packet.pdf".to_owned(),
-        content: b"%PDF-1.7".to_vec(),
-    };
+    let attachment = PdfAttachment { file_name: "packet.pdf".to_owned(), content: b"%PDF-1.7".to_vec() };
 
-    let transcript = send_over_loopback("Invoice", Some(attachment), "250 ok")
-        .await
-        .unwrap();
+    let transcript = send_over_loopback("Invoice", Some(attachment), "250 ok").await.unwrap();
 
-    assert!(
-        transcript
-            .iter()
-            .any(|line| line == r#"Content-Disposition: attachment; filename="packet.pdf""#)
-    );
+    assert!(transcript.iter().any(|line| line == r#"Content-Disposition: attachment; filename="packet.pdf""#));
 }
 
 #[tokio::test]
 async fn refused_recipient_is_an_error() {
-    let error = send_over_loopback("Funded", None, "550 no such user")
-        .await
-        .unwrap_err();
+    let error = send_over_loopback("Funded", None, "550 no such user").await.unwrap_err();
 
     assert!(error.to_string().contains("no such user"));
 }

@@ -18,10 +18,7 @@ async fn create_accepts_an_empty_draft_dated_today() {
 #[tokio::test]
 async fn draft_previews_the_fees_at_the_current_terms() {
     let scenario = Scenario::start().await;
-    let invoice = scenario
-        .post("/invoices", json!({ "amountCents": 200_000 }))
-        .await
-        .json;
+    let invoice = scenario.post("/invoices", json!({ "amountCents": 200_000 })).await.json;
     let expected = json!({
         "amountCents": 200_000, "advanceRateBps": 9_700, "feeRateBps": 300, "advanceCents": 194_000,
         "feeCents": 6_000, "reserveCents": 6_000, "releaseCents": 0, "netCents": 194_000,
@@ -43,11 +40,7 @@ async fn create_returns_409_for_the_id_of_another_carrier() {
     let scenario = Scenario::start().await;
     let id = scenario.post("/invoices", json!({})).await.get_id();
     let other = scenario.app.create_carrier().await;
-    scenario
-        .app
-        .post(&other.owner, "/invoices", json!({ "id": id }))
-        .await
-        .assert_error(409, "id_taken");
+    scenario.app.post(&other.owner, "/invoices", json!({ "id": id })).await.assert_error(409, "id_taken");
 }
 
 #[tokio::test]
@@ -58,36 +51,23 @@ async fn charges_add_up_to_the_amount() {
         { "kind": "lumper", "amountCents": 25_000 },
         { "kind": "detention", "amountCents": 10_000 },
     ]);
-    let invoice = scenario
-        .post("/invoices", json!({ "charges": charges }))
-        .await
-        .json;
-    assert_eq!(
-        (&invoice["amountCents"], &invoice["advanceCents"]),
-        (&json!(245_000), &json!(237_650))
-    );
+    let invoice = scenario.post("/invoices", json!({ "charges": charges })).await.json;
+    assert_eq!((&invoice["amountCents"], &invoice["advanceCents"]), (&json!(245_000), &json!(237_650)));
 }
 
 #[tokio::test]
 async fn broker_advance_is_subtracted() {
     let scenario = Scenario::start().await;
-    let charges = json!([{ "kind": "linehaul", "amountCents": 210_000 }, { "kind": "broker_advance", "amountCents": 50_000 }]);
-    assert_eq!(
-        scenario
-            .post("/invoices", json!({ "charges": charges }))
-            .await
-            .json["amountCents"],
-        160_000
-    );
+    let charges =
+        json!([{ "kind": "linehaul", "amountCents": 210_000 }, { "kind": "broker_advance", "amountCents": 50_000 }]);
+    assert_eq!(scenario.post("/invoices", json!({ "charges": charges })).await.json["amountCents"], 160_000);
 }
 
 #[tokio::test]
 async fn negative_charge_total_is_saved_without_an_amount() {
     let scenario = Scenario::start().await;
     let charges = json!([{ "kind": "broker_advance", "amountCents": 50_000 }]);
-    let response = scenario
-        .post("/invoices", json!({ "charges": charges }))
-        .await;
+    let response = scenario.post("/invoices", json!({ "charges": charges })).await;
     assert!(response.assert_success()["amountCents"].is_null());
 }
 
@@ -96,55 +76,20 @@ async fn malformed_fields_return_422_with_a_code() {
     let scenario = Scenario::start().await;
     let linehaul = json!({ "kind": "linehaul", "amountCents": 100 });
     let cases = [
-        (
-            json!({ "amountCents": -1 }),
-            "amountCents",
-            "amount_invalid",
-        ),
-        (
-            json!({ "amountCents": i64::MAX }),
-            "amountCents",
-            "amount_invalid",
-        ),
-        (
-            json!({ "amountCents": 99, "charges": [linehaul] }),
-            "amountCents",
-            "amount_differs_from_charges",
-        ),
-        (
-            json!({ "charges": [{ "kind": "other", "amountCents": i64::MAX }] }),
-            "charges",
-            "amount_invalid",
-        ),
-        (
-            json!({ "charges": vec![linehaul; 21] }),
-            "charges",
-            "too_many_charges",
-        ),
+        (json!({ "amountCents": -1 }), "amountCents", "amount_invalid"),
+        (json!({ "amountCents": i64::MAX }), "amountCents", "amount_invalid"),
+        (json!({ "amountCents": 99, "charges": [linehaul] }), "amountCents", "amount_differs_from_charges"),
+        (json!({ "charges": [{ "kind": "other", "amountCents": i64::MAX }] }), "charges", "amount_invalid"),
+        (json!({ "charges": vec![linehaul; 21] }), "charges", "too_many_charges"),
         (json!({ "number": "A\u{0}1" }), "number", "text_invalid"),
         (json!({ "number": "9".repeat(41) }), "number", "too_long"),
         (json!({ "loadRef": "--" }), "loadRef", "text_invalid"),
-        (
-            json!({ "invoiceDate": "9999-12-31" }),
-            "invoiceDate",
-            "date_invalid",
-        ),
-        (
-            json!({ "debtorId": Uuid::now_v7() }),
-            "debtorId",
-            "debtor_not_found",
-        ),
-        (
-            json!({ "documentIds": [Uuid::now_v7()] }),
-            "documentIds",
-            "document_not_found",
-        ),
+        (json!({ "invoiceDate": "9999-12-31" }), "invoiceDate", "date_invalid"),
+        (json!({ "debtorId": Uuid::now_v7() }), "debtorId", "debtor_not_found"),
+        (json!({ "documentIds": [Uuid::now_v7()] }), "documentIds", "document_not_found"),
     ];
     for (body, field, code) in cases {
-        scenario
-            .post("/invoices", body)
-            .await
-            .assert_field_error(field, code);
+        scenario.post("/invoices", body).await.assert_field_error(field, code);
     }
 }
 
@@ -153,9 +98,7 @@ async fn create_refuses_a_document_of_another_carrier() {
     let scenario = Scenario::start().await;
     let other = scenario.app.create_carrier().await.to_owner().to_member();
     let document_id = scenario.upload_as(other, DocumentType::Bol, LOAD_REF).await;
-    let response = scenario
-        .post("/invoices", json!({ "documentIds": [document_id] }))
-        .await;
+    let response = scenario.post("/invoices", json!({ "documentIds": [document_id] })).await;
     response.assert_field_error("documentIds", "document_not_found");
 }
 
@@ -163,9 +106,7 @@ async fn create_refuses_a_document_of_another_carrier() {
 async fn conflicting_number_is_saved_and_reported() {
     let scenario = Scenario::start().await;
     let first_id = scenario.create_draft(json!({ "number": "inv-7" })).await;
-    let second = scenario
-        .get_invoice(scenario.create_draft(json!({ "number": " INV-7 " })).await)
-        .await;
+    let second = scenario.get_invoice(scenario.create_draft(json!({ "number": " INV-7 " })).await).await;
     assert_eq!(
         second["blockers"],
         json!([{ "code": "number_taken", "invoiceId": first_id, "invoiceNumber": "INV-7" }])
@@ -178,9 +119,7 @@ async fn number_can_repeat_for_another_debtor() {
     let scenario = Scenario::start().await;
     scenario.create_draft(json!({})).await;
     let debtor = create_approved_debtor(&scenario.app).await;
-    let id = scenario
-        .create_draft(json!({ "debtorId": debtor.id }))
-        .await;
+    let id = scenario.create_draft(json!({ "debtorId": debtor.id })).await;
     assert_eq!(scenario.get_invoice(id).await["blockers"], json!([]));
 }
 
@@ -189,44 +128,24 @@ async fn deleting_a_draft_frees_its_number() {
     let scenario = Scenario::start().await;
     let first_id = scenario.create_draft(json!({})).await;
     let second_id = scenario.create_draft(json!({})).await;
-    scenario
-        .delete(&format!("/invoices/{first_id}"))
-        .await
-        .assert_success();
-    assert_eq!(
-        scenario
-            .post_action(second_id, "submit")
-            .await
-            .assert_success()["status"],
-        "submitted"
-    );
+    scenario.delete(&format!("/invoices/{first_id}")).await.assert_success();
+    assert_eq!(scenario.post_action(second_id, "submit").await.assert_success()["status"], "submitted");
 }
 
 #[tokio::test]
 async fn edit_increments_the_version() {
     let scenario = Scenario::start().await;
     let id = scenario.create_draft(json!({})).await;
-    let invoice = scenario
-        .edit_draft(id, json!({ "amountCents": 210_000 }))
-        .await
-        .json;
-    assert_eq!(
-        (&invoice["version"], &invoice["amountCents"]),
-        (&json!(2), &json!(210_000))
-    );
+    let invoice = scenario.edit_draft(id, json!({ "amountCents": 210_000 })).await.json;
+    assert_eq!((&invoice["version"], &invoice["amountCents"]), (&json!(2), &json!(210_000)));
 }
 
 #[tokio::test]
 async fn edit_of_an_old_version_returns_409_with_the_stored_draft() {
     let scenario = Scenario::start().await;
     let id = scenario.create_draft(json!({})).await;
-    scenario
-        .edit_draft(id, json!({ "amountCents": 210_000 }))
-        .await
-        .assert_success();
-    let response = scenario
-        .edit_draft(id, json!({ "version": 1, "amountCents": 220_000 }))
-        .await;
+    scenario.edit_draft(id, json!({ "amountCents": 210_000 })).await.assert_success();
+    let response = scenario.edit_draft(id, json!({ "version": 1, "amountCents": 220_000 })).await;
     response.assert_error(409, "invoice_changed");
     assert_eq!(response.json["details"]["invoice"]["amountCents"], 210_000);
 }
@@ -235,52 +154,31 @@ async fn edit_of_an_old_version_returns_409_with_the_stored_draft() {
 async fn repeated_edit_changes_nothing() {
     let scenario = Scenario::start().await;
     let id = scenario.create_draft(json!({})).await;
-    let body = merge_json(
-        scenario.get_invoice(id).await,
-        json!({ "amountCents": 210_000 }),
-    );
+    let body = merge_json(scenario.get_invoice(id).await, json!({ "amountCents": 210_000 }));
     let first = scenario.put_draft(id, body.clone()).await;
-    assert_eq!(
-        scenario.put_draft(id, body).await.assert_success(),
-        &first.json
-    );
+    assert_eq!(scenario.put_draft(id, body).await.assert_success(), &first.json);
 }
 
 #[tokio::test]
 async fn edit_of_a_submitted_invoice_returns_409() {
     let scenario = Scenario::start().await;
     let id = scenario.create_invoice(InvoiceStatus::Submitted).await;
-    scenario
-        .edit_draft(id, json!({ "amountCents": 900_000 }))
-        .await
-        .assert_error(409, "invoice_not_draft");
+    scenario.edit_draft(id, json!({ "amountCents": 900_000 })).await.assert_error(409, "invoice_not_draft");
 }
 
 #[tokio::test]
 async fn late_requests_for_a_deleted_draft_return_409() {
     let scenario = Scenario::start().await;
     let id = scenario.post("/invoices", json!({})).await.get_id();
-    scenario
-        .delete(&format!("/invoices/{id}"))
-        .await
-        .assert_success();
-    scenario
-        .put_draft(id, json!({ "version": 1 }))
-        .await
-        .assert_error(409, "invoice_deleted");
-    scenario
-        .post("/invoices", json!({ "id": id }))
-        .await
-        .assert_error(409, "invoice_deleted");
+    scenario.delete(&format!("/invoices/{id}")).await.assert_success();
+    scenario.put_draft(id, json!({ "version": 1 })).await.assert_error(409, "invoice_deleted");
+    scenario.post("/invoices", json!({ "id": id })).await.assert_error(409, "invoice_deleted");
 }
 
 #[tokio::test]
 async fn repeated_delete_succeeds() {
     let scenario = Scenario::start().await;
-    let path = format!(
-        "/invoices/{}",
-        scenario.post("/invoices", json!({})).await.get_id()
-    );
+    let path = format!("/invoices/{}", scenario.post("/invoices", json!({})).await.get_id());
     scenario.delete(&path).await.assert_success();
     assert_eq!(scenario.delete(&path).await.status, 204);
 }
@@ -289,10 +187,7 @@ async fn repeated_delete_succeeds() {
 async fn delete_returns_409_for_a_submitted_invoice() {
     let scenario = Scenario::start().await;
     let id = scenario.create_invoice(InvoiceStatus::Submitted).await;
-    scenario
-        .delete(&format!("/invoices/{id}"))
-        .await
-        .assert_error(409, "invoice_not_draft");
+    scenario.delete(&format!("/invoices/{id}")).await.assert_error(409, "invoice_not_draft");
 }
 
 #[tokio::test]
@@ -301,26 +196,14 @@ async fn detached_document_can_be_deleted() {
     let id = scenario.create_draft(json!({})).await;
     let bol_id = scenario.get_document_id(id, "bol").await;
     let rate_confirmation_id = scenario.get_document_id(id, "rate_confirmation").await;
-    let invoice = scenario
-        .edit_draft(id, json!({ "documentIds": [rate_confirmation_id] }))
-        .await
-        .json;
-    assert_eq!(
-        list_field(&invoice["documents"], "type"),
-        ["rate_confirmation"]
-    );
-    scenario
-        .delete(&format!("/documents/{bol_id}"))
-        .await
-        .assert_success();
+    let invoice = scenario.edit_draft(id, json!({ "documentIds": [rate_confirmation_id] })).await.json;
+    assert_eq!(list_field(&invoice["documents"], "type"), ["rate_confirmation"]);
+    scenario.delete(&format!("/documents/{bol_id}")).await.assert_success();
 }
 
 #[tokio::test]
 async fn draft_shows_the_last_day_to_submit() {
     let scenario = Scenario::start().await;
-    let invoice = scenario
-        .post("/invoices", json!({ "invoiceDate": "2026-10-14" }))
-        .await
-        .json;
+    let invoice = scenario.post("/invoices", json!({ "invoiceDate": "2026-10-14" })).await.json;
     assert_eq!(invoice["lastSubmitDate"], "2027-01-12");
 }

@@ -6,12 +6,7 @@ use serde_json::json;
 use crate::scenario::Scenario;
 
 fn calculate(recent_numbers: &[&str]) -> String {
-    calculate_next_number(
-        &recent_numbers
-            .iter()
-            .map(ToString::to_string)
-            .collect::<Vec<_>>(),
-    )
+    calculate_next_number(&recent_numbers.iter().map(ToString::to_string).collect::<Vec<_>>())
 }
 
 #[test]
@@ -49,12 +44,6 @@ proptest! {
 #[tokio::test]
 async fn route_continues_the_carrier_sequence() {
     let scenario = Scenario::start().await;
-    scenario
-        .post("/invoices", json!({ "number": "BR-0041" }))
-        .await
-        .assert_success();
-    assert_eq!(
-        scenario.get("/invoices/next-number").await["number"],
-        "BR-0042"
-    );
+    scenario.post("/invoices", json!({ "number": "BR-0041" })).await.assert_success();
+    assert_eq!(scenario.get("/invoices/next-number").await["number"], "BR-0042");
 }

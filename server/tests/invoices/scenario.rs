@@ -31,19 +31,11 @@ impl Scenario {
         let app = TestApp::start().await;
         let carrier = app.create_carrier_from(fixture).await;
         let debtor_id = create_approved_debtor(&app).await.id;
-        Self {
-            app,
-            carrier,
-            debtor_id,
-        }
+        Self { app, carrier, debtor_id }
     }
 
     pub async fn get(&self, path: &str) -> Value {
-        self.app
-            .get(&self.carrier.owner, path)
-            .await
-            .assert_success()
-            .clone()
+        self.app.get(&self.carrier.owner, path).await.assert_success().clone()
     }
 
     pub async fn post(&self, path: &str, body: Value) -> TestResponse {
@@ -55,28 +47,20 @@ impl Scenario {
     }
 
     pub async fn post_action(&self, id: Uuid, action: &str) -> TestResponse {
-        self.post(&format!("/invoices/{id}/{action}"), json!({}))
-            .await
+        self.post(&format!("/invoices/{id}/{action}"), json!({})).await
     }
 
     pub async fn post_billing(&self, id: Uuid, action: &str) -> TestResponse {
-        self.post(
-            &format!("/invoices/{id}/billing"),
-            json!({ "action": action }),
-        )
-        .await
+        self.post(&format!("/invoices/{id}/billing"), json!({ "action": action })).await
     }
 
     /// Sends the stored draft back with `changes` applied, as the app does.
     pub async fn edit_draft(&self, id: Uuid, changes: Value) -> TestResponse {
-        self.put_draft(id, merge_json(self.get_invoice(id).await, changes))
-            .await
+        self.put_draft(id, merge_json(self.get_invoice(id).await, changes)).await
     }
 
     pub async fn put_draft(&self, id: Uuid, body: Value) -> TestResponse {
-        self.app
-            .put(&self.carrier.owner, &format!("/invoices/{id}"), body)
-            .await
+        self.app.put(&self.carrier.owner, &format!("/invoices/{id}"), body).await
     }
 
     pub async fn delete(&self, path: &str) -> TestResponse {
@@ -84,30 +68,12 @@ impl Scenario {
     }
 
     pub async fn upload(&self, document_type: DocumentType) -> Uuid {
-        self.upload_as(self.carrier.to_owner().to_member(), document_type, LOAD_REF)
-            .await
+        self.upload_as(self.carrier.to_owner().to_member(), document_type, LOAD_REF).await
     }
 
-    pub async fn upload_as(
-        &self,
-        uploader: Member,
-        document_type: DocumentType,
-        load_ref: &str,
-    ) -> Uuid {
-        let shipment = Shipment {
-            load_ref: load_ref.to_owned(),
-            ..Default::default()
-        };
-        create_document(
-            &self.app.state,
-            self.app.now(),
-            uploader,
-            document_type,
-            &shipment,
-        )
-        .await
-        .unwrap()
-        .id
+    pub async fn upload_as(&self, uploader: Member, document_type: DocumentType, load_ref: &str) -> Uuid {
+        let shipment = Shipment { load_ref: load_ref.to_owned(), ..Default::default() };
+        create_document(&self.app.state, self.app.now(), uploader, document_type, &shipment).await.unwrap().id
     }
 
     /// A $2,000.00 draft for [`LOAD_REF`] that nothing blocks, with `changes` applied.
@@ -117,38 +83,24 @@ impl Scenario {
             changes,
         );
         if fields["documentIds"].is_null() {
-            fields["documentIds"] = json!([
-                self.upload(DocumentType::RateConfirmation).await,
-                self.upload(DocumentType::Bol).await
-            ]);
+            fields["documentIds"] =
+                json!([self.upload(DocumentType::RateConfirmation).await, self.upload(DocumentType::Bol).await]);
         }
         self.post("/invoices", fields).await.get_id()
     }
 
     /// A $2,000.00 invoice for a load of its own.
     pub async fn create_invoice(&self, status: InvoiceStatus) -> Uuid {
-        self.create_invoice_from(InvoiceFixture {
-            status,
-            ..Default::default()
-        })
-        .await
+        self.create_invoice_from(InvoiceFixture { status, ..Default::default() }).await
     }
 
     /// A $2,000.00 invoice for [`LOAD_REF`].
     pub async fn create_load_invoice(&self, status: InvoiceStatus) -> Uuid {
-        self.create_invoice_from(InvoiceFixture {
-            status,
-            load_ref: LOAD_REF.to_owned(),
-            ..Default::default()
-        })
-        .await
+        self.create_invoice_from(InvoiceFixture { status, load_ref: LOAD_REF.to_owned(), ..Default::default() }).await
     }
 
     pub async fn create_invoice_from(&self, fixture: InvoiceFixture) -> Uuid {
-        let fixture = InvoiceFixture {
-            debtor_id: fixture.debtor_id.or(Some(self.debtor_id)),
-            ..fixture
-        };
+        let fixture = InvoiceFixture { debtor_id: fixture.debtor_id.or(Some(self.debtor_id)), ..fixture };
         create_invoice_from(&self.app, &self.carrier, fixture).await
     }
 
@@ -161,59 +113,36 @@ impl Scenario {
 
     pub async fn approve_invoice(&self, id: Uuid) -> ApiResult<()> {
         let mut transaction = self.app.begin().await;
-        milecairn::invoices::approve_invoice(&mut transaction, self.app.now(), Actor::System, id)
-            .await?;
+        milecairn::invoices::approve_invoice(&mut transaction, self.app.now(), Actor::System, id).await?;
         Ok(transaction.commit().await?)
     }
 
     pub async fn set_terms(&self, advance_rate_bps: i32, fee_rate_bps: i32) {
-        let terms = Terms {
-            advance_rate_bps,
-            fee_rate_bps,
-        };
+        let terms = Terms { advance_rate_bps, fee_rate_bps };
         let mut connection = self.app.acquire().await;
-        milecairn::carriers::set_terms(
-            &mut connection,
-            self.app.now(),
-            Actor::System,
-            self.carrier.id,
-            terms,
-        )
-        .await
-        .unwrap();
+        milecairn::carriers::set_terms(&mut connection, self.app.now(), Actor::System, self.carrier.id, terms)
+            .await
+            .unwrap();
     }
 
     pub async fn list_flags(&self, id: Uuid) -> Vec<ReviewFlagKind> {
-        let flags = list_review_flags(&mut *self.app.acquire().await, &[id])
-            .await
-            .unwrap();
+        let flags = list_review_flags(&mut *self.app.acquire().await, &[id]).await.unwrap();
         flags.into_iter().map(|flag| flag.kind).collect()
     }
 
     pub async fn get_document_id(&self, id: Uuid, document_type: &str) -> String {
         let invoice = self.get_invoice(id).await;
-        let document = invoice["documents"]
-            .as_array()
-            .unwrap()
-            .iter()
-            .find(|item| item["type"] == document_type);
+        let document = invoice["documents"].as_array().unwrap().iter().find(|item| item["type"] == document_type);
         document.unwrap()["id"].as_str().unwrap().to_owned()
     }
 }
 
 pub fn merge_json(mut base: Value, changes: Value) -> Value {
-    base.as_object_mut()
-        .unwrap()
-        .extend(changes.as_object().unwrap().clone());
+    base.as_object_mut().unwrap().extend(changes.as_object().unwrap().clone());
     base
 }
 
 /// The string in `field` of each element of `array`.
 pub fn list_field<'a>(array: &'a Value, field: &str) -> Vec<&'a str> {
-    array
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field].as_str().unwrap())
-        .collect()
+    array.as_array().unwrap().iter().map(|item| item[field].as_str().unwrap()).collect()
 }

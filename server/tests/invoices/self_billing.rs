@@ -8,17 +8,11 @@ use crate::scenario::{Scenario, list_field};
 async fn billed_invoice_stays_a_draft() {
     let scenario = Scenario::start().await;
     let id = scenario.create_draft(json!({})).await;
-    for (action, expected) in [
-        ("mark_shared", "shared"),
-        ("mark_sent", "sent"),
-        ("mark_paid", "paid"),
-        ("mark_unpaid", "sent"),
-    ] {
+    for (action, expected) in
+        [("mark_shared", "shared"), ("mark_sent", "sent"), ("mark_paid", "paid"), ("mark_unpaid", "sent")]
+    {
         let invoice = scenario.post_billing(id, action).await.json;
-        assert_eq!(
-            [&invoice["status"], &invoice["billingState"]],
-            ["draft", expected]
-        );
+        assert_eq!([&invoice["status"], &invoice["billingState"]], ["draft", expected]);
     }
 }
 
@@ -26,32 +20,17 @@ async fn billed_invoice_stays_a_draft() {
 async fn repeated_action_adds_one_event() {
     let scenario = Scenario::start().await;
     let id = scenario.create_draft(json!({})).await;
-    scenario
-        .post_billing(id, "mark_sent")
-        .await
-        .assert_success();
+    scenario.post_billing(id, "mark_sent").await.assert_success();
     let invoice = scenario.post_billing(id, "mark_sent").await.json;
-    assert_eq!(
-        list_field(&invoice["timeline"], "kind"),
-        ["created", "marked_sent"]
-    );
+    assert_eq!(list_field(&invoice["timeline"], "kind"), ["created", "marked_sent"]);
 }
 
 #[tokio::test]
 async fn billing_ignores_the_factoring_rules() {
     let scenario = Scenario::start().await;
-    let id = scenario
-        .create_draft(
-            json!({ "amountCents": 2_500, "invoiceDate": "2026-01-05", "documentIds": [] }),
-        )
-        .await;
-    assert_eq!(
-        scenario
-            .post_billing(id, "mark_sent")
-            .await
-            .assert_success()["billingState"],
-        "sent"
-    );
+    let id =
+        scenario.create_draft(json!({ "amountCents": 2_500, "invoiceDate": "2026-01-05", "documentIds": [] })).await;
+    assert_eq!(scenario.post_billing(id, "mark_sent").await.assert_success()["billingState"], "sent");
 }
 
 #[tokio::test]
@@ -59,72 +38,41 @@ async fn billing_requires_a_free_number() {
     let scenario = Scenario::start().await;
     scenario.create_draft(json!({})).await;
     let id = scenario.create_draft(json!({})).await;
-    scenario
-        .post_billing(id, "mark_sent")
-        .await
-        .assert_error(422, "number_taken");
+    scenario.post_billing(id, "mark_sent").await.assert_error(422, "number_taken");
 }
 
 #[tokio::test]
 async fn submitted_invoice_cannot_be_marked_paid() {
     let scenario = Scenario::start().await;
     let id = scenario.create_invoice(InvoiceStatus::Submitted).await;
-    scenario
-        .post_billing(id, "mark_paid")
-        .await
-        .assert_error(409, "invoice_not_draft");
+    scenario.post_billing(id, "mark_paid").await.assert_error(409, "invoice_not_draft");
 }
 
 #[tokio::test]
 async fn draft_marked_paid_cannot_be_submitted() {
     let scenario = Scenario::start().await;
     let id = scenario.create_draft(json!({})).await;
-    scenario
-        .post_billing(id, "mark_paid")
-        .await
-        .assert_success();
-    scenario
-        .post_action(id, "submit")
-        .await
-        .assert_error(422, "marked_paid");
+    scenario.post_billing(id, "mark_paid").await.assert_success();
+    scenario.post_action(id, "submit").await.assert_error(422, "marked_paid");
 }
 
 #[tokio::test]
 async fn draft_marked_paid_cannot_be_edited() {
     let scenario = Scenario::start().await;
     let id = scenario.create_draft(json!({})).await;
-    scenario
-        .post_billing(id, "mark_paid")
-        .await
-        .assert_success();
-    scenario
-        .edit_draft(id, json!({ "amountCents": 1 }))
-        .await
-        .assert_error(409, "invoice_marked_paid");
+    scenario.post_billing(id, "mark_paid").await.assert_success();
+    scenario.edit_draft(id, json!({ "amountCents": 1 })).await.assert_error(409, "invoice_marked_paid");
 }
 
 #[tokio::test]
 async fn shared_draft_is_approved_only_after_the_remit_to_confirmation() {
     let scenario = Scenario::start().await;
     let id = scenario.create_draft(json!({})).await;
-    scenario
-        .post_billing(id, "mark_shared")
-        .await
-        .assert_success();
+    scenario.post_billing(id, "mark_shared").await.assert_success();
     scenario.post_action(id, "submit").await.assert_success();
     scenario.advance_invoice(id).await.unwrap();
-    assert_eq!(
-        scenario.approve_invoice(id).await.unwrap_err().code,
-        "remit_to_unconfirmed"
-    );
-    confirm_remit_to(
-        &mut *scenario.app.acquire().await,
-        scenario.app.now(),
-        Actor::System,
-        id,
-    )
-    .await
-    .unwrap();
+    assert_eq!(scenario.approve_invoice(id).await.unwrap_err().code, "remit_to_unconfirmed");
+    confirm_remit_to(&mut *scenario.app.acquire().await, scenario.app.now(), Actor::System, id).await.unwrap();
     scenario.approve_invoice(id).await.unwrap();
 }
 
@@ -132,13 +80,7 @@ async fn shared_draft_is_approved_only_after_the_remit_to_confirmation() {
 async fn invoice_is_flagged_when_another_draft_of_its_load_was_sent() {
     let scenario = Scenario::start().await;
     let sent_id = scenario.create_draft(json!({})).await;
-    scenario
-        .post_billing(sent_id, "mark_sent")
-        .await
-        .assert_success();
+    scenario.post_billing(sent_id, "mark_sent").await.assert_success();
     let id = scenario.create_load_invoice(InvoiceStatus::Submitted).await;
-    assert_eq!(
-        scenario.list_flags(id).await,
-        [ReviewFlagKind::BilledByCarrier]
-    );
+    assert_eq!(scenario.list_flags(id).await, [ReviewFlagKind::BilledByCarrier]);
 }

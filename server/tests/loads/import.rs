@@ -4,24 +4,18 @@ use serde_json::{Value, json};
 
 use crate::helpers::start_with_postings;
 
-const HEADER: &str = "Origin City,Origin State,Destination City,Destination State,Pickup Date,Equipment,Rate,Broker MC,Miles";
+const HEADER: &str =
+    "Origin City,Origin State,Destination City,Destination State,Pickup Date,Equipment,Rate,Broker MC,Miles";
 const ROW: &str = "Omaha,NE,Denver,CO,1/14/2027,V,\"$1,400.00\",MC-009041872,520";
 
 async fn import_rows(app: &TestApp, rows: &[&str]) -> ImportReport {
-    app.import_file(
-        ImportKind::Loads,
-        format!("{HEADER}\n{}\n", rows.join("\n")),
-    )
-    .await
+    app.import_file(ImportKind::Loads, format!("{HEADER}\n{}\n", rows.join("\n"))).await
 }
 
 async fn import_and_list(rows: &[&str]) -> Vec<Value> {
     let (app, carrier) = start_with_postings(&[]).await;
     import_rows(&app, rows).await;
-    app.get(&carrier.owner, "/loads").await.json["items"]
-        .as_array()
-        .unwrap()
-        .clone()
+    app.get(&carrier.owner, "/loads").await.json["items"].as_array().unwrap().clone()
 }
 
 #[tokio::test]
@@ -29,23 +23,9 @@ async fn import_adds_a_load_of_an_unknown_broker() {
     let loads = import_and_list(&[ROW]).await;
 
     assert_eq!(
-        [
-            "destination",
-            "pickupDate",
-            "miles",
-            "rateCents",
-            "brokerName",
-            "brokerGrade"
-        ]
-        .map(|field| loads[0][field].clone()),
-        [
-            json!("Denver, CO"),
-            json!("2027-01-14"),
-            json!(520),
-            json!(140_000),
-            json!("MC 9041872"),
-            json!("unknown")
-        ],
+        ["destination", "pickupDate", "miles", "rateCents", "brokerName", "brokerGrade"]
+            .map(|field| loads[0][field].clone()),
+        [json!("Denver, CO"), json!("2027-01-14"), json!(520), json!(140_000), json!("MC 9041872"), json!("unknown")],
     );
 }
 
@@ -61,24 +41,12 @@ async fn import_reads_equipment_codes_and_words() {
     ];
     let rows: Vec<_> = (0..)
         .zip(cases)
-        .map(|(index, (text, _))| {
-            format!(
-                "Omaha,NE,Denver,CO,1/14/2027,{text},{},{},520",
-                2000 - index,
-                100 + index
-            )
-        })
+        .map(|(index, (text, _))| format!("Omaha,NE,Denver,CO,1/14/2027,{text},{},{},520", 2000 - index, 100 + index))
         .collect();
 
     let loads = import_and_list(&rows.iter().map(String::as_str).collect::<Vec<_>>()).await;
 
-    assert_eq!(
-        loads
-            .iter()
-            .map(|load| &load["equipment"])
-            .collect::<Vec<_>>(),
-        cases.map(|(_, expected)| expected)
-    );
+    assert_eq!(loads.iter().map(|load| &load["equipment"]).collect::<Vec<_>>(), cases.map(|(_, expected)| expected));
 }
 
 #[tokio::test]
@@ -90,11 +58,7 @@ async fn import_routes_missing_miles() {
 
 #[tokio::test]
 async fn import_keeps_0_miles_and_so_hides_the_load() {
-    assert!(
-        import_and_list(&["Omaha,NE,Denver,CO,1/14/2027,V,1400,9041872,0"])
-            .await
-            .is_empty()
-    );
+    assert!(import_and_list(&["Omaha,NE,Denver,CO,1/14/2027,V,1400,9041872,0"]).await.is_empty());
 }
 
 #[tokio::test]
@@ -104,14 +68,7 @@ async fn repeated_import_changes_nothing() {
 
     let report = import_rows(&app, &[ROW]).await;
 
-    assert_eq!(
-        (
-            report.added_count,
-            report.changed_count,
-            report.unchanged_count
-        ),
-        (0, 0, 1)
-    );
+    assert_eq!((report.added_count, report.changed_count, report.unchanged_count), (0, 0, 1));
 }
 
 #[tokio::test]
@@ -130,37 +87,18 @@ async fn import_skips_each_bad_row_and_names_its_column() {
     let cases = [
         ("Omaha,NE,Denver,CO,1/14/2027,V,,9041872,520", "Rate"),
         ("Omaha,NE,Denver,CO,1/14/2027,V,2.45,9041872,520", "Rate"),
-        (
-            "Omaha,NE,Toronto,ON,1/14/2027,V,1400,9041872,520",
-            "Destination City",
-        ),
-        (
-            "Omaha,NE,Denver,CO,1/2/2027,V,1400,9041872,520",
-            "Pickup Date",
-        ),
-        (
-            "Omaha,NE,Denver,CO,1/14/2027,Tanker,1400,9041872,520",
-            "Equipment",
-        ),
-        (
-            "Omaha,NE,Denver,CO,1/14/2027,V,1400,call us,520",
-            "Broker MC",
-        ),
+        ("Omaha,NE,Toronto,ON,1/14/2027,V,1400,9041872,520", "Destination City"),
+        ("Omaha,NE,Denver,CO,1/2/2027,V,1400,9041872,520", "Pickup Date"),
+        ("Omaha,NE,Denver,CO,1/14/2027,Tanker,1400,9041872,520", "Equipment"),
+        ("Omaha,NE,Denver,CO,1/14/2027,V,1400,call us,520", "Broker MC"),
         ("Omaha,NE,Denver,CO,1/14/2027,V,1400,9041872,-5", "Miles"),
         (ROW, "A later row"),
     ];
 
     let report = import_rows(&app, &[&cases.map(|(row, _)| row)[..], &[ROW]].concat()).await;
 
-    assert_eq!(
-        (report.added_count, report.skipped_rows.len()),
-        (1, cases.len())
-    );
+    assert_eq!((report.added_count, report.skipped_rows.len()), (1, cases.len()));
     for (skipped_row, (_, expected)) in report.skipped_rows.iter().zip(cases) {
-        assert!(
-            skipped_row.cause.starts_with(expected),
-            "{}",
-            skipped_row.cause
-        );
+        assert!(skipped_row.cause.starts_with(expected), "{}", skipped_row.cause);
     }
 }

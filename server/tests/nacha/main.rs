@@ -3,8 +3,7 @@ mod writer;
 
 use jiff::civil::date;
 use milecairn::nacha::{
-    AccountKind, Credit, CreditFile, EntryClass, Originator, WriteError, format_trace_number,
-    write_credit_file,
+    AccountKind, Credit, CreditFile, EntryClass, Originator, WriteError, format_trace_number, write_credit_file,
 };
 
 fn create_credit(sequence_number: i64, amount_cents: i64) -> Credit {

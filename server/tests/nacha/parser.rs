@@ -14,13 +14,8 @@ const RETURN: ReturnEntry = ReturnEntry {
 };
 
 fn parse_addenda(text: &str) -> Vec<(i64, Option<Addenda>)> {
-    let entries = parse_file(text)
-        .unwrap()
-        .into_iter()
-        .flat_map(|batch| batch.entries);
-    entries
-        .map(|entry| (entry.amount_cents, entry.addenda))
-        .collect()
+    let entries = parse_file(text).unwrap().into_iter().flat_map(|batch| batch.entries);
+    entries.map(|entry| (entry.amount_cents, entry.addenda)).collect()
 }
 
 fn describe_error(text: &str) -> String {
@@ -29,33 +24,19 @@ fn describe_error(text: &str) -> String {
 
 #[test]
 fn parse_reads_a_return() {
-    let expected = Addenda {
-        code: "R03".to_owned(),
-        original_trace_number: "123456780000007".to_owned(),
-        corrected_data: None,
-    };
+    let expected =
+        Addenda { code: "R03".to_owned(), original_trace_number: "123456780000007".to_owned(), corrected_data: None };
 
-    assert_eq!(
-        parse_addenda(&write_return_file(&[RETURN])),
-        [(194_000, Some(expected))]
-    );
+    assert_eq!(parse_addenda(&write_return_file(&[RETURN])), [(194_000, Some(expected))]);
 }
 
 #[test]
 fn parse_reads_a_notification_of_change() {
-    let change = ReturnEntry {
-        code: "C01",
-        amount_cents: 0,
-        corrected_data: "1918171614",
-        ..RETURN
-    };
+    let change = ReturnEntry { code: "C01", amount_cents: 0, corrected_data: "1918171614", ..RETURN };
 
     let (_, addenda) = parse_addenda(&write_return_file(&[change])).remove(0);
 
-    assert_eq!(
-        addenda.unwrap().corrected_data.as_deref(),
-        Some("1918171614")
-    );
+    assert_eq!(addenda.unwrap().corrected_data.as_deref(), Some("1918171614"));
 }
 
 #[test]
@@ -66,9 +47,7 @@ fn parse_accepts_each_way_that_banks_end_lines() {
         text.replace('\n', "\r"),
         text.replace('\n', ""),
         text.trim_end().to_owned(),
-        text.lines()
-            .map(|line| format!("{}\n\n", line.trim_end()))
-            .collect(),
+        text.lines().map(|line| format!("{}\n\n", line.trim_end())).collect(),
         text.clone() + &format!("{}\n", "9".repeat(94)).repeat(4),
     ];
 
@@ -84,53 +63,35 @@ fn parse_refuses_an_empty_file() {
 
 #[test]
 fn parse_refuses_a_truncated_file() {
-    let text: String = write_return_file(&[RETURN])
-        .split_inclusive('\n')
-        .take(4)
-        .collect();
+    let text: String = write_return_file(&[RETURN]).split_inclusive('\n').take(4).collect();
 
-    assert_eq!(
-        describe_error(&text),
-        "the file ends before its batch control (type 8); it is truncated"
-    );
+    assert_eq!(describe_error(&text), "the file ends before its batch control (type 8); it is truncated");
 }
 
 #[test]
 fn parse_refuses_another_kind_of_file() {
-    assert_eq!(
-        describe_error("Name,Amount\n"),
-        "line 1: expected file header (type 1), found record type 'N'"
-    );
+    assert_eq!(describe_error("Name,Amount\n"), "line 1: expected file header (type 1), found record type 'N'");
 }
 
 #[test]
 fn parse_names_the_line_record_and_field_of_a_wrong_total() {
     let text = write_return_file(&[RETURN]).replacen("0000194000", "0000194001", 1);
 
-    assert_eq!(
-        describe_error(&text),
-        "line 5, batch control: total credits is 194000, but the records give 194001"
-    );
+    assert_eq!(describe_error(&text), "line 5, batch control: total credits is 194000, but the records give 194001");
 }
 
 #[test]
 fn parse_names_a_field_that_is_not_numeric() {
     let text = write_return_file(&[RETURN]).replacen("0000194000", "00001940.0", 1);
 
-    assert_eq!(
-        describe_error(&text),
-        "line 3, entry: amount must be digits"
-    );
+    assert_eq!(describe_error(&text), "line 3, entry: amount must be digits");
 }
 
 #[test]
 fn parse_refuses_a_second_file_appended_to_the_first() {
     let text = write_return_file(&[RETURN]).repeat(2);
 
-    assert_eq!(
-        describe_error(&text),
-        "line 7: expected end of file, found record type '1'"
-    );
+    assert_eq!(describe_error(&text), "line 7: expected end of file, found record type '1'");
 }
 
 proptest! {

@@ -5,11 +5,7 @@ use proptest::prelude::*;
 use crate::{create_credit, write_credits};
 
 fn write_records(credits: &[Credit]) -> Vec<String> {
-    write_credits(credits)
-        .unwrap()
-        .lines()
-        .map(str::to_owned)
-        .collect()
+    write_credits(credits).unwrap().lines().map(str::to_owned).collect()
 }
 
 #[test]
@@ -29,11 +25,7 @@ fn write_puts_each_field_in_its_columns() {
 
 #[test]
 fn write_puts_personal_accounts_in_a_ppd_batch() {
-    let personal = Credit {
-        entry_class: EntryClass::Ppd,
-        account_kind: AccountKind::Savings,
-        ..create_credit(2, 500)
-    };
+    let personal = Credit { entry_class: EntryClass::Ppd, account_kind: AccountKind::Savings, ..create_credit(2, 500) };
 
     let records = write_records(&[create_credit(1, 100), personal]);
 
@@ -53,12 +45,8 @@ fn write_adds_no_padding_to_a_full_block() {
 
 #[test]
 fn write_keeps_the_last_ten_digits_of_the_entry_hash() {
-    let credits: Vec<Credit> = (1..=200)
-        .map(|number| Credit {
-            routing_number: "999999992".to_owned(),
-            ..create_credit(number, 1)
-        })
-        .collect();
+    let credits: Vec<Credit> =
+        (1..=200).map(|number| Credit { routing_number: "999999992".to_owned(), ..create_credit(number, 1) }).collect();
 
     let records = write_records(&credits);
 
@@ -67,43 +55,23 @@ fn write_keeps_the_last_ten_digits_of_the_entry_hash() {
 
 #[test]
 fn write_transliterates_a_name_before_truncating_it() {
-    let credit = Credit {
-        receiver_name: "Muñoz & Größe\r\nTransportes del Norte".to_owned(),
-        ..create_credit(1, 100)
-    };
+    let credit =
+        Credit { receiver_name: "Muñoz & Größe\r\nTransportes del Norte".to_owned(), ..create_credit(1, 100) };
 
-    assert_eq!(
-        &write_records(&[credit])[2][54..76],
-        "MUNOZ & GROSSE TRANSPO"
-    );
+    assert_eq!(&write_records(&[credit])[2][54..76], "MUNOZ & GROSSE TRANSPO");
 }
 
 #[test]
 fn write_refuses_an_account_number_that_would_be_truncated() {
-    let credit = Credit {
-        account_number: "1".repeat(18),
-        ..create_credit(1, 100)
-    };
+    let credit = Credit { account_number: "1".repeat(18), ..create_credit(1, 100) };
 
-    assert_eq!(
-        write_credits(&[credit]),
-        Err(WriteError {
-            field: "account number",
-            width: 17
-        })
-    );
+    assert_eq!(write_credits(&[credit]), Err(WriteError { field: "account number", width: 17 }));
 }
 
 #[test]
 fn write_refuses_an_amount_outside_its_field() {
     for amount_cents in [-1, 10_000_000_000] {
-        assert_eq!(
-            write_credits(&[create_credit(1, amount_cents)]),
-            Err(WriteError {
-                field: "amount",
-                width: 10
-            })
-        );
+        assert_eq!(write_credits(&[create_credit(1, amount_cents)]), Err(WriteError { field: "amount", width: 10 }));
     }
 }
 

@@ -14,9 +14,7 @@ async fn download_file(scenario: &Scenario, file_id: Uuid) -> ApiResult<String> 
     scenario
         .commit(async |connection, now| {
             let file = ach::get_file(connection, file_id).await?;
-            let content =
-                ach::download_file(connection, now, ACTOR, &scenario.app.state.cipher, &file)
-                    .await?;
+            let content = ach::download_file(connection, now, ACTOR, &scenario.app.state.cipher, &file).await?;
             Ok(String::from_utf8(content).unwrap())
         })
         .await
@@ -29,22 +27,11 @@ async fn export_writes_a_credit_for_each_due_payout() {
 
     let file_id = scenario.export_file().await.unwrap();
 
-    let batch = nacha::parse_file(&download_file(&scenario, file_id).await.unwrap())
-        .unwrap()
-        .remove(0);
+    let batch = nacha::parse_file(&download_file(&scenario, file_id).await.unwrap()).unwrap().remove(0);
     let (entry, exported) = (&batch.entries[0], scenario.reload_payout(&advance).await);
-    assert_eq!(
-        (batch.effective_date.as_str(), batch.entries.len()),
-        ("270112", 1)
-    );
-    assert_eq!(
-        (entry.amount_cents, entry.account_number.as_str()),
-        (194_000, "550019284417")
-    );
-    assert_eq!(
-        (exported.status, exported.provider_ref),
-        (PayoutStatus::InTransit, Some(entry.trace_number.clone()))
-    );
+    assert_eq!((batch.effective_date.as_str(), batch.entries.len()), ("270112", 1));
+    assert_eq!((entry.amount_cents, entry.account_number.as_str()), (194_000, "550019284417"));
+    assert_eq!((exported.status, exported.provider_ref), (PayoutStatus::InTransit, Some(entry.trace_number.clone())));
     scenario.assert_reconciled().await;
 }
 
@@ -56,10 +43,7 @@ async fn a_second_download_gives_the_same_bytes_after_a_bank_change() {
     let first = download_file(&scenario, file_id).await.unwrap();
 
     scenario.change_bank_account(scenario.carrier.id).await;
-    scenario
-        .app
-        .clock
-        .set_time_from_text(AFTER_SAME_DAY_DEADLINE);
+    scenario.app.clock.set_time_from_text(AFTER_SAME_DAY_DEADLINE);
 
     assert_eq!(download_file(&scenario, file_id).await.unwrap(), first);
 }
@@ -85,14 +69,8 @@ async fn files_of_one_day_have_different_modifiers_and_trace_numbers() {
 
     for _ in 0..2 {
         scenario.create_advance(200_000).await;
-        let text = download_file(&scenario, scenario.export_file().await.unwrap())
-            .await
-            .unwrap();
-        identifiers.push(format!(
-            "{} {}",
-            &text[33..34],
-            &text.lines().nth(2).unwrap()[79..]
-        ));
+        let text = download_file(&scenario, scenario.export_file().await.unwrap()).await.unwrap();
+        identifiers.push(format!("{} {}", &text[33..34], &text.lines().nth(2).unwrap()[79..]));
     }
 
     assert_eq!(identifiers, ["A 123456780000001", "B 123456780000002"]);
@@ -101,10 +79,7 @@ async fn files_of_one_day_have_different_modifiers_and_trace_numbers() {
 #[tokio::test]
 async fn export_leaves_out_a_payout_promised_for_a_later_date() {
     let scenario = Scenario::start().await;
-    scenario
-        .app
-        .clock
-        .set_time_from_text("2027-01-12T20:30:00Z");
+    scenario.app.clock.set_time_from_text("2027-01-12T20:30:00Z");
     scenario.create_advance(200_000).await;
 
     assert_refused(scenario.export_file().await, "no_payouts_due");
@@ -114,69 +89,32 @@ async fn export_leaves_out_a_payout_promised_for_a_later_date() {
 async fn export_after_the_deadline_takes_a_payout_promised_today_only_on_request() {
     let scenario = Scenario::start().await;
     scenario.create_advance(200_000).await;
-    scenario
-        .app
-        .clock
-        .set_time_from_text(AFTER_SAME_DAY_DEADLINE);
+    scenario.app.clock.set_time_from_text(AFTER_SAME_DAY_DEADLINE);
 
     assert_refused(scenario.export_file().await, "no_payouts_due");
     let file_id = scenario
-        .commit(async |connection, now| {
-            scenario
-                .export_on(connection, now, ExportScope::AllDuePayouts)
-                .await
-        })
+        .commit(async |connection, now| scenario.export_on(connection, now, ExportScope::AllDuePayouts).await)
         .await
         .unwrap();
 
-    let file = ach::get_file(&mut *scenario.app.acquire().await, file_id)
-        .await
-        .unwrap();
+    let file = ach::get_file(&mut *scenario.app.acquire().await, file_id).await.unwrap();
     assert_eq!(file.effective_date, date(2027, 1, 13));
 }
 
 #[test]
 fn advice_follows_the_promised_date_and_the_same_day_deadline() {
     let cases = [
-        (
-            "2027-01-15T21:44:59Z",
-            date(2027, 1, 15),
-            DeliveryAdvice::InNextFile,
-        ),
-        (
-            "2027-01-15T21:44:59Z",
-            date(2027, 1, 19),
-            DeliveryAdvice::Scheduled,
-        ),
-        (
-            "2027-01-15T21:45:00Z",
-            date(2027, 1, 15),
-            DeliveryAdvice::SendByWire,
-        ),
-        (
-            "2027-01-15T21:45:00Z",
-            date(2027, 1, 19),
-            DeliveryAdvice::InNextFile,
-        ),
-        (
-            "2027-01-18T15:00:00Z",
-            date(2027, 1, 15),
-            DeliveryAdvice::Overdue,
-        ),
-        (
-            "2027-07-15T20:45:00Z",
-            date(2027, 7, 15),
-            DeliveryAdvice::SendByWire,
-        ),
+        ("2027-01-15T21:44:59Z", date(2027, 1, 15), DeliveryAdvice::InNextFile),
+        ("2027-01-15T21:44:59Z", date(2027, 1, 19), DeliveryAdvice::Scheduled),
+        ("2027-01-15T21:45:00Z", date(2027, 1, 15), DeliveryAdvice::SendByWire),
+        ("2027-01-15T21:45:00Z", date(2027, 1, 19), DeliveryAdvice::InNextFile),
+        ("2027-01-18T15:00:00Z", date(2027, 1, 15), DeliveryAdvice::Overdue),
+        ("2027-07-15T20:45:00Z", date(2027, 7, 15), DeliveryAdvice::SendByWire),
     ];
 
     for (now, payment_date, expected) in cases {
         let window = get_ach_window(now.parse().unwrap(), time(16, 45, 0, 0));
-        assert_eq!(
-            window.get_advice(payment_date),
-            expected,
-            "{now} {payment_date}"
-        );
+        assert_eq!(window.get_advice(payment_date), expected, "{now} {payment_date}");
     }
 }
 
@@ -187,10 +125,7 @@ async fn settling_a_file_funds_its_invoices() {
     let advance = scenario.create_settled_advance().await;
 
     assert_eq!(advance.status, PayoutStatus::Paid);
-    assert_eq!(
-        scenario.get_invoice_status(advance.invoice_id).await,
-        InvoiceStatus::Funded
-    );
+    assert_eq!(scenario.get_invoice_status(advance.invoice_id).await, InvoiceStatus::Funded);
     scenario.assert_reconciled().await;
 }
 
@@ -225,9 +160,8 @@ async fn void_needs_a_reason() {
     scenario.create_advance(200_000).await;
     let file_id = scenario.export_file().await.unwrap();
 
-    let result = scenario
-        .commit(async |connection, now| ach::void_file(connection, now, ACTOR, file_id, " ").await)
-        .await;
+    let result =
+        scenario.commit(async |connection, now| ach::void_file(connection, now, ACTOR, file_id, " ").await).await;
 
     assert_refused(result, "validation_failed");
 }

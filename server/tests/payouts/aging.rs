@@ -13,20 +13,9 @@ async fn an_invoice_changes_bucket_after_30_60_and_90_days() {
     scenario.create_invoice(Funded, 100_000).await;
     let mut connection = scenario.app.acquire().await;
 
-    for (age_days, expected_index) in [
-        (-1, 0),
-        (0, 0),
-        (30, 0),
-        (31, 1),
-        (60, 1),
-        (61, 2),
-        (90, 2),
-        (91, 3),
-        (900, 3),
-    ] {
-        let buckets = get_aging_totals(&mut connection, date(2027, 1, 12) + age_days.days(), None)
-            .await
-            .unwrap();
+    for (age_days, expected_index) in [(-1, 0), (0, 0), (30, 0), (31, 1), (60, 1), (61, 2), (90, 2), (91, 3), (900, 3)]
+    {
+        let buckets = get_aging_totals(&mut connection, date(2027, 1, 12) + age_days.days(), None).await.unwrap();
         assert_eq!(buckets.0[expected_index], 100_000, "{age_days} days");
     }
 }
@@ -37,24 +26,12 @@ async fn aging_lists_what_each_debtor_still_owes() {
     let partly_paid_id = scenario.create_invoice(Funded, 100_000).await;
     scenario.pay_invoice(partly_paid_id, 30_000).await.unwrap();
     create_invoice_in_status(&scenario.app, &scenario.carrier, PaidByDebtor).await;
-    scenario
-        .app
-        .clock
-        .set_time_from_text("2027-02-16T16:00:00Z");
+    scenario.app.clock.set_time_from_text("2027-02-16T16:00:00Z");
     scenario.create_invoice(Funded, 50_000).await;
 
     let mut connection = scenario.app.acquire().await;
-    let page = list_debtor_aging(&mut connection, date(2027, 2, 16), &PageQuery::default())
-        .await
-        .unwrap();
+    let page = list_debtor_aging(&mut connection, date(2027, 2, 16), &PageQuery::default()).await.unwrap();
 
-    let rows: Vec<_> = page
-        .items
-        .iter()
-        .map(|row| (row.debtor_id, row.invoice_count, row.buckets))
-        .collect();
-    assert_eq!(
-        rows,
-        [(scenario.debtor_id, 2, AgingBuckets([50_000, 70_000, 0, 0]))]
-    );
+    let rows: Vec<_> = page.items.iter().map(|row| (row.debtor_id, row.invoice_count, row.buckets)).collect();
+    assert_eq!(rows, [(scenario.debtor_id, 2, AgingBuckets([50_000, 70_000, 0, 0]))]);
 }

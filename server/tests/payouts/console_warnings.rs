@@ -10,10 +10,7 @@ async fn get_page(scenario: &Scenario, path: &str) -> String {
 async fn an_overdue_payout_that_the_next_file_takes_is_not_marked_for_wire() {
     let scenario = Scenario::start().await;
     scenario.create_advance(200_000).await;
-    scenario
-        .app
-        .clock
-        .set_time_from_text("2027-01-13T15:00:00Z");
+    scenario.app.clock.set_time_from_text("2027-01-13T15:00:00Z");
 
     let page = get_page(&scenario, "/staff/payouts").await;
 
@@ -56,9 +53,7 @@ async fn a_return_of_a_voided_file_is_not_to_be_recorded_on_the_payout() {
     let exported = scenario.reload_payout(&advance).await;
     scenario.void_file(file_id).await.unwrap();
 
-    scenario
-        .import_returns(&[create_return_entry(&exported, "R02")])
-        .await;
+    scenario.import_returns(&[create_return_entry(&exported, "R02")]).await;
 
     let page = get_page(&scenario, "/staff/returns").await;
     assert!(page.contains("Do not record this return on the payout"));

@@ -9,11 +9,7 @@ use uuid::Uuid;
 use crate::scenario::Scenario;
 
 async fn describe_failure(scenario: &Scenario, statement: &str) -> String {
-    sqlx::raw_sql(AssertSqlSafe(statement))
-        .execute(&scenario.app.state.pool)
-        .await
-        .unwrap_err()
-        .to_string()
+    sqlx::raw_sql(AssertSqlSafe(statement)).execute(&scenario.app.state.pool).await.unwrap_err().to_string()
 }
 
 async fn count_side_effects(scenario: &Scenario) -> (i64, i64, i64) {
@@ -33,24 +29,13 @@ async fn an_unbalanced_transaction_is_rejected() {
         reference_id: Uuid::now_v7(),
         carrier_id: None,
         invoice_id: None,
-        entries: &[
-            Entry::debit(Account::Cash, 100),
-            Entry::credit(Account::FeeIncome, 99),
-        ],
+        entries: &[Entry::debit(Account::Cash, 100), Entry::credit(Account::FeeIncome, 99)],
     };
 
-    let result = scenario
-        .commit(async |connection, now| ledger::post_transaction(connection, now, posting).await)
-        .await;
+    let result =
+        scenario.commit(async |connection, now| ledger::post_transaction(connection, now, posting).await).await;
 
-    assert!(
-        result
-            .unwrap_err()
-            .cause
-            .unwrap()
-            .to_string()
-            .contains("sums to 1 cents")
-    );
+    assert!(result.unwrap_err().cause.unwrap().to_string().contains("sums to 1 cents"));
 }
 
 #[tokio::test]
@@ -66,12 +51,7 @@ async fn posted_rows_cannot_be_changed_or_removed() {
         "DELETE FROM ledger_transactions",
         "TRUNCATE ledger_transactions CASCADE",
     ] {
-        assert!(
-            describe_failure(&scenario, statement)
-                .await
-                .contains("append-only"),
-            "{statement}"
-        );
+        assert!(describe_failure(&scenario, statement).await.contains("append-only"), "{statement}");
     }
 }
 
@@ -85,11 +65,7 @@ async fn an_invoice_cannot_have_a_second_active_advance() {
                      SELECT gen_random_uuid(), carrier_id, invoice_id, kind, 1, 0, 0, 0, payment_date, created_at
                      FROM payouts";
 
-    assert!(
-        describe_failure(&scenario, statement)
-            .await
-            .contains("payouts_one_active_advance")
-    );
+    assert!(describe_failure(&scenario, statement).await.contains("payouts_one_active_advance"));
 }
 
 #[tokio::test]
@@ -97,14 +73,9 @@ async fn a_payout_cannot_have_a_second_ach_entry() {
     let scenario = Scenario::start().await;
     scenario.create_settled_advance().await;
 
-    let statement =
-        "INSERT INTO ach_entries SELECT file_id, '123456789999999', payout_id FROM ach_entries";
+    let statement = "INSERT INTO ach_entries SELECT file_id, '123456789999999', payout_id FROM ach_entries";
 
-    assert!(
-        describe_failure(&scenario, statement)
-            .await
-            .contains("ach_entries_one_per_payout")
-    );
+    assert!(describe_failure(&scenario, statement).await.contains("ach_entries_one_per_payout"));
 }
 
 #[tokio::test]
@@ -119,18 +90,10 @@ async fn a_failure_at_the_last_step_of_funding_leaves_no_trace() {
         .unwrap();
 
     let fields = [("method", "wire"), ("reference", "FED-20931")];
-    let response = staff
-        .post_form(&format!("/staff/payouts/{}/transfer", advance.id), &fields)
-        .await;
+    let response = staff.post_form(&format!("/staff/payouts/{}/transfer", advance.id), &fields).await;
 
     assert_eq!(response.status, 500);
     assert_eq!(count_side_effects(&scenario).await, before);
-    assert_eq!(
-        scenario.reload_payout(&advance).await.status,
-        PayoutStatus::Pending
-    );
-    assert_eq!(
-        scenario.get_invoice_status(advance.invoice_id).await,
-        InvoiceStatus::Approved
-    );
+    assert_eq!(scenario.reload_payout(&advance).await.status, PayoutStatus::Pending);
+    assert_eq!(scenario.get_invoice_status(advance.invoice_id).await, InvoiceStatus::Approved);
 }

@@ -7,34 +7,24 @@ use serde_json::json;
 use crate::scenario::Scenario;
 
 async fn get_available_cents(scenario: &Scenario) -> i64 {
-    scenario.get_as_owner("/funding").await["availableTodayCents"]
-        .as_i64()
-        .unwrap()
+    scenario.get_as_owner("/funding").await["availableTodayCents"].as_i64().unwrap()
 }
 
 #[tokio::test]
 async fn available_today_sums_paid_in_transit_and_due_payouts() {
     let scenario = Scenario::start().await;
-    scenario
-        .create_invoice(InvoiceStatus::Funded, 100_000)
-        .await;
+    scenario.create_invoice(InvoiceStatus::Funded, 100_000).await;
     scenario.create_advance(20_000).await;
     scenario.export_file().await.unwrap();
     scenario.create_advance(10_000).await;
 
-    assert_eq!(
-        get_available_cents(&scenario).await,
-        97_000 + 19_400 + 9_700
-    );
+    assert_eq!(get_available_cents(&scenario).await, 97_000 + 19_400 + 9_700);
 }
 
 #[tokio::test]
 async fn available_today_leaves_out_a_payout_due_tomorrow() {
     let scenario = Scenario::start().await;
-    scenario
-        .app
-        .clock
-        .set_time_from_text("2027-01-12T20:00:00Z");
+    scenario.app.clock.set_time_from_text("2027-01-12T20:00:00Z");
     scenario.create_advance(100_000).await;
 
     assert_eq!(get_available_cents(&scenario).await, 0);
@@ -43,19 +33,11 @@ async fn available_today_leaves_out_a_payout_due_tomorrow() {
 #[tokio::test]
 async fn a_paid_payout_is_available_until_midnight_in_the_carriers_time_zone() {
     let scenario = Scenario::start().await;
-    scenario
-        .create_invoice(InvoiceStatus::Funded, 100_000)
-        .await;
+    scenario.create_invoice(InvoiceStatus::Funded, 100_000).await;
 
-    scenario
-        .app
-        .clock
-        .set_time_from_text("2027-01-13T05:59:59Z");
+    scenario.app.clock.set_time_from_text("2027-01-13T05:59:59Z");
     assert_eq!(get_available_cents(&scenario).await, 97_000);
-    scenario
-        .app
-        .clock
-        .advance_time(SignedDuration::from_secs(1));
+    scenario.app.clock.advance_time(SignedDuration::from_secs(1));
     assert_eq!(get_available_cents(&scenario).await, 0);
 }
 
@@ -69,14 +51,8 @@ async fn the_summary_reports_held_and_returned_payouts_as_not_available() {
     let summary = scenario.get_as_owner("/funding").await;
 
     assert_eq!(summary["availableTodayCents"], 0);
-    assert_eq!(
-        (&summary["heldCents"], &summary["holdReason"]),
-        (&json!(97_000), &json!("account_disabled"))
-    );
-    assert_eq!(
-        (&summary["returnedCents"], &summary["returnedPayoutId"]),
-        (&json!(194_000), &json!(returned.id))
-    );
+    assert_eq!((&summary["heldCents"], &summary["holdReason"]), (&json!(97_000), &json!("account_disabled")));
+    assert_eq!((&summary["returnedCents"], &summary["returnedPayoutId"]), (&json!(194_000), &json!(returned.id)));
 }
 
 #[tokio::test]
@@ -87,15 +63,10 @@ async fn the_payout_list_pages_newest_first() {
 
     let first_page = scenario.get_as_owner("/payouts?limit=1").await;
     let cursor = first_page["nextCursor"].as_str().unwrap();
-    let second_page = scenario
-        .get_as_owner(&format!("/payouts?limit=1&cursor={cursor}"))
-        .await;
+    let second_page = scenario.get_as_owner(&format!("/payouts?limit=1&cursor={cursor}")).await;
 
     assert_eq!(first_page["items"][0]["id"], json!(newer.id));
-    assert_eq!(
-        (&second_page["items"][0]["id"], &second_page["nextCursor"]),
-        (&json!(older.id), &json!(null))
-    );
+    assert_eq!((&second_page["items"][0]["id"], &second_page["nextCursor"]), (&json!(older.id), &json!(null)));
 }
 
 #[tokio::test]
@@ -104,19 +75,8 @@ async fn another_carrier_sees_no_payout() {
     let advance = scenario.create_advance(100_000).await;
     let other = scenario.app.create_carrier().await;
 
-    assert_eq!(
-        scenario
-            .app
-            .get(&other.owner, "/payouts")
-            .await
-            .assert_success()["items"],
-        json!([])
-    );
-    scenario
-        .app
-        .get(&other.owner, &format!("/payouts/{}", advance.id))
-        .await
-        .assert_error(404, "payout_not_found");
+    assert_eq!(scenario.app.get(&other.owner, "/payouts").await.assert_success()["items"], json!([]));
+    scenario.app.get(&other.owner, &format!("/payouts/{}", advance.id)).await.assert_error(404, "payout_not_found");
 }
 
 #[tokio::test]
@@ -125,11 +85,7 @@ async fn a_driver_is_refused_every_payout_route() {
     let advance = scenario.create_advance(100_000).await;
     let driver = scenario.app.create_driver(&scenario.carrier).await;
 
-    for path in [
-        "/payouts",
-        "/payouts/deductions",
-        &format!("/payouts/{}", advance.id),
-    ] {
+    for path in ["/payouts", "/payouts/deductions", &format!("/payouts/{}", advance.id)] {
         assert_eq!(scenario.app.get(&driver, path).await.status, 403, "{path}");
     }
 }
@@ -143,8 +99,5 @@ async fn an_export_tells_the_owners_app_to_refetch_payouts() {
     scenario.export_file().await.unwrap();
 
     socket.wait_for_topic("payouts").await;
-    assert_eq!(
-        scenario.get_as_owner("/payouts").await["items"][0]["status"],
-        "in_transit"
-    );
+    assert_eq!(scenario.get_as_owner("/payouts").await["items"][0]["status"], "in_transit");
 }

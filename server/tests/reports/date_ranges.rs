@@ -27,10 +27,7 @@ fn whole_month_compares_with_the_whole_month_before() {
 
 #[test]
 fn custom_range_compares_with_as_many_days_just_before() {
-    assert_eq!(
-        parse_range("2027-03-05", "2027-03-14").get_previous(None),
-        parse_range("2027-02-23", "2027-03-04")
-    );
+    assert_eq!(parse_range("2027-03-05", "2027-03-14").get_previous(None), parse_range("2027-02-23", "2027-03-04"));
 }
 
 proptest! {
@@ -60,10 +57,7 @@ async fn default_range_is_this_month_so_far_in_the_carriers_time_zone() {
 
     let totals = &app.get(&carrier.owner, "/reports").await.json["totals"];
 
-    assert_eq!(
-        json!([totals["from"], totals["to"], totals["revenueCents"]]),
-        json!(["2027-01-01", "2027-01-31", 0])
-    );
+    assert_eq!(json!([totals["from"], totals["to"], totals["revenueCents"]]), json!(["2027-01-01", "2027-01-31", 0]));
 }
 
 #[tokio::test]
@@ -71,18 +65,9 @@ async fn impossible_or_endless_range_returns_422() {
     let app = TestApp::start().await;
     let carrier = app.create_carrier().await;
     let cases = [
-        (
-            "/reports?from=2027-01-02&to=2027-01-01",
-            "report_range_invalid",
-        ),
-        (
-            "/reports?from=0001-01-01&to=9999-12-31",
-            "report_range_invalid",
-        ),
-        (
-            "/reports?from=2000-01-01&to=2100-01-01",
-            "report_range_too_long",
-        ),
+        ("/reports?from=2027-01-02&to=2027-01-01", "report_range_invalid"),
+        ("/reports?from=0001-01-01&to=9999-12-31", "report_range_invalid"),
+        ("/reports?from=2000-01-01&to=2100-01-01", "report_range_too_long"),
         ("/reports/years/32000", "report_range_invalid"),
     ];
     for (path, code) in cases {
@@ -94,12 +79,7 @@ async fn impossible_or_endless_range_returns_422() {
 async fn driver_cannot_read_any_report() {
     let app = TestApp::start().await;
     let driver = app.create_driver(&app.create_carrier().await).await;
-    for path in [
-        "/reports",
-        "/reports/csv",
-        "/reports/years/2027",
-        "/reports/years/2027/csv",
-    ] {
+    for path in ["/reports", "/reports/csv", "/reports/years/2027", "/reports/years/2027/csv"] {
         app.get(&driver, path).await.assert_error(403, "owner_only");
     }
 }

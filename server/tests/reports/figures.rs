@@ -12,10 +12,7 @@ fn build_totals(from: &str, to: &str, figures: Value) -> Value {
         "fuelCents": 0, "fuelSavingsCents": 0, "dieselMilligallons": 0, "dieselCents": 0, "netCents": 0,
         "depositCents": 0, "fuelRepaidCents": 0, "chargesRepaidCents": 0,
     });
-    totals
-        .as_object_mut()
-        .unwrap()
-        .extend(figures.as_object().unwrap().clone());
+    totals.as_object_mut().unwrap().extend(figures.as_object().unwrap().clone());
     totals
 }
 
@@ -136,10 +133,7 @@ async fn year_statement_has_twelve_months_with_empty_ones_as_zero() {
     let months = history.get_json("/reports/years/2027").await["months"].clone();
 
     assert_eq!(months.as_array().unwrap().len(), 12);
-    assert_eq!(
-        [&months[1], &months[2]],
-        [&build_february_totals(), &build_march_totals("03-31")]
-    );
+    assert_eq!([&months[1], &months[2]], [&build_february_totals(), &build_march_totals("03-31")]);
     assert_eq!(months[11], build_totals("12-01", "12-31", json!({})));
 }
 
@@ -150,57 +144,25 @@ async fn year_totals_equal_the_ledgers() {
     let owed = history.get_json("/reports").await["owed"].clone();
     let sum_cents = async |account, kinds| sum_ledger_cents(&history, account, kinds).await;
 
-    assert_eq!(
-        totals["factoredCents"],
-        sum_cents("debtor_receivable", &["advance"]).await
-    );
+    assert_eq!(totals["factoredCents"], sum_cents("debtor_receivable", &["advance"]).await);
     // At these terms no reserve is released, so the reserve of an open invoice is its fee.
-    assert_eq!(
-        totals["feeCents"],
-        -sum_cents("fee_income", &[]).await - sum_cents("reserve_held", &[]).await
-    );
-    assert_eq!(
-        totals["fuelCents"],
-        sum_cents("fuel_balance", &["fuel_purchase", "fuel_refund"]).await
-    );
-    assert_eq!(
-        totals["fuelRepaidCents"],
-        -sum_cents("fuel_balance", &["advance"]).await
-    );
-    assert_eq!(
-        totals["depositCents"],
-        sum_cents("payouts_payable", &["payout_transfer", "payout_return"]).await
-    );
-    let factored_owed_cents =
-        owed["totalCents"].as_i64().unwrap() - owed["notFactoredCents"].as_i64().unwrap();
-    assert_eq!(
-        factored_owed_cents,
-        sum_cents("debtor_receivable", &[]).await
-    );
+    assert_eq!(totals["feeCents"], -sum_cents("fee_income", &[]).await - sum_cents("reserve_held", &[]).await);
+    assert_eq!(totals["fuelCents"], sum_cents("fuel_balance", &["fuel_purchase", "fuel_refund"]).await);
+    assert_eq!(totals["fuelRepaidCents"], -sum_cents("fuel_balance", &["advance"]).await);
+    assert_eq!(totals["depositCents"], sum_cents("payouts_payable", &["payout_transfer", "payout_return"]).await);
+    let factored_owed_cents = owed["totalCents"].as_i64().unwrap() - owed["notFactoredCents"].as_i64().unwrap();
+    assert_eq!(factored_owed_cents, sum_cents("debtor_receivable", &[]).await);
 }
 
 #[tokio::test]
 async fn csv_has_the_reports_figures_and_keeps_a_formula_as_text() {
     let history = History::create().await;
 
-    let text = history
-        .app
-        .get(
-            &history.carrier.owner,
-            &format!("/reports/csv?{MARCH_QUERY}"),
-        )
-        .await
-        .get_text();
+    let text = history.app.get(&history.carrier.owner, &format!("/reports/csv?{MARCH_QUERY}")).await.get_text();
 
     let lines: Vec<&str> = text.lines().collect();
-    assert_eq!(
-        lines[4],
-        "2027-03-22,2027-03-28,0,0.00,0.00,0.00,0.00,0.00,0.00,0.00,0.00,0.00,0.00,0.000"
-    );
-    assert_eq!(
-        lines[5],
-        "Total,,4,6550.50,5350.50,1200.00,160.51,500.85,61.60,5889.14,2828.17,566.83,0.00,140.000"
-    );
+    assert_eq!(lines[4], "2027-03-22,2027-03-28,0,0.00,0.00,0.00,0.00,0.00,0.00,0.00,0.00,0.00,0.00,0.000");
+    assert_eq!(lines[5], "Total,,4,6550.50,5350.50,1200.00,160.51,500.85,61.60,5889.14,2828.17,566.83,0.00,140.000");
     assert_eq!(lines[8], "'=Birch Freight,2,18");
     assert_eq!(lines[13], "'=Birch Freight,1850.50,1850.50,0.00,0.00,0.00");
 }

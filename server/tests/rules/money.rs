@@ -1,6 +1,4 @@
-use milecairn::money::{
-    Fees, Terms, calculate_fees, format_cents, format_rate, multiply_and_round,
-};
+use milecairn::money::{Fees, Terms, calculate_fees, format_cents, format_rate, multiply_and_round};
 use milecairn_testing::create_proptest_config;
 use proptest::prelude::*;
 use serde::Deserialize;
@@ -16,64 +14,36 @@ struct FeeVector {
 
 #[test]
 fn calculate_fees_matches_the_vectors_shared_with_the_app() {
-    let vectors: Vec<FeeVector> =
-        serde_json::from_str(include_str!("../../../test-vectors/fees.json")).unwrap();
+    let vectors: Vec<FeeVector> = serde_json::from_str(include_str!("../../../test-vectors/fees.json")).unwrap();
     for vector in vectors {
-        assert_eq!(
-            calculate_fees(vector.amount_cents, vector.terms),
-            vector.expected
-        );
+        assert_eq!(calculate_fees(vector.amount_cents, vector.terms), vector.expected);
     }
 }
 
 #[test]
 fn terms_above_100_percent_are_invalid() {
-    assert!(
-        Terms {
-            advance_rate_bps: 9700,
-            fee_rate_bps: 300
-        }
-        .is_valid()
-    );
-    assert!(
-        !Terms {
-            advance_rate_bps: 9700,
-            fee_rate_bps: 301
-        }
-        .is_valid()
-    );
+    assert!(Terms { advance_rate_bps: 9700, fee_rate_bps: 300 }.is_valid());
+    assert!(!Terms { advance_rate_bps: 9700, fee_rate_bps: 301 }.is_valid());
 }
 
 #[test]
 fn multiply_and_round_rounds_a_half_away_from_zero() {
-    assert_eq!(
-        [5, 4, -4, -5].map(|value| multiply_and_round(value, 1, 10)),
-        [1, 0, 0, -1]
-    );
+    assert_eq!([5, 4, -4, -5].map(|value| multiply_and_round(value, 1, 10)), [1, 0, 0, -1]);
 }
 
 #[test]
 fn format_cents_groups_thousands() {
-    assert_eq!(
-        [0, -5, 10_000_000].map(format_cents),
-        ["$0.00", "-$0.05", "$100,000.00"]
-    );
+    assert_eq!([0, -5, 10_000_000].map(format_cents), ["$0.00", "-$0.05", "$100,000.00"]);
 }
 
 #[test]
 fn format_rate_drops_trailing_zeros() {
-    assert_eq!(
-        [0, 250, 9700, 10_000].map(format_rate),
-        ["0%", "2.5%", "97%", "100%"]
-    );
+    assert_eq!([0, 250, 9700, 10_000].map(format_rate), ["0%", "2.5%", "97%", "100%"]);
 }
 
 fn generate_terms() -> impl Strategy<Value = Terms> {
     (1..=10_000).prop_flat_map(|advance_rate_bps| {
-        (0..=10_000 - advance_rate_bps).prop_map(move |fee_rate_bps| Terms {
-            advance_rate_bps,
-            fee_rate_bps,
-        })
+        (0..=10_000 - advance_rate_bps).prop_map(move |fee_rate_bps| Terms { advance_rate_bps, fee_rate_bps })
     })
 }
 

@@ -6,15 +6,10 @@ use serde::Serialize;
 use serde_json::{Value, json};
 
 fn assert_vectors<T: Serialize>(field: &str, parse: impl Fn(&str) -> ParseResult<T>) {
-    let vectors: Value =
-        serde_json::from_str(include_str!("../../../test-vectors/typed-values.json")).unwrap();
+    let vectors: Value = serde_json::from_str(include_str!("../../../test-vectors/typed-values.json")).unwrap();
     for vector in vectors[field].as_array().unwrap() {
         let input = vector["input"].as_str().unwrap();
-        assert_eq!(
-            json!(parse(input).ok()),
-            vector["expected"],
-            "input {input:?}"
-        );
+        assert_eq!(json!(parse(input).ok()), vector["expected"], "input {input:?}");
     }
 }
 
@@ -50,30 +45,18 @@ fn normalize_load_reference_matches_the_vectors() {
 
 #[test]
 fn parse_routing_number_rejects_a_wrong_check_digit() {
-    assert_eq!(
-        parse_routing_number("231380104").as_deref(),
-        Ok("231380104")
-    );
-    assert_eq!(
-        parse_routing_number("231380105"),
-        Err("routing_number_invalid")
-    );
+    assert_eq!(parse_routing_number("231380104").as_deref(), Ok("231380104"));
+    assert_eq!(parse_routing_number("231380105"), Err("routing_number_invalid"));
 }
 
 #[test]
 fn parse_routing_number_rejects_all_zeros() {
-    assert_eq!(
-        parse_routing_number("000000000"),
-        Err("routing_number_invalid")
-    );
+    assert_eq!(parse_routing_number("000000000"), Err("routing_number_invalid"));
 }
 
 #[test]
 fn parse_phone_accepts_a_country_code_and_punctuation() {
-    assert_eq!(
-        parse_phone("+1 402.555-0142").as_deref(),
-        Ok("(402) 555-0142")
-    );
+    assert_eq!(parse_phone("+1 402.555-0142").as_deref(), Ok("(402) 555-0142"));
 }
 
 proptest! {

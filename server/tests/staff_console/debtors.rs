@@ -1,38 +1,19 @@
 use milecairn::debtors::{CreditGrade, DebtorRecord, get_debtor_record};
 use milecairn_testing::TestApp;
-use milecairn_testing::fixtures::debtors::{
-    DebtorFixture, create_approved_debtor, create_debtor_from,
-};
+use milecairn_testing::fixtures::debtors::{DebtorFixture, create_approved_debtor, create_debtor_from};
 use serde_json::json;
 use uuid::Uuid;
 
 use crate::assert_contains;
 
 async fn create_private_debtor(app: &TestApp, name: &str) -> Uuid {
-    app.post(
-        &app.create_carrier().await.owner,
-        "/debtors",
-        json!({ "name": name }),
-    )
-    .await
-    .get_id()
+    app.post(&app.create_carrier().await.owner, "/debtors", json!({ "name": name })).await.get_id()
 }
 
-async fn post_action(
-    app: &TestApp,
-    debtor_id: Uuid,
-    action: &str,
-    fields: &[(&str, &str)],
-) -> DebtorRecord {
-    let response = app
-        .sign_in_staff()
-        .await
-        .post_form(&format!("/staff/debtors/{debtor_id}/{action}"), fields)
-        .await;
+async fn post_action(app: &TestApp, debtor_id: Uuid, action: &str, fields: &[(&str, &str)]) -> DebtorRecord {
+    let response = app.sign_in_staff().await.post_form(&format!("/staff/debtors/{debtor_id}/{action}"), fields).await;
     assert_eq!(response.status, 303, "{}", response.body);
-    get_debtor_record(&mut *app.acquire().await, debtor_id)
-        .await
-        .unwrap()
+    get_debtor_record(&mut *app.acquire().await, debtor_id).await.unwrap()
 }
 
 #[tokio::test]
@@ -63,18 +44,9 @@ async fn grade_and_days_to_pay_are_saved() {
     let app = TestApp::start().await;
     let debtor_id = create_approved_debtor(&app).await.id;
 
-    let debtor = post_action(
-        &app,
-        debtor_id,
-        "grade",
-        &[("grade", "C"), ("daysToPay", "48")],
-    )
-    .await;
+    let debtor = post_action(&app, debtor_id, "grade", &[("grade", "C"), ("daysToPay", "48")]).await;
 
-    assert_eq!(
-        (debtor.credit_grade, debtor.avg_days_to_pay),
-        (CreditGrade::C, Some(48))
-    );
+    assert_eq!((debtor.credit_grade, debtor.avg_days_to_pay), (CreditGrade::C, Some(48)));
 }
 
 #[tokio::test]
@@ -95,11 +67,7 @@ async fn invalid_mc_number_is_shown_at_its_field_with_the_typed_values() {
     let app = TestApp::start().await;
     let fields = [("name", "Osprey Lane Produce"), ("mcNumber", "12x")];
 
-    let page = app
-        .sign_in_staff()
-        .await
-        .submit_form("/staff/debtors", "/staff/debtors", &fields)
-        .await;
+    let page = app.sign_in_staff().await.submit_form("/staff/debtors", "/staff/debtors", &fields).await;
 
     assert_contains(&page, "Enter 1 to 8 digits.");
     assert_contains(&page, "value=\"Osprey Lane Produce\"");
@@ -108,21 +76,11 @@ async fn invalid_mc_number_is_shown_at_its_field_with_the_typed_values() {
 #[tokio::test]
 async fn merge_page_suggests_a_debtor_with_a_similar_name() {
     let app = TestApp::start().await;
-    let target = create_debtor_from(
-        &app,
-        DebtorFixture {
-            name: "Ospreyline Freight".to_owned(),
-            ..Default::default()
-        },
-    )
-    .await;
+    let target =
+        create_debtor_from(&app, DebtorFixture { name: "Ospreyline Freight".to_owned(), ..Default::default() }).await;
     let duplicate_id = create_private_debtor(&app, "Osprayline Freight Inc").await;
 
-    let page = app
-        .sign_in_staff()
-        .await
-        .get_page(&format!("/staff/debtors/{duplicate_id}/merge"))
-        .await;
+    let page = app.sign_in_staff().await.get_page(&format!("/staff/debtors/{duplicate_id}/merge")).await;
 
     assert_contains(&page, &format!("/merge/{}", target.id));
 }
@@ -134,11 +92,7 @@ async fn page_of_a_merged_debtor_leads_to_the_kept_one() {
     let duplicate_id = create_private_debtor(&app, "Osprey Lane Produce").await;
     post_action(&app, duplicate_id, &format!("merge/{}", target.id), &[]).await;
 
-    let response = app
-        .sign_in_staff()
-        .await
-        .get(&format!("/staff/debtors/{duplicate_id}"))
-        .await;
+    let response = app.sign_in_staff().await.get(&format!("/staff/debtors/{duplicate_id}")).await;
 
     assert_eq!(response.location, format!("/staff/debtors/{}", target.id));
 }

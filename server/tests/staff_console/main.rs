@@ -9,8 +9,5 @@ mod sign_in;
 
 #[track_caller]
 fn assert_contains(page: &str, expected_text: &str) {
-    assert!(
-        page.contains(expected_text),
-        "expected {expected_text:?} in:\n{page}"
-    );
+    assert!(page.contains(expected_text), "expected {expected_text:?} in:\n{page}");
 }

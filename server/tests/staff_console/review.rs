@@ -1,27 +1,15 @@
 use milecairn::invoices::{self, InvoiceRecord, InvoiceStatus, RejectReason, SubmitRequest};
 use milecairn_testing::fixtures::carriers::CarrierFixture;
-use milecairn_testing::fixtures::debtors::{
-    DebtorFixture, create_approved_debtor, create_debtor_from,
-};
-use milecairn_testing::fixtures::invoices::{
-    InvoiceFixture, create_invoice_from, create_invoice_in_status,
-};
+use milecairn_testing::fixtures::debtors::{DebtorFixture, create_approved_debtor, create_debtor_from};
+use milecairn_testing::fixtures::invoices::{InvoiceFixture, create_invoice_from, create_invoice_in_status};
 use milecairn_testing::{ConsoleResponse, TestApp, TestCarrier, TestConsole};
 use uuid::Uuid;
 
 use crate::assert_contains;
 
 async fn submit_in_zone(app: &TestApp, time_zone: &str) -> Uuid {
-    let fixture = CarrierFixture {
-        time_zone: time_zone.to_owned(),
-        ..Default::default()
-    };
-    create_invoice_in_status(
-        app,
-        &app.create_carrier_from(fixture).await,
-        InvoiceStatus::Submitted,
-    )
-    .await
+    let fixture = CarrierFixture { time_zone: time_zone.to_owned(), ..Default::default() };
+    create_invoice_in_status(app, &app.create_carrier_from(fixture).await, InvoiceStatus::Submitted).await
 }
 
 async fn submit_to_debtor(app: &TestApp, carrier: &TestCarrier, debtor_id: Uuid) -> Uuid {
@@ -35,18 +23,11 @@ async fn submit_to_debtor(app: &TestApp, carrier: &TestCarrier, debtor_id: Uuid)
 }
 
 async fn fetch_invoice(app: &TestApp, invoice_id: Uuid) -> InvoiceRecord {
-    invoices::fetch_invoice_record(&mut *app.acquire().await, invoice_id)
-        .await
-        .unwrap()
+    invoices::fetch_invoice_record(&mut *app.acquire().await, invoice_id).await.unwrap()
 }
 
 async fn approve(staff: &TestConsole, invoice_id: Uuid) -> ConsoleResponse {
-    staff
-        .post_form(
-            &format!("/staff/invoices/{invoice_id}/approve"),
-            &[("version", "1")],
-        )
-        .await
+    staff.post_form(&format!("/staff/invoices/{invoice_id}/approve"), &[("version", "1")]).await
 }
 
 #[tokio::test]
@@ -70,17 +51,9 @@ async fn next_page_link_continues_the_queue() {
     let second = submit_in_zone(&app, "America/Denver").await;
     let staff = app.sign_in_staff().await;
     let first_page = staff.get_page("/staff/review?limit=1").await;
-    let cursor = first_page
-        .split("cursor=")
-        .nth(1)
-        .unwrap()
-        .split('"')
-        .next()
-        .unwrap();
+    let cursor = first_page.split("cursor=").nth(1).unwrap().split('"').next().unwrap();
 
-    let second_page = staff
-        .get_page(&format!("/staff/review?limit=1&cursor={cursor}"))
-        .await;
+    let second_page = staff.get_page(&format!("/staff/review?limit=1&cursor={cursor}")).await;
 
     assert_contains(&second_page, &second.to_string());
     assert!(!second_page.contains(&first.to_string()));
@@ -91,26 +64,16 @@ async fn opening_an_invoice_changes_nothing() {
     let app = TestApp::start().await;
     let invoice_id = submit_in_zone(&app, "America/Chicago").await;
 
-    let page = app
-        .sign_in_staff()
-        .await
-        .get_page(&format!("/staff/invoices/{invoice_id}"))
-        .await;
+    let page = app.sign_in_staff().await.get_page(&format!("/staff/invoices/{invoice_id}")).await;
 
     assert_contains(&page, "$1,940.00");
-    assert_eq!(
-        fetch_invoice(&app, invoice_id).await.status,
-        InvoiceStatus::Submitted
-    );
+    assert_eq!(fetch_invoice(&app, invoice_id).await.status, InvoiceStatus::Submitted);
 }
 
 #[tokio::test]
 async fn invoice_page_shows_what_the_debtor_already_owes() {
     let app = TestApp::start().await;
-    let (carrier, debtor) = (
-        app.create_carrier().await,
-        create_approved_debtor(&app).await,
-    );
+    let (carrier, debtor) = (app.create_carrier().await, create_approved_debtor(&app).await);
     let funded = InvoiceFixture {
         status: InvoiceStatus::Funded,
         debtor_id: Some(debtor.id),
@@ -120,11 +83,7 @@ async fn invoice_page_shows_what_the_debtor_already_owes() {
     create_invoice_from(&app, &carrier, funded).await;
     let invoice_id = submit_to_debtor(&app, &carrier, debtor.id).await;
 
-    let page = app
-        .sign_in_staff()
-        .await
-        .get_page(&format!("/staff/invoices/{invoice_id}"))
-        .await;
+    let page = app.sign_in_staff().await.get_page(&format!("/staff/invoices/{invoice_id}")).await;
 
     assert_contains(&page, "Owes $1,234.00 on 1 open invoice");
 }
@@ -136,11 +95,7 @@ async fn invoice_page_flags_the_same_load_from_another_carrier() {
     submit_to_debtor(&app, &app.create_carrier().await, debtor.id).await;
     let invoice_id = submit_to_debtor(&app, &app.create_carrier().await, debtor.id).await;
 
-    let page = app
-        .sign_in_staff()
-        .await
-        .get_page(&format!("/staff/invoices/{invoice_id}"))
-        .await;
+    let page = app.sign_in_staff().await.get_page(&format!("/staff/invoices/{invoice_id}")).await;
 
     assert_contains(&page, "Another carrier invoiced the same load");
 }
@@ -152,15 +107,9 @@ async fn approval_goes_to_the_next_invoice_and_then_to_the_queue() {
     let second = submit_in_zone(&app, "America/Denver").await;
     let staff = app.sign_in_staff().await;
 
-    assert_eq!(
-        approve(&staff, first).await.location,
-        format!("/staff/invoices/{second}")
-    );
+    assert_eq!(approve(&staff, first).await.location, format!("/staff/invoices/{second}"));
     assert_eq!(approve(&staff, second).await.location, "/staff/review");
-    assert_eq!(
-        fetch_invoice(&app, first).await.status,
-        InvoiceStatus::Approved
-    );
+    assert_eq!(fetch_invoice(&app, first).await.status, InvoiceStatus::Approved);
 }
 
 #[tokio::test]
@@ -169,11 +118,7 @@ async fn skip_goes_to_the_next_invoice() {
     let first = submit_in_zone(&app, "America/Chicago").await;
     let second = submit_in_zone(&app, "America/Denver").await;
 
-    let response = app
-        .sign_in_staff()
-        .await
-        .get(&format!("/staff/invoices/{first}/next"))
-        .await;
+    let response = app.sign_in_staff().await.get(&format!("/staff/invoices/{first}/next")).await;
 
     assert_eq!(response.location, format!("/staff/invoices/{second}"));
 }
@@ -184,16 +129,9 @@ async fn one_of_two_simultaneous_approvals_wins() {
     let invoice_id = submit_in_zone(&app, "America/Chicago").await;
     let (staff, colleague) = (app.sign_in_staff().await, app.sign_in_staff().await);
 
-    let (first, second) =
-        tokio::join!(approve(&staff, invoice_id), approve(&colleague, invoice_id));
+    let (first, second) = tokio::join!(approve(&staff, invoice_id), approve(&colleague, invoice_id));
 
-    assert_eq!(
-        (
-            first.status.min(second.status),
-            first.status.max(second.status)
-        ),
-        (303, 409)
-    );
+    assert_eq!((first.status.min(second.status), first.status.max(second.status)), (303, 409));
 }
 
 #[tokio::test]
@@ -202,18 +140,8 @@ async fn approval_of_a_version_that_was_since_resubmitted_is_refused() {
     let carrier = app.create_carrier().await;
     let invoice_id = create_invoice_in_status(&app, &carrier, InvoiceStatus::Withdrawn).await;
     let (mut connection, owner) = (app.acquire().await, carrier.to_owner());
-    invoices::reopen_invoice(&mut connection, app.now(), owner, invoice_id)
-        .await
-        .unwrap();
-    invoices::submit_invoice(
-        &mut connection,
-        app.now(),
-        owner,
-        invoice_id,
-        SubmitRequest::default(),
-    )
-    .await
-    .unwrap();
+    invoices::reopen_invoice(&mut connection, app.now(), owner, invoice_id).await.unwrap();
+    invoices::submit_invoice(&mut connection, app.now(), owner, invoice_id, SubmitRequest::default()).await.unwrap();
 
     let response = approve(&app.sign_in_staff().await, invoice_id).await;
 
@@ -223,23 +151,13 @@ async fn approval_of_a_version_that_was_since_resubmitted_is_refused() {
 #[tokio::test]
 async fn blocked_approval_names_the_cause_and_leaves_the_invoice_submitted() {
     let app = TestApp::start().await;
-    let debtor = create_debtor_from(
-        &app,
-        DebtorFixture {
-            is_billing_verified: false,
-            ..Default::default()
-        },
-    )
-    .await;
+    let debtor = create_debtor_from(&app, DebtorFixture { is_billing_verified: false, ..Default::default() }).await;
     let invoice_id = submit_to_debtor(&app, &app.create_carrier().await, debtor.id).await;
 
     let response = approve(&app.sign_in_staff().await, invoice_id).await;
 
     assert_contains(&response.body, "billing address is not verified");
-    assert_eq!(
-        fetch_invoice(&app, invoice_id).await.status,
-        InvoiceStatus::Submitted
-    );
+    assert_eq!(fetch_invoice(&app, invoice_id).await.status, InvoiceStatus::Submitted);
 }
 
 #[tokio::test]
@@ -247,16 +165,9 @@ async fn rejection_stores_its_reason_and_document() {
     let app = TestApp::start().await;
     let invoice_id = submit_in_zone(&app, "America/Chicago").await;
     let document_id = fetch_invoice(&app, invoice_id).await.document_ids[0];
-    let fields = [
-        ("version", "1"),
-        ("reason", "signature_missing"),
-        ("documentId", &document_id.to_string()),
-    ];
+    let fields = [("version", "1"), ("reason", "signature_missing"), ("documentId", &document_id.to_string())];
 
-    app.sign_in_staff()
-        .await
-        .post_form(&format!("/staff/invoices/{invoice_id}/reject"), &fields)
-        .await;
+    app.sign_in_staff().await.post_form(&format!("/staff/invoices/{invoice_id}/reject"), &fields).await;
 
     let invoice = fetch_invoice(&app, invoice_id).await;
     assert_eq!(invoice.reject_reason, Some(RejectReason::SignatureMissing));
@@ -266,21 +177,10 @@ async fn rejection_stores_its_reason_and_document() {
 #[tokio::test]
 async fn refused_rejection_keeps_the_typed_note() {
     let app = TestApp::start().await;
-    let page_path = format!(
-        "/staff/invoices/{}",
-        submit_in_zone(&app, "America/Chicago").await
-    );
-    let fields = [
-        ("version", "1"),
-        ("reason", ""),
-        ("note", "Page two is blank"),
-    ];
+    let page_path = format!("/staff/invoices/{}", submit_in_zone(&app, "America/Chicago").await);
+    let fields = [("version", "1"), ("reason", ""), ("note", "Page two is blank")];
 
-    let page = app
-        .sign_in_staff()
-        .await
-        .submit_form(&page_path, &format!("{page_path}/reject"), &fields)
-        .await;
+    let page = app.sign_in_staff().await.submit_form(&page_path, &format!("{page_path}/reject"), &fields).await;
 
     assert_contains(&page, "Page two is blank</textarea>");
     assert_contains(&page, "Fill this in.");

@@ -20,9 +20,7 @@ async fn write_from_another_origin_is_refused() {
     ];
 
     for (name, value) in headers {
-        let response =
-            ConsoleResponse::send(staff.build_request(Method::POST, &path).header(name, value))
-                .await;
+        let response = ConsoleResponse::send(staff.build_request(Method::POST, &path).header(name, value)).await;
 
         assert_eq!(response.status, 403, "{name}: {value}");
     }
@@ -36,10 +34,7 @@ async fn session_cookie_is_hidden_from_scripts_and_other_sites() {
     let response = app.create_staff().await.pass_email_code(&app).await;
 
     let cookie = response.headers["set-cookie"].to_str().unwrap();
-    assert!(
-        cookie.contains("HttpOnly") && cookie.contains("SameSite=Strict"),
-        "{cookie}"
-    );
+    assert!(cookie.contains("HttpOnly") && cookie.contains("SameSite=Strict"), "{cookie}");
 }
 
 #[tokio::test]
@@ -47,21 +42,12 @@ async fn pages_and_error_pages_have_the_content_security_policy() {
     let app = TestApp::start().await;
     let staff = app.sign_in_staff().await;
 
-    for (path, expected_status) in [
-        ("/staff/review", 200),
-        ("/staff/sign-in", 200),
-        ("/staff/nowhere", 404),
-    ] {
+    for (path, expected_status) in [("/staff/review", 200), ("/staff/sign-in", 200), ("/staff/nowhere", 404)] {
         let response = staff.get(path).await;
 
         assert_eq!(response.status, expected_status);
         assert_contains(&response.body, "<!doctype html>");
-        assert_contains(
-            response.headers["content-security-policy"]
-                .to_str()
-                .unwrap(),
-            "default-src 'none'",
-        );
+        assert_contains(response.headers["content-security-policy"].to_str().unwrap(), "default-src 'none'");
     }
 }
 
@@ -70,48 +56,25 @@ async fn app_token_opens_no_console_route() {
     let app = TestApp::start().await;
     let carrier = app.create_carrier().await;
     let uploader = carrier.to_owner().to_member();
-    let document = create_document(
-        &app.state,
-        app.now(),
-        uploader,
-        DocumentType::Bol,
-        &Shipment::default(),
-    )
-    .await
-    .unwrap();
+    let document =
+        create_document(&app.state, app.now(), uploader, DocumentType::Bol, &Shipment::default()).await.unwrap();
     let visitor = app.create_staff().await;
 
-    for path in [
-        "/staff".to_owned(),
-        "/staff/review".to_owned(),
-        format!("/staff/documents/{}/file", document.id),
-    ] {
-        let request = visitor
-            .build_request(Method::GET, &path)
-            .bearer_auth(&carrier.owner.token);
+    for path in ["/staff".to_owned(), "/staff/review".to_owned(), format!("/staff/documents/{}/file", document.id)] {
+        let request = visitor.build_request(Method::GET, &path).bearer_auth(&carrier.owner.token);
 
-        assert_eq!(
-            ConsoleResponse::send(request).await.location,
-            "/staff/sign-in",
-            "{path}"
-        );
+        assert_eq!(ConsoleResponse::send(request).await.location, "/staff/sign-in", "{path}");
     }
 }
 
 #[tokio::test]
 async fn carrier_name_stays_text() {
     let app = TestApp::start().await;
-    let fixture = CarrierFixture {
-        legal_name: "<b>Bold</b> Hauling".to_owned(),
-        ..Default::default()
-    };
+    let fixture = CarrierFixture { legal_name: "<b>Bold</b> Hauling".to_owned(), ..Default::default() };
     let carrier = app.create_carrier_from(fixture).await;
     let staff = app.sign_in_staff().await;
 
-    for path in [
-        "/staff/carriers?tab=all".to_owned(),
-        format!("/staff/carriers/{}", carrier.id),
-    ] {
+    for path in ["/staff/carriers?tab=all".to_owned(), format!("/staff/carriers/{}", carrier.id)] {
         let page = staff.get_page(&path).await;
 
         assert!(page.contains("Bold") && !page.contains("<b>"), "{path}");
@@ -122,13 +85,7 @@ async fn carrier_name_stays_text() {
 async fn malformed_parameters_get_a_client_error() {
     let app = TestApp::start().await;
     let staff = app.sign_in_staff().await;
-    let paths = [
-        "carriers?q=%00",
-        "review?cursor=x",
-        "audit?subject=1",
-        "invoices/1",
-        "support?tab=all&cursor=W10",
-    ];
+    let paths = ["carriers?q=%00", "review?cursor=x", "audit?subject=1", "invoices/1", "support?tab=all&cursor=W10"];
 
     for path in paths {
         let status = staff.get(&format!("/staff/{path}")).await.status;
@@ -142,19 +99,8 @@ async fn notice_is_shown_once() {
     let app = TestApp::start().await;
     let (staff, colleague) = (app.sign_in_staff().await, app.create_staff().await);
 
-    let page = staff
-        .submit_form(
-            "/staff/users",
-            &format!("/staff/users/{}/deactivate", colleague.id),
-            &[],
-        )
-        .await;
+    let page = staff.submit_form("/staff/users", &format!("/staff/users/{}/deactivate", colleague.id), &[]).await;
 
     assert_contains(&page, "deactivated and signed out");
-    assert!(
-        !staff
-            .get_page("/staff/users")
-            .await
-            .contains("deactivated and signed out")
-    );
+    assert!(!staff.get_page("/staff/users").await.contains("deactivated and signed out"));
 }

@@ -8,19 +8,11 @@ use secrecy::ExposeSecret;
 use crate::assert_contains;
 
 async fn submit_totp(staff: &TestConsole, code: &str) -> ConsoleResponse {
-    staff
-        .post_form("/staff/sign-in/totp", &[("code", code)])
-        .await
+    staff.post_form("/staff/sign-in/totp", &[("code", code)]).await
 }
 
 async fn submit_current_totp(app: &TestApp, staff: &TestConsole) -> ConsoleResponse {
-    submit_totp(
-        staff,
-        &generate_totp_code(&app.state, app.now(), &staff.email)
-            .await
-            .unwrap(),
-    )
-    .await
+    submit_totp(staff, &generate_totp_code(&app.state, app.now(), &staff.email).await.unwrap()).await
 }
 
 async fn is_signed_in(staff: &TestConsole) -> bool {
@@ -62,17 +54,10 @@ async fn unknown_address_gets_the_same_page_and_no_mail() {
     let staff = app.create_staff().await;
     let unknown_email = "nobody@example.com";
 
-    let known = staff
-        .post_form("/staff/sign-in", &[("email", &staff.email)])
-        .await;
-    let unknown = staff
-        .post_form("/staff/sign-in", &[("email", unknown_email)])
-        .await;
+    let known = staff.post_form("/staff/sign-in", &[("email", &staff.email)]).await;
+    let unknown = staff.post_form("/staff/sign-in", &[("email", unknown_email)]).await;
 
-    assert_eq!(
-        known.body.replace(&staff.email, unknown_email),
-        unknown.body
-    );
+    assert_eq!(known.body.replace(&staff.email, unknown_email), unknown.body);
     assert!(app.mailer.list_messages(unknown_email).is_empty());
 }
 
@@ -121,10 +106,8 @@ async fn sign_out_deletes_the_session() {
 
     staff.post_form("/staff/sign-out", &[]).await;
 
-    let session_count: i64 = sqlx::query_scalar("SELECT count(*) FROM staff_sessions")
-        .fetch_one(&app.state.pool)
-        .await
-        .unwrap();
+    let session_count: i64 =
+        sqlx::query_scalar("SELECT count(*) FROM staff_sessions").fetch_one(&app.state.pool).await.unwrap();
     assert_eq!(session_count, 0);
 }
 
@@ -133,9 +116,7 @@ async fn deactivation_ends_the_session_at_once() {
     let app = TestApp::start().await;
     let (staff, colleague) = (app.sign_in_staff().await, app.sign_in_staff().await);
 
-    staff
-        .post_form(&format!("/staff/users/{}/deactivate", colleague.id), &[])
-        .await;
+    staff.post_form(&format!("/staff/users/{}/deactivate", colleague.id), &[]).await;
 
     assert!(!is_signed_in(&colleague).await);
 }
@@ -145,9 +126,7 @@ async fn staff_cannot_deactivate_themselves() {
     let app = TestApp::start().await;
     let staff = app.sign_in_staff().await;
 
-    let response = staff
-        .post_form(&format!("/staff/users/{}/deactivate", staff.id), &[])
-        .await;
+    let response = staff.post_form(&format!("/staff/users/{}/deactivate", staff.id), &[]).await;
 
     assert_eq!(response.status, 409);
 }
@@ -157,30 +136,15 @@ async fn create_staff_user_command_prints_the_setup_url_and_refuses_a_repeat() {
     let app = TestApp::start().await;
     let run_command = || {
         Command::new(env!("CARGO_BIN_EXE_milecairn"))
-            .args([
-                "create-staff-user",
-                "--email",
-                "Pat@Example.com",
-                "--name",
-                "Pat",
-            ])
+            .args(["create-staff-user", "--email", "Pat@Example.com", "--name", "Pat"])
             .env("DATABASE_URL", &app.database.url)
-            .env(
-                "ENCRYPTION_KEY",
-                app.state.settings.encryption_key.expose_secret(),
-            )
+            .env("ENCRYPTION_KEY", app.state.settings.encryption_key.expose_secret())
             .output()
             .unwrap()
     };
 
     let (first, second) = (run_command(), run_command());
 
-    assert_contains(
-        &String::from_utf8_lossy(&first.stdout),
-        "otpauth://totp/Milecairn:pat%40example.com",
-    );
-    assert_contains(
-        &String::from_utf8_lossy(&second.stderr),
-        "already has the address",
-    );
+    assert_contains(&String::from_utf8_lossy(&first.stdout), "otpauth://totp/Milecairn:pat%40example.com");
+    assert_contains(&String::from_utf8_lossy(&second.stderr), "already has the address");
 }

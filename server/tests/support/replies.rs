@@ -15,14 +15,11 @@ struct Conversation {
 impl Conversation {
     async fn start(app: &TestApp) -> Self {
         let owner = app.create_carrier().await.owner;
-        send_text(app, &owner, "When do I get paid?")
+        send_text(app, &owner, "When do I get paid?").await.assert_success();
+        let (thread_id, sequence): (Uuid, i64) = sqlx::query_as("SELECT thread_id, sequence FROM support_messages")
+            .fetch_one(&app.state.pool)
             .await
-            .assert_success();
-        let (thread_id, sequence): (Uuid, i64) =
-            sqlx::query_as("SELECT thread_id, sequence FROM support_messages")
-                .fetch_one(&app.state.pool)
-                .await
-                .unwrap();
+            .unwrap();
         Self {
             owner,
             staff: app.sign_in_staff().await,
@@ -33,22 +30,15 @@ impl Conversation {
 
     async fn send_reply(&self, body: &str) -> String {
         let fields = [("body", body), ("seenSequence", &self.seen_sequence)];
-        self.staff
-            .submit_form(&self.path, &format!("{}/reply", self.path), &fields)
-            .await
+        self.staff.submit_form(&self.path, &format!("{}/reply", self.path), &fields).await
     }
 
     async fn is_waiting(&self) -> bool {
-        self.staff
-            .get_page("/staff/support")
-            .await
-            .contains(&self.path)
+        self.staff.get_page("/staff/support").await.contains(&self.path)
     }
 
     async fn count_unread(&self, app: &TestApp) -> i64 {
-        app.get(&self.owner, "/support").await.json["unreadCount"]
-            .as_i64()
-            .unwrap()
+        app.get(&self.owner, "/support").await.json["unreadCount"].as_i64().unwrap()
     }
 }
 
@@ -60,10 +50,7 @@ async fn reply_reaches_the_thread_with_the_first_name_only() {
     conversation.send_reply("Today.").await;
 
     let reply = &list_messages(&app, &conversation.owner).await[0];
-    assert_eq!(
-        json!([reply["body"], reply["fromStaff"], reply["staffName"]]),
-        json!(["Today.", true, "Pat"])
-    );
+    assert_eq!(json!([reply["body"], reply["fromStaff"], reply["staffName"]]), json!(["Today.", true, "Pat"]));
 }
 
 #[tokio::test]
@@ -94,10 +81,7 @@ async fn thread_can_be_marked_answered_without_a_reply() {
     let conversation = Conversation::start(&app).await;
     let path = format!("{}/answered", conversation.path);
 
-    conversation
-        .staff
-        .post_form(&path, &[("seenSequence", &conversation.seen_sequence)])
-        .await;
+    conversation.staff.post_form(&path, &[("seenSequence", &conversation.seen_sequence)]).await;
 
     assert!(!conversation.is_waiting().await);
 }
@@ -108,18 +92,10 @@ async fn reading_one_reply_leaves_a_later_one_unread() {
     let conversation = Conversation::start(&app).await;
     conversation.send_reply("Today.").await;
     conversation.send_reply("By 5 pm.").await;
-    let earlier_id = list_messages(&app, &conversation.owner).await[1]["id"]
-        .as_str()
-        .unwrap()
-        .to_owned();
+    let earlier_id = list_messages(&app, &conversation.owner).await[1]["id"].as_str().unwrap().to_owned();
     assert_eq!(conversation.count_unread(&app).await, 2);
 
-    app.post(
-        &conversation.owner,
-        &format!("/support/messages/{earlier_id}/read"),
-        json!({}),
-    )
-    .await;
+    app.post(&conversation.owner, &format!("/support/messages/{earlier_id}/read"), json!({})).await;
 
     assert_eq!(conversation.count_unread(&app).await, 1);
 }
@@ -132,11 +108,7 @@ async fn reply_is_mailed() {
     conversation.send_reply("Today.").await;
     app.run_jobs().await;
 
-    assert!(
-        app.mailer.list_messages(&conversation.owner.email)[0]
-            .body
-            .starts_with("Today.")
-    );
+    assert!(app.mailer.list_messages(&conversation.owner.email)[0].body.starts_with("Today."));
 }
 
 #[tokio::test]
@@ -148,10 +120,7 @@ async fn reply_on_one_server_reaches_a_socket_on_another() {
 
     conversation.send_reply("Today.").await;
 
-    assert_eq!(
-        socket.wait_for_topic("support").await,
-        [json!({ "topic": "support" })]
-    );
+    assert_eq!(socket.wait_for_topic("support").await, [json!({ "topic": "support" })]);
 }
 
 #[tokio::test]
@@ -162,8 +131,5 @@ async fn overlong_reply_is_refused_and_kept_in_the_form() {
 
     let page = conversation.send_reply(&body).await;
 
-    assert!(
-        page.contains("limited to 5,000 characters")
-            && page.contains(&format!("{body}</textarea>"))
-    );
+    assert!(page.contains("limited to 5,000 characters") && page.contains(&format!("{body}</textarea>")));
 }

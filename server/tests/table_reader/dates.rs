@@ -5,10 +5,7 @@ use proptest::prelude::*;
 use crate::{VALUE, build_table};
 
 fn read_dates(values: &[&str]) -> Vec<Option<Date>> {
-    build_table(',', values)
-        .rows()
-        .map(|row| row.require_date(&VALUE).ok())
-        .collect()
+    build_table(',', values).rows().map(|row| row.require_date(&VALUE).ok()).collect()
 }
 
 #[test]
@@ -40,40 +37,20 @@ fn file_with_a_day_first_date_is_read_day_first() {
 
 #[test]
 fn day_first_date_among_month_first_dates_is_refused() {
-    assert_eq!(
-        read_dates(&["29/01/2027", "01/30/2027"]),
-        [None, Some(date(2027, 1, 30))]
-    );
+    assert_eq!(read_dates(&["29/01/2027", "01/30/2027"]), [None, Some(date(2027, 1, 30))]);
 }
 
 #[test]
 fn twelve_hour_time_is_read() {
     let table = build_table(',', &["2/3/2027 12:05 AM", "2/3/2027 2:05:09 pm"]);
 
-    let times: Vec<_> = table
-        .rows()
-        .map(|row| row.get_date_time(&VALUE).unwrap().unwrap())
-        .collect();
-    assert_eq!(
-        times,
-        [
-            date(2027, 2, 3).at(0, 5, 0, 0),
-            date(2027, 2, 3).at(14, 5, 9, 0)
-        ]
-    );
+    let times: Vec<_> = table.rows().map(|row| row.get_date_time(&VALUE).unwrap().unwrap()).collect();
+    assert_eq!(times, [date(2027, 2, 3).at(0, 5, 0, 0), date(2027, 2, 3).at(14, 5, 9, 0)]);
 }
 
 #[test]
 fn impossible_and_absurd_dates_are_refused() {
-    for text in [
-        "2027-02-30",
-        "0001-01-01",
-        "9999-12-31",
-        "tomorrow",
-        "12",
-        "NaN",
-        "2/3/2027 25:00",
-    ] {
+    for text in ["2027-02-30", "0001-01-01", "9999-12-31", "tomorrow", "12", "NaN", "2/3/2027 25:00"] {
         assert_eq!(read_dates(&[text]), [None], "{text}");
     }
 }

@@ -5,10 +5,7 @@ use crate::{VALUE, build_table};
 fn read_decimals(delimiter: char, values: &[&str], scale: u32) -> Vec<Result<i64, String>> {
     build_table(delimiter, values)
         .rows()
-        .map(|row| {
-            row.require_decimal(&VALUE, scale)
-                .map_err(|error| error.to_string())
-        })
+        .map(|row| row.require_decimal(&VALUE, scale).map_err(|error| error.to_string()))
         .collect()
 }
 
@@ -27,40 +24,25 @@ fn usual_spellings_give_exact_cents() {
         ("($4.10)", -410),
     ];
     for (text, expected_cents) in cases {
-        assert_eq!(
-            read_decimals(',', &[text], 2),
-            [Ok(expected_cents)],
-            "{text}"
-        );
+        assert_eq!(read_decimals(',', &[text], 2), [Ok(expected_cents)], "{text}");
     }
 }
 
 #[test]
 fn extra_decimals_round_half_up() {
-    assert_eq!(
-        read_decimals(',', &["3.45949999", "3.4595"], 3),
-        [Ok(3_459), Ok(3_460)]
-    );
+    assert_eq!(read_decimals(',', &["3.45949999", "3.4595"], 3), [Ok(3_459), Ok(3_460)]);
 }
 
 #[test]
 fn decimal_commas_are_read_when_the_file_proves_them() {
-    assert_eq!(
-        read_decimals(';', &["3,459", "1.234,5"], 3),
-        [Ok(3_459), Ok(1_234_500)]
-    );
+    assert_eq!(read_decimals(';', &["3,459", "1.234,5"], 3), [Ok(3_459), Ok(1_234_500)]);
 }
 
 #[test]
 fn ambiguous_comma_in_a_semicolon_file_is_refused() {
     let results = read_decimals(';', &["3,459"], 3);
 
-    assert!(
-        results[0]
-            .as_ref()
-            .unwrap_err()
-            .contains("decimals or thousands")
-    );
+    assert!(results[0].as_ref().unwrap_err().contains("decimals or thousands"));
 }
 
 #[test]
@@ -72,16 +54,7 @@ fn stray_decimal_comma_among_points_is_refused() {
 
 #[test]
 fn non_numbers_and_overflow_are_refused() {
-    for text in [
-        "NaN",
-        "inf",
-        "#DIV/0!",
-        "about 3",
-        "1.2.3",
-        "--1",
-        "1e99",
-        &"9".repeat(60),
-    ] {
+    for text in ["NaN", "inf", "#DIV/0!", "about 3", "1.2.3", "--1", "1e99", &"9".repeat(60)] {
         assert!(read_decimals(',', &[text], 2)[0].is_err(), "{text}");
     }
 }

@@ -9,10 +9,7 @@ fn columns_match_by_alias_in_any_case_and_order() {
     let table = read_text(" retail_PRICE ,Unknown, TOWN\n3.459,x,Omaha\n");
 
     let row = table.rows().next().unwrap();
-    assert_eq!(
-        (row.get_text(&CITY), row.get_text(&VALUE)),
-        (Some("Omaha"), Some("3.459"))
-    );
+    assert_eq!((row.get_text(&CITY), row.get_text(&VALUE)), (Some("Omaha"), Some("3.459")));
 }
 
 #[test]
@@ -33,25 +30,11 @@ fn absent_optional_column_reads_as_empty() {
 #[test]
 fn row_numbers_count_titles_and_blank_lines_for_each_line_ending() {
     for line_ending in ["\n", "\r\n", "\r"] {
-        let lines = [
-            "",
-            "Daily prices",
-            "",
-            "City,Value",
-            "Omaha,1",
-            "",
-            "",
-            " , ",
-            "Tulsa,2",
-        ];
+        let lines = ["", "Daily prices", "", "City,Value", "Omaha,1", "", "", " , ", "Tulsa,2"];
 
         let table = read_text(&lines.join(line_ending));
 
-        assert_eq!(
-            list_cities(&table),
-            [(5, "Omaha"), (9, "Tulsa")],
-            "{line_ending:?}"
-        );
+        assert_eq!(list_cities(&table), [(5, "Omaha"), (9, "Tulsa")], "{line_ending:?}");
     }
 }
 
@@ -82,10 +65,7 @@ fn padding_and_control_characters_are_removed() {
 fn identifier_loses_the_spreadsheet_decimal() {
     let table = read_text("City,Value\nOmaha,412.0\nTulsa,A.0\n");
 
-    let identifiers: Vec<_> = table
-        .rows()
-        .filter_map(|row| row.get_identifier(&VALUE))
-        .collect();
+    let identifiers: Vec<_> = table.rows().filter_map(|row| row.get_identifier(&VALUE)).collect();
     assert_eq!(identifiers, ["412", "A.0"]);
 }
 
@@ -94,10 +74,7 @@ fn title_date_is_found_inline_or_in_a_later_cell() {
     for title in ["Effective Date: 1/12/2027", "EFFECTIVE DATE:,,2027-01-12"] {
         let table = read_text(&format!("{title}\nCity,Value\n"));
 
-        assert_eq!(
-            table.find_title_date("Effective Date"),
-            Some(date(2027, 1, 12))
-        );
+        assert_eq!(table.find_title_date("Effective Date"), Some(date(2027, 1, 12)));
     }
 }
 
@@ -120,10 +97,7 @@ fn unclosed_quote_is_refused_with_its_row() {
 fn missing_required_column_is_named() {
     let result = read_bytes(b"City,Cost\nOmaha,1\n");
 
-    assert_eq!(
-        result.unwrap_err(),
-        TableError::MissingColumns(vec!["Value"])
-    );
+    assert_eq!(result.unwrap_err(), TableError::MissingColumns(vec!["Value"]));
 }
 
 #[test]
@@ -133,10 +107,7 @@ fn empty_file_is_refused() {
 
 #[test]
 fn utf16_with_a_byte_order_mark_is_read() {
-    let bytes: Vec<u8> = "\u{feff}City\tValue\r\nEspañola\t1"
-        .encode_utf16()
-        .flat_map(u16::to_le_bytes)
-        .collect();
+    let bytes: Vec<u8> = "\u{feff}City\tValue\r\nEspañola\t1".encode_utf16().flat_map(u16::to_le_bytes).collect();
 
     assert_eq!(list_cities(&read_bytes(&bytes).unwrap()), [(2, "Española")]);
 }

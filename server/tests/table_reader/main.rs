@@ -20,16 +20,10 @@ fn read_text(text: &str) -> Table {
 
 /// Builds a table with one row for each of `values`.
 fn build_table(delimiter: char, values: &[&str]) -> Table {
-    let rows: String = values
-        .iter()
-        .map(|value| format!("Omaha{delimiter}\"{value}\"\n"))
-        .collect();
+    let rows: String = values.iter().map(|value| format!("Omaha{delimiter}\"{value}\"\n")).collect();
     read_text(&format!("City{delimiter}Value\n{rows}"))
 }
 
 fn list_cities(table: &Table) -> Vec<(usize, &str)> {
-    table
-        .rows()
-        .map(|row| (row.number(), row.get_text(&CITY).unwrap_or("")))
-        .collect()
+    table.rows().map(|row| (row.number(), row.get_text(&CITY).unwrap_or(""))).collect()
 }

@@ -9,20 +9,14 @@ const TWO_TABLES: &[u8] = include_bytes!("fixtures/two-tables.xlsx");
 
 #[test]
 fn table_is_found_after_a_cover_sheet_with_sheet_row_numbers() {
-    assert_eq!(
-        list_cities(&read_bytes(PRICES).unwrap()),
-        [(5, "Omaha"), (7, "Tulsa")]
-    );
+    assert_eq!(list_cities(&read_bytes(PRICES).unwrap()), [(5, "Omaha"), (7, "Tulsa")]);
 }
 
 #[test]
 fn numeric_cells_lose_their_binary_error() {
     let table = read_bytes(PRICES).unwrap();
 
-    let cents: Vec<_> = table
-        .rows()
-        .map(|row| row.require_decimal(&VALUE, 2).unwrap())
-        .collect();
+    let cents: Vec<_> = table.rows().map(|row| row.require_decimal(&VALUE, 2).unwrap()).collect();
     assert_eq!(cents, [102_435, 101]);
 }
 
@@ -30,14 +24,8 @@ fn numeric_cells_lose_their_binary_error() {
 fn date_cells_are_read_in_the_title_and_in_rows() {
     let table = read_bytes(PRICES).unwrap();
 
-    assert_eq!(
-        table.find_title_date("Effective Date"),
-        Some(date(2027, 1, 12))
-    );
-    assert_eq!(
-        table.rows().next().unwrap().require_date(&NOTE),
-        Ok(date(2027, 2, 3))
-    );
+    assert_eq!(table.find_title_date("Effective Date"), Some(date(2027, 1, 12)));
+    assert_eq!(table.rows().next().unwrap().require_date(&NOTE), Ok(date(2027, 2, 3)));
 }
 
 #[test]

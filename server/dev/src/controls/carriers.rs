@@ -9,9 +9,7 @@ use milecairn::error::ApiResult;
 use milecairn::money::Terms;
 use milecairn::state::AppState;
 use milecairn::users::{Language, get_or_create_user};
-use milecairn_testing::fixtures::carriers::{
-    CarrierFixture, create_carrier, create_driver, generate_email,
-};
+use milecairn_testing::fixtures::carriers::{CarrierFixture, create_carrier, create_driver, generate_email};
 use serde::Deserialize;
 use serde_json::{Value, json};
 use uuid::Uuid;
@@ -55,43 +53,24 @@ async fn list_carriers(state: web::Data<AppState>) -> ApiResult<HttpResponse> {
 
 /// Verifies whichever of the carrier and its bank account is not yet verified.
 #[post("/carriers/{id}/verify")]
-async fn verify_carrier(
-    state: web::Data<AppState>,
-    carrier_id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn verify_carrier(state: web::Data<AppState>, carrier_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
-    if carriers::lock_carrier(&mut transaction, *carrier_id)
-        .await?
-        .status
-        != CarrierStatus::Verified
-    {
+    if carriers::lock_carrier(&mut transaction, *carrier_id).await?.status != CarrierStatus::Verified {
         carriers::verify_carrier(&mut transaction, now, Actor::System, *carrier_id).await?;
     }
     let account = bank_accounts::find_current_bank_account(&mut transaction, *carrier_id).await?;
-    if let Some(account) = account.filter(|account| account.status == BankAccountStatus::Unverified)
-    {
-        bank_accounts::verify_bank_account(&mut transaction, now, Actor::System, account.id)
-            .await?;
+    if let Some(account) = account.filter(|account| account.status == BankAccountStatus::Unverified) {
+        bank_accounts::verify_bank_account(&mut transaction, now, Actor::System, account.id).await?;
     }
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
 #[post("/carriers/{id}/suspend")]
-async fn suspend_carrier(
-    state: web::Data<AppState>,
-    carrier_id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn suspend_carrier(state: web::Data<AppState>, carrier_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    carriers::suspend_carrier(
-        &mut transaction,
-        state.clock.now(),
-        Actor::System,
-        *carrier_id,
-        "Dev panel",
-    )
-    .await?;
+    carriers::suspend_carrier(&mut transaction, state.clock.now(), Actor::System, *carrier_id, "Dev panel").await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
@@ -103,14 +82,7 @@ async fn set_terms(
     body: web::Json<Terms>,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    carriers::set_terms(
-        &mut transaction,
-        state.clock.now(),
-        Actor::System,
-        *carrier_id,
-        *body,
-    )
-    .await?;
+    carriers::set_terms(&mut transaction, state.clock.now(), Actor::System, *carrier_id, *body).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
@@ -146,16 +118,6 @@ async fn create_test_session(
     let now = state.clock.now();
     let mut connection = state.pool.acquire().await?;
     let user = get_or_create_user(&mut connection, now, &body.email, Language::En).await?;
-    let token = create_session(
-        &mut connection,
-        &state.token_keys,
-        user.id,
-        now + SESSION_LIFETIME,
-    )
-    .await?;
-    Ok(web::Json(SignInResponse {
-        token,
-        role: user.role,
-        user,
-    }))
+    let token = create_session(&mut connection, &state.token_keys, user.id, now + SESSION_LIFETIME).await?;
+    Ok(web::Json(SignInResponse { token, role: user.role, user }))
 }

@@ -50,10 +50,7 @@ async fn list_unapproved_debtors(state: web::Data<AppState>) -> ApiResult<HttpRe
 
 /// Does all that staff do before a debtor's invoices can be funded.
 #[post("/debtors/{id}/approve")]
-async fn approve_debtor(
-    state: web::Data<AppState>,
-    debtor_id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn approve_debtor(state: web::Data<AppState>, debtor_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let (now, actor, id) = (state.clock.now(), Actor::System, *debtor_id);
     let defaults = DebtorFixture::default();
     let mut transaction = state.pool.begin().await?;
@@ -64,15 +61,7 @@ async fn approve_debtor(
     };
     debtors::review_debtor(&mut transaction, now, actor, id).await?;
     if debtor.file_grade == CreditGrade::Unknown {
-        debtors::set_debtor_grade(
-            &mut transaction,
-            now,
-            actor,
-            id,
-            defaults.grade,
-            defaults.days_to_pay,
-        )
-        .await?;
+        debtors::set_debtor_grade(&mut transaction, now, actor, id, defaults.grade, defaults.days_to_pay).await?;
     }
     debtors::set_billing_address(&mut transaction, now, actor, id, &address).await?;
     debtors::verify_billing_address(&mut transaction, now, actor, id, &address.email).await?;
@@ -82,10 +71,7 @@ async fn approve_debtor(
 }
 
 #[put("/credit-source")]
-async fn set_credit_source_mode(
-    stand_ins: web::Data<StandIns>,
-    body: web::Json<CreditSourceRequest>,
-) -> HttpResponse {
+async fn set_credit_source_mode(stand_ins: web::Data<StandIns>, body: web::Json<CreditSourceRequest>) -> HttpResponse {
     stand_ins.credit_source.set_mode(body.debtor_id, body.mode);
     HttpResponse::NoContent().finish()
 }
@@ -100,14 +86,9 @@ async fn create_debtor_fixture(
     let fixture = DebtorFixture {
         name: body.name.clone().unwrap_or(defaults.name),
         grade,
-        days_to_pay: body
-            .days_to_pay
-            .or(defaults.days_to_pay)
-            .filter(|_| grade != CreditGrade::Unknown),
+        days_to_pay: body.days_to_pay.or(defaults.days_to_pay).filter(|_| grade != CreditGrade::Unknown),
         is_approved: body.approved.unwrap_or(defaults.is_approved),
         ..defaults
     };
-    Ok(web::Json(
-        create_debtor(&state, state.clock.now(), &fixture).await?,
-    ))
+    Ok(web::Json(create_debtor(&state, state.clock.now(), &fixture).await?))
 }

@@ -11,17 +11,12 @@ use serde_json::json;
 use uuid::Uuid;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
-    config
-        .service(create_discrepancy)
-        .service(create_failed_job);
+    config.service(create_discrepancy).service(create_failed_job);
 }
 
 /// Posts a fuel purchase that no card made, and reconciles. The ledger entry cannot be removed.
 #[post("/carriers/{id}/discrepancy")]
-async fn create_discrepancy(
-    state: web::Data<AppState>,
-    carrier_id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn create_discrepancy(state: web::Data<AppState>, carrier_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let now = state.clock.now();
     post_fuel_movement(
         &mut *state.pool.acquire().await?,

@@ -37,10 +37,7 @@ async fn get_base_map() -> HttpResponse {
             .map(|(_, line)| encode_polyline(&reduce_points(line)))
             .collect()
     };
-    let mut cities: Vec<_> = list_cities()
-        .iter()
-        .filter(|city| city.population >= MIN_CITY_POPULATION)
-        .collect();
+    let mut cities: Vec<_> = list_cities().iter().filter(|city| city.population >= MIN_CITY_POPULATION).collect();
     cities.sort_by_key(|city| std::cmp::Reverse(city.population));
     let cities: Vec<_> = cities
         .iter()
@@ -55,10 +52,5 @@ async fn get_base_map() -> HttpResponse {
 
 fn reduce_points(line: &[Coordinate]) -> Vec<Coordinate> {
     let (last_point, other_points) = line.split_last().expect("a highway has two points or more");
-    other_points
-        .iter()
-        .step_by(POINT_STRIDE)
-        .chain([last_point])
-        .copied()
-        .collect()
+    other_points.iter().step_by(POINT_STRIDE).chain([last_point]).copied().collect()
 }

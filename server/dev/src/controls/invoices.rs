@@ -60,19 +60,11 @@ async fn list_open_invoices(
     .fetch_all(&mut *connection)
     .await?;
     let records = fetch_invoice_records(&mut connection, &invoice_ids).await?;
-    Ok(web::Json(
-        records
-            .iter()
-            .map(|record| Invoice::from_record(record, state.clock.now()))
-            .collect(),
-    ))
+    Ok(web::Json(records.iter().map(|record| Invoice::from_record(record, state.clock.now())).collect()))
 }
 
 #[post("/invoices/{id}/advance")]
-async fn advance_invoice(
-    state: web::Data<AppState>,
-    id: web::Path<Uuid>,
-) -> ApiResult<web::Json<Invoice>> {
+async fn advance_invoice(state: web::Data<AppState>, id: web::Path<Uuid>) -> ApiResult<web::Json<Invoice>> {
     let mut transaction = state.pool.begin().await?;
     fixtures::advance_invoice(&mut transaction, state.clock.now(), *id).await?;
     transaction.commit().await?;
@@ -80,10 +72,7 @@ async fn advance_invoice(
 }
 
 #[post("/invoices/{id}/reject")]
-async fn reject_invoice(
-    state: web::Data<AppState>,
-    id: web::Path<Uuid>,
-) -> ApiResult<web::Json<Invoice>> {
+async fn reject_invoice(state: web::Data<AppState>, id: web::Path<Uuid>) -> ApiResult<web::Json<Invoice>> {
     let mut transaction = state.pool.begin().await?;
     fixtures::reject_for_signature(&mut transaction, state.clock.now(), *id).await?;
     transaction.commit().await?;
@@ -96,8 +85,7 @@ async fn create_invoice_fixture(
     body: web::Json<InvoiceFixtureRequest>,
 ) -> ApiResult<web::Json<Invoice>> {
     let owner = fetch_owner(&state, body.carrier_id).await?;
-    let invoice_id =
-        fixtures::create_invoice(&state, state.clock.now(), owner, &body.fixture).await?;
+    let invoice_id = fixtures::create_invoice(&state, state.clock.now(), owner, &body.fixture).await?;
     fetch_invoice(&state, invoice_id).await
 }
 
@@ -108,36 +96,20 @@ async fn create_load_fixture(
     body: web::Json<LoadFixtureRequest>,
 ) -> ApiResult<HttpResponse> {
     let uploader = fetch_owner(&state, body.carrier_id).await?.to_member();
-    let document_types = body
-        .document_types
-        .clone()
-        .unwrap_or(InvoiceFixture::default().document_types);
+    let document_types = body.document_types.clone().unwrap_or(InvoiceFixture::default().document_types);
     let mut documents = Vec::new();
     for document_type in document_types {
-        documents.push(
-            create_document(
-                &state,
-                state.clock.now(),
-                uploader,
-                document_type,
-                &body.shipment,
-            )
-            .await?,
-        );
+        documents.push(create_document(&state, state.clock.now(), uploader, document_type, &body.shipment).await?);
     }
     Ok(HttpResponse::Ok().json(documents))
 }
 
 async fn fetch_owner(state: &AppState, carrier_id: Uuid) -> ApiResult<Owner> {
-    let user_id =
-        sqlx::query_scalar("SELECT id FROM users WHERE carrier_id = $1 AND role = 'owner'")
-            .bind(carrier_id)
-            .fetch_one(&state.pool)
-            .await?;
-    Ok(Owner {
-        user_id,
-        carrier_id,
-    })
+    let user_id = sqlx::query_scalar("SELECT id FROM users WHERE carrier_id = $1 AND role = 'owner'")
+        .bind(carrier_id)
+        .fetch_one(&state.pool)
+        .await?;
+    Ok(Owner { user_id, carrier_id })
 }
 
 async fn fetch_invoice(state: &AppState, invoice_id: Uuid) -> ApiResult<web::Json<Invoice>> {

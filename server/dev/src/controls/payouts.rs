@@ -7,9 +7,7 @@ use milecairn::error::{ApiError, ApiResult};
 use milecairn::pagination::PageQuery;
 use milecairn::payouts::{self, PayoutMethod};
 use milecairn::state::AppState;
-use milecairn_testing::fixtures::payouts::{
-    ReturnEntry, pay_invoice, pay_payout, write_return_file,
-};
+use milecairn_testing::fixtures::payouts::{ReturnEntry, pay_invoice, pay_payout, write_return_file};
 use serde::Deserialize;
 use uuid::Uuid;
 
@@ -44,25 +42,14 @@ struct DebtorPaymentRequest {
 }
 
 #[get("/carriers/{id}/payouts")]
-async fn list_latest_payouts(
-    state: web::Data<AppState>,
-    carrier_id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
-    let query = PageQuery {
-        cursor: None,
-        limit: Some(LATEST_PAYOUT_COUNT),
-    };
-    let page =
-        payouts::list_carrier_payouts(&mut *state.pool.acquire().await?, *carrier_id, &query)
-            .await?;
+async fn list_latest_payouts(state: web::Data<AppState>, carrier_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
+    let query = PageQuery { cursor: None, limit: Some(LATEST_PAYOUT_COUNT) };
+    let page = payouts::list_carrier_payouts(&mut *state.pool.acquire().await?, *carrier_id, &query).await?;
     Ok(HttpResponse::Ok().json(page.items))
 }
 
 #[post("/payouts/{id}/pay")]
-async fn mark_payout_paid(
-    state: web::Data<AppState>,
-    payout_id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn mark_payout_paid(state: web::Data<AppState>, payout_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     pay_payout(&mut transaction, state.clock.now(), *payout_id).await?;
     transaction.commit().await?;
@@ -77,14 +64,7 @@ async fn return_payout(
 ) -> ApiResult<HttpResponse> {
     let code = body.get_code();
     let mut transaction = state.pool.begin().await?;
-    payouts::return_payout(
-        &mut transaction,
-        state.clock.now(),
-        Actor::System,
-        *payout_id,
-        code,
-    )
-    .await?;
+    payouts::return_payout(&mut transaction, state.clock.now(), Actor::System, *payout_id, code).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
@@ -97,12 +77,8 @@ async fn get_return_file(
     query: web::Query<ReturnRequest>,
 ) -> ApiResult<String> {
     let payout = payouts::get_payout(&mut *state.pool.acquire().await?, *payout_id).await?;
-    let (Some(PayoutMethod::Ach), Some(trace_number)) = (payout.method, &payout.provider_ref)
-    else {
-        return Err(ApiError::conflict(
-            "payout_not_sent",
-            format!("payout {payout_id} is in no ACH file"),
-        ));
+    let (Some(PayoutMethod::Ach), Some(trace_number)) = (payout.method, &payout.provider_ref) else {
+        return Err(ApiError::conflict("payout_not_sent", format!("payout {payout_id} is in no ACH file")));
     };
     let is_change = query.get_code().starts_with('C');
     Ok(write_return_file(&[ReturnEntry {
@@ -123,13 +99,7 @@ async fn record_debtor_payment(
     let (now, shortfall_cents) = (state.clock.now(), i64::from(body.shortfall_cents));
     let mut transaction = state.pool.begin().await?;
     let receivable = debtor_payments::get_receivable(&mut transaction, *invoice_id).await?;
-    pay_invoice(
-        &mut transaction,
-        now,
-        *invoice_id,
-        receivable.outstanding_cents - shortfall_cents,
-    )
-    .await?;
+    pay_invoice(&mut transaction, now, *invoice_id, receivable.outstanding_cents - shortfall_cents).await?;
     if shortfall_cents > 0 {
         let disposition = ShortfallDisposition::ChargeCarrier;
         debtor_payments::close_invoice_short(

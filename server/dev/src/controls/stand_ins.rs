@@ -25,10 +25,7 @@ struct ClockRequest {
 #[get("/mail")]
 async fn list_mail(stand_ins: web::Data<StandIns>, query: web::Query<MailQuery>) -> HttpResponse {
     let messages = stand_ins.mailer.list_messages(&query.to);
-    let bodies: Vec<_> = messages
-        .iter()
-        .map(|mail| json!({ "subject": mail.subject, "body": mail.body }))
-        .collect();
+    let bodies: Vec<_> = messages.iter().map(|mail| json!({ "subject": mail.subject, "body": mail.body })).collect();
     HttpResponse::Ok().json(bodies)
 }
 

@@ -19,19 +19,9 @@ struct ReplyRequest {
 
 /// Replies as staff. The user must have written first.
 #[post("/support/reply")]
-async fn send_reply(
-    state: web::Data<AppState>,
-    reply: web::Json<ReplyRequest>,
-) -> ApiResult<HttpResponse> {
+async fn send_reply(state: web::Data<AppState>, reply: web::Json<ReplyRequest>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    reply_to_user(
-        &mut transaction,
-        state.clock.now(),
-        reply.user_id,
-        &reply.body,
-        reply.invoice_id,
-    )
-    .await?;
+    reply_to_user(&mut transaction, state.clock.now(), reply.user_id, &reply.body, reply.invoice_id).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }

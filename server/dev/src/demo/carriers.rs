@@ -25,14 +25,9 @@ pub async fn load_carriers(state: &AppState, now: Timestamp) -> anyhow::Result<D
         ..create_fixture("owner", "Dana Bramlett", "Bramlett Ridge Hauling")?
     };
     let owner = create_carrier(state, subtract_days(200), &established).await?;
-    let driver = create_driver(
-        state,
-        subtract_days(195),
-        owner.carrier_id,
-        &get_account_email("driver")?,
-        "Marcus Teel",
-    )
-    .await?;
+    let driver =
+        create_driver(state, subtract_days(195), owner.carrier_id, &get_account_email("driver")?, "Marcus Teel")
+            .await?;
 
     let empty = CarrierFixture {
         account_number: "730051128802".to_owned(),
@@ -55,25 +50,13 @@ pub async fn load_carriers(state: &AppState, now: Timestamp) -> anyhow::Result<D
         ein: "45-2988310".to_owned(),
         time_zone: "America/New_York".to_owned(),
         status: CarrierStatus::Suspended,
-        ..create_fixture(
-            "suspendedOwner",
-            "Walt Kessandry",
-            "Granite Yoke Transport Inc.",
-        )?
+        ..create_fixture("suspendedOwner", "Walt Kessandry", "Granite Yoke Transport Inc.")?
     };
     let suspended_owner = create_carrier(state, subtract_days(90), &suspended).await?;
-    Ok(DemoCarriers {
-        owner,
-        driver,
-        suspended_owner,
-    })
+    Ok(DemoCarriers { owner, driver, suspended_owner })
 }
 
-fn create_fixture(
-    account_key: &str,
-    owner_name: &str,
-    legal_name: &str,
-) -> anyhow::Result<CarrierFixture> {
+fn create_fixture(account_key: &str, owner_name: &str, legal_name: &str) -> anyhow::Result<CarrierFixture> {
     Ok(CarrierFixture {
         owner_email: get_account_email(account_key)?,
         owner_name: owner_name.to_owned(),

@@ -38,18 +38,12 @@ const fn define_debtor(
     }
 }
 
-pub const LARKHOLLOW: DemoDebtor =
-    define_debtor("Larkhollow Logistics", 9041872, ("Tulsa", "OK"), (B, 32));
-pub const COPPERWICK: DemoDebtor =
-    define_debtor("Copperwick Freight", 9038514, ("Denver", "CO"), (A, 24));
-pub const TESSMOOR: DemoDebtor =
-    define_debtor("Tessmoor Cargo", 9052306, ("Dallas", "TX"), (A, 21));
-pub const QUILLFIELD: DemoDebtor =
-    define_debtor("Quillfield Freight", 9047790, ("Phoenix", "AZ"), (C, 47));
-pub const DRAYVALE: DemoDebtor =
-    define_debtor("Drayvale Brokers", 9066123, ("Fresno", "CA"), (D, 68));
-pub const FENNICK: DemoDebtor =
-    define_debtor("Fennick Shipping", 9071458, ("Toledo", "OH"), (Unknown, 0));
+pub const LARKHOLLOW: DemoDebtor = define_debtor("Larkhollow Logistics", 9041872, ("Tulsa", "OK"), (B, 32));
+pub const COPPERWICK: DemoDebtor = define_debtor("Copperwick Freight", 9038514, ("Denver", "CO"), (A, 24));
+pub const TESSMOOR: DemoDebtor = define_debtor("Tessmoor Cargo", 9052306, ("Dallas", "TX"), (A, 21));
+pub const QUILLFIELD: DemoDebtor = define_debtor("Quillfield Freight", 9047790, ("Phoenix", "AZ"), (C, 47));
+pub const DRAYVALE: DemoDebtor = define_debtor("Drayvale Brokers", 9066123, ("Fresno", "CA"), (D, 68));
+pub const FENNICK: DemoDebtor = define_debtor("Fennick Shipping", 9071458, ("Toledo", "OH"), (Unknown, 0));
 
 pub const ALL_DEBTORS: [DemoDebtor; 16] = [
     LARKHOLLOW,
@@ -60,50 +54,27 @@ pub const ALL_DEBTORS: [DemoDebtor; 16] = [
     FENNICK,
     define_debtor("Ashgrove Supply Chain", 9012647, ("Atlanta", "GA"), (A, 19)),
     define_debtor("Brindlemere Foods", 9019035, ("Des Moines", "IA"), (B, 35)),
-    define_debtor(
-        "Halvern Transport Group",
-        9024481,
-        ("Chicago", "IL"),
-        (A, 27),
-    ),
+    define_debtor("Halvern Transport Group", 9024481, ("Chicago", "IL"), (A, 27)),
     define_debtor("Kestrelton Steel", 9030926, ("Gary", "IN"), (B, 38)),
     define_debtor("Larkspan Brokerage", 9044219, ("Omaha", "NE"), (C, 44)),
-    define_debtor(
-        "Norwick Produce Exchange",
-        9058773,
-        ("McAllen", "TX"),
-        (B, 33),
-    ),
+    define_debtor("Norwick Produce Exchange", 9058773, ("McAllen", "TX"), (B, 33)),
     define_debtor(
         "Pellridge Intermountain Refrigerated Distribution Services",
         9061550,
         ("Salt Lake City", "UT"),
         (B, 36),
     ),
-    DemoDebtor {
-        is_approved: false,
-        ..define_debtor("Sablecrest Freight", 9075302, ("Memphis", "TN"), (C, 54))
-    },
+    DemoDebtor { is_approved: false, ..define_debtor("Sablecrest Freight", 9075302, ("Memphis", "TN"), (C, 54)) },
     define_debtor("Thornmarsh Logistics", 9083164, ("Newark", "NJ"), (D, 81)),
     define_debtor("Wrenfall Express", 9090817, ("Reno", "NV"), (Unknown, 0)),
 ];
 
 /// The owner's checks, oldest first, with their age in days.
-const CREDIT_CHECKS: [(DemoDebtor, i64); 4] = [
-    (FENNICK, 9),
-    (DRAYVALE, 6),
-    (COPPERWICK, 3),
-    (LARKHOLLOW, 2),
-];
+const CREDIT_CHECKS: [(DemoDebtor, i64); 4] = [(FENNICK, 9), (DRAYVALE, 6), (COPPERWICK, 3), (LARKHOLLOW, 2)];
 
 pub async fn load_debtors(demo: &Demo<'_>) -> anyhow::Result<()> {
     for debtor in ALL_DEBTORS {
-        create_debtor(
-            demo.state,
-            demo.now - SignedDuration::from_hours(24 * 365),
-            &create_fixture(debtor),
-        )
-        .await?;
+        create_debtor(demo.state, demo.now - SignedDuration::from_hours(24 * 365), &create_fixture(debtor)).await?;
     }
     for (debtor, age_days) in CREDIT_CHECKS {
         let checked_at = demo.now - SignedDuration::from_hours(24 * age_days);

@@ -17,22 +17,10 @@ pub async fn refresh_loads(state: &AppState, now: Timestamp) -> anyhow::Result<(
     let mc_numbers: Vec<String> = ALL_DEBTORS
         .iter()
         .flat_map(|debtor| {
-            vec![
-                debtor.mc_number.to_string();
-                if debtor.is_approved {
-                    APPROVED_BROKER_WEIGHT
-                } else {
-                    1
-                }
-            ]
+            vec![debtor.mc_number.to_string(); if debtor.is_approved { APPROVED_BROKER_WEIGHT } else { 1 }]
         })
         .collect();
-    let postings = generate_postings(
-        LOAD_COUNT,
-        CITY_COUNT,
-        &mc_numbers,
-        TimeZone::UTC.to_datetime(now).date(),
-    );
+    let postings = generate_postings(LOAD_COUNT, CITY_COUNT, &mc_numbers, TimeZone::UTC.to_datetime(now).date());
     save_postings(&mut *state.pool.acquire().await?, &postings).await?;
     Ok(())
 }

@@ -30,19 +30,11 @@ pub struct Demo<'a> {
 pub async fn load_demo_data(state: &AppState, stand_ins: &StandIns) -> anyhow::Result<()> {
     let now = stand_ins.clock.now();
     fuel_stations::refresh_stations(state, now).await?;
-    let is_new: bool = sqlx::query_scalar("SELECT NOT EXISTS (SELECT FROM carriers)")
-        .fetch_one(&state.pool)
-        .await?;
+    let is_new: bool = sqlx::query_scalar("SELECT NOT EXISTS (SELECT FROM carriers)").fetch_one(&state.pool).await?;
     if is_new {
         tracing::info!("loading demo data");
         let carriers = carriers::load_carriers(state, now).await?;
-        load_history(&Demo {
-            state,
-            stand_ins,
-            now,
-            carriers,
-        })
-        .await?;
+        load_history(&Demo { state, stand_ins, now, carriers }).await?;
     }
     loads::refresh_loads(state, now).await
 }
@@ -56,8 +48,6 @@ async fn load_history(demo: &Demo<'_>) -> anyhow::Result<()> {
     support::load_support_threads(demo).await?;
     demo.stand_ins.clock.follow_system_time();
     // The history's mail would have been sent months ago.
-    sqlx::query("UPDATE jobs SET status = 'done'")
-        .execute(&demo.state.pool)
-        .await?;
+    sqlx::query("UPDATE jobs SET status = 'done'").execute(&demo.state.pool).await?;
     Ok(())
 }

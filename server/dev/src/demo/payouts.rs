@@ -26,43 +26,17 @@ pub async fn load_payouts(demo: &Demo<'_>) -> anyhow::Result<()> {
         ..Default::default()
     };
     let owner = create_carrier(demo.state, subtract_days(120), &carrier).await?;
-    let debtor = DebtorFixture {
-        name: "Marrowgate Freight Brokers".to_owned(),
-        ..Default::default()
-    };
-    let debtor_id = create_debtor(demo.state, subtract_days(120), &debtor)
-        .await?
-        .id;
+    let debtor = DebtorFixture { name: "Marrowgate Freight Brokers".to_owned(), ..Default::default() };
+    let debtor_id = create_debtor(demo.state, subtract_days(120), &debtor).await?.id;
 
     let mut advances = Vec::new();
     for (age_days, amount_cents) in [(96, 142_500), (68, 231_000), (41, 187_550), (12, 305_000)] {
-        advances.push(
-            fund_by_ach(
-                demo,
-                subtract_days(age_days),
-                owner,
-                debtor_id,
-                amount_cents,
-            )
-            .await?,
-        );
+        advances.push(fund_by_ach(demo, subtract_days(age_days), owner, debtor_id, amount_cents).await?);
     }
 
     let mut transaction = demo.state.pool.begin().await?;
-    pay_invoice(
-        &mut transaction,
-        subtract_days(9),
-        advances[0].invoice_id,
-        127_500,
-    )
-    .await?;
-    pay_invoice(
-        &mut transaction,
-        subtract_days(3),
-        advances[2].invoice_id,
-        200_050,
-    )
-    .await?;
+    pay_invoice(&mut transaction, subtract_days(9), advances[0].invoice_id, 127_500).await?;
+    pay_invoice(&mut transaction, subtract_days(3), advances[2].invoice_id, 200_050).await?;
     transaction.commit().await?;
 
     let returned = &advances[3];
@@ -73,14 +47,8 @@ pub async fn load_payouts(demo: &Demo<'_>) -> anyhow::Result<()> {
         receiver_name: "IRONLEAF FREIGHT LLC",
         corrected_data: "",
     };
-    import_content(
-        demo.state,
-        subtract_days(2),
-        ImportKind::AchReturns,
-        "returns.ach",
-        write_return_file(&[entry]),
-    )
-    .await?;
+    import_content(demo.state, subtract_days(2), ImportKind::AchReturns, "returns.ach", write_return_file(&[entry]))
+        .await?;
     Ok(())
 }
 
@@ -102,30 +70,12 @@ async fn fund_by_ach(
 
     let mut transaction = state.pool.begin().await?;
     let payout_id = payouts::get_active_advance_id(&mut transaction, invoice_id).await?;
-    let payment_date = payouts::get_payout(&mut transaction, payout_id)
-        .await?
-        .payment_date;
-    let sent_at = payment_date
-        .at(16, 0, 0, 0)
-        .in_tz("America/New_York")?
-        .timestamp();
+    let payment_date = payouts::get_payout(&mut transaction, payout_id).await?.payment_date;
+    let sent_at = payment_date.at(16, 0, 0, 0).in_tz("America/New_York")?.timestamp();
     let scope = ExportScope::AllDuePayouts;
-    let file_id = ach::export_file(
-        &mut transaction,
-        sent_at,
-        Actor::System,
-        &state.settings,
-        &state.cipher,
-        scope,
-    )
-    .await?;
-    ach::settle_file(
-        &mut transaction,
-        sent_at + SignedDuration::from_hours(2),
-        Actor::System,
-        file_id,
-    )
-    .await?;
+    let file_id =
+        ach::export_file(&mut transaction, sent_at, Actor::System, &state.settings, &state.cipher, scope).await?;
+    ach::settle_file(&mut transaction, sent_at + SignedDuration::from_hours(2), Actor::System, file_id).await?;
     let payout = payouts::get_payout(&mut transaction, payout_id).await?;
     transaction.commit().await?;
     Ok(payout)

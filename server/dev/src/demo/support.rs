@@ -15,15 +15,8 @@ pub async fn load_support_threads(demo: &Demo<'_>) -> anyhow::Result<()> {
     load_owner_thread(demo).await?;
     let driver_question = "The pump in Joplin asked for a unit number. Which one do I use?";
     send_demo_message(demo, 22, demo.carriers.driver, create_text(driver_question)).await?;
-    let hold_question =
-        "My account says it’s on hold. I sent the new insurance certificate on Friday.";
-    send_demo_message(
-        demo,
-        95,
-        demo.carriers.suspended_owner.to_member(),
-        create_text(hold_question),
-    )
-    .await
+    let hold_question = "My account says it’s on hold. I sent the new insurance certificate on Friday.";
+    send_demo_message(demo, 95, demo.carriers.suspended_owner.to_member(), create_text(hold_question)).await
 }
 
 async fn load_owner_thread(demo: &Demo<'_>) -> anyhow::Result<()> {
@@ -41,27 +34,12 @@ async fn load_owner_thread(demo: &Demo<'_>) -> anyhow::Result<()> {
         ..Default::default()
     };
     let scanned_at = demo.now - SignedDuration::from_mins(10);
-    let document =
-        create_document(demo.state, scanned_at, owner, DocumentType::Bol, &shipment).await?;
+    let document = create_document(demo.state, scanned_at, owner, DocumentType::Bol, &shipment).await?;
 
     let question = create_text("Why did this one get kicked back? I delivered it on time.");
-    send_demo_message(
-        demo,
-        15,
-        owner,
-        NewSupportMessage {
-            invoice_id: Some(invoice_id),
-            ..question
-        },
-    )
-    .await?;
-    send_demo_reply(
-        demo,
-        13,
-        "Hi, Dana. The signature on the BOL got cut off. Can you send the whole page?",
-        None,
-    )
-    .await?;
+    send_demo_message(demo, 15, owner, NewSupportMessage { invoice_id: Some(invoice_id), ..question }).await?;
+    send_demo_reply(demo, 13, "Hi, Dana. The signature on the BOL got cut off. Can you send the whole page?", None)
+        .await?;
     sqlx::query(
         "UPDATE support_threads SET read_sequence = (SELECT max(sequence) FROM support_messages)
          WHERE user_id = $1",
@@ -70,16 +48,7 @@ async fn load_owner_thread(demo: &Demo<'_>) -> anyhow::Result<()> {
     .execute(&demo.state.pool)
     .await?;
     let answer = create_text("Here’s a better scan.");
-    send_demo_message(
-        demo,
-        9,
-        owner,
-        NewSupportMessage {
-            document_id: Some(document.id),
-            ..answer
-        },
-    )
-    .await?;
+    send_demo_message(demo, 9, owner, NewSupportMessage { document_id: Some(document.id), ..answer }).await?;
     send_demo_reply(
         demo,
         7,
@@ -90,10 +59,7 @@ async fn load_owner_thread(demo: &Demo<'_>) -> anyhow::Result<()> {
 }
 
 fn create_text(body: &str) -> NewSupportMessage {
-    NewSupportMessage {
-        body: body.to_owned(),
-        ..Default::default()
-    }
+    NewSupportMessage { body: body.to_owned(), ..Default::default() }
 }
 
 async fn send_demo_message(
@@ -103,13 +69,7 @@ async fn send_demo_message(
     message: NewSupportMessage,
 ) -> anyhow::Result<()> {
     let sent_at = demo.now - SignedDuration::from_mins(age_minutes);
-    send_message(
-        &mut *demo.state.pool.acquire().await?,
-        sent_at,
-        sender,
-        &message,
-    )
-    .await?;
+    send_message(&mut *demo.state.pool.acquire().await?, sent_at, sender, &message).await?;
     Ok(())
 }
 
@@ -121,12 +81,5 @@ async fn send_demo_reply(
 ) -> anyhow::Result<()> {
     let sent_at = demo.now - SignedDuration::from_mins(age_minutes);
     let mut connection = demo.state.pool.acquire().await?;
-    Ok(reply_to_user(
-        &mut connection,
-        sent_at,
-        demo.carriers.owner.user_id,
-        body,
-        invoice_id,
-    )
-    .await?)
+    Ok(reply_to_user(&mut connection, sent_at, demo.carriers.owner.user_id, body, invoice_id).await?)
 }

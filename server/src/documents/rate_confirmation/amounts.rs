@@ -18,9 +18,8 @@ static NUMBER: LazyLock<Regex> = LazyLock::new(|| {
         r"(?<before>US ?\$ ?|\$ ?|\bUSD ?)?(?<digits>[0-9]([0-9.,\x{FFFD}]*[0-9\x{FFFD}]| [0-9]{3}\b[0-9.,]*)?)(?<after> ?USD\b)?",
     )
 });
-static WELL_FORMED: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(r"^(?<dollars>[0-9]{1,3}(,[0-9]{3}){1,2}|[0-9]{1,9})(\.(?<cents>[0-9]{2}))?$")
-});
+static WELL_FORMED: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"^(?<dollars>[0-9]{1,3}(,[0-9]{3}){1,2}|[0-9]{1,9})(\.(?<cents>[0-9]{2}))?$"));
 static UNIT_SUFFIX: LazyLock<Regex> = LazyLock::new(|| {
     compile_pattern(
         r"^(k\b|\s*(%|@|x\s|(/|per |an? )\s*(h(ou)?r|mi|mile|loaded|day|night|ton|cwt|stop|pallet|lb|occurrence)|lbs?\b|kgs?\b|miles?\b|mi\b))",
@@ -32,11 +31,9 @@ static ROW_FILLER: LazyLock<Regex> = LazyLock::new(|| {
         r"^([^a-z]|\b(usd?|flat( rate| fee)?|fixed|each|ea|per \w+|miles?|mi|hours?|hrs?|x|units?|load)\b)*$",
     )
 });
-static FOREIGN_CURRENCY: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(r"\b(CAD|CDN|MXN|EUR|canadian (dollars|funds)|pesos)\b|\bCA?\$|€")
-});
-static CARGO_HEADING: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"^(\w+ )?(value|weight|wt|miles)\b[^0-9]*$"));
+static FOREIGN_CURRENCY: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"\b(CAD|CDN|MXN|EUR|canadian (dollars|funds)|pesos)\b|\bCA?\$|€"));
+static CARGO_HEADING: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"^(\w+ )?(value|weight|wt|miles)\b[^0-9]*$"));
 
 pub struct Amount {
     pub cents: i64,
@@ -54,16 +51,10 @@ struct Token {
 
 /// Returns the amounts in reading order; none when the document names a foreign currency.
 pub fn find_amounts(grid: Grid) -> Vec<Amount> {
-    if grid
-        .iter_cells()
-        .any(|cell| FOREIGN_CURRENCY.is_match(cell.text))
-    {
+    if grid.iter_cells().any(|cell| FOREIGN_CURRENCY.is_match(cell.text)) {
         return Vec::new();
     }
-    grid.iter_cells()
-        .flat_map(find_cell_amounts)
-        .take(MAX_AMOUNT_COUNT)
-        .collect()
+    grid.iter_cells().flat_map(find_cell_amounts).take(MAX_AMOUNT_COUNT).collect()
 }
 
 fn find_cell_amounts(cell: Cell) -> Vec<Amount> {
@@ -79,11 +70,7 @@ fn find_cell_amounts(cell: Cell) -> Vec<Amount> {
         amounts.push(Amount {
             cents: token.cents,
             label: find_label(cell, prefix),
-            has_currency: token.has_currency
-                || cell
-                    .iter_left()
-                    .next()
-                    .is_some_and(|left| left.text.ends_with('$')),
+            has_currency: token.has_currency || cell.iter_left().next().is_some_and(|left| left.text.ends_with('$')),
             line_index: cell.line_index,
         });
     }
@@ -105,11 +92,7 @@ fn find_tokens(text: &str) -> impl Iterator<Item = Token> {
             None if has_currency => 0,
             None => return None,
         };
-        Some(Token {
-            range,
-            cents: dollars * 100 + cents,
-            has_currency,
-        })
+        Some(Token { range, cents: dollars * 100 + cents, has_currency })
     })
 }
 
@@ -121,9 +104,7 @@ fn is_unit_price(cell: Cell, prefix: &str) -> bool {
     let is_described = !ROW_FILLER.is_match(prefix)
         || find_row_description(cell).is_some_and(|text| classify_label(text) != Label::Unknown)
         || !matches!(classify_heading(cell), Label::Charge(_));
-    following.any(|cell| {
-        UNIT_SUFFIX.is_match(cell.text) || (is_described && find_tokens(cell.text).next().is_some())
-    })
+    following.any(|cell| UNIT_SUFFIX.is_match(cell.text) || (is_described && find_tokens(cell.text).next().is_some()))
 }
 
 fn find_label(cell: Cell, prefix: &str) -> Label {
@@ -134,16 +115,11 @@ fn find_label(cell: Cell, prefix: &str) -> Label {
         return classify_inline_label(cell, prefix);
     }
     let row_label = find_row_description(cell).map(classify_label);
-    let is_cargo_column = || {
-        cell.iter_above(TABLE_HEADING_LINE_COUNT)
-            .any(|above| CARGO_HEADING.is_match(above.text))
-    };
+    let is_cargo_column = || cell.iter_above(TABLE_HEADING_LINE_COUNT).any(|above| CARGO_HEADING.is_match(above.text));
     match (row_label, classify_heading(cell)) {
         (Some(Label::Total { names_money: false }), _) if is_cargo_column() => Label::Condition,
         // "Total" or "Amount" over a described row heads a column of charges.
-        (Some(Label::Unknown), heading) if has_more_rows(cell) && heading != Label::Condition => {
-            Label::Unknown
-        }
+        (Some(Label::Unknown), heading) if has_more_rows(cell) && heading != Label::Condition => Label::Unknown,
         (None | Some(Label::Unknown), heading) => heading,
         (Some(label), _) => label,
     }
@@ -152,10 +128,7 @@ fn find_label(cell: Cell, prefix: &str) -> Label {
 /// A sentence can start on the previous line.
 fn classify_inline_label(cell: Cell, prefix: &str) -> Label {
     let starts_in_lowercase = cell.text.starts_with(char::is_lowercase);
-    match cell
-        .find_above()
-        .filter(|_| starts_in_lowercase && cell.text.starts_with(prefix))
-    {
+    match cell.find_above().filter(|_| starts_in_lowercase && cell.text.starts_with(prefix)) {
         Some(above) => classify_label(&format!("{} {prefix}", above.text)),
         None => classify_label(prefix),
     }
@@ -163,20 +136,12 @@ fn classify_inline_label(cell: Cell, prefix: &str) -> Label {
 
 /// The nearest text to the left that is a known label, or else the nearest text.
 fn find_row_description(cell: Cell<'_>) -> Option<&str> {
-    let mut descriptions = cell
-        .iter_left()
-        .map(|left| left.text)
-        .filter(|text| !ROW_FILLER.is_match(text));
+    let mut descriptions = cell.iter_left().map(|left| left.text).filter(|text| !ROW_FILLER.is_match(text));
     let Some(nearest) = descriptions.next() else {
-        return cell
-            .iter_left()
-            .map(|left| left.text)
-            .find(|text| classify_label(text) != Label::Unknown);
+        return cell.iter_left().map(|left| left.text).find(|text| classify_label(text) != Label::Unknown);
     };
     let is_remark = classify_label(nearest) == Label::Unknown && !nearest.ends_with(':');
-    let charge = descriptions
-        .next()
-        .filter(|text| is_remark && matches!(classify_label(text), Label::Charge(_)));
+    let charge = descriptions.next().filter(|text| is_remark && matches!(classify_label(text), Label::Charge(_)));
     Some(charge.unwrap_or(nearest))
 }
 
@@ -187,7 +152,5 @@ fn classify_heading(cell: Cell) -> Label {
 }
 
 fn has_more_rows(cell: Cell) -> bool {
-    cell.find_below().is_some_and(|below| {
-        ROW_FILLER.is_match(below.text) && find_tokens(below.text).next().is_some()
-    })
+    cell.find_below().is_some_and(|below| ROW_FILLER.is_match(below.text) && find_tokens(below.text).next().is_some())
 }

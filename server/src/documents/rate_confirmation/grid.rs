@@ -31,10 +31,7 @@ impl<'a> Grid<'a> {
     }
 
     fn iter_line(self, line_index: usize) -> impl DoubleEndedIterator<Item = Cell<'a>> {
-        let cells = self
-            .lines
-            .get(line_index)
-            .map_or(&[][..], |line| &line.cells);
+        let cells = self.lines.get(line_index).map_or(&[][..], |line| &line.cells);
         cells.iter().enumerate().map(move |(index, bounds)| Cell {
             grid: self,
             index,
@@ -52,10 +49,7 @@ impl<'a> Cell<'a> {
 
     /// The cells to the left, nearest first.
     pub fn iter_left(self) -> impl Iterator<Item = Cell<'a>> {
-        self.grid
-            .iter_line(self.line_index)
-            .rev()
-            .skip_while(move |cell| cell.index >= self.index)
+        self.grid.iter_line(self.line_index).rev().skip_while(move |cell| cell.index >= self.index)
     }
 
     pub fn find_right(self) -> Option<Cell<'a>> {
@@ -72,8 +66,7 @@ impl<'a> Cell<'a> {
 
     /// The cells of this column in the previous `line_count` lines, nearest first.
     pub fn iter_above(self, line_count: usize) -> impl Iterator<Item = Cell<'a>> {
-        self.iter_previous_lines(line_count)
-            .filter_map(move |index| self.find_in_column(index))
+        self.iter_previous_lines(line_count).filter_map(move |index| self.find_in_column(index))
     }
 
     /// The cells that can head this cell's section, nearest first: those to its left, then
@@ -91,9 +84,8 @@ impl<'a> Cell<'a> {
     }
 
     fn find_in_column(self, line_index: usize) -> Option<Cell<'a>> {
-        let measure_overlap = |cell: &Cell| {
-            cell.bounds.right.min(self.bounds.right) - cell.bounds.left.max(self.bounds.left)
-        };
+        let measure_overlap =
+            |cell: &Cell| cell.bounds.right.min(self.bounds.right) - cell.bounds.left.max(self.bounds.left);
         self.grid
             .iter_line(line_index)
             .filter(|cell| measure_overlap(cell) > -COLUMN_SLACK)

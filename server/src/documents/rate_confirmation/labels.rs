@@ -117,8 +117,7 @@ static CHARGE_PATTERNS: LazyLock<[(Regex, ChargeKind); 7]> = LazyLock::new(|| {
     ]
     .map(|(pattern, kind)| (compile_pattern(pattern), kind))
 });
-static POLICY_VERB: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"\b(is|are|will|shall|may|pays)\b"));
+static POLICY_VERB: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"\b(is|are|will|shall|may|pays)\b"));
 static SUBTOTAL: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"\bsub[- ]?total\b"));
 
 #[derive(Clone, Copy, PartialEq)]
@@ -137,10 +136,7 @@ pub fn classify_label(text: &str) -> Label {
     if SUBTOTAL.is_match(text) {
         return Label::Subtotal;
     }
-    let charge_kind = CHARGE_PATTERNS
-        .iter()
-        .find(|(pattern, _)| pattern.is_match(text))
-        .map(|(_, kind)| *kind);
+    let charge_kind = CHARGE_PATTERNS.iter().find(|(pattern, _)| pattern.is_match(text)).map(|(_, kind)| *kind);
     // "Layover is paid at a flat rate of" states a policy, not a charge.
     if charge_kind.is_some_and(|kind| kind != ChargeKind::Linehaul) && POLICY_VERB.is_match(text) {
         return Label::Condition;
@@ -149,15 +145,11 @@ pub fn classify_label(text: &str) -> Label {
         return Label::Total { names_money: true };
     }
     let words = split_label_words(text);
-    let has_word_in =
-        |vocabulary: &[&str]| words.iter().any(|word| vocabulary.contains(&word.as_str()));
-    let is_pay_label = words
-        .iter()
-        .all(|word| PAY_WORDS.contains(&word.as_str()) || TOTAL_WORDS.contains(&word.as_str()));
+    let has_word_in = |vocabulary: &[&str]| words.iter().any(|word| vocabulary.contains(&word.as_str()));
+    let is_pay_label =
+        words.iter().all(|word| PAY_WORDS.contains(&word.as_str()) || TOTAL_WORDS.contains(&word.as_str()));
     if is_pay_label && has_word_in(TOTAL_WORDS) {
-        return Label::Total {
-            names_money: has_word_in(MONEY_WORDS),
-        };
+        return Label::Total { names_money: has_word_in(MONEY_WORDS) };
     }
     if is_pay_label && (has_word_in(MONEY_WORDS) || words == ["freight"]) {
         return Label::Charge(ChargeKind::Linehaul);
@@ -172,16 +164,13 @@ pub fn mentions_condition(text: &str) -> bool {
 /// The words of the last field in `text`, without remarks in parentheses:
 /// "Miles: 520 Total (incl. fuel):" gives `["total"]`.
 fn split_label_words(text: &str) -> Vec<String> {
-    static REMARK: LazyLock<Regex> =
-        LazyLock::new(|| compile_pattern(r"\([^)]*\)|\b(incl\.?|including|includes) .*"));
+    static REMARK: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"\([^)]*\)|\b(incl\.?|including|includes) .*"));
     let text = REMARK.replace_all(text, " ");
-    text.split(|character: char| {
-        character.is_ascii_digit() || matches!(character, '|' | ';' | '•' | '·')
-    })
-    .rfind(|field| field.chars().any(char::is_alphabetic))
-    .unwrap_or_default()
-    .split(|character: char| !character.is_alphabetic())
-    .filter(|word| !word.is_empty())
-    .map(str::to_lowercase)
-    .collect()
+    text.split(|character: char| character.is_ascii_digit() || matches!(character, '|' | ';' | '•' | '·'))
+        .rfind(|field| field.chars().any(char::is_alphabetic))
+        .unwrap_or_default()
+        .split(|character: char| !character.is_alphabetic())
+        .filter(|word| !word.is_empty())
+        .map(str::to_lowercase)
+        .collect()
 }

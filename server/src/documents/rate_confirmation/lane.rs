@@ -45,14 +45,11 @@ pub fn find_lane(grid: Grid) -> (Option<String>, Option<String>) {
     let stops: Vec<(Section, Option<String>)> = grid
         .iter_cells()
         .filter(|cell| {
-            split_address(cell.text)
-                .is_some_and(|(_, state)| state.len() == 2 || parse_state(state).is_some())
+            split_address(cell.text).is_some_and(|(_, state)| state.len() == 2 || parse_state(state).is_some())
         })
         .filter_map(|cell| Some((find_section(cell)?, read_city(cell.text))))
         .collect();
-    let origin_index = stops
-        .iter()
-        .position(|(section, _)| matches!(section, Section::Pickup | Section::Stop));
+    let origin_index = stops.iter().position(|(section, _)| matches!(section, Section::Pickup | Section::Stop));
     let destination_index = stops
         .iter()
         .rposition(|(section, _)| matches!(section, Section::Delivery | Section::Stop))
@@ -72,10 +69,7 @@ pub fn count_header_lines(grid: Grid) -> usize {
 }
 
 fn classify_heading(heading: Cell) -> Option<Section> {
-    SECTION_PATTERNS
-        .iter()
-        .find(|(pattern, _)| pattern.is_match(heading.text))
-        .map(|(_, section)| *section)
+    SECTION_PATTERNS.iter().find(|(pattern, _)| pattern.is_match(heading.text)).map(|(_, section)| *section)
 }
 
 /// Reads "Omaha, NE to Memphis, TN".
@@ -88,29 +82,20 @@ fn read_lane_phrase(cell: Cell) -> Option<(String, String)> {
 /// A heading in the city's own column outranks one further left, which can head another column.
 fn find_section(cell: Cell) -> Option<Section> {
     let find_heading = |heading| classify_heading(heading).map(|section| (heading, section));
-    let (nearest, nearest_section) = std::iter::once(cell)
-        .chain(cell.iter_headings(SECTION_LINE_COUNT))
-        .find_map(find_heading)?;
-    let is_in_other_column =
-        nearest.line_index != cell.line_index && nearest.bounds.right < cell.bounds.left;
+    let (nearest, nearest_section) =
+        std::iter::once(cell).chain(cell.iter_headings(SECTION_LINE_COUNT)).find_map(find_heading)?;
+    let is_in_other_column = nearest.line_index != cell.line_index && nearest.bounds.right < cell.bounds.left;
     let column_section = cell
         .iter_above(SECTION_LINE_COUNT)
         .find_map(find_heading)
-        .filter(|(heading, _)| {
-            is_in_other_column
-                && heading
-                    .iter_left()
-                    .any(|left| classify_heading(left).is_some())
-        });
+        .filter(|(heading, _)| is_in_other_column && heading.iter_left().any(|left| classify_heading(left).is_some()));
     Some(column_section.map_or(nearest_section, |(_, section)| section))
 }
 
 /// Returns the words before the state, and the state or province.
 fn split_address(text: &str) -> Option<(&str, &str)> {
     let captures = CITY_AND_STATE.captures_iter(text).last()?;
-    let state = ["state", "zip_state", "state_name"]
-        .into_iter()
-        .find_map(|name| captures.name(name))?;
+    let state = ["state", "zip_state", "state_name"].into_iter().find_map(|name| captures.name(name))?;
     Some((captures.name("words")?.as_str(), state.as_str()))
 }
 

@@ -47,18 +47,12 @@ pub fn find_load_ref(grid: Grid) -> Option<String> {
         .iter_cells()
         .flat_map(|cell| {
             LABEL.captures_iter(cell.text).filter_map(move |label| {
-                Some((
-                    rank_label(&label, cell.line_index < header_line_count)?,
-                    read_value(cell, &label)?,
-                ))
+                Some((rank_label(&label, cell.line_index < header_line_count)?, read_value(cell, &label)?))
             })
         })
         .collect();
     let best_rank = candidates.iter().map(|(rank, _)| *rank).min()?;
-    let values = candidates
-        .iter()
-        .filter(|(rank, _)| *rank == best_rank)
-        .map(|(_, value)| *value);
+    let values = candidates.iter().filter(|(rank, _)| *rank == best_rank).map(|(_, value)| *value);
     find_unanimous(values).map(str::to_owned)
 }
 
@@ -68,22 +62,16 @@ fn read_value<'a>(cell: Cell<'a>, label: &Captures) -> Option<&'a str> {
     if !remainder.is_empty() {
         return parse_value(remainder);
     }
-    let is_field_label =
-        label.name("marker").is_some() || cell.text.ends_with(':') || label_range.start == 0;
+    let is_field_label = label.name("marker").is_some() || cell.text.ends_with(':') || label_range.start == 0;
     [cell.find_right(), cell.find_below()]
         .into_iter()
         .flatten()
         .filter(|_| is_field_label)
-        .find_map(|neighbor| {
-            parse_value(neighbor.text).filter(|value| neighbor.text.ends_with(value))
-        })
+        .find_map(|neighbor| parse_value(neighbor.text).filter(|value| neighbor.text.ends_with(value)))
 }
 
 fn rank_label(label: &Captures, is_in_header: bool) -> Option<Rank> {
-    let qualifier = label
-        .name("qualifier")
-        .map_or("", |qualifier| qualifier.as_str())
-        .to_lowercase();
+    let qualifier = label.name("qualifier").map_or("", |qualifier| qualifier.as_str()).to_lowercase();
     // "Carrier Load Confirmation" is the document's title; "Carrier Load #" is the carrier's own number.
     let is_title = qualifier == "carrier" && label[0].to_lowercase().contains("confirmation");
     if OTHER_PARTY.is_match(&qualifier) && !is_title {

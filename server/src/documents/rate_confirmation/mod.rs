@@ -56,8 +56,5 @@ fn find_unanimous<T: PartialEq>(values: impl IntoIterator<Item = T>) -> Option<T
 
 /// Compiles a constant pattern, case-insensitively.
 fn compile_pattern(pattern: &str) -> regex::Regex {
-    regex::RegexBuilder::new(pattern)
-        .case_insensitive(true)
-        .build()
-        .expect("the pattern is a valid constant")
+    regex::RegexBuilder::new(pattern).case_insensitive(true).build().expect("the pattern is a valid constant")
 }

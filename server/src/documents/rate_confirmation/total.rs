@@ -16,20 +16,11 @@ const MAX_ROW_DISTANCE: usize = 2;
 type Total = (i64, Vec<Charge>);
 
 pub fn find_total(amounts: &[Amount]) -> Option<Total> {
-    let rows: Vec<&Amount> = amounts
-        .iter()
-        .filter(|amount| matches!(amount.label, Label::Charge(_) | Label::Unknown))
-        .collect();
-    let totals: Vec<i64> = amounts
-        .iter()
-        .filter(|amount| is_stated_total(amount, &rows))
-        .map(|amount| amount.cents)
-        .collect();
-    let total = if totals.is_empty() {
-        sum_rows(&rows)
-    } else {
-        verify_total(&totals, &rows)
-    };
+    let rows: Vec<&Amount> =
+        amounts.iter().filter(|amount| matches!(amount.label, Label::Charge(_) | Label::Unknown)).collect();
+    let totals: Vec<i64> =
+        amounts.iter().filter(|amount| is_stated_total(amount, &rows)).map(|amount| amount.cents).collect();
+    let total = if totals.is_empty() { sum_rows(&rows) } else { verify_total(&totals, &rows) };
     total.filter(|(cents, _)| PLAUSIBLE_CENTS.contains(cents))
 }
 
@@ -44,10 +35,7 @@ fn is_stated_total(amount: &Amount, rows: &[&Amount]) -> bool {
 fn verify_total(totals: &[i64], rows: &[&Amount]) -> Option<Total> {
     let lowest = *totals.iter().min()?;
     let charges = find_charges(rows, lowest);
-    let mut advances = rows
-        .iter()
-        .filter(|row| get_kind(row) == ChargeKind::BrokerAdvance)
-        .peekable();
+    let mut advances = rows.iter().filter(|row| get_kind(row) == ChargeKind::BrokerAdvance).peekable();
     if advances.peek().is_some() {
         let charges = charges?;
         let advance_cents: i64 = charges
@@ -55,15 +43,11 @@ fn verify_total(totals: &[i64], rows: &[&Amount]) -> Option<Total> {
             .filter(|charge| charge.kind == ChargeKind::BrokerAdvance)
             .map(|charge| charge.amount_cents)
             .sum();
-        let is_consistent = totals
-            .iter()
-            .all(|&total| total == lowest || total == lowest + advance_cents);
+        let is_consistent = totals.iter().all(|&total| total == lowest || total == lowest + advance_cents);
         return (advance_cents > 0 && is_consistent).then_some((lowest, charges));
     }
     let total = find_unanimous(totals.iter().copied())?;
-    let is_below_linehaul = rows
-        .iter()
-        .any(|row| get_kind(row) == ChargeKind::Linehaul && row.cents > total);
+    let is_below_linehaul = rows.iter().any(|row| get_kind(row) == ChargeKind::Linehaul && row.cents > total);
     (!is_below_linehaul).then(|| (total, charges.unwrap_or_default()))
 }
 
@@ -80,34 +64,18 @@ fn sum_rows(rows: &[&Amount]) -> Option<Total> {
     if has_other_charge {
         return None;
     }
-    let fuel_cents: i64 = filter_rows(ChargeKind::FuelSurcharge)
-        .map(|row| row.cents)
-        .sum();
+    let fuel_cents: i64 = filter_rows(ChargeKind::FuelSurcharge).map(|row| row.cents).sum();
     let total = linehaul_cents + fuel_cents;
     Some((total, find_charges(rows, total)?))
 }
 
 /// Finds consecutive rows that include a linehaul and add up to `total_cents`.
 fn find_charges(rows: &[&Amount], total_cents: i64) -> Option<Vec<Charge>> {
-    let window = (1..=MAX_CHARGE_COUNT)
-        .rev()
-        .flat_map(|length| rows.windows(length))
-        .find(|window| {
-            window
-                .iter()
-                .any(|row| get_kind(row) == ChargeKind::Linehaul)
-                && window.iter().map(|row| get_signed_cents(row)).sum::<i64>() == total_cents
-        })?;
-    Some(
-        window
-            .iter()
-            .map(|row| Charge {
-                kind: get_kind(row),
-                amount_cents: row.cents,
-                description: None,
-            })
-            .collect(),
-    )
+    let window = (1..=MAX_CHARGE_COUNT).rev().flat_map(|length| rows.windows(length)).find(|window| {
+        window.iter().any(|row| get_kind(row) == ChargeKind::Linehaul)
+            && window.iter().map(|row| get_signed_cents(row)).sum::<i64>() == total_cents
+    })?;
+    Some(window.iter().map(|row| Charge { kind: get_kind(row), amount_cents: row.cents, description: None }).collect())
 }
 
 fn get_kind(row: &Amount) -> ChargeKind {
@@ -118,9 +86,5 @@ fn get_kind(row: &Amount) -> ChargeKind {
 }
 
 fn get_signed_cents(row: &Amount) -> i64 {
-    if get_kind(row) == ChargeKind::BrokerAdvance {
-        -row.cents
-    } else {
-        row.cents
-    }
+    if get_kind(row) == ChargeKind::BrokerAdvance { -row.cents } else { row.cents }
 }

@@ -28,10 +28,7 @@ pub async fn verify_carrier(
     }
     carriers::verify_carrier(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_to_carrier(
-        *id,
-        "The carrier is verified and can submit invoices.",
-    ))
+    Ok(redirect_to_carrier(*id, "The carrier is verified and can submit invoices."))
 }
 
 #[post("/carriers/{id}/suspend")]
@@ -42,34 +39,17 @@ pub async fn suspend_carrier(
     form: Form,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    carriers::suspend_carrier(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        form.get("reason"),
-    )
-    .await?;
+    carriers::suspend_carrier(&mut transaction, state.clock.now(), staff.to_actor(), *id, form.get("reason")).await?;
     transaction.commit().await?;
-    Ok(redirect_to_carrier(
-        *id,
-        "The carrier is suspended. Its payouts are held and its cards decline.",
-    ))
+    Ok(redirect_to_carrier(*id, "The carrier is suspended. Its payouts are held and its cards decline."))
 }
 
 #[post("/carriers/{id}/close")]
-pub async fn close_carrier(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+pub async fn close_carrier(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     carriers::close_carrier(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_to_carrier(
-        *id,
-        "The account is closed. Its financial records are kept.",
-    ))
+    Ok(redirect_to_carrier(*id, "The account is closed. Its financial records are kept."))
 }
 
 #[post("/carriers/{id}/terms")]
@@ -84,19 +64,9 @@ pub async fn set_terms(
         fee_rate_bps: form.require_with("feeRate", parse_rate_bps)?,
     };
     let mut transaction = state.pool.begin().await?;
-    carriers::set_terms(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        terms,
-    )
-    .await?;
+    carriers::set_terms(&mut transaction, state.clock.now(), staff.to_actor(), *id, terms).await?;
     transaction.commit().await?;
-    Ok(redirect_to_carrier(
-        *id,
-        "The new terms apply to invoices submitted from now on.",
-    ))
+    Ok(redirect_to_carrier(*id, "The new terms apply to invoices submitted from now on."))
 }
 
 #[post("/carriers/{id}/time-zone")]
@@ -107,14 +77,7 @@ pub async fn set_time_zone(
     form: Form,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    carriers::set_time_zone(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        form.get("timeZone"),
-    )
-    .await?;
+    carriers::set_time_zone(&mut transaction, state.clock.now(), staff.to_actor(), *id, form.get("timeZone")).await?;
     transaction.commit().await?;
     Ok(redirect_to_carrier(*id, "The time zone is saved."))
 }
@@ -127,13 +90,9 @@ pub async fn verify_bank_account(
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let account = bank_accounts::get_bank_account(&mut transaction, *id).await?;
-    bank_accounts::verify_bank_account(&mut transaction, state.clock.now(), staff.to_actor(), *id)
-        .await?;
+    bank_accounts::verify_bank_account(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_to_carrier(
-        account.carrier_id,
-        "The bank account is verified and can receive payouts.",
-    ))
+    Ok(redirect_to_carrier(account.carrier_id, "The bank account is verified and can receive payouts."))
 }
 
 fn redirect_to_carrier(carrier_id: Uuid, notice: &str) -> HttpResponse {
@@ -142,10 +101,6 @@ fn redirect_to_carrier(carrier_id: Uuid, notice: &str) -> HttpResponse {
 
 /// A percentage has two decimals, as dollars do, so `2.5%` parses as $2.50 does: to 250.
 fn parse_rate_bps(text: &str) -> ParseResult<i32> {
-    let hundredths = parse_amount_cents(text.trim_end_matches('%'))
-        .ok()
-        .filter(|_| !text.contains('$'));
-    hundredths
-        .and_then(|value| value.try_into().ok())
-        .ok_or("rate_invalid")
+    let hundredths = parse_amount_cents(text.trim_end_matches('%')).ok().filter(|_| !text.contains('$'));
+    hundredths.and_then(|value| value.try_into().ok()).ok_or("rate_invalid")
 }

@@ -8,15 +8,11 @@ use super::version::get_carrier_version;
 use crate::bank_accounts::{
     BankAccount, BankAccountStatus, BankNumbers, find_current_bank_account, reveal_bank_numbers,
 };
-use crate::carriers::{
-    Carrier, CarrierStatus, get_carrier, list_carriers_sharing_dot_number, reveal_ein,
-};
+use crate::carriers::{Carrier, CarrierStatus, get_carrier, list_carriers_sharing_dot_number, reveal_ein};
 use crate::error::ApiResult;
 use crate::ledger::{CarrierBalances, get_carrier_balances};
 use crate::pagination::{Page, PageQuery};
-use crate::staff_console::invoice_list::{
-    Exposure, InvoiceLine, get_carrier_exposure, list_carrier_invoices,
-};
+use crate::staff_console::invoice_list::{Exposure, InvoiceLine, get_carrier_exposure, list_carrier_invoices};
 use crate::staff_console::list_query::ListQuery;
 use crate::staff_console::{Form, Section, Shell, Staff, filters, render_page};
 use crate::state::AppState;
@@ -65,10 +61,7 @@ impl CarrierPage {
     fn list_time_zone_options(&self) -> Vec<(&str, &str)> {
         let current_name = self.carrier.get_time_zone_name();
         let is_listed = US_TIME_ZONES.iter().any(|(name, _)| *name == current_name);
-        US_TIME_ZONES
-            .into_iter()
-            .chain((!is_listed).then_some((current_name, current_name)))
-            .collect()
+        US_TIME_ZONES.into_iter().chain((!is_listed).then_some((current_name, current_name))).collect()
     }
 }
 
@@ -80,16 +73,7 @@ pub async fn show_carrier(
     query: web::Query<ListQuery>,
     page: web::Query<PageQuery>,
 ) -> ApiResult<HttpResponse> {
-    render_page(
-        &load_page(
-            &mut *state.pool.acquire().await?,
-            &staff,
-            *id,
-            query.into_inner(),
-            &page,
-        )
-        .await?,
-    )
+    render_page(&load_page(&mut *state.pool.acquire().await?, &staff, *id, query.into_inner(), &page).await?)
 }
 
 /// Shows the page with the EIN or, given the field `bankAccount`, the bank numbers. It answers the
@@ -103,25 +87,13 @@ pub async fn reveal_numbers(
 ) -> ApiResult<HttpResponse> {
     let (now, actor) = (state.clock.now(), staff.to_actor());
     let mut transaction = state.pool.begin().await?;
-    let mut page = load_page(
-        &mut transaction,
-        &staff,
-        *id,
-        ListQuery::default(),
-        &PageQuery::default(),
-    )
-    .await?;
+    let mut page = load_page(&mut transaction, &staff, *id, ListQuery::default(), &PageQuery::default()).await?;
     match &page.bank_account {
         Some(account) if form.has("bankAccount") => {
-            let numbers =
-                reveal_bank_numbers(&mut transaction, now, actor, &state.cipher, account.id)
-                    .await?;
+            let numbers = reveal_bank_numbers(&mut transaction, now, actor, &state.cipher, account.id).await?;
             page.revealed_bank_numbers = Some(numbers);
         }
-        _ => {
-            page.revealed_ein =
-                Some(reveal_ein(&mut transaction, now, actor, &state.cipher, *id).await?)
-        }
+        _ => page.revealed_ein = Some(reveal_ein(&mut transaction, now, actor, &state.cipher, *id).await?),
     }
     transaction.commit().await?;
     render_page(&page)
@@ -147,9 +119,7 @@ async fn load_page(
     .fetch_all(&mut *connection)
     .await?;
     Ok(CarrierPage {
-        shell: Shell::load(connection, staff, Section::Carriers)
-            .await?
-            .with_title(&carrier.legal_name),
+        shell: Shell::load(connection, staff, Section::Carriers).await?.with_title(&carrier.legal_name),
         duplicates: list_carriers_sharing_dot_number(connection, &carrier).await?,
         bank_account: find_current_bank_account(connection, carrier_id).await?,
         exposure: get_carrier_exposure(connection, carrier_id).await?,

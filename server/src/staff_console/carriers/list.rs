@@ -55,11 +55,7 @@ pub async fn show_carriers(
 }
 
 /// Each filter has a query of its own, so that each uses its index.
-async fn find_carrier_ids(
-    connection: &mut PgConnection,
-    query: &ListQuery,
-    page: &PageQuery,
-) -> ApiResult<Vec<Uuid>> {
+async fn find_carrier_ids(connection: &mut PgConnection, query: &ListQuery, page: &PageQuery) -> ApiResult<Vec<Uuid>> {
     let (last_name, last_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
     let row_limit = page.get_row_limit();
     let text = query.search_text.trim();
@@ -103,10 +99,7 @@ async fn find_carrier_ids(
     Ok(carrier_ids?)
 }
 
-async fn fetch_rows(
-    connection: &mut PgConnection,
-    carrier_ids: &[Uuid],
-) -> ApiResult<Vec<CarrierRow>> {
+async fn fetch_rows(connection: &mut PgConnection, carrier_ids: &[Uuid]) -> ApiResult<Vec<CarrierRow>> {
     Ok(sqlx::query_as!(
         CarrierRow,
         r#"SELECT c.id, c.legal_name, lower(c.legal_name) AS "sort_name!", c.mc_number, c.dot_number,

@@ -9,41 +9,21 @@ use crate::staff_console::{Form, Staff, redirect_with_notice};
 use crate::state::AppState;
 
 #[post("/debtors")]
-pub async fn create_debtor(
-    state: web::Data<AppState>,
-    staff: Staff,
-    form: Form,
-) -> ApiResult<HttpResponse> {
+pub async fn create_debtor(state: web::Data<AppState>, staff: Staff, form: Form) -> ApiResult<HttpResponse> {
     let id = Uuid::now_v7();
     let mut transaction = state.pool.begin().await?;
-    debtors::create_shared_debtor(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        id,
-        &read_identity(&form),
-    )
-    .await?;
+    debtors::create_shared_debtor(&mut transaction, state.clock.now(), staff.to_actor(), id, &read_identity(&form))
+        .await?;
     transaction.commit().await?;
-    Ok(redirect_to_debtor(
-        id,
-        "The debtor is added. It needs a grade, a billing address and approval.",
-    ))
+    Ok(redirect_to_debtor(id, "The debtor is added. It needs a grade, a billing address and approval."))
 }
 
 #[post("/debtors/{id}/review")]
-pub async fn review_debtor(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+pub async fn review_debtor(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     debtors::review_debtor(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_to_debtor(
-        *id,
-        "The debtor is reviewed, and every carrier can now find it.",
-    ))
+    Ok(redirect_to_debtor(*id, "The debtor is reviewed, and every carrier can now find it."))
 }
 
 #[post("/debtors/{id}/identity")]
@@ -55,14 +35,7 @@ pub async fn update_identity(
 ) -> ApiResult<HttpResponse> {
     let identity = read_identity(&form);
     let mut transaction = state.pool.begin().await?;
-    debtors::update_debtor_identity(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        &identity,
-    )
-    .await?;
+    debtors::update_debtor_identity(&mut transaction, state.clock.now(), staff.to_actor(), *id, &identity).await?;
     transaction.commit().await?;
     Ok(redirect_to_debtor(*id, "The details are saved."))
 }
@@ -77,15 +50,7 @@ pub async fn set_grade(
     let grade = form.require_with("grade", |text| CreditGrade::parse(text).ok_or("invalid"))?;
     let days_to_pay = form.parse_optional("daysToPay")?;
     let mut transaction = state.pool.begin().await?;
-    debtors::set_debtor_grade(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        grade,
-        days_to_pay,
-    )
-    .await?;
+    debtors::set_debtor_grade(&mut transaction, state.clock.now(), staff.to_actor(), *id, grade, days_to_pay).await?;
     transaction.commit().await?;
     Ok(redirect_to_debtor(*id, "The grade is saved."))
 }
@@ -99,20 +64,10 @@ pub async fn set_approval(
 ) -> ApiResult<HttpResponse> {
     let is_approved = form.require("approved")?;
     let mut transaction = state.pool.begin().await?;
-    debtors::set_debtor_approval(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        is_approved,
-    )
-    .await?;
+    debtors::set_debtor_approval(&mut transaction, state.clock.now(), staff.to_actor(), *id, is_approved).await?;
     transaction.commit().await?;
-    let notice = if is_approved {
-        "The debtor is approved for factoring."
-    } else {
-        "The debtor is no longer approved."
-    };
+    let notice =
+        if is_approved { "The debtor is approved for factoring." } else { "The debtor is no longer approved." };
     Ok(redirect_to_debtor(*id, notice))
 }
 
@@ -128,14 +83,7 @@ pub async fn set_billing_address(
         postal_address: form.get_optional("billingAddress").map(str::to_owned),
     };
     let mut transaction = state.pool.begin().await?;
-    debtors::set_billing_address(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        &address,
-    )
-    .await?;
+    debtors::set_billing_address(&mut transaction, state.clock.now(), staff.to_actor(), *id, &address).await?;
     transaction.commit().await?;
     Ok(redirect_to_debtor(*id, "The billing address is saved."))
 }
@@ -149,14 +97,7 @@ pub async fn verify_billing_address(
 ) -> ApiResult<HttpResponse> {
     let expected_email = form.get("billingEmail");
     let mut transaction = state.pool.begin().await?;
-    debtors::verify_billing_address(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        expected_email,
-    )
-    .await?;
+    debtors::verify_billing_address(&mut transaction, state.clock.now(), staff.to_actor(), *id, expected_email).await?;
     transaction.commit().await?;
     Ok(redirect_to_debtor(*id, "The billing address is verified."))
 }
@@ -169,19 +110,9 @@ pub async fn merge_debtor(
 ) -> ApiResult<HttpResponse> {
     let (id, target_id) = *path;
     let mut transaction = state.pool.begin().await?;
-    debtors::merge_debtors(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        id,
-        target_id,
-    )
-    .await?;
+    debtors::merge_debtors(&mut transaction, state.clock.now(), staff.to_actor(), id, target_id).await?;
     transaction.commit().await?;
-    Ok(redirect_to_debtor(
-        target_id,
-        "The duplicate is merged into this debtor.",
-    ))
+    Ok(redirect_to_debtor(target_id, "The duplicate is merged into this debtor."))
 }
 
 fn read_identity(form: &Form) -> DebtorIdentity {

@@ -8,9 +8,7 @@ use crate::debtors::{CreditGrade, DebtorRecord, GradeBasis};
 use crate::debtors::{get_debtor_record, list_debtors_awaiting_review, search_debtor_records};
 use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
-use crate::staff_console::invoice_list::{
-    Exposure, InvoiceLine, get_debtor_exposure, list_open_debtor_invoices,
-};
+use crate::staff_console::invoice_list::{Exposure, InvoiceLine, get_debtor_exposure, list_open_debtor_invoices};
 use crate::staff_console::list_query::ListQuery;
 use crate::staff_console::{Section, Shell, Staff, filters, redirect_to, render_page};
 use crate::state::AppState;
@@ -40,16 +38,8 @@ impl DebtorPage {
     }
 
     fn list_grade_options() -> [(&'static str, &'static str); 5] {
-        CreditGrade::ALL.map(|grade| {
-            (
-                grade.as_str(),
-                if grade == CreditGrade::Unknown {
-                    "Unknown"
-                } else {
-                    grade.as_str()
-                },
-            )
-        })
+        CreditGrade::ALL
+            .map(|grade| (grade.as_str(), if grade == CreditGrade::Unknown { "Unknown" } else { grade.as_str() }))
     }
 }
 
@@ -71,21 +61,14 @@ pub async fn show_debtors(
 ) -> ApiResult<HttpResponse> {
     let connection = &mut *state.pool.acquire().await?;
     let debtors = if query.is_search() {
-        Page {
-            items: search_debtor_records(connection, &query.search_text).await?,
-            next_cursor: None,
-        }
+        Page { items: search_debtor_records(connection, &query.search_text).await?, next_cursor: None }
     } else if query.is_default_tab() {
         list_debtors_awaiting_review(connection, &page).await?
     } else {
         list_debtors_by_name(connection, &page).await?
     };
     let shell = Shell::load(connection, &staff, Section::Debtors).await?;
-    render_page(&DebtorsPage {
-        shell,
-        query: query.into_inner(),
-        debtors,
-    })
+    render_page(&DebtorsPage { shell, query: query.into_inner(), debtors })
 }
 
 #[get("/debtors/{id}")]
@@ -105,9 +88,7 @@ pub async fn show_debtor(
         None => None,
     };
     render_page(&DebtorPage {
-        shell: Shell::load(connection, &staff, Section::Debtors)
-            .await?
-            .with_title(&debtor.name),
+        shell: Shell::load(connection, &staff, Section::Debtors).await?.with_title(&debtor.name),
         exposure: get_debtor_exposure(connection, *id).await?,
         invoices: list_open_debtor_invoices(connection, *id, &page).await?,
         debtor,
@@ -132,21 +113,11 @@ pub async fn show_merge_targets(
         list_similar_debtors(connection, &debtor).await?
     };
     targets.retain(|target| target.id != debtor.id && target.private_carrier_id.is_none());
-    let shell = Shell::load(connection, &staff, Section::Debtors)
-        .await?
-        .with_title(format!("Merge {}", debtor.name));
-    render_page(&MergePage {
-        shell,
-        debtor,
-        search_text,
-        targets,
-    })
+    let shell = Shell::load(connection, &staff, Section::Debtors).await?.with_title(format!("Merge {}", debtor.name));
+    render_page(&MergePage { shell, debtor, search_text, targets })
 }
 
-async fn list_debtors_by_name(
-    connection: &mut PgConnection,
-    page: &PageQuery,
-) -> ApiResult<Page<DebtorRecord>> {
+async fn list_debtors_by_name(connection: &mut PgConnection, page: &PageQuery) -> ApiResult<Page<DebtorRecord>> {
     let (last_name, last_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
     let debtors = sqlx::query_as!(
         DebtorRecord,
@@ -158,15 +129,10 @@ async fn list_debtors_by_name(
     )
     .fetch_all(connection)
     .await?;
-    Ok(page.build_page(debtors, |debtor| {
-        (debtor.normalized_name.clone(), debtor.id)
-    }))
+    Ok(page.build_page(debtors, |debtor| (debtor.normalized_name.clone(), debtor.id)))
 }
 
-async fn list_similar_debtors(
-    connection: &mut PgConnection,
-    debtor: &DebtorRecord,
-) -> ApiResult<Vec<DebtorRecord>> {
+async fn list_similar_debtors(connection: &mut PgConnection, debtor: &DebtorRecord) -> ApiResult<Vec<DebtorRecord>> {
     Ok(sqlx::query_as!(
         DebtorRecord,
         "SELECT * FROM debtors

@@ -8,13 +8,10 @@ use super::labels;
 use crate::carriers::{Carrier, CarrierStatus, get_carrier};
 use crate::error::ApiResult;
 use crate::fuel_cards::{
-    self, CardScope, CardStatus, FuelAccount, FuelCard, FuelTransaction, IssuedCard, Repayment,
-    TransactionFilter,
+    self, CardScope, CardStatus, FuelAccount, FuelCard, FuelTransaction, IssuedCard, Repayment, TransactionFilter,
 };
 use crate::pagination::{Page, PageQuery};
-use crate::staff_console::{
-    Form, Section, Shell, Staff, filters, redirect_with_notice, render_page,
-};
+use crate::staff_console::{Form, Section, Shell, Staff, filters, redirect_with_notice, render_page};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
@@ -52,22 +49,14 @@ async fn show_account(
     let mut connection = state.pool.acquire().await?;
     let carrier = get_carrier(&mut connection, *carrier_id).await?;
     let scope = CardScope::for_carrier(carrier.id);
-    let (cards, account) =
-        fuel_cards::list_cards(&mut connection, state.clock.now(), scope).await?;
+    let (cards, account) = fuel_cards::list_cards(&mut connection, state.clock.now(), scope).await?;
     render_page(&AccountPage {
         account,
         cards,
         repayments: fuel_cards::list_repayments(&mut connection, carrier.id).await?,
-        transactions: fuel_cards::list_transactions(
-            &mut connection,
-            scope,
-            &TransactionFilter::default(),
-            &page,
-        )
-        .await?,
-        shell: Shell::load(&mut connection, &staff, Section::Cards)
-            .await?
-            .with_title(&carrier.legal_name),
+        transactions: fuel_cards::list_transactions(&mut connection, scope, &TransactionFilter::default(), &page)
+            .await?,
+        shell: Shell::load(&mut connection, &staff, Section::Cards).await?.with_title(&carrier.legal_name),
         carrier,
     })
 }
@@ -81,19 +70,10 @@ async fn set_credit_limit(
 ) -> ApiResult<HttpResponse> {
     let limit_cents = form.require_cents("creditLimit")?;
     let mut transaction = state.pool.begin().await?;
-    fuel_cards::set_credit_limit(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *carrier_id,
-        limit_cents,
-    )
-    .await?;
+    fuel_cards::set_credit_limit(&mut transaction, state.clock.now(), staff.to_actor(), *carrier_id, limit_cents)
+        .await?;
     transaction.commit().await?;
-    Ok(redirect_to_account(
-        *carrier_id,
-        "The credit limit applies from the next purchase.",
-    ))
+    Ok(redirect_to_account(*carrier_id, "The credit limit applies from the next purchase."))
 }
 
 #[post("/cards/carriers/{id}/repayments")]
@@ -115,10 +95,7 @@ async fn record_repayment(
     )
     .await?;
     transaction.commit().await?;
-    Ok(redirect_to_account(
-        *carrier_id,
-        "The repayment is recorded.",
-    ))
+    Ok(redirect_to_account(*carrier_id, "The repayment is recorded."))
 }
 
 #[post("/cards/carriers/{id}/repayments/{repayment_id}/reverse")]
@@ -129,19 +106,10 @@ async fn reverse_repayment(
 ) -> ApiResult<HttpResponse> {
     let (carrier_id, repayment_id) = *path;
     let mut transaction = state.pool.begin().await?;
-    fuel_cards::reverse_repayment(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        carrier_id,
-        repayment_id,
-    )
-    .await?;
+    fuel_cards::reverse_repayment(&mut transaction, state.clock.now(), staff.to_actor(), carrier_id, repayment_id)
+        .await?;
     transaction.commit().await?;
-    Ok(redirect_to_account(
-        carrier_id,
-        "The repayment is reversed, and its amount is owed again.",
-    ))
+    Ok(redirect_to_account(carrier_id, "The repayment is reversed, and its amount is owed again."))
 }
 
 #[post("/cards/{id}/issue")]
@@ -151,24 +119,13 @@ async fn issue_card(
     card_id: web::Path<Uuid>,
     form: Form,
 ) -> ApiResult<HttpResponse> {
-    let issued = IssuedCard {
-        processor_card_id: form.get("processorCardId").to_owned(),
-        last4: form.get("last4").to_owned(),
-    };
+    let issued =
+        IssuedCard { processor_card_id: form.get("processorCardId").to_owned(), last4: form.get("last4").to_owned() };
     let mut transaction = state.pool.begin().await?;
-    let carrier_id = fuel_cards::issue_card(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *card_id,
-        &issued,
-    )
-    .await?;
+    let carrier_id =
+        fuel_cards::issue_card(&mut transaction, state.clock.now(), staff.to_actor(), *card_id, &issued).await?;
     transaction.commit().await?;
-    Ok(redirect_to_account(
-        carrier_id,
-        "The card is active, and the owner has been told.",
-    ))
+    Ok(redirect_to_account(carrier_id, "The card is active, and the owner has been told."))
 }
 
 #[post("/cards/{id}/close")]
@@ -179,17 +136,9 @@ async fn close_card(
     form: Form,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    let carrier_id = fuel_cards::close_card(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *card_id,
-        form.get("reason"),
-    )
-    .await?;
+    let carrier_id =
+        fuel_cards::close_card(&mut transaction, state.clock.now(), staff.to_actor(), *card_id, form.get("reason"))
+            .await?;
     transaction.commit().await?;
-    Ok(redirect_to_account(
-        carrier_id,
-        "The card is closed, and the owner has been told.",
-    ))
+    Ok(redirect_to_account(carrier_id, "The card is closed, and the owner has been told."))
 }

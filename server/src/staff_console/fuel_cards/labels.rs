@@ -58,9 +58,5 @@ pub fn describe_holder(user_name: &Option<String>, truck_unit: &Option<String>) 
 }
 
 pub fn describe_location(city: &Option<String>, state: &Option<String>) -> String {
-    city.iter()
-        .chain(state)
-        .map(String::as_str)
-        .collect::<Vec<_>>()
-        .join(", ")
+    city.iter().chain(state).map(String::as_str).collect::<Vec<_>>().join(", ")
 }

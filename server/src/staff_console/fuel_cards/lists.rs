@@ -56,9 +56,7 @@ async fn show_requests(
     page: web::Query<PageQuery>,
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
-    let (after_time, after_id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::UNIX_EPOCH, Uuid::nil()));
+    let (after_time, after_id) = page.decode_cursor()?.unwrap_or((Timestamp::UNIX_EPOCH, Uuid::nil()));
     let ids = sqlx::query_scalar!(
         "SELECT id FROM fuel_cards WHERE status = 'requested' AND (requested_at, id) > ($1, $2)
          ORDER BY requested_at, id LIMIT $3",
@@ -71,9 +69,7 @@ async fn show_requests(
     render_page(&CardListPage {
         current_tab: "requests",
         query: String::new(),
-        page: page.build_page(find_card_rows(&mut connection, &ids).await?, |card| {
-            (card.requested_at, card.id)
-        }),
+        page: page.build_page(find_card_rows(&mut connection, &ids).await?, |card| (card.requested_at, card.id)),
         shell: Shell::load(&mut connection, &staff, Section::Cards).await?,
     })
 }
@@ -115,10 +111,7 @@ async fn show_issued_cards(
 }
 
 /// Returns the rows in the order of `ids`.
-async fn find_card_rows(
-    connection: &mut sqlx::PgConnection,
-    ids: &[Uuid],
-) -> ApiResult<Vec<CardRow>> {
+async fn find_card_rows(connection: &mut sqlx::PgConnection, ids: &[Uuid]) -> ApiResult<Vec<CardRow>> {
     Ok(sqlx::query_as!(
         CardRow,
         r#"SELECT card.id, card.carrier_id, legal_name, carriers.status AS carrier_status, card.status, last4,

@@ -12,18 +12,13 @@ use super::labels;
 use crate::error::ApiResult;
 use crate::fuel_cards::{self, CardStatus, StatementEntry};
 use crate::pagination::{Page, PageQuery};
-use crate::staff_console::{
-    Form, Section, Shell, Staff, filters, redirect_with_notice, render_page,
-};
+use crate::staff_console::{Form, Section, Shell, Staff, filters, redirect_with_notice, render_page};
 use crate::state::AppState;
 
 const QUEUE_PATH: &str = "/staff/cards/unmatched";
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
-    config
-        .service(show_queue)
-        .service(assign_entry)
-        .service(dismiss_entry);
+    config.service(show_queue).service(assign_entry).service(dismiss_entry);
 }
 
 struct QueuedEntry {
@@ -55,23 +50,14 @@ struct QueuePage {
 
 impl QueuePage {
     fn list_candidates(&self, entry_id: &Uuid) -> Vec<&Candidate> {
-        self.candidates
-            .iter()
-            .filter(|candidate| candidate.entry_id == *entry_id)
-            .collect()
+        self.candidates.iter().filter(|candidate| candidate.entry_id == *entry_id).collect()
     }
 }
 
 #[get("/cards/unmatched")]
-async fn show_queue(
-    state: web::Data<AppState>,
-    staff: Staff,
-    page: web::Query<PageQuery>,
-) -> ApiResult<HttpResponse> {
+async fn show_queue(state: web::Data<AppState>, staff: Staff, page: web::Query<PageQuery>) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
-    let (after_time, after_id) = page
-        .decode_cursor()?
-        .unwrap_or((Timestamp::UNIX_EPOCH, Uuid::nil()));
+    let (after_time, after_id) = page.decode_cursor()?.unwrap_or((Timestamp::UNIX_EPOCH, Uuid::nil()));
     let entries = sqlx::query_as!(
         QueuedEntry,
         r#"SELECT id, entry AS "entry: Json<StatementEntry>", file_name, imported_at FROM card_statement_entries
@@ -89,10 +75,7 @@ async fn show_queue(
     })
 }
 
-async fn find_candidates(
-    connection: &mut PgConnection,
-    entries: &[QueuedEntry],
-) -> ApiResult<Vec<Candidate>> {
+async fn find_candidates(connection: &mut PgConnection, entries: &[QueuedEntry]) -> ApiResult<Vec<Candidate>> {
     let entry_ids: Vec<Uuid> = entries.iter().map(|entry| entry.id).collect();
     Ok(sqlx::query_as!(
         Candidate,
@@ -120,14 +103,9 @@ async fn assign_entry(
 ) -> ApiResult<HttpResponse> {
     let (entry_id, card_id) = *path;
     let mut transaction = state.pool.begin().await?;
-    let is_billed = fuel_cards::assign_statement_entry(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        entry_id,
-        card_id,
-    )
-    .await?;
+    let is_billed =
+        fuel_cards::assign_statement_entry(&mut transaction, state.clock.now(), staff.to_actor(), entry_id, card_id)
+            .await?;
     transaction.commit().await?;
     let notice = if is_billed {
         "The purchase is on that card now."
@@ -154,8 +132,5 @@ async fn dismiss_entry(
     )
     .await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        QUEUE_PATH,
-        "The purchase is dismissed. No carrier was billed.",
-    ))
+    Ok(redirect_with_notice(QUEUE_PATH, "The purchase is dismissed. No carrier was billed."))
 }

@@ -6,9 +6,7 @@ use crate::ach::{self, AchFile, AchFileStatus, AchWindow, ExportScope, get_ach_w
 use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
 use crate::payouts::Payout;
-use crate::staff_console::{
-    Form, Section, Shell, Staff, download_file, filters, redirect_with_notice, render_page,
-};
+use crate::staff_console::{Form, Section, Shell, Staff, download_file, filters, redirect_with_notice, render_page};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
@@ -41,11 +39,7 @@ struct FilePage {
 }
 
 #[get("/ach-files")]
-async fn show_files(
-    state: web::Data<AppState>,
-    staff: Staff,
-    page: web::Query<PageQuery>,
-) -> ApiResult<HttpResponse> {
+async fn show_files(state: web::Data<AppState>, staff: Staff, page: web::Query<PageQuery>) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     render_page(&FilesPage {
         files: ach::list_files(&mut connection, &page).await?,
@@ -54,26 +48,13 @@ async fn show_files(
 }
 
 #[post("/ach-files")]
-async fn export_file(
-    state: web::Data<AppState>,
-    staff: Staff,
-    form: Form,
-) -> ApiResult<HttpResponse> {
-    let scope = if form.has("includesWirePayouts") {
-        ExportScope::AllDuePayouts
-    } else {
-        ExportScope::ExceptWirePayouts
-    };
+async fn export_file(state: web::Data<AppState>, staff: Staff, form: Form) -> ApiResult<HttpResponse> {
+    let scope =
+        if form.has("includesWirePayouts") { ExportScope::AllDuePayouts } else { ExportScope::ExceptWirePayouts };
     let mut transaction = state.pool.begin().await?;
-    let file_id = ach::export_file(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        &state.settings,
-        &state.cipher,
-        scope,
-    )
-    .await?;
+    let file_id =
+        ach::export_file(&mut transaction, state.clock.now(), staff.to_actor(), &state.settings, &state.cipher, scope)
+            .await?;
     transaction.commit().await?;
     Ok(redirect_with_notice(
         format!("/staff/ach-files/{file_id}"),
@@ -82,23 +63,14 @@ async fn export_file(
 }
 
 #[get("/ach-files/{id}")]
-async fn show_file(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn show_file(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     let file = ach::get_file(&mut connection, *id).await?;
     let payouts = ach::list_file_payouts(&mut connection, *id).await?;
     render_page(&FilePage {
-        shell: Shell::load(&mut connection, &staff, Section::AchFiles)
-            .await?
-            .with_title(file.format_name()),
+        shell: Shell::load(&mut connection, &staff, Section::AchFiles).await?.with_title(file.format_name()),
         window: get_ach_window(state.clock.now(), state.settings.ach.same_day_deadline),
-        late_count: payouts
-            .iter()
-            .filter(|payout| payout.payment_date < file.effective_date)
-            .count(),
+        late_count: payouts.iter().filter(|payout| payout.payment_date < file.effective_date).count(),
         outdated_count: ach::count_outdated_entries(&mut connection, *id).await?,
         file,
         payouts,
@@ -107,38 +79,21 @@ async fn show_file(
 
 /// A POST, because each download is audited and must not be triggered by a link.
 #[post("/ach-files/{id}/download")]
-async fn download_ach_file(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn download_ach_file(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let file = ach::get_file(&mut transaction, *id).await?;
-    let content = ach::download_file(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        &state.cipher,
-        &file,
-    )
-    .await?;
+    let content =
+        ach::download_file(&mut transaction, state.clock.now(), staff.to_actor(), &state.cipher, &file).await?;
     transaction.commit().await?;
     Ok(download_file(file.format_name(), "text/plain", content))
 }
 
 #[post("/ach-files/{id}/settle")]
-async fn settle_file(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn settle_file(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     ach::settle_file(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/ach-files/{id}"),
-        "The file is settled and its payouts are paid.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/ach-files/{id}"), "The file is settled and its payouts are paid."))
 }
 
 #[post("/ach-files/{id}/void")]
@@ -149,17 +104,7 @@ async fn void_file(
     form: Form,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    ach::void_file(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        form.get("reason"),
-    )
-    .await?;
+    ach::void_file(&mut transaction, state.clock.now(), staff.to_actor(), *id, form.get("reason")).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/ach-files/{id}"),
-        "The file is voided and its payouts are pending again.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/ach-files/{id}"), "The file is voided and its payouts are pending again."))
 }

@@ -9,16 +9,11 @@ use crate::debtor_payments::{self, AgingBuckets, DebtorAging, Receivable, Shortf
 use crate::debtors::get_debtor_record;
 use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
-use crate::staff_console::{
-    Form, Section, Shell, Staff, filters, redirect_with_notice, render_page,
-};
+use crate::staff_console::{Form, Section, Shell, Staff, filters, redirect_with_notice, render_page};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
-    config
-        .service(show_aging)
-        .service(show_debtor_aging)
-        .service(close_invoice_short);
+    config.service(show_aging).service(show_debtor_aging).service(close_invoice_short);
 }
 
 #[derive(Template)]
@@ -46,11 +41,7 @@ impl DebtorAgingPage {
 }
 
 #[get("/aging")]
-async fn show_aging(
-    state: web::Data<AppState>,
-    staff: Staff,
-    page: web::Query<PageQuery>,
-) -> ApiResult<HttpResponse> {
+async fn show_aging(state: web::Data<AppState>, staff: Staff, page: web::Query<PageQuery>) -> ApiResult<HttpResponse> {
     let today = get_eastern_date(state.clock.now());
     let mut connection = state.pool.acquire().await?;
     render_page(&AgingPage {
@@ -74,11 +65,8 @@ async fn show_debtor_aging(
         today,
         debtor_id: debtor.id,
         totals: debtor_payments::get_aging_totals(&mut connection, today, Some(debtor.id)).await?,
-        receivables: debtor_payments::list_open_receivables(&mut connection, debtor.id, &page)
-            .await?,
-        shell: Shell::load(&mut connection, &staff, Section::Aging)
-            .await?
-            .with_title(debtor.name),
+        receivables: debtor_payments::list_open_receivables(&mut connection, debtor.id, &page).await?,
+        shell: Shell::load(&mut connection, &staff, Section::Aging).await?.with_title(debtor.name),
     })
 }
 
@@ -97,15 +85,7 @@ async fn close_invoice_short(
     })?;
     let (now, actor) = (state.clock.now(), staff.to_actor());
     let mut transaction = state.pool.begin().await?;
-    debtor_payments::close_invoice_short(
-        &mut transaction,
-        now,
-        actor,
-        *id,
-        shortfall_cents,
-        disposition,
-    )
-    .await?;
+    debtor_payments::close_invoice_short(&mut transaction, now, actor, *id, shortfall_cents, disposition).await?;
     let receivable = debtor_payments::get_receivable(&mut transaction, *id).await?;
     transaction.commit().await?;
     Ok(redirect_with_notice(

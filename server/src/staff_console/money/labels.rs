@@ -4,12 +4,11 @@ use crate::ach::{AchFile, AchFileStatus, AchWindow, DeliveryAdvice, Notice, Noti
 use crate::debtor_payments::{Payment, PaymentMethod};
 use crate::ledger::Account;
 use crate::payouts::{
-    ChargeReason, HoldReason, Payout, PayoutKind, PayoutMethod, PayoutStatus, RETURN_REASONS,
-    StatementLine, StatementLineKind,
+    ChargeReason, HoldReason, Payout, PayoutKind, PayoutMethod, PayoutStatus, RETURN_REASONS, StatementLine,
+    StatementLineKind,
 };
 
-pub(super) const AGING_BUCKET_LABELS: [&str; 4] =
-    ["0–30 days", "31–60 days", "61–90 days", "Over 90 days"];
+pub(super) const AGING_BUCKET_LABELS: [&str; 4] = ["0–30 days", "31–60 days", "61–90 days", "Over 90 days"];
 
 const CHANGE_REASONS: &[(&str, &str)] = &[
     ("C01", "Wrong account number"),
@@ -117,11 +116,7 @@ impl ChargeReason {
 impl StatementLine {
     pub(super) fn format_label(&self) -> String {
         if let Some(charge) = &self.charge {
-            return format!(
-                "Charge: {}, {}",
-                charge.reason.get_label().to_lowercase(),
-                charge.invoice_number
-            );
+            return format!("Charge: {}, {}", charge.reason.get_label().to_lowercase(), charge.invoice_number);
         }
         match self.kind {
             StatementLineKind::InvoiceAmount => "Invoice amount",

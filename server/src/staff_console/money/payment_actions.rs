@@ -21,11 +21,7 @@ pub fn configure_routes(config: &mut web::ServiceConfig) {
 }
 
 #[post("/payments")]
-async fn record_payment(
-    state: web::Data<AppState>,
-    staff: Staff,
-    form: Form,
-) -> ApiResult<HttpResponse> {
+async fn record_payment(state: web::Data<AppState>, staff: Staff, form: Form) -> ApiResult<HttpResponse> {
     let payment = NewPayment {
         debtor_id: form.require("debtorId")?,
         method: form.require_with("method", |text| match text {
@@ -39,18 +35,10 @@ async fn record_payment(
         amount_cents: form.require_cents("amount")?,
     };
     let mut transaction = state.pool.begin().await?;
-    let payment_id = debtor_payments::record_payment(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        &payment,
-    )
-    .await?;
+    let payment_id =
+        debtor_payments::record_payment(&mut transaction, state.clock.now(), staff.to_actor(), &payment).await?;
     transaction.commit().await?;
-    Ok(redirect_to_payment(
-        payment_id,
-        "The payment is recorded. Now apply it to its invoices.",
-    ))
+    Ok(redirect_to_payment(payment_id, "The payment is recorded. Now apply it to its invoices."))
 }
 
 #[post("/payments/{id}/apply")]
@@ -64,10 +52,7 @@ async fn apply_payment(
     amounts_cents.extend(parse_invoice_amounts(&form, "part.")?);
     let allocations: Vec<Allocation> = amounts_cents
         .into_iter()
-        .map(|(invoice_id, amount_cents)| Allocation::Invoice {
-            invoice_id,
-            amount_cents,
-        })
+        .map(|(invoice_id, amount_cents)| Allocation::Invoice { invoice_id, amount_cents })
         .collect();
     commit_allocations(&state, &staff, *id, &form, &allocations).await?;
     Ok(redirect_to_payment(*id, "The payment is applied."))
@@ -80,10 +65,7 @@ async fn refund_payment(
     id: web::Path<Uuid>,
     form: Form,
 ) -> ApiResult<HttpResponse> {
-    let refund = Allocation::Refund {
-        reference: form.get("reference"),
-        amount_cents: form.require_cents("amount")?,
-    };
+    let refund = Allocation::Refund { reference: form.get("reference"), amount_cents: form.require_cents("amount")? };
     commit_allocations(&state, &staff, *id, &form, &[refund]).await?;
     Ok(redirect_to_payment(*id, "The refund is recorded."))
 }
@@ -95,10 +77,8 @@ async fn credit_payment(
     id: web::Path<Uuid>,
     form: Form,
 ) -> ApiResult<HttpResponse> {
-    let credit = Allocation::Credit {
-        invoice_id: form.require("invoiceId")?,
-        amount_cents: form.require_cents("amount")?,
-    };
+    let credit =
+        Allocation::Credit { invoice_id: form.require("invoiceId")?, amount_cents: form.require_cents("amount")? };
     commit_allocations(&state, &staff, *id, &form, &[credit]).await?;
     Ok(redirect_to_payment(*id, "The carrier is credited."))
 }
@@ -111,19 +91,10 @@ async fn reverse_payment(
     form: Form,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    debtor_payments::reverse_payment(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        form.get("reason"),
-    )
-    .await?;
+    debtor_payments::reverse_payment(&mut transaction, state.clock.now(), staff.to_actor(), *id, form.get("reason"))
+        .await?;
     transaction.commit().await?;
-    Ok(redirect_to_payment(
-        *id,
-        "The payment is reversed and its invoices are open again.",
-    ))
+    Ok(redirect_to_payment(*id, "The payment is reversed and its invoices are open again."))
 }
 
 /// Reads the non-empty fields named `<prefix><invoice id>`.

@@ -18,10 +18,7 @@ use crate::state::AppState;
 const RECEIVABLE_PAGE_SIZE: u16 = 100;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
-    config
-        .service(show_payments)
-        .service(show_payment_form)
-        .service(show_payment);
+    config.service(show_payments).service(show_payment_form).service(show_payment);
 }
 
 #[derive(Default, Deserialize)]
@@ -87,20 +84,12 @@ async fn show_payment_form(
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     let (debtor, matches) = match query.debtor {
-        Some(debtor_id) => (
-            Some(debtors::get_debtor_record(&mut connection, debtor_id).await?),
-            Vec::new(),
-        ),
+        Some(debtor_id) => (Some(debtors::get_debtor_record(&mut connection, debtor_id).await?), Vec::new()),
         None if query.q.is_empty() => (None, Vec::new()),
-        None => (
-            None,
-            debtors::search_debtor_records(&mut connection, &query.q).await?,
-        ),
+        None => (None, debtors::search_debtor_records(&mut connection, &query.q).await?),
     };
     render_page(&PaymentFormPage {
-        shell: Shell::load(&mut connection, &staff, Section::Payments)
-            .await?
-            .with_title("Record a payment"),
+        shell: Shell::load(&mut connection, &staff, Section::Payments).await?.with_title("Record a payment"),
         today: get_eastern_date(state.clock.now()),
         query: query.into_inner().q,
         matches,
@@ -120,44 +109,25 @@ async fn show_payment(
     let payment = debtor_payments::get_payment(&mut connection, *id).await?;
     let allocations = debtor_payments::list_allocations(&mut connection, *id).await?;
     let receivables = if query.q.is_empty() {
-        let page = PageQuery {
-            limit: Some(RECEIVABLE_PAGE_SIZE),
-            ..page.into_inner()
-        };
+        let page = PageQuery { limit: Some(RECEIVABLE_PAGE_SIZE), ..page.into_inner() };
         debtor_payments::list_open_receivables(&mut connection, payment.debtor_id, &page).await?
     } else {
-        let items =
-            debtor_payments::search_receivables(&mut connection, payment.debtor_id, &query.q)
-                .await?;
-        Page {
-            items,
-            next_cursor: None,
-        }
+        let items = debtor_payments::search_receivables(&mut connection, payment.debtor_id, &query.q).await?;
+        Page { items, next_cursor: None }
     };
 
-    let allocated_ids = allocations
-        .iter()
-        .filter_map(|allocation| allocation.invoice_id);
-    let invoice_ids: Vec<Uuid> = allocated_ids
-        .chain(receivables.items.iter().map(|item| item.invoice_id))
-        .collect();
+    let allocated_ids = allocations.iter().filter_map(|allocation| allocation.invoice_id);
+    let invoice_ids: Vec<Uuid> = allocated_ids.chain(receivables.items.iter().map(|item| item.invoice_id)).collect();
     let credit_options = debtor_payments::load_receivables(&mut connection, &invoice_ids)
         .await?
         .into_iter()
         .filter(|receivable| receivable.outstanding_cents == 0)
-        .map(|closed| {
-            (
-                closed.invoice_id,
-                format!("{} · {}", closed.carrier_name, closed.invoice_number),
-            )
-        })
+        .map(|closed| (closed.invoice_id, format!("{} · {}", closed.carrier_name, closed.invoice_number)))
         .collect();
 
     let title = format!("{} {}", payment.method.get_label(), payment.reference);
     render_page(&PaymentPage {
-        shell: Shell::load(&mut connection, &staff, Section::Payments)
-            .await?
-            .with_title(title),
+        shell: Shell::load(&mut connection, &staff, Section::Payments).await?.with_title(title),
         payment,
         allocations,
         query: query.into_inner().q,

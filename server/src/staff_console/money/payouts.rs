@@ -8,12 +8,8 @@ use super::labels::describe_ach_code;
 use crate::ach::{self, AchWindow, get_ach_window};
 use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
-use crate::payouts::{
-    self, Payout, PayoutFilter, PayoutStatement, PayoutTotals, RETURN_REASONS, TransferMethod,
-};
-use crate::staff_console::{
-    Form, Section, Shell, Staff, filters, redirect_with_notice, render_page,
-};
+use crate::payouts::{self, Payout, PayoutFilter, PayoutStatement, PayoutTotals, RETURN_REASONS, TransferMethod};
+use crate::staff_console::{Form, Section, Shell, Staff, filters, redirect_with_notice, render_page};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
@@ -73,11 +69,7 @@ async fn show_payouts(
 }
 
 #[get("/payouts/{id}")]
-async fn show_payout(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn show_payout(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     let payout = payouts::get_payout(&mut connection, *id).await?;
     let title = format!("{} for {}", payout.get_kind_label(), payout.invoice_number);
@@ -85,13 +77,8 @@ async fn show_payout(
         window: get_ach_window(state.clock.now(), state.settings.ach.same_day_deadline),
         statement: payouts::get_statement(&mut connection, payout).await?,
         ach_file_id: ach::find_payout_file_id(&mut connection, *id).await?,
-        return_options: RETURN_REASONS
-            .iter()
-            .map(|(code, _)| (*code, describe_ach_code(code)))
-            .collect(),
-        shell: Shell::load(&mut connection, &staff, Section::Payouts)
-            .await?
-            .with_title(title),
+        return_options: RETURN_REASONS.iter().map(|(code, _)| (*code, describe_ach_code(code))).collect(),
+        shell: Shell::load(&mut connection, &staff, Section::Payouts).await?.with_title(title),
     })
 }
 
@@ -108,20 +95,10 @@ async fn record_transfer(
         _ => Err("invalid"),
     })?;
     let mut transaction = state.pool.begin().await?;
-    payouts::record_transfer(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        method,
-        form.get("reference"),
-    )
-    .await?;
+    payouts::record_transfer(&mut transaction, state.clock.now(), staff.to_actor(), *id, method, form.get("reference"))
+        .await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/payouts/{id}"),
-        "The payout is paid.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/payouts/{id}"), "The payout is paid."))
 }
 
 #[post("/payouts/{id}/return")]
@@ -131,40 +108,18 @@ async fn record_return(
     id: web::Path<Uuid>,
     form: Form,
 ) -> ApiResult<HttpResponse> {
-    let (code, _) = form.require_with("code", |text| {
-        RETURN_REASONS
-            .iter()
-            .find(|(code, _)| *code == text)
-            .ok_or("invalid")
-    })?;
+    let (code, _) =
+        form.require_with("code", |text| RETURN_REASONS.iter().find(|(code, _)| *code == text).ok_or("invalid"))?;
     let mut transaction = state.pool.begin().await?;
-    payouts::return_payout(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        code,
-    )
-    .await?;
+    payouts::return_payout(&mut transaction, state.clock.now(), staff.to_actor(), *id, code).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/payouts/{id}"),
-        "The return is recorded.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/payouts/{id}"), "The return is recorded."))
 }
 
 #[post("/payouts/{id}/resend")]
-async fn resend_payout(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+async fn resend_payout(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    let replacement_id =
-        payouts::resend_payout(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
+    let replacement_id = payouts::resend_payout(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/payouts/{replacement_id}"),
-        "This replacement is ready to send.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/payouts/{replacement_id}"), "This replacement is ready to send."))
 }

@@ -10,9 +10,7 @@ use crate::state::AppState;
 const LISTED_RUN_COUNT: i64 = 10;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
-    config
-        .service(show_reconciliation)
-        .service(enqueue_reconciliation);
+    config.service(show_reconciliation).service(enqueue_reconciliation);
 }
 
 #[derive(Template)]
@@ -47,13 +45,7 @@ async fn show_reconciliation(state: web::Data<AppState>, staff: Staff) -> ApiRes
 }
 
 #[post("/reconciliation")]
-async fn enqueue_reconciliation(
-    state: web::Data<AppState>,
-    _staff: Staff,
-) -> ApiResult<HttpResponse> {
+async fn enqueue_reconciliation(state: web::Data<AppState>, _staff: Staff) -> ApiResult<HttpResponse> {
     enqueue_job(&mut *state.pool.acquire().await?, Job::Reconcile).await?;
-    Ok(redirect_with_notice(
-        "/staff/reconciliation",
-        "The check has started. Reload this page to see its result.",
-    ))
+    Ok(redirect_with_notice("/staff/reconciliation", "The check has started. Reload this page to see its result."))
 }

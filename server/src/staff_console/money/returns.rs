@@ -7,9 +7,7 @@ use crate::ach::{self, Notice};
 use crate::error::ApiResult;
 use crate::imports::ImportKind;
 use crate::pagination::{Page, PageQuery};
-use crate::staff_console::{
-    Form, Section, Shell, Staff, filters, redirect_with_notice, render_page,
-};
+use crate::staff_console::{Form, Section, Shell, Staff, filters, redirect_with_notice, render_page};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
@@ -53,17 +51,7 @@ async fn resolve_notice(
     form: Form,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    ach::resolve_notice(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        form.get("resolution"),
-    )
-    .await?;
+    ach::resolve_notice(&mut transaction, state.clock.now(), staff.to_actor(), *id, form.get("resolution")).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        "/staff/returns",
-        "The notice is resolved.",
-    ))
+    Ok(redirect_with_notice("/staff/returns", "The notice is resolved."))
 }

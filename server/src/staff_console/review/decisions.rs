@@ -23,10 +23,7 @@ pub async fn start_review(
     let mut transaction = state.pool.begin().await?;
     take_for_review(&mut transaction, state.clock.now(), &staff, *id, &form).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/invoices/{id}"),
-        "Review started. The carrier can no longer withdraw it.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/invoices/{id}"), "Review started. The carrier can no longer withdraw it."))
 }
 
 #[post("/invoices/{id}/confirm-remit-to")]
@@ -41,10 +38,7 @@ pub async fn confirm_remit_to(
     take_for_review(&mut transaction, now, &staff, *id, &form).await?;
     invoices::confirm_remit_to(&mut transaction, now, staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/invoices/{id}"),
-        "The debtor's confirmation is recorded.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/invoices/{id}"), "The debtor's confirmation is recorded."))
 }
 
 #[post("/invoices/{id}/approve")]
@@ -74,10 +68,7 @@ pub async fn reject_invoice(
 ) -> ApiResult<HttpResponse> {
     let rejection = Rejection {
         reason: form.require_with("reason", |text| {
-            RejectReason::ALL
-                .into_iter()
-                .find(|reason| reason.as_str() == text)
-                .ok_or("invalid")
+            RejectReason::ALL.into_iter().find(|reason| reason.as_str() == text).ok_or("invalid")
         })?,
         note: form.get_optional("note").map(str::to_owned),
         document_id: form.parse_optional("documentId")?,
@@ -99,10 +90,7 @@ async fn take_for_review(
     invoice_id: Uuid,
     form: &Form,
 ) -> ApiResult<InvoiceRecord> {
-    let carrier_id = invoices::fetch_invoice_record(connection, invoice_id)
-        .await?
-        .carrier
-        .id;
+    let carrier_id = invoices::fetch_invoice_record(connection, invoice_id).await?.carrier.id;
     lock_carrier(connection, carrier_id).await?;
     let invoice = invoices::fetch_invoice_record(connection, invoice_id).await?;
     let is_same_version = invoice.version == form.require::<i32>("version")?;
@@ -119,23 +107,10 @@ async fn take_for_review(
     }
 }
 
-async fn redirect_to_next(
-    state: &AppState,
-    invoice: &InvoiceRecord,
-    outcome: &str,
-) -> ApiResult<HttpResponse> {
-    let url = find_next_url(
-        &mut *state.pool.acquire().await?,
-        state.clock.now(),
-        invoice,
-    )
-    .await?;
+async fn redirect_to_next(state: &AppState, invoice: &InvoiceRecord, outcome: &str) -> ApiResult<HttpResponse> {
+    let url = find_next_url(&mut *state.pool.acquire().await?, state.clock.now(), invoice).await?;
     Ok(redirect_with_notice(
         url,
-        format!(
-            "Invoice {} to {} is {outcome}.",
-            invoice.get_number(),
-            invoice.get_debtor_name()
-        ),
+        format!("Invoice {} to {} is {outcome}.", invoice.get_number(), invoice.get_debtor_name()),
     ))
 }

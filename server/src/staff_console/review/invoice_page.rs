@@ -9,9 +9,7 @@ use crate::banking_calendar::{Cutoff, get_cutoff};
 use crate::carriers::{Carrier, get_carrier};
 use crate::documents::{Document, DocumentType, find_documents};
 use crate::error::{ApiError, ApiResult};
-use crate::invoices::{
-    self, FeeBreakdown, InvoiceDebtor, InvoiceRecord, InvoiceStatus, RejectReason,
-};
+use crate::invoices::{self, FeeBreakdown, InvoiceDebtor, InvoiceRecord, InvoiceStatus, RejectReason};
 use crate::invoices::{ReviewFlag, Submission, TimelineEvent};
 use crate::payouts::{Payout, list_invoice_payouts};
 use crate::staff_console::invoice_list::{Exposure, get_carrier_exposure, get_debtor_exposure};
@@ -47,23 +45,14 @@ struct Review {
 impl InvoicePage {
     fn list_reason_options() -> Vec<(&'static str, &'static str)> {
         let reasons = RejectReason::ALL.map(|reason| (reason.as_str(), reason.get_label()));
-        [("", "Choose a reason")]
-            .into_iter()
-            .chain(reasons)
-            .collect()
+        [("", "Choose a reason")].into_iter().chain(reasons).collect()
     }
 
     fn list_document_options(&self) -> Vec<(String, String)> {
         let documents = self.documents.iter().zip(1..).map(|(document, position)| {
-            (
-                document.id.to_string(),
-                format!("{position}. {}", document.document_type.get_label()),
-            )
+            (document.id.to_string(), format!("{position}. {}", document.document_type.get_label()))
         });
-        [(String::new(), "None in particular".to_owned())]
-            .into_iter()
-            .chain(documents)
-            .collect()
+        [(String::new(), "None in particular".to_owned())].into_iter().chain(documents).collect()
     }
 
     fn build_url(&self, action: &str) -> String {
@@ -76,27 +65,17 @@ pub(super) fn describe_blocker(code: &str) -> &'static str {
         "carrier_pending" => "The carrier is not verified yet.",
         "carrier_suspended" => "The carrier is suspended.",
         "billing_address_unverified" => "The debtor's billing address is not verified.",
-        "remit_to_unconfirmed" => {
-            "The carrier already billed this debtor, who must confirm our remit-to address."
-        }
+        "remit_to_unconfirmed" => "The carrier already billed this debtor, who must confirm our remit-to address.",
         _ => "The debtor is not approved for factoring.",
     }
 }
 
 #[get("/invoices/{id}")]
-pub async fn show_invoice(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+pub async fn show_invoice(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let connection = &mut *state.pool.acquire().await?;
     let invoice = invoices::fetch_invoice_record(connection, *id).await?;
-    let (Some(debtor), Some(breakdown)) = (invoice.debtor.clone(), invoice.get_fee_breakdown())
-    else {
-        return Err(ApiError::not_found(
-            "invoice_incomplete",
-            "This is a draft with no debtor or amount yet.",
-        ));
+    let (Some(debtor), Some(breakdown)) = (invoice.debtor.clone(), invoice.get_fee_breakdown()) else {
+        return Err(ApiError::not_found("invoice_incomplete", "This is a draft with no debtor or amount yet."));
     };
     let mut documents = find_documents(connection, &invoice.document_ids).await?;
     documents.sort_by_key(|document| match document.document_type {
@@ -127,10 +106,7 @@ async fn load_review(
     shell: &Shell,
     invoice: &InvoiceRecord,
 ) -> ApiResult<Option<Review>> {
-    if !matches!(
-        invoice.status,
-        InvoiceStatus::Submitted | InvoiceStatus::InReview
-    ) {
+    if !matches!(invoice.status, InvoiceStatus::Submitted | InvoiceStatus::InReview) {
         return Ok(None);
     }
     let confirmed_amount_cents = sqlx::query_scalar!(

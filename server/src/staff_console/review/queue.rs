@@ -11,9 +11,7 @@ use crate::banking_calendar::{Cutoff, get_cutoff};
 use crate::carriers::load_time_zone;
 use crate::debtors::CreditGrade;
 use crate::error::ApiResult;
-use crate::invoices::{
-    InvoiceRecord, InvoiceStatus, ReviewFlag, fetch_invoice_record, list_review_flags,
-};
+use crate::invoices::{InvoiceRecord, InvoiceStatus, ReviewFlag, fetch_invoice_record, list_review_flags};
 use crate::pagination::{Page, PageQuery};
 use crate::staff_console::{Section, Shell, Staff, filters, redirect_to, render_page};
 use crate::state::AppState;
@@ -58,11 +56,7 @@ impl QueuePage {
     }
 
     fn count_invoices_due_today(&self) -> i64 {
-        self.groups
-            .iter()
-            .filter(|group| group.cutoff.is_today)
-            .map(|group| group.invoice_count)
-            .sum()
+        self.groups.iter().filter(|group| group.cutoff.is_today).map(|group| group.invoice_count).sum()
     }
 
     fn sum_amount_cents(&self) -> i64 {
@@ -74,10 +68,7 @@ impl QueuePage {
     }
 
     fn count_flags(&self, row: &QueueRow) -> usize {
-        self.flags
-            .iter()
-            .filter(|flag| flag.invoice_id == row.id)
-            .count()
+        self.flags.iter().filter(|flag| flag.invoice_id == row.id).count()
     }
 }
 
@@ -102,15 +93,10 @@ pub async fn show_queue(
 }
 
 #[get("/invoices/{id}/next")]
-pub async fn skip_invoice(
-    state: web::Data<AppState>,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+pub async fn skip_invoice(state: web::Data<AppState>, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let connection = &mut *state.pool.acquire().await?;
     let invoice = fetch_invoice_record(connection, *id).await?;
-    Ok(redirect_to(
-        find_next_url(connection, state.clock.now(), &invoice).await?,
-    ))
+    Ok(redirect_to(find_next_url(connection, state.clock.now(), &invoice).await?))
 }
 
 /// Returns the address of the invoice after `invoice` in the queue or, at the end, of the queue.
@@ -121,23 +107,14 @@ pub async fn find_next_url(
 ) -> ApiResult<String> {
     let groups = list_zone_groups(connection, now).await?;
     let closes_at = get_cutoff(now, &invoice.carrier.time_zone).closes_at;
-    let after = (
-        closes_at,
-        invoice.submitted_at.unwrap_or_default(),
-        invoice.id,
-    );
-    Ok(
-        match fetch_rows(connection, &groups, after, 1).await?.pop() {
-            Some(row) => format!("/staff/invoices/{}", row.id),
-            None => "/staff/review".to_owned(),
-        },
-    )
+    let after = (closes_at, invoice.submitted_at.unwrap_or_default(), invoice.id);
+    Ok(match fetch_rows(connection, &groups, after, 1).await?.pop() {
+        Some(row) => format!("/staff/invoices/{}", row.id),
+        None => "/staff/review".to_owned(),
+    })
 }
 
-async fn list_zone_groups(
-    connection: &mut PgConnection,
-    now: Timestamp,
-) -> ApiResult<Vec<ZoneGroup>> {
+async fn list_zone_groups(connection: &mut PgConnection, now: Timestamp) -> ApiResult<Vec<ZoneGroup>> {
     let rows = sqlx::query!(
         r#"SELECT c.time_zone, count(*) AS "invoice_count!", sum(i.amount_cents)::bigint AS "amount_cents!"
            FROM invoices i JOIN carriers c ON c.id = i.carrier_id
@@ -164,10 +141,7 @@ async fn fetch_rows(
     row_limit: i64,
 ) -> ApiResult<Vec<QueueRow>> {
     let time_zones: Vec<_> = groups.iter().map(|group| group.time_zone.clone()).collect();
-    let closing_times: Vec<_> = groups
-        .iter()
-        .map(|group| group.cutoff.closes_at.to_sqlx())
-        .collect();
+    let closing_times: Vec<_> = groups.iter().map(|group| group.cutoff.closes_at.to_sqlx()).collect();
     let today_flags: Vec<_> = groups.iter().map(|group| group.cutoff.is_today).collect();
     Ok(sqlx::query_as!(
         QueueRow,

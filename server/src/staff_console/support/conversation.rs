@@ -7,9 +7,7 @@ use crate::carriers::{Carrier, get_carrier};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
 use crate::staff_console::invoice_list::{InvoiceLine, list_carrier_invoices};
-use crate::staff_console::{
-    Form, Section, Shell, Staff, filters, redirect_with_notice, render_page,
-};
+use crate::staff_console::{Form, Section, Shell, Staff, filters, redirect_with_notice, render_page};
 use crate::state::AppState;
 use crate::support::{self, Reply, SupportMessage, SupportMessageKind};
 use crate::users::{Language, Role};
@@ -40,23 +38,15 @@ struct ConversationPage {
 
 impl ConversationPage {
     fn get_seen_sequence(&self) -> i64 {
-        self.messages
-            .items
-            .first()
-            .map_or(0, |message| message.sequence)
+        self.messages.items.first().map_or(0, |message| message.sequence)
     }
 
     fn list_invoice_options(&self) -> Vec<(String, String)> {
-        let invoices = self.invoices.iter().map(|invoice| {
-            (
-                invoice.id.to_string(),
-                format!("{}, {}", invoice.number, invoice.party_name),
-            )
-        });
-        [(String::new(), "None".to_owned())]
-            .into_iter()
-            .chain(invoices)
-            .collect()
+        let invoices = self
+            .invoices
+            .iter()
+            .map(|invoice| (invoice.id.to_string(), format!("{}, {}", invoice.number, invoice.party_name)));
+        [(String::new(), "None".to_owned())].into_iter().chain(invoices).collect()
     }
 }
 
@@ -80,14 +70,10 @@ pub async fn show_conversation(
     .await?
     .ok_or_else(|| ApiError::not_found("thread_not_found", "No conversation has this address."))?;
     render_page(&ConversationPage {
-        shell: Shell::load(connection, &staff, Section::Support)
-            .await?
-            .with_title(&thread.user_name),
+        shell: Shell::load(connection, &staff, Section::Support).await?.with_title(&thread.user_name),
         carrier: get_carrier(connection, thread.carrier_id).await?,
         messages: support::list_thread_messages(connection, thread.id, &page).await?,
-        invoices: list_carrier_invoices(connection, thread.carrier_id, "", &PageQuery::default())
-            .await?
-            .items,
+        invoices: list_carrier_invoices(connection, thread.carrier_id, "", &PageQuery::default()).await?.items,
         thread,
     })
 }
@@ -108,10 +94,7 @@ pub async fn send_reply(
     let mut transaction = state.pool.begin().await?;
     support::send_reply(&mut transaction, state.clock.now(), *id, &reply).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/support/{id}"),
-        "The reply is sent.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/support/{id}"), "The reply is sent."))
 }
 
 #[post("/support/{id}/answered")]
@@ -123,34 +106,15 @@ pub async fn mark_answered(
 ) -> ApiResult<HttpResponse> {
     let seen_sequence = form.require("seenSequence")?;
     let mut transaction = state.pool.begin().await?;
-    support::mark_thread_answered(
-        &mut transaction,
-        state.clock.now(),
-        staff.to_actor(),
-        *id,
-        seen_sequence,
-    )
-    .await?;
+    support::mark_thread_answered(&mut transaction, state.clock.now(), staff.to_actor(), *id, seen_sequence).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        "/staff/support",
-        "The conversation is marked as answered.",
-    ))
+    Ok(redirect_with_notice("/staff/support", "The conversation is marked as answered."))
 }
 
 #[post("/support/requests/{id}/resolve")]
-pub async fn resolve_request(
-    state: web::Data<AppState>,
-    staff: Staff,
-    id: web::Path<Uuid>,
-) -> ApiResult<HttpResponse> {
+pub async fn resolve_request(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    let thread_id =
-        support::resolve_request(&mut transaction, state.clock.now(), staff.to_actor(), *id)
-            .await?;
+    let thread_id = support::resolve_request(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
-    Ok(redirect_with_notice(
-        format!("/staff/support/{thread_id}"),
-        "The request is marked as done.",
-    ))
+    Ok(redirect_with_notice(format!("/staff/support/{thread_id}"), "The request is marked as done."))
 }

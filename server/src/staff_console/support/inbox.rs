@@ -51,54 +51,32 @@ pub async fn show_inbox(
     let connection = &mut *state.pool.acquire().await?;
     let rows = if query.is_search() {
         let message_ids = find_request_ids(connection, &query.search_text).await?;
-        Page {
-            items: fetch_rows(connection, &message_ids).await?,
-            next_cursor: None,
-        }
+        Page { items: fetch_rows(connection, &message_ids).await?, next_cursor: None }
     } else {
         list_rows(connection, &query.tab, &page).await?
     };
     render_page(&InboxPage {
-        has_open_requests: !list_open_request_ids(connection, Default::default(), 1)
-            .await?
-            .is_empty(),
+        has_open_requests: !list_open_request_ids(connection, Default::default(), 1).await?.is_empty(),
         shell: Shell::load(connection, &staff, Section::Support).await?,
         query: query.into_inner(),
         rows,
     })
 }
 
-async fn list_rows(
-    connection: &mut PgConnection,
-    tab: &str,
-    page: &PageQuery,
-) -> ApiResult<Page<InboxRow>> {
+async fn list_rows(connection: &mut PgConnection, tab: &str, page: &PageQuery) -> ApiResult<Page<InboxRow>> {
     let (cursor, row_limit) = (page.decode_cursor()?, page.get_row_limit());
     let message_ids = match tab {
         ALL_TAB => {
-            list_recent_message_ids(
-                connection,
-                cursor.unwrap_or((Timestamp::MAX, Uuid::max())),
-                row_limit,
-            )
-            .await?
+            list_recent_message_ids(connection, cursor.unwrap_or((Timestamp::MAX, Uuid::max())), row_limit).await?
         }
-        REQUESTS_TAB => {
-            list_open_request_ids(connection, cursor.unwrap_or_default(), row_limit).await?
-        }
+        REQUESTS_TAB => list_open_request_ids(connection, cursor.unwrap_or_default(), row_limit).await?,
         _ => list_waiting_message_ids(connection, cursor.unwrap_or_default(), row_limit).await?,
     };
-    Ok(page.build_page(
-        fetch_rows(connection, &message_ids).await?,
-        |row| match tab {
-            ALL_TAB => (row.created_at, row.thread_id),
-            REQUESTS_TAB => (row.created_at, row.message_id),
-            _ => (
-                row.waiting_since.map_or(row.created_at, Into::into),
-                row.thread_id,
-            ),
-        },
-    ))
+    Ok(page.build_page(fetch_rows(connection, &message_ids).await?, |row| match tab {
+        ALL_TAB => (row.created_at, row.thread_id),
+        REQUESTS_TAB => (row.created_at, row.message_id),
+        _ => (row.waiting_since.map_or(row.created_at, Into::into), row.thread_id),
+    }))
 }
 
 /// The newest message of each unanswered thread, longest wait first.
@@ -156,18 +134,12 @@ async fn list_open_request_ids(
 /// A caller may quote `R-1042` as `1042`, so only the digits count.
 async fn find_request_ids(connection: &mut PgConnection, reference: &str) -> ApiResult<Vec<Uuid>> {
     let digits: String = reference.chars().filter(char::is_ascii_digit).collect();
-    Ok(sqlx::query_scalar!(
-        "SELECT id FROM support_messages WHERE reference = 'R-' || $1",
-        digits
-    )
-    .fetch_all(connection)
-    .await?)
+    Ok(sqlx::query_scalar!("SELECT id FROM support_messages WHERE reference = 'R-' || $1", digits)
+        .fetch_all(connection)
+        .await?)
 }
 
-async fn fetch_rows(
-    connection: &mut PgConnection,
-    message_ids: &[Uuid],
-) -> ApiResult<Vec<InboxRow>> {
+async fn fetch_rows(connection: &mut PgConnection, message_ids: &[Uuid]) -> ApiResult<Vec<InboxRow>> {
     Ok(sqlx::query_as!(
         InboxRow,
         r#"SELECT m.id AS message_id, m.thread_id, m.kind, left(m.body, 200) AS "body!", m.subject, m.reference,

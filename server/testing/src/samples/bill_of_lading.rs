@@ -2,8 +2,7 @@ use milecairn::pdf::{Canvas, Color, Frame, LETTER_SIZE, TextStyle};
 
 use super::Shipment;
 use super::form_parts::{
-    BODY, BOLD, LEFT, PEN, RIGHT, SMALL, WIDTH, draw_barcode, draw_box_row, draw_signature,
-    write_single_page,
+    BODY, BOLD, LEFT, PEN, RIGHT, SMALL, WIDTH, draw_barcode, draw_box_row, draw_signature, write_single_page,
 };
 
 const STAMP_INK: Color = Color(0xB0, 0x2A, 0x36);
@@ -19,10 +18,7 @@ pub fn write_bill_of_lading(shipment: &Shipment) -> Vec<u8> {
         canvas.draw_text(
             LEFT,
             76.0,
-            &format!(
-                "Straight, not negotiable. Date: {}",
-                shipment.format_pickup_date()
-            ),
+            &format!("Straight, not negotiable. Date: {}", shipment.format_pickup_date()),
             BODY,
         );
         draw_barcode(canvas, Frame::new(RIGHT - 150.0, 40.0, 148.0, 26.0), seed);
@@ -42,18 +38,8 @@ fn draw_parties(canvas: &mut Canvas, shipment: &Shipment) {
         92.0,
         66.0,
         &[
-            (
-                "SHIP FROM",
-                &[freight.shipper, "4100 Commerce Dr", &shipment.origin],
-            ),
-            (
-                "CARRIER",
-                &[
-                    &shipment.carrier_name,
-                    "Trailer 5318",
-                    &format!("Seal 7{seed}"),
-                ],
-            ),
+            ("SHIP FROM", &[freight.shipper, "4100 Commerce Dr", &shipment.origin]),
+            ("CARRIER", &[&shipment.carrier_name, "Trailer 5318", &format!("Seal 7{seed}")]),
         ],
     );
     draw_box_row(
@@ -61,21 +47,8 @@ fn draw_parties(canvas: &mut Canvas, shipment: &Shipment) {
         158.0,
         66.0,
         &[
-            (
-                "SHIP TO",
-                &[
-                    freight.consignee,
-                    "875 Distribution Pkwy",
-                    &shipment.destination,
-                ],
-            ),
-            (
-                "REFERENCES",
-                &[
-                    &format!("Load # {}", shipment.load_ref),
-                    &format!("PO # 45{seed}"),
-                ],
-            ),
+            ("SHIP TO", &[freight.consignee, "875 Distribution Pkwy", &shipment.destination]),
+            ("REFERENCES", &[&format!("Load # {}", shipment.load_ref), &format!("PO # 45{seed}")]),
         ],
     );
     draw_box_row(
@@ -83,14 +56,8 @@ fn draw_parties(canvas: &mut Canvas, shipment: &Shipment) {
         224.0,
         54.0,
         &[
-            (
-                "THIRD PARTY FREIGHT CHARGES BILL TO",
-                &[&shipment.broker_name, "Freight terms: third party"],
-            ),
-            (
-                "SPECIAL INSTRUCTIONS",
-                &["Do not double stack", "Seal must be intact at delivery"],
-            ),
+            ("THIRD PARTY FREIGHT CHARGES BILL TO", &[&shipment.broker_name, "Freight terms: third party"]),
+            ("SPECIAL INSTRUCTIONS", &["Do not double stack", "Seal must be intact at delivery"]),
         ],
     );
 }
@@ -102,10 +69,7 @@ fn draw_freight(canvas: &mut Canvas, shipment: &Shipment) {
         290.0,
         190.0,
         &[
-            (
-                "HANDLING UNITS",
-                &[&format!("{} pallets", freight.pallet_count)],
-            ),
+            ("HANDLING UNITS", &[&format!("{} pallets", freight.pallet_count)]),
             ("DESCRIPTION", &[freight.commodity]),
             ("WEIGHT", &[freight.weight]),
             ("CLASS", &["70"]),
@@ -116,60 +80,28 @@ fn draw_freight(canvas: &mut Canvas, shipment: &Shipment) {
         canvas.draw_polyline(&[(LEFT, y), (RIGHT, y)], 0.4, Color::INK);
     }
     let count_note = format!("{} plts rec'd, seal intact", freight.pallet_count);
-    canvas.draw_text(
-        LEFT + 140.0,
-        370.0,
-        &count_note,
-        TextStyle::regular(10.0).with_color(PEN),
-    );
+    canvas.draw_text(LEFT + 140.0, 370.0, &count_note, TextStyle::regular(10.0).with_color(PEN));
 }
 
 fn draw_signatures(canvas: &mut Canvas, shipment: &Shipment) {
     let freight = shipment.get_freight();
     let seed = shipment.calculate_seed();
-    let (pickup_date, delivery_date) = (
-        shipment.format_pickup_date(),
-        shipment.format_delivery_date(),
-    );
+    let (pickup_date, delivery_date) = (shipment.format_pickup_date(), shipment.format_delivery_date());
     draw_box_row(
         canvas,
         532.0,
         92.0,
-        &[
-            ("SHIPPER SIGNATURE", &[]),
-            ("DRIVER SIGNATURE", &[]),
-            ("CONSIGNEE SIGNATURE", &[]),
-        ],
+        &[("SHIPPER SIGNATURE", &[]), ("DRIVER SIGNATURE", &[]), ("CONSIGNEE SIGNATURE", &[])],
     );
-    let captions = [
-        pickup_date.clone(),
-        pickup_date,
-        format!("{}, {delivery_date}", freight.receiver),
-    ];
+    let captions = [pickup_date.clone(), pickup_date, format!("{}, {delivery_date}", freight.receiver)];
     for (index, caption) in (0..).zip(&captions) {
-        draw_signature(
-            canvas,
-            LEFT + 8.0 + index as f32 * WIDTH / 3.0,
-            600.0,
-            caption,
-            seed + index * 3,
-        );
+        draw_signature(canvas, LEFT + 8.0 + index as f32 * WIDTH / 3.0, 600.0, caption, seed + index * 3);
     }
 
     let stamp = Frame::new(392.0, 644.0, 168.0, 66.0);
     canvas.stroke_frame(stamp, 1.8, STAMP_INK);
-    canvas.draw_text(
-        stamp.x + 12.0,
-        stamp.y + 25.0,
-        "RECEIVED",
-        TextStyle::bold(18.0).with_color(STAMP_INK),
-    );
-    canvas.draw_text(
-        stamp.x + 12.0,
-        stamp.y + 41.0,
-        freight.consignee,
-        BOLD.with_color(STAMP_INK),
-    );
+    canvas.draw_text(stamp.x + 12.0, stamp.y + 25.0, "RECEIVED", TextStyle::bold(18.0).with_color(STAMP_INK));
+    canvas.draw_text(stamp.x + 12.0, stamp.y + 41.0, freight.consignee, BOLD.with_color(STAMP_INK));
     canvas.draw_text(
         stamp.x + 12.0,
         stamp.y + 55.0,

@@ -19,9 +19,7 @@ pub fn write_layout(sketch: &str) -> Vec<u8> {
             .lines()
             .enumerate()
             .flat_map(|(line_index, line)| {
-                split_runs(line)
-                    .into_iter()
-                    .map(move |(column, text)| (line_index, column, text))
+                split_runs(line).into_iter().map(move |(column, text)| (line_index, column, text))
             })
             .collect();
         writer

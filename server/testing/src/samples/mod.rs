@@ -103,10 +103,7 @@ const FREIGHT: [Freight; 4] = [
 impl Shipment {
     /// A number derived from `load_ref`, so that the papers of one load agree with each other.
     fn calculate_seed(&self) -> u32 {
-        self.load_ref
-            .bytes()
-            .fold(7, |seed, byte| (seed * 31 + u32::from(byte)) % 900_000)
-            + 100_000
+        self.load_ref.bytes().fold(7, |seed, byte| (seed * 31 + u32::from(byte)) % 900_000) + 100_000
     }
 
     fn get_freight(&self) -> &'static Freight {
@@ -118,19 +115,13 @@ impl Shipment {
     }
 
     fn format_delivery_date(&self) -> String {
-        self.pickup_date
-            .tomorrow()
-            .unwrap_or(self.pickup_date)
-            .strftime("%m/%d/%Y")
-            .to_string()
+        self.pickup_date.tomorrow().unwrap_or(self.pickup_date).strftime("%m/%d/%Y").to_string()
     }
 }
 
 /// Returns the first page of `pdf` as the JPEG that a phone's scanner would produce.
 pub fn scan_to_jpeg(pdf: Vec<u8>) -> Vec<u8> {
     let reader = PdfReader::open(pdf).expect("the sample is a valid PDF");
-    let page = reader
-        .render_page(0, SCAN_LONG_EDGE)
-        .expect("the sample has a first page");
+    let page = reader.render_page(0, SCAN_LONG_EDGE).expect("the sample has a first page");
     encode_jpeg(page).expect("the page encodes as JPEG")
 }

@@ -29,12 +29,7 @@ pub fn write_lumper_receipt(shipment: &Shipment) -> Vec<u8> {
         }
         canvas.draw_polyline(&[(LEFT, 186.0), (RIGHT, 186.0)], 0.7, Color::INK);
         canvas.draw_text(LEFT, 208.0, "PAID", TextStyle::bold(13.0));
-        canvas.draw_right_aligned_text(
-            RIGHT,
-            208.0,
-            &format_cents(shipment.lumper_cents),
-            TextStyle::bold(13.0),
-        );
+        canvas.draw_right_aligned_text(RIGHT, 208.0, &format_cents(shipment.lumper_cents), TextStyle::bold(13.0));
         draw_signature(canvas, LEFT, 266.0, "Dock supervisor", seed);
         draw_barcode(canvas, Frame::new(LEFT, 302.0, RIGHT - LEFT, 30.0), seed);
     })

@@ -30,9 +30,6 @@ impl FakeClock {
 
 impl Clock for FakeClock {
     fn now(&self) -> Timestamp {
-        self.fixed_time
-            .lock()
-            .unwrap()
-            .unwrap_or_else(|| SystemClock.now())
+        self.fixed_time.lock().unwrap().unwrap_or_else(|| SystemClock.now())
     }
 }

@@ -25,27 +25,17 @@ pub struct FakeCreditSource {
 
 impl FakeCreditSource {
     pub fn new(pool: PgPool) -> Self {
-        Self {
-            source: DatabaseCreditSource::new(pool),
-            modes_by_debtor_id: Mutex::default(),
-        }
+        Self { source: DatabaseCreditSource::new(pool), modes_by_debtor_id: Mutex::default() }
     }
 
     /// Sets the mode for one debtor or, given `None`, for every debtor without a mode of its own.
     pub fn set_mode(&self, debtor_id: Option<Uuid>, mode: CreditSourceMode) {
-        self.modes_by_debtor_id
-            .lock()
-            .unwrap()
-            .insert(debtor_id, mode);
+        self.modes_by_debtor_id.lock().unwrap().insert(debtor_id, mode);
     }
 
     fn get_mode(&self, debtor_id: Uuid) -> CreditSourceMode {
         let modes = self.modes_by_debtor_id.lock().unwrap();
-        modes
-            .get(&Some(debtor_id))
-            .or(modes.get(&None))
-            .copied()
-            .unwrap_or(CreditSourceMode::Available)
+        modes.get(&Some(debtor_id)).or(modes.get(&None)).copied().unwrap_or(CreditSourceMode::Available)
     }
 }
 

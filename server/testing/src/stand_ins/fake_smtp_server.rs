@@ -20,11 +20,8 @@ impl FakeSmtpServer {
     pub async fn start() -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let url = format!("smtp://{}", listener.local_addr().unwrap());
-        let state = Arc::new(Mutex::new(ServerState {
-            transcripts: Vec::new(),
-            recipient_reply: "250 ok",
-            is_stopped: false,
-        }));
+        let state =
+            Arc::new(Mutex::new(ServerState { transcripts: Vec::new(), recipient_reply: "250 ok", is_stopped: false }));
         let server_state = state.clone();
         tokio::spawn(async move {
             while let Ok((stream, _)) = listener.accept().await {
@@ -63,11 +60,7 @@ async fn serve_session(stream: TcpStream, state: Arc<Mutex<ServerState>>) -> std
         let reply = match line.as_str() {
             "." => {
                 is_reading_message = false;
-                state
-                    .lock()
-                    .unwrap()
-                    .transcripts
-                    .push(std::mem::take(&mut transcript));
+                state.lock().unwrap().transcripts.push(std::mem::take(&mut transcript));
                 "250 queued"
             }
             _ if is_reading_message => continue,

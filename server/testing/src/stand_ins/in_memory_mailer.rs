@@ -22,21 +22,13 @@ pub struct InMemoryMailer {
 impl InMemoryMailer {
     /// A mailbox that also prints each message.
     pub fn new_printing() -> Self {
-        Self {
-            is_printing: true,
-            ..Self::default()
-        }
+        Self { is_printing: true, ..Self::default() }
     }
 
     /// Returns the messages to `address`, newest first.
     pub fn list_messages(&self, address: &str) -> Vec<SentMail> {
         let messages = self.messages.lock().unwrap();
-        messages
-            .iter()
-            .rev()
-            .filter(|mail| mail.to.eq_ignore_ascii_case(address.trim()))
-            .cloned()
-            .collect()
+        messages.iter().rev().filter(|mail| mail.to.eq_ignore_ascii_case(address.trim())).cloned().collect()
     }
 
     /// Returns the newest one-time code sent to `address`.
@@ -56,25 +48,13 @@ impl InMemoryMailer {
 
 #[async_trait]
 impl Mailer for InMemoryMailer {
-    async fn send_mail(
-        &self,
-        mail: &Mail,
-        attachment: Option<PdfAttachment>,
-    ) -> anyhow::Result<()> {
-        anyhow::ensure!(
-            !self.is_failing.load(Ordering::Relaxed),
-            "the mail server is unreachable"
-        );
+    async fn send_mail(&self, mail: &Mail, attachment: Option<PdfAttachment>) -> anyhow::Result<()> {
+        anyhow::ensure!(!self.is_failing.load(Ordering::Relaxed), "the mail server is unreachable");
         let Mail { to, subject, body } = mail.clone();
         if self.is_printing {
             println!("\nMail to {to}: {subject}\n{body}");
         }
-        self.messages.lock().unwrap().push(SentMail {
-            to,
-            subject,
-            body,
-            attachment,
-        });
+        self.messages.lock().unwrap().push(SentMail { to, subject, body, attachment });
         Ok(())
     }
 }

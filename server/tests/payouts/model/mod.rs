@@ -32,8 +32,5 @@ async fn random_sequences_match_the_model_and_reconcile() {
         simulation.assert_state_matches(seed).await;
     }
 
-    assert_eq!(
-        accepted_actions,
-        ACTIONS.iter().map(|(action, _)| *action).collect()
-    );
+    assert_eq!(accepted_actions, ACTIONS.iter().map(|(action, _)| *action).collect());
 }

@@ -16,13 +16,7 @@ use uuid::Uuid;
 use super::state::{Carrier, Decision, Invoice, Model};
 use crate::scenario::{ACTOR, Scenario, TERMS_WITH_RELEASE, create_return_entry};
 
-const TERMS: [Terms; 2] = [
-    TERMS_WITH_RELEASE,
-    Terms {
-        advance_rate_bps: 9700,
-        fee_rate_bps: 300,
-    },
-];
+const TERMS: [Terms; 2] = [TERMS_WITH_RELEASE, Terms { advance_rate_bps: 9700, fee_rate_bps: 300 }];
 /// Actions pick among this many of the latest records, which are the likeliest to accept them.
 const RECENT_RECORD_COUNT: usize = 4;
 
@@ -80,15 +74,9 @@ pub struct Simulation {
 impl Simulation {
     pub async fn start(seed: u64) -> Self {
         let scenario = Scenario::start_with_release().await;
-        let carriers = [
-            scenario.carrier.clone(),
-            scenario.app.create_carrier().await,
-        ];
+        let carriers = [scenario.carrier.clone(), scenario.app.create_carrier().await];
         Self {
-            cards: [
-                scenario.app.create_card(&carriers[0]).await,
-                scenario.app.create_card(&carriers[1]).await,
-            ],
+            cards: [scenario.app.create_card(&carriers[0]).await, scenario.app.create_card(&carriers[1]).await],
             carriers,
             scenario,
             random: StdRng::seed_from_u64(seed),
@@ -100,10 +88,7 @@ impl Simulation {
     }
 
     pub fn choose_action(&mut self) -> Action {
-        ACTIONS
-            .choose_weighted(&mut self.random, |(_, weight)| *weight)
-            .unwrap()
-            .0
+        ACTIONS.choose_weighted(&mut self.random, |(_, weight)| *weight).unwrap().0
     }
 
     /// Returns `None` when the action has no record to act on yet.
@@ -121,22 +106,15 @@ impl Simulation {
             Action::Wire => {
                 let index = self.choose_index(self.model.payouts.len())?;
                 let payout = self.get_payout(index).await;
-                (
-                    self.model.wire_payout(index),
-                    self.scenario.wire_payout(payout.id).await,
-                )
+                (self.model.wire_payout(index), self.scenario.wire_payout(payout.id).await)
             }
             Action::Return => {
                 let index = self.choose_index(self.model.payouts.len())?;
                 self.return_payout(index).await
             }
-            Action::Export => (
-                self.model.export_file(),
-                self.scenario
-                    .export_file()
-                    .await
-                    .map(|id| self.file_ids.push(id)),
-            ),
+            Action::Export => {
+                (self.model.export_file(), self.scenario.export_file().await.map(|id| self.file_ids.push(id)))
+            }
             Action::Settle => {
                 let index = self.choose_index(self.file_ids.len())?;
                 (
@@ -153,10 +131,7 @@ impl Simulation {
             }
             Action::Bounce => {
                 let index = self.choose_index(self.payment_ids.len())?;
-                (
-                    self.model.reverse_payment(index),
-                    self.scenario.reverse_payment(self.payment_ids[index]).await,
-                )
+                (self.model.reverse_payment(index), self.scenario.reverse_payment(self.payment_ids[index]).await)
             }
         })
     }
@@ -164,39 +139,15 @@ impl Simulation {
     pub async fn assert_state_matches(&self, seed: u64) {
         for (index, &invoice_id) in self.invoice_ids.iter().enumerate() {
             let status = self.scenario.get_invoice_status(invoice_id).await;
-            assert_eq!(
-                status,
-                self.model.get_invoice_status(index),
-                "seed {seed}, invoice {index}"
-            );
-            let expected: Vec<_> = self
-                .model
-                .list_payouts(index)
-                .map(|payout| (payout.status, payout.amount_cents))
-                .collect();
-            assert_eq!(
-                self.scenario.list_payout_states(invoice_id).await,
-                expected,
-                "seed {seed}, invoice {index}"
-            );
+            assert_eq!(status, self.model.get_invoice_status(index), "seed {seed}, invoice {index}");
+            let expected: Vec<_> =
+                self.model.list_payouts(index).map(|payout| (payout.status, payout.amount_cents)).collect();
+            assert_eq!(self.scenario.list_payout_states(invoice_id).await, expected, "seed {seed}, invoice {index}");
         }
         for (carrier, expected) in self.carriers.iter().zip(&self.model.carriers) {
-            let balances =
-                ledger::get_carrier_balances(&mut *self.scenario.app.acquire().await, carrier.id)
-                    .await;
-            let Carrier {
-                charges_cents,
-                fuel_cents,
-                ..
-            } = *expected;
-            assert_eq!(
-                balances.unwrap(),
-                CarrierBalances {
-                    charges_cents,
-                    fuel_cents
-                },
-                "seed {seed}"
-            );
+            let balances = ledger::get_carrier_balances(&mut *self.scenario.app.acquire().await, carrier.id).await;
+            let Carrier { charges_cents, fuel_cents, .. } = *expected;
+            assert_eq!(balances.unwrap(), CarrierBalances { charges_cents, fuel_cents }, "seed {seed}");
         }
         self.scenario.assert_reconciled().await;
     }
@@ -208,13 +159,8 @@ impl Simulation {
 
     async fn get_payout(&self, payout_index: usize) -> Payout {
         let invoice_index = self.model.payouts[payout_index].invoice_index;
-        let earlier = self.model.payouts[..payout_index]
-            .iter()
-            .filter(|other| other.invoice_index == invoice_index);
-        self.scenario
-            .list_payouts(self.invoice_ids[invoice_index])
-            .await
-            .remove(earlier.count())
+        let earlier = self.model.payouts[..payout_index].iter().filter(|other| other.invoice_index == invoice_index);
+        self.scenario.list_payouts(self.invoice_ids[invoice_index]).await.remove(earlier.count())
     }
 
     async fn submit_invoice(&mut self, carrier_index: usize) -> Outcome {
@@ -230,22 +176,9 @@ impl Simulation {
                 outstanding_cents: amount_cents,
             });
         }
-        let (app, fixture) = (
-            &self.scenario.app,
-            self.scenario
-                .create_fixture(InvoiceStatus::InReview, amount_cents),
-        );
-        let fixture = InvoiceFixture {
-            pays_fuel_balance,
-            ..fixture
-        };
-        let result = create_invoice(
-            &app.state,
-            app.now(),
-            self.carriers[carrier_index].to_owner(),
-            &fixture,
-        )
-        .await;
+        let (app, fixture) = (&self.scenario.app, self.scenario.create_fixture(InvoiceStatus::InReview, amount_cents));
+        let fixture = InvoiceFixture { pays_fuel_balance, ..fixture };
+        let result = create_invoice(&app.state, app.now(), self.carriers[carrier_index].to_owner(), &fixture).await;
         (is_expected, result.map(|id| self.invoice_ids.push(id)))
     }
 
@@ -253,39 +186,24 @@ impl Simulation {
         let (scenario, id) = (&self.scenario, self.invoice_ids[index]);
         let outstanding_cents = self.model.invoices[index].outstanding_cents;
         match action {
-            Action::Approve => (
-                self.model.approve_invoice(index),
-                scenario.approve_invoice(id).await,
-            ),
+            Action::Approve => (self.model.approve_invoice(index), scenario.approve_invoice(id).await),
             Action::Reject => (
                 self.model.reject_invoice(index),
-                scenario
-                    .commit(async |connection, now| reject_for_signature(connection, now, id).await)
-                    .await,
+                scenario.commit(async |connection, now| reject_for_signature(connection, now, id).await).await,
             ),
             Action::Pay => {
-                let difference_cents = *[0, 0, 0, 2_500, -1, -2_500, -90_000]
-                    .choose(&mut self.random)
-                    .unwrap();
+                let difference_cents = *[0, 0, 0, 2_500, -1, -2_500, -90_000].choose(&mut self.random).unwrap();
                 let amount_cents = (outstanding_cents + difference_cents).max(1);
                 let result = scenario.pay_invoice(id, amount_cents).await;
-                (
-                    self.model.pay_invoice(index, amount_cents),
-                    result.map(|id| self.payment_ids.push(id)),
-                )
+                (self.model.pay_invoice(index, amount_cents), result.map(|id| self.payment_ids.push(id)))
             }
             _ => {
                 let charges_carrier = self.random.random();
-                let disposition = if charges_carrier {
-                    ShortfallDisposition::ChargeCarrier
-                } else {
-                    ShortfallDisposition::WriteOff
-                };
+                let disposition =
+                    if charges_carrier { ShortfallDisposition::ChargeCarrier } else { ShortfallDisposition::WriteOff };
                 (
                     self.model.close_short(index, charges_carrier),
-                    scenario
-                        .close_short(id, outstanding_cents, disposition)
-                        .await,
+                    scenario.close_short(id, outstanding_cents, disposition).await,
                 )
             }
         }
@@ -298,36 +216,24 @@ impl Simulation {
         let code = if disables_account { "R02" } else { "R16" };
         let is_expected = self.model.return_payout(index, disables_account);
         if is_expected && payout.method == Some(PayoutMethod::Ach) {
-            let report = self
-                .scenario
-                .import_returns(&[create_return_entry(&payout, code)])
-                .await;
+            let report = self.scenario.import_returns(&[create_return_entry(&payout, code)]).await;
             assert_eq!(report.changed_count, 1, "{report}");
             return (true, Ok(()));
         }
-        (
-            is_expected,
-            self.scenario.return_payout(payout.id, code).await,
-        )
+        (is_expected, self.scenario.return_payout(payout.id, code).await)
     }
 
     async fn buy_fuel(&mut self, carrier_index: usize) -> Outcome {
         let total_cents = self.random.random_range(5_000..90_000);
         self.model.carriers[carrier_index].fuel_cents += total_cents;
-        self.scenario
-            .app
-            .spend_on_card(&self.cards[carrier_index], total_cents)
-            .await;
+        self.scenario.app.spend_on_card(&self.cards[carrier_index], total_cents).await;
         (true, Ok(()))
     }
 
     async fn change_account(&mut self, carrier_index: usize) -> Outcome {
         let is_verified = self.random.random_ratio(4, 5);
         self.model.change_account(carrier_index, is_verified);
-        let account_id = self
-            .scenario
-            .change_bank_account(self.carriers[carrier_index].id)
-            .await;
+        let account_id = self.scenario.change_bank_account(self.carriers[carrier_index].id).await;
         if is_verified {
             self.scenario.verify_bank_account(account_id).await;
         }
@@ -338,14 +244,10 @@ impl Simulation {
     async fn toggle_suspension(&mut self) -> Outcome {
         let (carrier_id, carrier) = (self.carriers[1].id, &mut self.model.carriers[1]);
         carrier.is_suspended = !carrier.is_suspended;
-        let result = self
-            .scenario
-            .commit(async |connection, now| match carrier.is_suspended {
-                true => {
-                    carriers::suspend_carrier(connection, now, ACTOR, carrier_id, "Fraud").await
-                }
-                false => carriers::verify_carrier(connection, now, ACTOR, carrier_id).await,
-            });
+        let result = self.scenario.commit(async |connection, now| match carrier.is_suspended {
+            true => carriers::suspend_carrier(connection, now, ACTOR, carrier_id, "Fraud").await,
+            false => carriers::verify_carrier(connection, now, ACTOR, carrier_id).await,
+        });
         (true, result.await)
     }
 }

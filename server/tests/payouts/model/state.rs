@@ -55,9 +55,8 @@ pub struct Payout {
 impl Model {
     pub fn get_invoice_status(&self, invoice_index: usize) -> InvoiceStatus {
         let invoice = &self.invoices[invoice_index];
-        let is_funded = self
-            .list_payouts(invoice_index)
-            .any(|payout| payout.is_advance && payout.status == PayoutStatus::Paid);
+        let is_funded =
+            self.list_payouts(invoice_index).any(|payout| payout.is_advance && payout.status == PayoutStatus::Paid);
         match invoice.decision {
             Decision::Undecided => InvoiceStatus::InReview,
             Decision::Rejected => InvoiceStatus::Rejected,
@@ -68,9 +67,7 @@ impl Model {
     }
 
     pub fn list_payouts(&self, invoice_index: usize) -> impl Iterator<Item = &Payout> {
-        self.payouts
-            .iter()
-            .filter(move |payout| payout.invoice_index == invoice_index)
+        self.payouts.iter().filter(move |payout| payout.invoice_index == invoice_index)
     }
 
     pub fn reject_invoice(&mut self, invoice_index: usize) -> bool {
@@ -109,9 +106,7 @@ impl Model {
     }
 
     pub fn export_file(&mut self) -> bool {
-        let indexes: Vec<usize> = (0..self.payouts.len())
-            .filter(|&index| self.is_sendable(index))
-            .collect();
+        let indexes: Vec<usize> = (0..self.payouts.len()).filter(|&index| self.is_sendable(index)).collect();
         if indexes.is_empty() {
             return false;
         }
@@ -127,9 +122,8 @@ impl Model {
         let Some(indexes) = self.files[file_index].clone() else {
             return false;
         };
-        let (in_transit, returned): (Vec<usize>, Vec<usize>) = indexes
-            .iter()
-            .partition(|&&index| self.payouts[index].status == PayoutStatus::InTransit);
+        let (in_transit, returned): (Vec<usize>, Vec<usize>) =
+            indexes.iter().partition(|&&index| self.payouts[index].status == PayoutStatus::InTransit);
         if outcome == PayoutStatus::Pending && !returned.is_empty() {
             return false;
         }
@@ -142,9 +136,7 @@ impl Model {
 
     pub fn return_payout(&mut self, payout_index: usize, disables_account: bool) -> bool {
         let payout = &mut self.payouts[payout_index];
-        if payout.amount_cents == 0
-            || !matches!(payout.status, PayoutStatus::InTransit | PayoutStatus::Paid)
-        {
+        if payout.amount_cents == 0 || !matches!(payout.status, PayoutStatus::InTransit | PayoutStatus::Paid) {
             return false;
         }
         (payout.status, payout.needs_replacement) = (PayoutStatus::Failed, true);
@@ -159,13 +151,9 @@ impl Model {
 
     pub fn change_account(&mut self, carrier_index: usize, is_verified: bool) {
         let carrier = &mut self.carriers[carrier_index];
-        (carrier.account_version, carrier.is_account_unusable) =
-            (carrier.account_version + 1, !is_verified);
+        (carrier.account_version, carrier.is_account_unusable) = (carrier.account_version + 1, !is_verified);
         for index in 0..self.payouts.len() {
-            if is_verified
-                && self.payouts[index].needs_replacement
-                && self.get_carrier_index(index) == carrier_index
-            {
+            if is_verified && self.payouts[index].needs_replacement && self.get_carrier_index(index) == carrier_index {
                 self.replace_payout(index);
             }
         }
@@ -204,11 +192,7 @@ impl Model {
         invoice.outstanding_cents += applied_cents;
         for release in &mut self.payouts {
             let is_replaced = release.status == PayoutStatus::Failed && !release.needs_replacement;
-            if release.invoice_index != invoice_index
-                || release.is_advance
-                || release.is_recalled
-                || is_replaced
-            {
+            if release.invoice_index != invoice_index || release.is_advance || release.is_recalled || is_replaced {
                 continue;
             }
             release.is_recalled = true;
@@ -222,10 +206,7 @@ impl Model {
     }
 
     fn is_open(&self, invoice_index: usize) -> bool {
-        matches!(
-            self.get_invoice_status(invoice_index),
-            InvoiceStatus::Approved | InvoiceStatus::Funded
-        )
+        matches!(self.get_invoice_status(invoice_index), InvoiceStatus::Approved | InvoiceStatus::Funded)
     }
 
     fn get_carrier_index(&self, payout_index: usize) -> usize {
@@ -241,19 +222,12 @@ impl Model {
 
     fn send_payout(&mut self, payout_index: usize, status: PayoutStatus) {
         let account_version = self.carriers[self.get_carrier_index(payout_index)].account_version;
-        self.payouts[payout_index] = Payout {
-            status,
-            account_version,
-            ..self.payouts[payout_index]
-        };
+        self.payouts[payout_index] = Payout { status, account_version, ..self.payouts[payout_index] };
     }
 
     fn replace_payout(&mut self, payout_index: usize) {
         self.payouts[payout_index].needs_replacement = false;
-        self.payouts.push(Payout {
-            status: PayoutStatus::Pending,
-            ..self.payouts[payout_index]
-        });
+        self.payouts.push(Payout { status: PayoutStatus::Pending, ..self.payouts[payout_index] });
     }
 
     fn reduce_outstanding(&mut self, invoice_index: usize, amount_cents: i64) {
@@ -270,11 +244,7 @@ impl Model {
             invoice_index,
             is_advance,
             amount_cents,
-            status: if amount_cents == 0 {
-                PayoutStatus::Paid
-            } else {
-                PayoutStatus::Pending
-            },
+            status: if amount_cents == 0 { PayoutStatus::Paid } else { PayoutStatus::Pending },
             account_version: 0,
             needs_replacement: false,
             is_recalled: false,

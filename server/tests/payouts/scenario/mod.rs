@@ -7,9 +7,7 @@ use std::fmt::Debug;
 use jiff::Timestamp;
 use milecairn::ach::{self, ExportScope};
 use milecairn::audit::Actor;
-use milecairn::debtor_payments::{
-    self, Allocation, NewPayment, PaymentMethod, ShortfallDisposition,
-};
+use milecairn::debtor_payments::{self, Allocation, NewPayment, PaymentMethod, ShortfallDisposition};
 use milecairn::error::ApiResult;
 use milecairn::imports::{ImportKind, ImportReport};
 use milecairn::invoices::{self, InvoiceStatus};
@@ -26,10 +24,7 @@ use uuid::Uuid;
 
 pub const ACTOR: Actor = Actor::System;
 /// $2,000.00 has an advance of $1,800.00, a fee of $50.00 and a release of $150.00.
-pub const TERMS_WITH_RELEASE: Terms = Terms {
-    advance_rate_bps: 9000,
-    fee_rate_bps: 250,
-};
+pub const TERMS_WITH_RELEASE: Terms = Terms { advance_rate_bps: 9000, fee_rate_bps: 250 };
 
 pub struct Scenario {
     pub app: TestApp,
@@ -55,11 +50,7 @@ pub fn create_return_entry<'a>(payout: &'a Payout, code: &'a str) -> ReturnEntry
 impl Scenario {
     pub async fn start() -> Self {
         let app = TestApp::start().await;
-        Self {
-            carrier: app.create_carrier().await,
-            debtor_id: create_approved_debtor(&app).await.id,
-            app,
-        }
+        Self { carrier: app.create_carrier().await, debtor_id: create_approved_debtor(&app).await.id, app }
     }
 
     pub async fn start_with_release() -> Self {
@@ -86,27 +77,16 @@ impl Scenario {
     }
 
     pub fn create_fixture(&self, status: InvoiceStatus, amount_cents: i64) -> InvoiceFixture {
-        InvoiceFixture {
-            status,
-            amount_cents,
-            debtor_id: Some(self.debtor_id),
-            ..Default::default()
-        }
+        InvoiceFixture { status, amount_cents, debtor_id: Some(self.debtor_id), ..Default::default() }
     }
 
     pub async fn create_invoice(&self, status: InvoiceStatus, amount_cents: i64) -> Uuid {
-        create_invoice_from(
-            &self.app,
-            &self.carrier,
-            self.create_fixture(status, amount_cents),
-        )
-        .await
+        create_invoice_from(&self.app, &self.carrier, self.create_fixture(status, amount_cents)).await
     }
 
     /// Approves an invoice and returns its advance.
     pub async fn create_advance(&self, amount_cents: i64) -> Payout {
-        self.create_advance_from(self.create_fixture(InvoiceStatus::InReview, amount_cents))
-            .await
+        self.create_advance_from(self.create_fixture(InvoiceStatus::InReview, amount_cents)).await
     }
 
     /// `fixture` must be in review.
@@ -117,43 +97,26 @@ impl Scenario {
     }
 
     pub async fn approve_invoice(&self, invoice_id: Uuid) -> ApiResult<()> {
-        self.commit(async |connection, now| {
-            invoices::approve_invoice(connection, now, ACTOR, invoice_id).await
-        })
-        .await
+        self.commit(async |connection, now| invoices::approve_invoice(connection, now, ACTOR, invoice_id).await).await
     }
 
     /// Returns the advance of a $2,000.00 invoice, paid through a settled ACH file.
     pub async fn create_settled_advance(&self) -> Payout {
         let advance = self.create_advance(200_000).await;
-        self.settle_file(self.export_file().await.unwrap())
-            .await
-            .unwrap();
+        self.settle_file(self.export_file().await.unwrap()).await.unwrap();
         self.reload_payout(&advance).await
     }
 
     /// Needs the default terms, under which no release covers the shortfall. Returns the short-paid invoice.
     pub async fn create_charge(&self, charge_cents: i64) -> Uuid {
         let invoice_id = self.create_invoice(InvoiceStatus::Funded, 500_000).await;
-        self.pay_invoice(invoice_id, 500_000 - charge_cents)
-            .await
-            .unwrap();
-        self.close_short(
-            invoice_id,
-            charge_cents,
-            ShortfallDisposition::ChargeCarrier,
-        )
-        .await
-        .unwrap();
+        self.pay_invoice(invoice_id, 500_000 - charge_cents).await.unwrap();
+        self.close_short(invoice_id, charge_cents, ShortfallDisposition::ChargeCarrier).await.unwrap();
         invoice_id
     }
 
     pub async fn export_file(&self) -> ApiResult<Uuid> {
-        self.commit(async |connection, now| {
-            self.export_on(connection, now, ExportScope::ExceptWirePayouts)
-                .await
-        })
-        .await
+        self.commit(async |connection, now| self.export_on(connection, now, ExportScope::ExceptWirePayouts).await).await
     }
 
     pub async fn export_on(
@@ -162,70 +125,39 @@ impl Scenario {
         now: Timestamp,
         scope: ExportScope,
     ) -> ApiResult<Uuid> {
-        ach::export_file(
-            connection,
-            now,
-            ACTOR,
-            &self.app.state.settings,
-            &self.app.state.cipher,
-            scope,
-        )
-        .await
+        ach::export_file(connection, now, ACTOR, &self.app.state.settings, &self.app.state.cipher, scope).await
     }
 
     pub async fn settle_file(&self, file_id: Uuid) -> ApiResult<()> {
-        self.commit(async |connection, now| ach::settle_file(connection, now, ACTOR, file_id).await)
-            .await
+        self.commit(async |connection, now| ach::settle_file(connection, now, ACTOR, file_id).await).await
     }
 
     pub async fn void_file(&self, file_id: Uuid) -> ApiResult<()> {
-        self.commit(async |connection, now| {
-            ach::void_file(connection, now, ACTOR, file_id, "Rejected at upload").await
-        })
-        .await
+        self.commit(async |connection, now| ach::void_file(connection, now, ACTOR, file_id, "Rejected at upload").await)
+            .await
     }
 
     pub async fn wire_payout(&self, payout_id: Uuid) -> ApiResult<()> {
         self.commit(async |connection, now| {
-            payouts::record_transfer(
-                connection,
-                now,
-                ACTOR,
-                payout_id,
-                TransferMethod::Wire,
-                "FED-20931",
-            )
-            .await
+            payouts::record_transfer(connection, now, ACTOR, payout_id, TransferMethod::Wire, "FED-20931").await
         })
         .await
     }
 
     pub async fn return_payout(&self, payout_id: Uuid, code: &str) -> ApiResult<()> {
-        self.commit(async |connection, now| {
-            payouts::return_payout(connection, now, ACTOR, payout_id, code).await
-        })
-        .await
+        self.commit(async |connection, now| payouts::return_payout(connection, now, ACTOR, payout_id, code).await).await
     }
 
     pub async fn import_returns(&self, entries: &[ReturnEntry<'_>]) -> ImportReport {
-        self.app
-            .import_file(ImportKind::AchReturns, write_return_file(entries))
-            .await
+        self.app.import_file(ImportKind::AchReturns, write_return_file(entries)).await
     }
 
     /// Returns the id of the new, unverified account.
     pub async fn change_bank_account(&self, carrier_id: Uuid) -> Uuid {
         let account = create_bank_account("Calloway Transport LLC", "770055550093");
         self.commit(async |connection, now| {
-            bank_accounts::replace_bank_account(
-                connection,
-                now,
-                ACTOR,
-                &self.app.state.cipher,
-                carrier_id,
-                &account,
-            )
-            .await
+            bank_accounts::replace_bank_account(connection, now, ACTOR, &self.app.state.cipher, carrier_id, &account)
+                .await
         })
         .await
         .unwrap()
@@ -259,38 +191,21 @@ impl Scenario {
 
     pub async fn record_payment(&self, reference: &str, amount_cents: i64) -> ApiResult<Uuid> {
         let payment = self.create_check(reference, amount_cents);
-        self.commit(async |connection, now| {
-            debtor_payments::record_payment(connection, now, ACTOR, &payment).await
-        })
-        .await
+        self.commit(async |connection, now| debtor_payments::record_payment(connection, now, ACTOR, &payment).await)
+            .await
     }
 
-    pub async fn allocate_payment(
-        &self,
-        payment_id: Uuid,
-        allocations: &[Allocation<'_>],
-    ) -> ApiResult<()> {
+    pub async fn allocate_payment(&self, payment_id: Uuid, allocations: &[Allocation<'_>]) -> ApiResult<()> {
         let unapplied_cents = self.get_unapplied_cents(payment_id).await;
         self.commit(async |connection, now| {
-            debtor_payments::allocate_payment(
-                connection,
-                now,
-                ACTOR,
-                payment_id,
-                unapplied_cents,
-                allocations,
-            )
-            .await
+            debtor_payments::allocate_payment(connection, now, ACTOR, payment_id, unapplied_cents, allocations).await
         })
         .await
     }
 
     /// Records a payment and applies as much of it as is outstanding.
     pub async fn pay_invoice(&self, invoice_id: Uuid, amount_cents: i64) -> ApiResult<Uuid> {
-        self.commit(async |connection, now| {
-            pay_invoice(connection, now, invoice_id, amount_cents).await
-        })
-        .await
+        self.commit(async |connection, now| pay_invoice(connection, now, invoice_id, amount_cents).await).await
     }
 
     pub async fn close_short(
@@ -300,29 +215,14 @@ impl Scenario {
         disposition: ShortfallDisposition,
     ) -> ApiResult<()> {
         self.commit(async |connection, now| {
-            debtor_payments::close_invoice_short(
-                connection,
-                now,
-                ACTOR,
-                invoice_id,
-                shortfall_cents,
-                disposition,
-            )
-            .await
+            debtor_payments::close_invoice_short(connection, now, ACTOR, invoice_id, shortfall_cents, disposition).await
         })
         .await
     }
 
     pub async fn reverse_payment(&self, payment_id: Uuid) -> ApiResult<()> {
         self.commit(async |connection, now| {
-            debtor_payments::reverse_payment(
-                connection,
-                now,
-                ACTOR,
-                payment_id,
-                "Insufficient funds",
-            )
-            .await
+            debtor_payments::reverse_payment(connection, now, ACTOR, payment_id, "Insufficient funds").await
         })
         .await
     }

@@ -98,10 +98,7 @@ pub fn list_established_hauls() -> Vec<Haul> {
         define_haul(0, COPPERWICK, "CW-77148", 9, 2_950, Outcome::AwaitingBol),
         define_haul(0, LARKHOLLOW, "LH-58213", 0, 2_000, Outcome::ReadyToInvoice),
     ];
-    (0..HISTORY_HAUL_COUNT)
-        .map(create_history_haul)
-        .chain(recent_hauls)
-        .collect()
+    (0..HISTORY_HAUL_COUNT).map(create_history_haul).chain(recent_hauls).collect()
 }
 
 /// A few loads from before the suspension. The last advance is still held.
@@ -117,19 +114,12 @@ pub fn list_suspended_hauls() -> Vec<Haul> {
 /// Co-prime cycle lengths vary the lane, the rate and the payment delay without randomness.
 fn create_history_haul(index: usize) -> Haul {
     let (debtor, prefix, latest_load_number) = DEBTOR_ROTATION[index % DEBTOR_ROTATION.len()];
-    let load_ref = format!(
-        "{prefix}-{}",
-        latest_load_number - (HISTORY_HAUL_COUNT - index) * 37
-    );
+    let load_ref = format!("{prefix}-{}", latest_load_number - (HISTORY_HAUL_COUNT - index) * 37);
     let lane_index = index * 4 % LANES.len();
     let step = index as i64;
     let age_days = HISTORY_DAYS - step * 2 - step * 5 % 3;
     let dollars = LANES[lane_index].2 + (step * 7 % 13 - 6) * 25 + step * 2 / 25 * 25;
-    let outcome = if index % 13 == 4 {
-        Outcome::BilledByCarrier
-    } else {
-        Outcome::Funded
-    };
+    let outcome = if index % 13 == 4 { Outcome::BilledByCarrier } else { Outcome::Funded };
     let lumper_cents = if index % 9 == 4 { 18_500 } else { 0 };
     let haul = define_haul(age_days, debtor, &load_ref, lane_index, dollars, outcome);
     Haul {

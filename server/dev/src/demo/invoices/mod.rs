@@ -36,71 +36,28 @@ struct History<'a> {
 
 pub async fn load_invoices(demo: &Demo<'_>) -> anyhow::Result<()> {
     let (owner, suspended_owner) = (demo.carriers.owner, demo.carriers.suspended_owner);
-    load_history(
-        demo,
-        owner,
-        demo.carriers.driver,
-        &hauls::list_established_hauls(),
-    )
-    .await?;
+    load_history(demo, owner, demo.carriers.driver, &hauls::list_established_hauls()).await?;
 
     let (carrier_id, actor) = (suspended_owner.carrier_id, Actor::System);
     let subtract_days = |day_count: i64| demo.now - SignedDuration::from_hours(24 * day_count);
-    carriers::verify_carrier(
-        &mut *demo.state.pool.acquire().await?,
-        subtract_days(60),
-        actor,
-        carrier_id,
-    )
-    .await?;
-    load_history(
-        demo,
-        suspended_owner,
-        suspended_owner.to_member(),
-        &hauls::list_suspended_hauls(),
-    )
-    .await?;
+    carriers::verify_carrier(&mut *demo.state.pool.acquire().await?, subtract_days(60), actor, carrier_id).await?;
+    load_history(demo, suspended_owner, suspended_owner.to_member(), &hauls::list_suspended_hauls()).await?;
     let mut connection = demo.state.pool.acquire().await?;
-    carriers::suspend_carrier(
-        &mut connection,
-        subtract_days(3),
-        actor,
-        carrier_id,
-        "Insurance lapsed",
-    )
-    .await?;
+    carriers::suspend_carrier(&mut connection, subtract_days(3), actor, carrier_id, "Insurance lapsed").await?;
     Ok(())
 }
 
-async fn load_history(
-    demo: &Demo<'_>,
-    owner: Owner,
-    driver: Member,
-    hauls: &[Haul],
-) -> anyhow::Result<()> {
-    let carrier =
-        carriers::get_carrier(&mut *demo.state.pool.acquire().await?, owner.carrier_id).await?;
-    let history = History {
-        demo,
-        carrier,
-        owner,
-        driver,
-    };
+async fn load_history(demo: &Demo<'_>, owner: Owner, driver: Member, hauls: &[Haul]) -> anyhow::Result<()> {
+    let carrier = carriers::get_carrier(&mut *demo.state.pool.acquire().await?, owner.carrier_id).await?;
+    let history = History { demo, carrier, owner, driver };
     let uploads = stream::iter(hauls).map(|haul| history.upload_papers(haul));
-    let document_ids: Vec<_> = uploads
-        .buffered(CONCURRENT_UPLOAD_COUNT)
-        .try_collect()
-        .await?;
+    let document_ids: Vec<_> = uploads.buffered(CONCURRENT_UPLOAD_COUNT).try_collect().await?;
 
     let mut transaction = demo.state.pool.begin().await?;
     for (haul, document_ids) in hauls.iter().zip(document_ids) {
         if !matches!(haul.outcome, Outcome::AwaitingBol | Outcome::ReadyToInvoice) {
-            let invoice_id = history
-                .create_draft(&mut transaction, haul, document_ids)
-                .await?;
-            history
-                .apply_outcome(&mut transaction, haul, invoice_id)
-                .await?;
+            let invoice_id = history.create_draft(&mut transaction, haul, document_ids).await?;
+            history.apply_outcome(&mut transaction, haul, invoice_id).await?;
         }
     }
     Ok(transaction.commit().await?)
@@ -118,21 +75,14 @@ impl History<'_> {
         if let Some(minutes_ago) = minutes_ago {
             return Ok(self.demo.now - SignedDuration::from_mins(minutes_ago));
         }
-        let hour = if matches!(haul.outcome, Outcome::FundedToday | Outcome::Rejected) {
-            14
-        } else {
-            8
-        };
+        let hour = if matches!(haul.outcome, Outcome::FundedToday | Outcome::Rejected) { 14 } else { 8 };
         let minutes = SignedDuration::from_mins(haul.amount_cents / 100 % 97);
         Ok(self.get_time_on_day(haul.age_days, hour)? + minutes)
     }
 
     fn get_time_on_day(&self, age_days: i64, hour: i8) -> anyhow::Result<Timestamp> {
         let date = get_local_date(self.demo.now, &self.carrier.time_zone) - age_days.days();
-        Ok(self
-            .carrier
-            .time_zone
-            .to_timestamp(date.at(hour, 0, 0, 0))?)
+        Ok(self.carrier.time_zone.to_timestamp(date.at(hour, 0, 0, 0))?)
     }
 
     async fn upload_papers(&self, haul: &Haul) -> anyhow::Result<Vec<Uuid>> {
@@ -153,31 +103,14 @@ impl History<'_> {
             ..Default::default()
         };
         let uploads = [
-            Some((
-                booked_at,
-                self.owner.to_member(),
-                DocumentType::RateConfirmation,
-            )),
-            (haul.outcome != Outcome::AwaitingBol).then_some((
-                delivered_at,
-                self.driver,
-                DocumentType::Bol,
-            )),
+            Some((booked_at, self.owner.to_member(), DocumentType::RateConfirmation)),
+            (haul.outcome != Outcome::AwaitingBol).then_some((delivered_at, self.driver, DocumentType::Bol)),
             (haul.lumper_cents > 0).then_some((delivered_at, self.driver, DocumentType::Receipt)),
         ];
         let mut document_ids = Vec::new();
         for (uploaded_at, uploader, document_type) in uploads.into_iter().flatten() {
-            document_ids.push(
-                create_document(
-                    self.demo.state,
-                    uploaded_at,
-                    uploader,
-                    document_type,
-                    &shipment,
-                )
-                .await?
-                .id,
-            );
+            document_ids
+                .push(create_document(self.demo.state, uploaded_at, uploader, document_type, &shipment).await?.id);
         }
         Ok(document_ids)
     }
@@ -188,53 +121,29 @@ impl History<'_> {
         haul: &Haul,
         document_ids: Vec<Uuid>,
     ) -> anyhow::Result<Uuid> {
-        let charges = [
-            (ChargeKind::Linehaul, haul.amount_cents - haul.lumper_cents),
-            (ChargeKind::Lumper, haul.lumper_cents),
-        ]
-        .map(|(kind, amount_cents)| Charge {
-            kind,
-            amount_cents,
-            description: None,
-        });
+        let charges =
+            [(ChargeKind::Linehaul, haul.amount_cents - haul.lumper_cents), (ChargeKind::Lumper, haul.lumper_cents)]
+                .map(|(kind, amount_cents)| Charge { kind, amount_cents, description: None });
         let fields = DraftFields {
             debtor_id: Some(haul.debtor.id),
             number: Some(invoices::suggest_number(connection, self.owner.carrier_id).await?),
             load_ref: Some(haul.load_ref.clone()),
             amount_cents: Some(haul.amount_cents),
             invoice_date: None,
-            charges: if haul.lumper_cents > 0 {
-                charges.into()
-            } else {
-                Vec::new()
-            },
+            charges: if haul.lumper_cents > 0 { charges.into() } else { Vec::new() },
             document_ids,
         };
         let invoice_id = Uuid::now_v7();
-        invoices::create_draft(
-            connection,
-            self.get_start_time(haul)?,
-            self.owner,
-            invoice_id,
-            &fields,
-        )
-        .await?;
+        invoices::create_draft(connection, self.get_start_time(haul)?, self.owner, invoice_id, &fields).await?;
         Ok(invoice_id)
     }
 
-    async fn apply_outcome(
-        &self,
-        connection: &mut PgConnection,
-        haul: &Haul,
-        invoice_id: Uuid,
-    ) -> anyhow::Result<()> {
+    async fn apply_outcome(&self, connection: &mut PgConnection, haul: &Haul, invoice_id: Uuid) -> anyhow::Result<()> {
         let start_time = self.get_start_time(haul)?;
-        let [submitted_at, reviewed_at, decided_at] =
-            [SUBMIT_MINUTES, REVIEW_MINUTES, DECISION_MINUTES]
-                .map(|minutes| start_time + SignedDuration::from_mins(minutes));
-        let debtor_paid_at =
-            Some(self.get_time_on_day(haul.age_days - haul.days_to_pay, PAYMENT_HOUR)?)
-                .filter(|paid_at| *paid_at < self.demo.now);
+        let [submitted_at, reviewed_at, decided_at] = [SUBMIT_MINUTES, REVIEW_MINUTES, DECISION_MINUTES]
+            .map(|minutes| start_time + SignedDuration::from_mins(minutes));
+        let debtor_paid_at = Some(self.get_time_on_day(haul.age_days - haul.days_to_pay, PAYMENT_HOUR)?)
+            .filter(|paid_at| *paid_at < self.demo.now);
         match haul.outcome {
             Outcome::Draft => return Ok(()),
             Outcome::BilledByCarrier => {
@@ -244,22 +153,13 @@ impl History<'_> {
                     debtor_paid_at.map(|paid_at| (paid_at, BillingAction::MarkPaid)),
                 ];
                 for (time, action) in steps.into_iter().flatten() {
-                    invoices::apply_billing_action(
-                        connection, time, self.owner, invoice_id, action,
-                    )
-                    .await?;
+                    invoices::apply_billing_action(connection, time, self.owner, invoice_id, action).await?;
                 }
                 return Ok(());
             }
             _ => {
-                invoices::submit_invoice(
-                    connection,
-                    submitted_at,
-                    self.owner,
-                    invoice_id,
-                    SubmitRequest::default(),
-                )
-                .await?
+                invoices::submit_invoice(connection, submitted_at, self.owner, invoice_id, SubmitRequest::default())
+                    .await?
             }
         };
 
@@ -275,13 +175,7 @@ impl History<'_> {
         }
         let funded_at = match haul.outcome {
             Outcome::Withdrawn => {
-                return Ok(invoices::withdraw_invoice(
-                    connection,
-                    reviewed_at,
-                    self.owner,
-                    invoice_id,
-                )
-                .await?);
+                return Ok(invoices::withdraw_invoice(connection, reviewed_at, self.owner, invoice_id).await?);
             }
             Outcome::Rejected => {
                 return Ok(reject_for_signature(connection, decided_at, invoice_id).await?);
@@ -289,12 +183,7 @@ impl History<'_> {
             Outcome::FundedToday => self.get_time_on_day(0, 7)?.min(self.demo.now),
             Outcome::Funded => {
                 let payment_date = get_payment_date(decided_at, &self.carrier.time_zone);
-                let payment_time = payment_date.at(
-                    PAYMENT_HOUR,
-                    start_time.as_second().rem_euclid(59) as i8,
-                    0,
-                    0,
-                );
+                let payment_time = payment_date.at(PAYMENT_HOUR, start_time.as_second().rem_euclid(59) as i8, 0, 0);
                 self.carrier.time_zone.to_timestamp(payment_time)?
             }
             _ => return Ok(()),
