@@ -76,6 +76,14 @@ test('payouts, ACH files and returns', async ({ api, staff }) => {
   await api.put('/dev/clock', { now: '2027-01-13T15:00:00Z' });
   await staff.signIn();
   await capturePage(staff, 'payouts', 'payouts-overdue');
+
+  await staff.page.goto(`/staff/payouts/${due.id}`);
+  await staff.pressButton('Start wire or instant payment');
+  await staff.pressButton('Reserve payout');
+  await staff.pressButton('Reveal numbers');
+  await staff.page.getByText('Routing number').waitFor();
+  await staff.capture('payout-started');
+  await capturePage(staff, 'payouts', 'payouts-started');
 });
 
 test('debtor payments, aging and reconciliation', async ({ api, staff }) => {

@@ -53,7 +53,9 @@ test('staff take an invoice from submitted to paid by the debtor, and the app sh
     await app.pressButton(/Reserve release/);
     await staff.page.goto('/staff/payouts');
     await staff.page.getByRole('link', { name: 'Calloway Transport LLC' }).click();
-    await staff.pressButton('Record wire or instant payment');
+    await staff.pressButton('Start wire or instant payment');
+    await staff.pressButton('Reserve payout');
+    await staff.pressButton('Record reference');
     await staff.page.getByLabel("Bank's reference").fill('FED-20931');
     await staff.pressButton('Mark as paid');
     await expectInApp('FED-20931');

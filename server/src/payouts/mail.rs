@@ -38,6 +38,10 @@ pub(super) async fn notify_return(connection: &mut PgConnection, payout: &Payout
             "We are sending it again to your new account. You don't need to do anything.",
             "Lo enviaremos de nuevo a tu cuenta nueva. No tienes que hacer nada.",
         ),
+        _ if payout.is_returned_as_duplicate() => (
+            "It was marked as a duplicate. If you didn't get this money, message us in the app.",
+            "Lo marcó como duplicado. Si no recibiste este dinero, escríbenos en la app.",
+        ),
         Some(HoldReason::AccountDisabled | HoldReason::AccountMissing) => (
             "Add a working bank account in the app. We'll send the full amount again as soon as we verify it.",
             "Agrega una cuenta bancaria válida en la app. Enviaremos el monto completo en cuanto la verifiquemos.",

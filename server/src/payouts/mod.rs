@@ -23,10 +23,13 @@ pub use charges::{ChargeReason, OpenCharge, list_open_charges, record_charge_rep
 pub use queries::{get_payout, list_carrier_payouts, list_invoice_payouts};
 pub use returns::{RETURN_REASONS, replace_returned_payouts, resend_payout, return_payout};
 pub use routes::configure_routes;
-pub use staff_queries::{PayoutFilter, PayoutTotals, get_payout_totals, list_staff_payouts};
+pub use staff_queries::{PayoutFilter, PayoutTotals, get_payout_totals, list_staff_payouts, list_started_transfers};
 pub use statement::{PayoutStatement, StatementLine, StatementLineKind, get_statement};
 pub use summary::{PayoutSummary, get_payout_summary};
-pub use transfer::{TransferMethod, record_transfer};
+pub use transfer::{
+    TransferDestination, TransferMethod, find_transfer_destination, record_transfer, record_transfer_reference,
+    release_transfer, start_transfer,
+};
 pub use types::{HoldReason, Payout, PayoutKind, PayoutMethod, PayoutStatus};
 
 pub(crate) use charges::{NewCharge, insert_charge};

@@ -45,7 +45,8 @@ pub async fn return_payout(
     let payout = lock_payout(connection, payout_id).await?;
     let accounts = sqlx::query!(
         r#"UPDATE payouts SET status = 'failed', failed_at = $2, return_code = $3, is_awaiting_replacement = true
-           WHERE id = $1 AND status IN ('in_transit', 'paid') AND bank_account_id IS NOT NULL
+           WHERE id = $1 AND (status = 'paid' OR status = 'in_transit' AND method = 'ach')
+               AND bank_account_id IS NOT NULL
            RETURNING bank_account_id AS "returning_id!",
                (SELECT id FROM bank_accounts
                 WHERE carrier_id = payouts.carrier_id AND replaced_at IS NULL AND status = 'verified') AS verified_id"#,
@@ -55,7 +56,9 @@ pub async fn return_payout(
     )
     .fetch_optional(&mut *connection)
     .await?
-    .ok_or_else(|| ApiError::conflict("payout_not_sent", "only a payout that is in transit or paid can be returned"))?;
+    .ok_or_else(|| {
+        ApiError::conflict("payout_not_sent", "only a payout that is in an ACH file or paid can be returned")
+    })?;
 
     if payout.status == PayoutStatus::Paid {
         post_cash_movement(connection, now, TransactionKind::PayoutReturn, &payout, payout.amount_cents).await?;
@@ -71,15 +74,15 @@ pub async fn return_payout(
 
     // The carrier has moved to another account since, and staff have verified it.
     if accounts.verified_id.is_some_and(|account_id| account_id != accounts.returning_id) {
-        replace_payout(connection, now, actor, payout.carrier_id, payout_id).await?;
+        replace_unless_duplicate(connection, now, actor, payout_id).await?;
     }
     let returned = get_payout(connection, payout_id).await?;
     notify_return(connection, &returned).await?;
     publish_payout_change(connection, payout.carrier_id).await
 }
 
-/// Replaces each returned payout of a carrier whose account staff have just verified, which also
-/// releases its held payouts. The caller holds the carrier's lock.
+/// Replaces the returned payouts, except duplicates, of a carrier whose account staff have just verified,
+/// which also releases its held payouts. The caller holds the carrier's lock.
 pub async fn replace_returned_payouts(
     connection: &mut PgConnection,
     now: Timestamp,
@@ -93,12 +96,12 @@ pub async fn replace_returned_payouts(
     .fetch_all(&mut *connection)
     .await?;
     for payout_id in payout_ids {
-        replace_payout(connection, now, actor, carrier_id, payout_id).await?;
+        replace_unless_duplicate(connection, now, actor, payout_id).await?;
     }
     publish_payout_change(connection, carrier_id).await
 }
 
-/// Replaces a returned payout after staff have confirmed that its account, still verified, works.
+/// Replaces a returned payout after staff have confirmed that it is owed and that the verified account works.
 /// Returns the replacement's id.
 pub async fn resend_payout(
     connection: &mut PgConnection,
@@ -114,6 +117,20 @@ pub async fn resend_payout(
     let replacement_id = replace_payout(connection, now, actor, payout.carrier_id, payout_id).await?;
     publish_payout_change(connection, payout.carrier_id).await?;
     Ok(replacement_id)
+}
+
+/// The automatic replacement. Only `resend_payout` replaces a payout returned as a duplicate.
+async fn replace_unless_duplicate(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    payout_id: Uuid,
+) -> ApiResult<()> {
+    let payout = get_payout(connection, payout_id).await?;
+    if !payout.is_returned_as_duplicate() {
+        replace_payout(connection, now, actor, payout.carrier_id, payout_id).await?;
+    }
+    Ok(())
 }
 
 /// Posts nothing: the returned amount is still payable, and deductions are not taken again.

@@ -16,7 +16,9 @@ use crate::error::{ApiError, ApiResult};
 use crate::events::{Audience, Topic, publish_event};
 use crate::invoices;
 use crate::ledger::{self, Account, Entry, Posting, TransactionKind};
-use crate::typed_values::parse_bank_reference;
+use crate::typed_values::{parse_bank_reference, parse_line};
+
+const MAX_REASON_LENGTH: usize = 300;
 
 /// A way to send one payout outside an ACH file.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -25,7 +27,68 @@ pub enum TransferMethod {
     Instant,
 }
 
-/// Records that staff sent a pending payout to the carrier's verified account.
+/// The bank account that `start_transfer` pinned.
+#[derive(Debug)]
+pub struct TransferDestination {
+    pub bank_account_id: Uuid,
+    pub holder_name: String,
+    /// True if the payout would now be held, or sent to another account.
+    pub is_outdated: bool,
+}
+
+/// Reserves a pending payout before staff send it, so that no ACH file or other transfer takes it.
+pub async fn start_transfer(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    payout_id: Uuid,
+    method: TransferMethod,
+) -> ApiResult<()> {
+    let payout = reserve_payout(connection, payout_id, method).await?;
+    let details = json!({ "amountCents": payout.amount_cents, "method": payout.method });
+    record_audit(connection, now, actor, "payout.transfer_started", payout_id, details).await?;
+    publish_payout_change(connection, payout.carrier_id).await
+}
+
+/// Marks a started transfer as paid. It ignores a later hold or bank change, because the money has left.
+pub async fn record_transfer_reference(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    payout_id: Uuid,
+    reference: &str,
+) -> ApiResult<()> {
+    let reference = parse_bank_reference(reference).map_err(|code| ApiError::invalid_field("reference", code))?;
+    check_transfer_started(&lock_payout(connection, payout_id).await?)?;
+    sqlx::query!("UPDATE payouts SET provider_ref = $2 WHERE id = $1", payout_id, reference)
+        .execute(&mut *connection)
+        .await?;
+    let payout = get_payout(connection, payout_id).await?;
+    complete_payout(connection, now, actor, &payout).await
+}
+
+/// Sets a started transfer that was not sent back to `pending`.
+pub async fn release_transfer(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    payout_id: Uuid,
+    reason: &str,
+) -> ApiResult<()> {
+    let reason = parse_line(reason, MAX_REASON_LENGTH).map_err(|code| ApiError::invalid_field("reason", code))?;
+    let payout = lock_payout(connection, payout_id).await?;
+    check_transfer_started(&payout)?;
+    sqlx::query!(
+        "UPDATE payouts SET status = 'pending', method = NULL, bank_account_id = NULL WHERE id = $1",
+        payout_id
+    )
+    .execute(&mut *connection)
+    .await?;
+    record_audit(connection, now, actor, "payout.transfer_released", payout_id, json!({ "reason": reason })).await?;
+    publish_payout_change(connection, payout.carrier_id).await
+}
+
+/// Reserves a pending payout and records its reference in one step. `connection` must be in a transaction.
 pub async fn record_transfer(
     connection: &mut PgConnection,
     now: Timestamp,
@@ -34,11 +97,38 @@ pub async fn record_transfer(
     method: TransferMethod,
     reference: &str,
 ) -> ApiResult<()> {
-    let reference = parse_bank_reference(reference).map_err(|code| ApiError::invalid_field("reference", code))?;
+    reserve_payout(connection, payout_id, method).await?;
+    record_transfer_reference(connection, now, actor, payout_id, reference).await
+}
+
+/// Returns `None` unless the payout has a started transfer.
+pub async fn find_transfer_destination(
+    connection: &mut PgConnection,
+    payout_id: Uuid,
+) -> ApiResult<Option<TransferDestination>> {
+    Ok(sqlx::query_as!(
+        TransferDestination,
+        r#"SELECT account.id AS "bank_account_id!", account.holder_name AS "holder_name!",
+                  (destination.hold_reason IS NOT NULL OR destination.bank_account_id <> account.id) AS "is_outdated!"
+           FROM payouts payout
+           JOIN bank_accounts account ON account.id = payout.bank_account_id
+           JOIN payout_destinations destination ON destination.carrier_id = payout.carrier_id
+           WHERE payout.id = $1 AND payout.status = 'in_transit' AND payout.method <> 'ach'"#,
+        payout_id,
+    )
+    .fetch_optional(connection)
+    .await?)
+}
+
+/// Sets a pending payout that is not held to `in_transit`, and pins `method` and the current bank account.
+async fn reserve_payout(connection: &mut PgConnection, payout_id: Uuid, method: TransferMethod) -> ApiResult<Payout> {
     let payout = lock_payout(connection, payout_id).await?;
+    if payout.is_transfer_started() {
+        let message = "a wire or instant payment has already been started for the payout; do not send another";
+        return Err(ApiError::conflict("transfer_already_started", message));
+    }
     if payout.status == PayoutStatus::InTransit {
-        let message = "the payout is in an ACH file; if it was also sent another way, \
-                       void the file before it is uploaded or it is paid twice";
+        let message = "the payout is in an ACH file; it can leave another way only after the file is voided";
         return Err(ApiError::conflict("payout_in_ach_file", message));
     }
     if payout.status != PayoutStatus::Pending {
@@ -51,18 +141,24 @@ pub async fn record_transfer(
         TransferMethod::Instant => PayoutMethod::Instant,
     };
     sqlx::query!(
-        "UPDATE payouts
-         SET method = $2, provider_ref = $3,
-             bank_account_id = (SELECT bank_account_id FROM payout_destinations WHERE carrier_id = payouts.carrier_id)
-         WHERE id = $1",
+        "UPDATE payouts SET status = 'in_transit', method = $2, bank_account_id = destination.bank_account_id
+         FROM payout_destinations destination
+         WHERE id = $1 AND status = 'pending'
+             AND destination.carrier_id = payouts.carrier_id AND destination.hold_reason IS NULL
+         RETURNING id",
         payout_id,
         method as PayoutMethod,
-        reference,
     )
-    .execute(&mut *connection)
+    .fetch_one(&mut *connection)
     .await?;
-    let payout = get_payout(connection, payout_id).await?;
-    complete_payout(connection, now, actor, &payout).await
+    get_payout(connection, payout_id).await
+}
+
+fn check_transfer_started(payout: &Payout) -> ApiResult<()> {
+    if payout.is_transfer_started() {
+        return Ok(());
+    }
+    Err(ApiError::conflict("transfer_not_started", "the payout has no wire or instant payment in progress"))
 }
 
 pub(super) fn check_not_held(payout: &Payout) -> ApiResult<()> {

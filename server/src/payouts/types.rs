@@ -83,3 +83,15 @@ pub struct Payout {
     pub replaces_payout_id: Option<Uuid>,
     pub replacement_payout_id: Option<Uuid>,
 }
+
+impl Payout {
+    /// True while the payout is reserved for a wire or instant payment that has no reference yet.
+    pub fn is_transfer_started(&self) -> bool {
+        self.status == PayoutStatus::InTransit && self.method != Some(PayoutMethod::Ach)
+    }
+
+    /// True if the bank returned the payout as a duplicate entry (R24), so the carrier may have the money.
+    pub fn is_returned_as_duplicate(&self) -> bool {
+        self.return_code.as_deref() == Some("R24")
+    }
+}

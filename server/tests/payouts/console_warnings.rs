@@ -15,7 +15,7 @@ async fn an_overdue_payout_that_the_next_file_takes_is_not_marked_for_wire() {
     let page = get_page(&scenario, "/staff/payouts").await;
 
     assert!(page.contains("The promised date has passed for 1 payout."));
-    assert!(!page.contains("Send each by wire"));
+    assert!(!page.contains("start a wire or instant payment"));
     assert!(scenario.export_file().await.is_ok());
 }
 

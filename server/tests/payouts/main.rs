@@ -13,3 +13,4 @@ mod returns;
 mod scenario;
 mod short_pays;
 mod summary;
+mod transfers;

@@ -131,6 +131,18 @@ async fn an_export_loses_to_a_wire() {
 }
 
 #[tokio::test]
+async fn an_export_loses_to_a_started_wire() {
+    let scenario = Scenario::start().await;
+    let advance = scenario.create_advance(200_000).await;
+
+    let start = async |connection: &mut PgConnection, now| {
+        payouts::start_transfer(connection, now, ACTOR, advance.id, TransferMethod::Wire).await
+    };
+
+    assert_refused(run_race(&scenario, start, scenario.export_file()).await, "no_payouts_due");
+}
+
+#[tokio::test]
 async fn an_export_loses_to_a_bank_change() {
     let scenario = Scenario::start().await;
     scenario.create_advance(200_000).await;

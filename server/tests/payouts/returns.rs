@@ -234,3 +234,28 @@ async fn a_return_file_saved_with_a_byte_order_mark_is_read() {
 
     assert_eq!(scenario.app.import_file(ImportKind::AchReturns, text).await.changed_count, 1);
 }
+
+#[tokio::test]
+async fn a_duplicate_return_is_replaced_by_a_resend_and_not_by_verification() {
+    let scenario = Scenario::start().await;
+    let advance = scenario.create_settled_advance().await;
+    scenario.return_payout(advance.id, "R24").await.unwrap();
+
+    scenario.verify_bank_account(scenario.change_bank_account(scenario.carrier.id).await).await;
+    assert_eq!(scenario.list_payouts(advance.invoice_id).await.len(), 1);
+
+    scenario.app.sign_in_staff().await.post_form(&format!("/staff/payouts/{}/resend", advance.id), &[]).await;
+    assert_eq!(scenario.get_last_payout(advance.invoice_id).await.replaces_payout_id, Some(advance.id));
+    scenario.assert_reconciled().await;
+}
+
+#[tokio::test]
+async fn a_duplicate_return_is_not_replaced_when_a_new_account_is_already_verified() {
+    let scenario = Scenario::start().await;
+    let advance = scenario.create_settled_advance().await;
+    scenario.verify_bank_account(scenario.change_bank_account(scenario.carrier.id).await).await;
+
+    scenario.return_payout(advance.id, "R24").await.unwrap();
+
+    assert!(scenario.reload_payout(&advance).await.is_awaiting_replacement);
+}

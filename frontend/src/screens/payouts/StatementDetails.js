@@ -19,7 +19,7 @@ export function StatementDetails({ statement }) {
           rows={[
             { label: t('payouts.transfer.method'), value: t(`payouts.method.${method}`) },
             { label: t('payouts.transfer.account'), value: `••••${accountLast4}`, mono: true },
-            {
+            providerRef && {
               label: t(method === 'ach' ? 'payouts.transfer.trace' : 'payouts.transfer.reference'),
               value: providerRef,
               mono: true,

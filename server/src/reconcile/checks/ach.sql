@@ -11,7 +11,10 @@ FROM (
            (CASE file.status
                WHEN 'exported' THEN payout.status IN ('in_transit', 'failed')
                WHEN 'settled' THEN payout.status IN ('paid', 'failed')
-               ELSE payout.method IS DISTINCT FROM 'ach' AND payout.status <> 'in_transit'
+               -- Outside a file, only a started wire or instant payment is in transit.
+               ELSE payout.method IS DISTINCT FROM 'ach' AND (payout.status <> 'in_transit' OR (
+                   payout.method IS NOT NULL AND payout.bank_account_id IS NOT NULL AND payout.provider_ref IS NULL
+               ))
            END)::integer
     FROM payouts payout
     LEFT JOIN ach_entries entry ON entry.payout_id = payout.id AND NOT entry.is_voided

@@ -34,6 +34,7 @@ impl Payout {
         match self.status {
             PayoutStatus::Pending if self.hold_reason.is_some() => ("warning", "Held"),
             PayoutStatus::Pending => ("info", "Pending"),
+            PayoutStatus::InTransit if self.is_transfer_started() => ("warning", "Awaiting reference"),
             PayoutStatus::InTransit => ("info", "In transit"),
             PayoutStatus::Paid => ("success", "Paid"),
             PayoutStatus::Failed if self.replacement_payout_id.is_some() => ("neutral", "Replaced"),
@@ -77,7 +78,7 @@ impl Payout {
     }
 
     pub(super) fn is_returnable(&self) -> bool {
-        self.method.is_some() && self.status != PayoutStatus::Failed
+        self.method.is_some() && self.status != PayoutStatus::Failed && !self.is_transfer_started()
     }
 }
 

@@ -9,9 +9,17 @@
 {% block actions %}
 {% let payout = &statement.payout %}
 {% if payout.is_sendable() %}
-  {% call(form) ui::dialog("/staff/payouts/{}/transfer"|format(payout.id), "Record wire or instant payment", "Record a payment you sent", "Mark as paid", "primary") %}
-    <p>Do this after the bank has sent <strong>{{ payout.amount_cents|dollars }}</strong> to the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }}. The full numbers are on the <a href="/staff/carriers/{{ payout.carrier_id }}">carrier's page</a>.</p>
+  {% call(form) ui::dialog("/staff/payouts/{}/start"|format(payout.id), "Start wire or instant payment", "Start a wire or instant payment", "Reserve payout", "primary") %}
+    <p>Do this before you send <strong>{{ payout.amount_cents|dollars }}</strong> to the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }}. It keeps the payout out of ACH files and lets you see the account's numbers.</p>
     {{ ui::select(form, "method", "Method", [("wire", "Wire"), ("instant", "Instant payment")]) }}
+  {% endcall %}
+{% else if payout.is_transfer_started() %}
+  {% call(form) ui::dialog("/staff/payouts/{}/release"|format(payout.id), "Not sent: release", "Release this payout?", "Release payout", "danger") %}
+    <p>Continue only if the bank has not sent it and will not. The payout becomes pending again, and the next ACH file can take it.</p>
+    {{ ui::field(form, "reason", "Reason") }}
+  {% endcall %}
+  {% call(form) ui::dialog("/staff/payouts/{}/reference"|format(payout.id), "Record reference", "Record the payment you sent", "Mark as paid", "primary") %}
+    <p>Do this after the bank has sent <strong>{{ payout.amount_cents|dollars }}</strong> to the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }}.</p>
     {{ ui::field(form, "reference", "Bank's reference") }}
   {% endcall %}
 {% else if payout.is_returnable() %}
@@ -20,10 +28,12 @@
     {{ ui::select(form, "code", "Reason", return_options) }}
   {% endcall %}
 {% else if payout.is_awaiting_replacement && payout.hold_reason.is_none() %}
-  {% call(_form) ui::dialog("/staff/payouts/{}/resend"|format(payout.id), "Send again", "Send to the same account again?", "Create replacement", "primary") %}
-    <p>Continue only if you have verified with the owner that the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }} can take <strong>{{ payout.amount_cents|dollars }}</strong> now.</p>
-    {% if payout.return_code.as_deref() == Some("R24") %}
+  {% call(_form) ui::dialog("/staff/payouts/{}/resend"|format(payout.id), "Send again", "Send this payout again?", "Create replacement", "primary") %}
+    {% if payout.is_returned_as_duplicate() %}
       {% call ui::banner("warning") %}The bank returned this as a duplicate. If the carrier kept another copy of the payment, a replacement pays it twice.{% endcall %}
+      <p>Continue only if the bank has confirmed that the carrier did not get <strong>{{ payout.amount_cents|dollars }}</strong>. The replacement goes to the carrier's current account.</p>
+    {% else %}
+      <p>Continue only if you have verified with the owner that the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }} can take <strong>{{ payout.amount_cents|dollars }}</strong> now.</p>
     {% endif %}
   {% endcall %}
 {% endif %}
@@ -44,6 +54,30 @@
 {% endif %}
 {% if let Some(replaced_id) = payout.replaces_payout_id %}
   {% call ui::banner("info") %}This replaces <a href="/staff/payouts/{{ replaced_id }}">a returned payout</a>. Nothing is deducted twice.{% endcall %}
+{% endif %}
+
+{% if let Some(destination) = transfer_destination %}
+  {% if destination.is_outdated %}
+    {% call ui::banner("error") %}
+      <strong>The carrier was suspended or its account changed after this was started.</strong>
+      If the money has not left, release the payout. If it has, record the reference.
+    {% endcall %}
+  {% endif %}
+  {% call ui::card("Send to") %}
+    <p>Only the person who started this payment sends it. The audit log says who did, and records each reveal.</p>
+    <dl class="facts">
+      {{ ui::fact("Holder", destination.holder_name) }}
+      {% if let Some(numbers) = revealed_bank_numbers %}
+        <div><dt>Routing number</dt><dd class="mono">{{ numbers.routing_number.expose_secret() }}</dd></div>
+        <div><dt>Account number</dt><dd class="mono">{{ numbers.account_number.expose_secret() }}</dd></div>
+      {% endif %}
+    </dl>
+    {% if revealed_bank_numbers.is_none() %}
+      <form method="post" action="/staff/payouts/{{ payout.id }}">
+        <button class="button">{{ ui::icon("eye") }} Reveal numbers</button>
+      </form>
+    {% endif %}
+  {% endcall %}
 {% endif %}
 
 <div class="columns">

@@ -22,13 +22,13 @@
 {% if totals.wire_count > 0 %}
   {% call ui::banner("warning") %}
     <strong>ACH is too late for {{ totals.wire_count|thousands }} payout{{ totals.wire_count|pluralize }}.</strong>
-    Send each by wire or instant payment, then open it and record the reference.
+    Open each one and start a wire or instant payment.
   {% endcall %}
 {% endif %}
 {% if totals.overdue_count > 0 %}
   {% call ui::banner("error") %}
     <strong>The promised date has passed for {{ totals.overdue_count|thousands }} payout{{ totals.overdue_count|pluralize }}.</strong>
-    The next ACH file takes each one. If one was already sent by wire or instant payment, record that first, or it is paid twice.
+    The next ACH file takes each one.
   {% endcall %}
 {% endif %}
 
@@ -37,6 +37,12 @@
   {{ ui::stat("Held", totals.held_cents|dollars, "{} waiting for verification"|format(totals.held_count)) }}
   {{ ui::stat("Returned", totals.returned_cents|dollars, "{} waiting for a replacement"|format(totals.returned_count)) }}
 </div>
+
+{% if !started_transfers.is_empty() %}
+  {% call ui::card("Started wires and instant payments") %}
+    {{ parts::payout_table("Started wires and instant payments", started_transfers, window) }}
+  {% endcall %}
+{% endif %}
 
 <nav class="tabs" aria-label="Filter">
   {{ ui::tab("/staff/payouts", "Due", filter == PayoutFilter::Due) }}

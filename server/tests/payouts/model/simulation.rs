@@ -26,6 +26,9 @@ pub enum Action {
     Approve,
     Reject,
     Wire,
+    StartWire,
+    RecordReference,
+    ReleaseWire,
     Export,
     Settle,
     Void,
@@ -39,11 +42,14 @@ pub enum Action {
 }
 
 /// Each action with its weight.
-pub const ACTIONS: [(Action, u32); 14] = [
+pub const ACTIONS: [(Action, u32); 17] = [
     (Action::Submit, 8),
     (Action::Approve, 16),
     (Action::Reject, 1),
     (Action::Wire, 5),
+    (Action::StartWire, 8),
+    (Action::RecordReference, 6),
+    (Action::ReleaseWire, 6),
     (Action::Export, 8),
     (Action::Settle, 8),
     (Action::Void, 4),
@@ -103,10 +109,9 @@ impl Simulation {
                 let index = self.choose_index(self.invoice_ids.len())?;
                 self.act_on_invoice(action, index).await
             }
-            Action::Wire => {
+            Action::Wire | Action::StartWire | Action::RecordReference | Action::ReleaseWire => {
                 let index = self.choose_index(self.model.payouts.len())?;
-                let payout = self.get_payout(index).await;
-                (self.model.wire_payout(index), self.scenario.wire_payout(payout.id).await)
+                self.run_wire_action(action, index).await
             }
             Action::Return => {
                 let index = self.choose_index(self.model.payouts.len())?;
@@ -209,12 +214,24 @@ impl Simulation {
         }
     }
 
+    async fn run_wire_action(&mut self, action: Action, index: usize) -> Outcome {
+        let id = self.get_payout(index).await.id;
+        let (model, scenario) = (&mut self.model, &self.scenario);
+        match action {
+            Action::StartWire => (model.start_wire(index), scenario.start_wire(id).await),
+            Action::RecordReference => {
+                (model.finish_wire(index, PayoutStatus::Paid), scenario.record_wire_reference(id).await)
+            }
+            Action::ReleaseWire => (model.finish_wire(index, PayoutStatus::Pending), scenario.release_wire(id).await),
+            _ => (model.wire_payout(index), scenario.wire_payout(id).await),
+        }
+    }
+
     /// A payout that left by ACH comes back in a file, and any other is returned by staff.
     async fn return_payout(&mut self, index: usize) -> Outcome {
         let payout = self.get_payout(index).await;
-        let disables_account = self.random.random();
-        let code = if disables_account { "R02" } else { "R16" };
-        let is_expected = self.model.return_payout(index, disables_account);
+        let code = *["R02", "R16", "R24"].choose(&mut self.random).unwrap();
+        let is_expected = self.model.return_payout(index, code);
         if is_expected && payout.method == Some(PayoutMethod::Ach) {
             let report = self.scenario.import_returns(&[create_return_entry(&payout, code)]).await;
             assert_eq!(report.changed_count, 1, "{report}");

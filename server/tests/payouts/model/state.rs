@@ -48,7 +48,9 @@ pub struct Payout {
     pub status: PayoutStatus,
     /// The account version that it was sent to.
     pub account_version: usize,
+    pub is_wire_started: bool,
     pub needs_replacement: bool,
+    pub is_duplicate: bool,
     pub is_recalled: bool,
 }
 
@@ -105,6 +107,25 @@ impl Model {
         is_allowed
     }
 
+    pub fn start_wire(&mut self, payout_index: usize) -> bool {
+        let is_allowed = self.is_sendable(payout_index);
+        if is_allowed {
+            self.send_payout(payout_index, PayoutStatus::InTransit);
+            self.payouts[payout_index].is_wire_started = true;
+        }
+        is_allowed
+    }
+
+    /// `outcome` is `Paid` to record the reference and `Pending` to release the payout.
+    pub fn finish_wire(&mut self, payout_index: usize, outcome: PayoutStatus) -> bool {
+        let payout = &mut self.payouts[payout_index];
+        let is_allowed = payout.is_wire_started;
+        if is_allowed {
+            (payout.status, payout.is_wire_started) = (outcome, false);
+        }
+        is_allowed
+    }
+
     pub fn export_file(&mut self) -> bool {
         let indexes: Vec<usize> = (0..self.payouts.len()).filter(|&index| self.is_sendable(index)).collect();
         if indexes.is_empty() {
@@ -134,15 +155,19 @@ impl Model {
         true
     }
 
-    pub fn return_payout(&mut self, payout_index: usize, disables_account: bool) -> bool {
+    pub fn return_payout(&mut self, payout_index: usize, return_code: &str) -> bool {
         let payout = &mut self.payouts[payout_index];
-        if payout.amount_cents == 0 || !matches!(payout.status, PayoutStatus::InTransit | PayoutStatus::Paid) {
+        if payout.amount_cents == 0
+            || payout.is_wire_started
+            || !matches!(payout.status, PayoutStatus::InTransit | PayoutStatus::Paid)
+        {
             return false;
         }
         (payout.status, payout.needs_replacement) = (PayoutStatus::Failed, true);
+        payout.is_duplicate = return_code == "R24";
         let carrier = &mut self.carriers[self.invoices[payout.invoice_index].carrier_index];
         if payout.account_version == carrier.account_version {
-            carrier.is_account_unusable |= disables_account;
+            carrier.is_account_unusable |= return_code == "R02";
         } else if !carrier.is_account_unusable {
             self.replace_payout(payout_index);
         }
@@ -225,7 +250,11 @@ impl Model {
         self.payouts[payout_index] = Payout { status, account_version, ..self.payouts[payout_index] };
     }
 
+    /// The automatic replacement, which skips a payout returned as a duplicate.
     fn replace_payout(&mut self, payout_index: usize) {
+        if self.payouts[payout_index].is_duplicate {
+            return;
+        }
         self.payouts[payout_index].needs_replacement = false;
         self.payouts.push(Payout { status: PayoutStatus::Pending, ..self.payouts[payout_index] });
     }
@@ -246,7 +275,9 @@ impl Model {
             amount_cents,
             status: if amount_cents == 0 { PayoutStatus::Paid } else { PayoutStatus::Pending },
             account_version: 0,
+            is_wire_started: false,
             needs_replacement: false,
+            is_duplicate: false,
             is_recalled: false,
         });
     }

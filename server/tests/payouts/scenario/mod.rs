@@ -144,6 +144,27 @@ impl Scenario {
         .await
     }
 
+    pub async fn start_wire(&self, payout_id: Uuid) -> ApiResult<()> {
+        self.commit(async |connection, now| {
+            payouts::start_transfer(connection, now, ACTOR, payout_id, TransferMethod::Wire).await
+        })
+        .await
+    }
+
+    pub async fn record_wire_reference(&self, payout_id: Uuid) -> ApiResult<()> {
+        self.commit(async |connection, now| {
+            payouts::record_transfer_reference(connection, now, ACTOR, payout_id, "FED-20931").await
+        })
+        .await
+    }
+
+    pub async fn release_wire(&self, payout_id: Uuid) -> ApiResult<()> {
+        self.commit(async |connection, now| {
+            payouts::release_transfer(connection, now, ACTOR, payout_id, "Wire desk closed").await
+        })
+        .await
+    }
+
     pub async fn return_payout(&self, payout_id: Uuid, code: &str) -> ApiResult<()> {
         self.commit(async |connection, now| payouts::return_payout(connection, now, ACTOR, payout_id, code).await).await
     }
