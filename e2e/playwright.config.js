@@ -42,6 +42,8 @@ export default defineConfig({
   outputDir: outputDirectory,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only when repeated is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
