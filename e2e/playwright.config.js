@@ -31,10 +31,11 @@ const server = {
 
 const preview = {
   name: 'preview',
-  command: `npx expo export --platform web && npx sirv dist --single --quiet --host 127.0.0.1 --port ${previewPort}`,
+  command: 'npx expo export --platform web && npx sirv dist --single --quiet',
   cwd: path.join(rootDirectory, 'dev'),
   url: previewUrl,
-  env: { EXPO_OFFLINE: '1' },
+  // sirv reads HOST and PORT.
+  env: { EXPO_OFFLINE: '1', HOST: '127.0.0.1', PORT: previewPort },
   timeout: BUILD_TIMEOUT_MS,
 };
 
