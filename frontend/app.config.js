@@ -4,7 +4,13 @@ const APPLICATION_ID = 'com.milecairn.app';
 const BRAND_COLOR = '#213EA7';
 const CAMERA_PERMISSION = 'Milecairn uses the camera to scan bills of lading, rate confirmations and receipts.';
 const PHOTOS_PERMISSION = 'Milecairn imports the photos of paperwork that you choose.';
+const SAVE_PHOTO_PERMISSION = 'Milecairn saves a document to your photos when you choose Save Image.';
 const LOCATION_PERMISSION = 'Milecairn uses your location to show diesel prices and loads near you.';
+// The App Store refuses a binary that links CoreMotion, as expo-location does, without this text. It is never shown.
+const MOTION_PERMISSION = 'Milecairn does not use motion data. Its location library includes this feature.';
+
+const buildNumber = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error(`BUILD_NUMBER must be a positive integer, not "${buildNumber}"`);
 
 module.exports = {
   name: 'Milecairn',
@@ -19,10 +25,14 @@ module.exports = {
   locales: { es: './assets/locales/es.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber,
     config: { usesNonExemptEncryption: false },
+    // Without it, "Save Image" in the share sheet crashes the app.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: SAVE_PHOTO_PERMISSION },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -44,7 +54,8 @@ module.exports = {
     'expo-image',
     'expo-web-browser',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // From Android 12, `allowBackup` does not stop a transfer to a new phone. This plugin's rules keep app data out of it.
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       {
@@ -65,7 +76,7 @@ module.exports = {
         locationWhenInUsePermission: LOCATION_PERMISSION,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PERMISSION,
       },
     ],
     [

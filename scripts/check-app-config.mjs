@@ -1,6 +1,7 @@
 // Runs the app's config plugins, which needs no Apple or Android SDK, and checks the native settings they produce.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -12,15 +13,24 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
 const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
   cwd: 'frontend',
-  env: { ...process.env, EXPO_OFFLINE: '1', GOOGLE_MAPS_ANDROID_KEY: 'android-key', GOOGLE_MAPS_IOS_KEY: 'ios-key' },
+  env: {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    BUILD_NUMBER: '42',
+    GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+    GOOGLE_MAPS_IOS_KEY: 'ios-key',
+  },
   encoding: 'utf8',
 });
-const { ios, android } = JSON.parse(output)._internal.modResults;
+const config = JSON.parse(output);
+const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 const [application] = manifest.application;
 
@@ -29,6 +39,8 @@ const androidPermissions = manifest['uses-permission']
   .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
 assert.equal(application.$['android:allowBackup'], 'false');
+assert.equal(application.$['android:dataExtractionRules'], '@xml/secure_store_data_extraction_rules');
+assert.equal(config.android.versionCode, 42);
 assert.ok(application['meta-data'].some(({ $ }) => $['android:value'] === 'android-key'));
 
 // The development client adds the local network description, and strips it from release builds.
@@ -36,6 +48,9 @@ const iosUsageDescriptions = Object.keys(ios.infoPlist).filter(
   (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
 );
 assert.deepEqual(iosUsageDescriptions.sort(), EXPECTED_IOS_USAGE_DESCRIPTIONS);
+const spanishTexts = JSON.parse(readFileSync('frontend/assets/locales/es.json', 'utf8')).ios;
+assert.deepEqual(Object.keys(spanishTexts).sort(), EXPECTED_IOS_USAGE_DESCRIPTIONS);
+assert.equal(ios.infoPlist.CFBundleVersion, '42');
 assert.equal(ios.infoPlist.GMSApiKey, 'ios-key');
 
-console.log('The config plugins produce the expected permissions and map keys.');
+console.log('The config plugins produce the expected permissions, map keys and build numbers.');
