@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
 import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { connectivity } from '../connectivity';
 import { haptics } from '../haptics';
@@ -27,6 +27,14 @@ describe('connectivity', () => {
     NetInfo.addEventListener.mock.calls[0][0](state);
 
     expect(onChange).toHaveBeenCalledWith(expected);
+  });
+
+  it('reads the state again when the app returns to the foreground', () => {
+    connectivity.subscribe(jest.fn());
+
+    AppState.addEventListener.mock.lastCall[1]('active');
+
+    expect(NetInfo.refresh).toHaveBeenCalled();
   });
 
   it("turns off NetInfo's reachability requests", () => {
