@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../components/ui';
 import { shareHtmlAsPdf } from '../services/fileService';
 import * as reportService from '../services/reportService';
-import { buildReportHtml, buildStatementHtml } from '../utils/reportHtml';
+import { buildReportHtml, buildStatementHtml, PAGE_MARGIN_POINTS } from '../utils/reportHtml';
 import { getPresetParams } from '../utils/reportRanges';
 import { useAccount } from './useAccount';
 import { useDates } from './useDates';
@@ -35,11 +35,13 @@ function useShare({ shareCsv, buildHtml, pdfFileName }) {
   const dates = useDates();
   const { carrier } = useAccount();
 
+  function sharePdf() {
+    const html = buildHtml({ t, dates, carrier, language: i18n.language });
+    return shareHtmlAsPdf(html, { fileName: pdfFileName, marginPoints: PAGE_MARGIN_POINTS });
+  }
+
   return useMutation({
-    mutationFn: (format) =>
-      format === 'csv'
-        ? shareCsv()
-        : shareHtmlAsPdf(buildHtml({ t, dates, carrier, language: i18n.language }), { fileName: pdfFileName }),
+    mutationFn: (format) => (format === 'csv' ? shareCsv() : sharePdf()),
     onError: (error) => showErrorToast(error),
   });
 }

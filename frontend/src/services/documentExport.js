@@ -1,7 +1,7 @@
 // Shares and prints a document, whether the server has it or it is still an upload on the phone.
 import { getAdapters } from '../adapters/registry';
 import { PDF_MEDIA_TYPE } from '../constants/documents';
-import { downloadFile, printHtml, shareCopy, shareDownload, shareHtmlAsPdf } from './fileService';
+import { downloadFile, shareCopy, shareDownload, shareHtmlAsPdf } from './fileService';
 import { getStoredFileUri } from './uploadQueue';
 
 const EXTENSIONS = { [PDF_MEDIA_TYPE]: 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png', 'image/webp': 'webp' };
@@ -42,6 +42,7 @@ export async function printDocument(document, baseName) {
     ? await getStoredUris(document)
     : [await downloadFile(getFilePath(document), { fileName: getFileName(baseName, document.mediaType) })];
 
-  if (document.mediaType === PDF_MEDIA_TYPE) await getAdapters().printer.printPdf(uris[0]);
-  else await printHtml(await createPagesHtml(uris, document.mediaType));
+  const { printer } = getAdapters();
+  if (document.mediaType === PDF_MEDIA_TYPE) await printer.printPdf(uris[0]);
+  else await printer.printHtml(await createPagesHtml(uris, document.mediaType));
 }

@@ -2,6 +2,8 @@ import { Image } from 'expo-image';
 
 import { getAdapters } from '../adapters/registry';
 import { PDF_MEDIA_TYPE } from '../constants/documents';
+import { getSession } from '../stores/sessionStore';
+import { ApiError } from '../utils/errors';
 import { client } from './client';
 
 const DOWNLOAD_TIMEOUT_MS = 180_000;
@@ -28,12 +30,16 @@ function writeFile(content, fileName) {
 
 /** Downloads an API path to a temporary file and resolves with its URI. */
 export async function downloadFile(apiPath, { fileName, params }) {
+  const session = getSession();
   const { data } = await client.get(apiPath, {
     params,
     responseType: 'arraybuffer',
     transformResponse: decodeResponse,
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
+  // A slow download must not open its share sheet in front of the next user.
+  if (getSession() !== session)
+    throw new ApiError({ code: 'signed_out', message: `The session ended during ${apiPath}` });
   return writeFile(new Uint8Array(data), fileName);
 }
 
@@ -48,9 +54,10 @@ export async function shareCopy(sourceUri, { fileName, mimeType }) {
   await sharing.shareFile(await writeFile(await fileSystem.readBytes(sourceUri), fileName), { fileName, mimeType });
 }
 
-export async function shareHtmlAsPdf(html, { fileName }) {
+/** `marginPoints` repeats the `@page` margin of `html`, which iOS ignores. */
+export async function shareHtmlAsPdf(html, { fileName, marginPoints = 0 }) {
   const { fileSystem, printer } = getAdapters();
-  const printedUri = await printer.createPdf(html);
+  const printedUri = await printer.createPdf(html, { marginPoints });
   try {
     await shareCopy(printedUri, { fileName, mimeType: PDF_MEDIA_TYPE });
   } finally {
@@ -65,8 +72,4 @@ export function clearCachedFiles() {
     Image.clearDiskCache(),
     getAdapters().fileSystem.clearTemporaryFiles(),
   ]);
-}
-
-export function printHtml(html) {
-  return getAdapters().printer.printHtml(html);
 }

@@ -12,8 +12,10 @@ const PERIOD_FIELDS = {
   deposits: 'depositCents',
 };
 
+export const PAGE_MARGIN_POINTS = 36;
+
 const STYLE = `
-  @page { margin: 48px; }
+  @page { margin: ${PAGE_MARGIN_POINTS}pt; }
   body { margin: 0; color: ${lightColors.text}; font: 12px/1.45 -apple-system, Roboto, Arial, sans-serif; }
   header { padding-bottom: 12px; border-bottom: 3px solid ${lightColors.primary}; }
   h1 { margin: 0; font-size: 24px; }

@@ -23,9 +23,13 @@ export const printer = {
     return openPrintDialog({ html });
   },
 
-  /** Renders `html` on letter pages and resolves with the URI of a temporary PDF. */
-  async createPdf(html) {
-    const { uri } = await printToFileAsync({ html });
+  /**
+   * Renders `html` on letter pages and resolves with the URI of a temporary PDF.
+   * iOS takes its margins from `marginPoints`, and Android from the `@page` rule of `html`.
+   */
+  async createPdf(html, { marginPoints }) {
+    const margins = { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints };
+    const { uri } = await printToFileAsync({ html, margins });
     return uri;
   },
 };

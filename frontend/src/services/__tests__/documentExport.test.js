@@ -1,6 +1,7 @@
 import { AxiosError, AxiosHeaders } from 'axios';
 
 import { installAdapters } from '../../adapters/registry';
+import { useSessionStore } from '../../stores/sessionStore';
 import { createDocumentAdapters } from '../../testing/createDocumentAdapters';
 import { client } from '../client';
 import { printDocument, shareDocument } from '../documentExport';
@@ -30,6 +31,16 @@ it('shares a download under a name that cannot leave its directory', async () =>
     '-Receipt 12-B.pdf',
     new Uint8Array([37, 80, 68, 70]),
   );
+});
+
+it('neither stores nor shares a download that ends after sign-out', async () => {
+  useSessionStore.setState({ session: { token: 'token', userId: 'user-1' } });
+  const sharing = shareDocument(PDF, 'Receipt');
+
+  useSessionStore.setState({ session: null });
+
+  await expect(sharing).rejects.toMatchObject({ code: 'signed_out' });
+  expect(adapters.fileSystem.writeTemporaryFile).not.toHaveBeenCalled();
 });
 
 it('reads the error code of a refused download', async () => {

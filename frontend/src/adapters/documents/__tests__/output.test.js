@@ -36,5 +36,13 @@ it('passes on a failed print job', async () => {
 it('returns the URI of a PDF made from HTML', async () => {
   printToFileAsync.mockResolvedValue({ uri: 'file:///print.pdf', numberOfPages: 2 });
 
-  expect(await printer.createPdf('<p>')).toBe('file:///print.pdf');
+  expect(await printer.createPdf('<p>', { marginPoints: 0 })).toBe('file:///print.pdf');
+});
+
+it('passes the margins that iOS does not read from the HTML', async () => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///print.pdf' });
+
+  await printer.createPdf('<p>', { marginPoints: 36 });
+
+  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', margins: { top: 36, right: 36, bottom: 36, left: 36 } });
 });
