@@ -53,6 +53,30 @@ test('a session that the server ends returns to Sign in and leaves no cached dat
   await expect.poll(getCacheKeys).toEqual([]);
 });
 
+test('a sign-out without signal ends the session on the server after a restart with signal', async ({
+  app,
+  api,
+  page,
+}) => {
+  await app.signIn((await api.createCarrier()).email);
+  const { token } = await page.evaluate(() => JSON.parse(localStorage.getItem('preview.secure.session')));
+  const getAccountStatus = async () =>
+    (await page.request.get(`${api.serverUrl}/me`, { headers: { Authorization: `Bearer ${token}` } })).status();
+  await app.setOffline(true);
+  await app.openScreen('More');
+  await app.pressButton('Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(app.getField('Email')).toBeVisible();
+  await app.restart();
+  expect(await getAccountStatus()).toBe(200);
+
+  await app.setOffline(false);
+
+  await expect.poll(getAccountStatus).toBe(401);
+  await expect(app.getField('Email')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(token);
+});
+
 test('the dev panel signs a test login in with one tap', async ({ app, page }) => {
   await app.open();
   await app.pressButton('Dev panel');

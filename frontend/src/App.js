@@ -12,25 +12,16 @@ import { applyLanguage } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import { SignedInRoot } from './navigation/SignedInRoot';
 import { setApiUrl } from './services/client';
-import { clearCachedFiles } from './services/fileService';
-import { removeStoredCache } from './services/queryCache';
-import { useDraftStore } from './stores/draftStore';
+import { clearCachedData, restorePhoneData } from './services/phoneData';
+import { removeStoredCaches } from './services/queryCache';
+import { startSignOutSender } from './services/signOutQueue';
 import { usePreferencesStore } from './stores/preferencesStore';
-import { restoreSession, useSessionStore } from './stores/sessionStore';
-import { useSupportOutboxStore } from './stores/supportOutboxStore';
-import { useUploadStore } from './stores/uploadStore';
+import { useSessionStore } from './stores/sessionStore';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { fontFiles } from './theme/typography';
 
 async function restoreState() {
-  // Storage that cannot be read leaves the defaults: signed out, with the phone's theme and language.
-  await Promise.allSettled([
-    restoreSession(),
-    usePreferencesStore.persist.rehydrate(),
-    useSupportOutboxStore.persist.rehydrate(),
-    useUploadStore.persist.rehydrate(),
-    useDraftStore.persist.rehydrate(),
-  ]);
+  await restorePhoneData();
   await applyLanguage(usePreferencesStore.getState().language);
 }
 
@@ -52,12 +43,13 @@ function useIsReady() {
 
 function App() {
   const userId = useSessionStore((state) => state.session?.userId);
+  useEffect(() => startSignOutSender(), []);
   if (!useIsReady()) return null;
 
   return (
     <ThemeProvider>
       {/* Cached data may be what failed to render, so a restart drops it. */}
-      <ErrorBoundary onReset={() => userId && removeStoredCache(userId)}>
+      <ErrorBoundary onReset={removeStoredCaches}>
         <QueryProvider key={userId} userId={userId}>
           <UiProvider>{userId ? <SignedInRoot /> : <AppNavigator account={null} />}</UiProvider>
         </QueryProvider>
@@ -88,10 +80,7 @@ export function createApp({ adapters, apiUrl }) {
     if (language !== previous.language) applyLanguage(language);
   });
   useSessionStore.subscribe(({ session }, previous) => {
-    if (previous.session && previous.session.userId !== session?.userId) {
-      removeStoredCache(previous.session.userId);
-      clearCachedFiles();
-    }
+    if (previous.session && previous.session.userId !== session?.userId) clearCachedData();
   });
 
   return App;

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import * as accountService from '../services/accountService';
-import { deleteUserUploads } from '../services/uploadQueue';
+import { deleteUnsentData } from '../services/phoneData';
 import { endSession } from '../stores/sessionStore';
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useIsOnline';
@@ -21,7 +21,7 @@ export function useDeleteAccount() {
   const userId = useAccount().user.id;
   return useMutation({
     mutationFn: accountService.deleteAccount,
-    onSuccess: () => Promise.all([deleteUserUploads(userId), endSession()]),
+    onSuccess: () => Promise.all([deleteUnsentData(userId), endSession()]),
   });
 }
 

@@ -14,7 +14,7 @@ export async function verifyCode({ email, code }) {
 }
 
 /** Ends the server's record of the session that holds `token`. */
-export async function signOut(token) {
+export async function deleteSession(token) {
   await client.post('/auth/sign-out', undefined, { headers: { Authorization: `Bearer ${token}` } });
 }
 

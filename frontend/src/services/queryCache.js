@@ -11,8 +11,7 @@ const MAX_RETRY_COUNT = 1;
 const MAX_STORED_LENGTH = 1_500_000;
 /** Increase it when a response changes shape, so that older cached data is dropped. */
 const CACHE_VERSION = '1';
-
-const getStorageKey = (userId) => `query-cache.${userId}`;
+const STORAGE_KEY_PREFIX = 'query-cache.';
 
 export function createQueryClient() {
   return new QueryClient({
@@ -56,7 +55,7 @@ export function createPersistOptions(userId) {
   };
 
   return {
-    persister: createAsyncStoragePersister({ storage, key: getStorageKey(userId), serialize: serializeCache }),
+    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY_PREFIX + userId, serialize: serializeCache }),
     maxAge: CACHE_MAX_AGE_MS,
     buster: CACHE_VERSION,
     dehydrateOptions: {
@@ -67,6 +66,10 @@ export function createPersistOptions(userId) {
   };
 }
 
-export function removeStoredCache(userId) {
-  return AsyncStorage.removeItem(getStorageKey(userId));
+/** Removes the stored queries of every user. */
+export async function removeStoredCaches() {
+  const keys = await AsyncStorage.getAllKeys();
+  await Promise.all(
+    keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)).map((key) => AsyncStorage.removeItem(key)),
+  );
 }

@@ -101,7 +101,6 @@ export async function deleteUpload(uploadId) {
   await deleteFiles(files);
 }
 
-/** For a deleted account, whose uploads nobody could reach again. */
 export async function deleteUserUploads(userId) {
   const uploads = getUploads().filter((upload) => upload.userId === userId);
   await Promise.all(uploads.map(({ id }) => deleteUpload(id)));

@@ -56,3 +56,7 @@ export async function updateEdit(id, changes) {
 export async function removeEdit(id) {
   await useDraftStore.setState({ edits: getEdits().filter((edit) => edit.id !== id) });
 }
+
+export async function removeUserEdits(userId) {
+  await useDraftStore.setState({ edits: getEdits().filter((edit) => edit.userId !== userId) });
+}

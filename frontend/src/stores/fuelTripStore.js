@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { formatCity } from '../utils/fuelRoutes';
-import { useSessionStore } from './sessionStore';
 
 const MAX_RECENT_CITY_COUNT = 6;
 
@@ -27,9 +26,7 @@ export const useFuelTripStore = create(
   persist(() => INITIAL_STATE, { name: 'fuel-trip', storage: createJSONStorage(() => AsyncStorage) }),
 );
 
-useSessionStore.subscribe(({ session }, { session: previousSession }) => {
-  if (previousSession && session?.userId !== previousSession.userId) useFuelTripStore.setState(INITIAL_STATE);
-});
+export const resetFuelTrip = () => useFuelTripStore.setState(INITIAL_STATE);
 
 /**
  * @param {'originCity' | 'viaCity' | 'destination'} waypoint

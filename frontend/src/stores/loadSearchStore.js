@@ -2,8 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { useSessionStore } from './sessionStore';
-
 /** Null means any. */
 const NO_FILTERS = {
   equipment: null,
@@ -26,9 +24,7 @@ export const useLoadSearchStore = create(
   persist(() => INITIAL_STATE, { name: 'load-search', storage: createJSONStorage(() => AsyncStorage) }),
 );
 
-useSessionStore.subscribe(({ session }, { session: previousSession }) => {
-  if (previousSession && session?.userId !== previousSession.userId) useLoadSearchStore.setState(INITIAL_STATE);
-});
+export const resetLoadSearch = () => useLoadSearchStore.setState(INITIAL_STATE);
 
 /** Saved loads ignore the other filters, so setting any other filter leaves them. */
 export function setLoadFilter(name, value) {

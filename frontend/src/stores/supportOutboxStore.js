@@ -47,3 +47,11 @@ export function updateUnsentMessage(messageId, changes) {
 export function setComposerText(userId, text) {
   useSupportOutboxStore.setState(({ composerTexts }) => ({ composerTexts: { ...composerTexts, [userId]: text } }));
 }
+
+/** Removes the user's unsent messages and composer text. */
+export function removeUserMessages(userId) {
+  return useSupportOutboxStore.setState(({ messages, composerTexts: { [userId]: removedText, ...composerTexts } }) => ({
+    messages: messages.filter((message) => message.userId !== userId),
+    composerTexts,
+  }));
+}
