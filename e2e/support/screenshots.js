@@ -4,20 +4,23 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { rootDirectory } from './settings';
+import { applyTextScale, findTextOverflows } from './textLayout';
 
-const DEFAULTS = { width: 390, height: 844, colorScheme: 'light', language: 'en', textScale: 1 };
-const VARIANTS = {
-  light: { checksAccessibility: true },
-  dark: { colorScheme: 'dark', checksAccessibility: true },
-  narrow: { width: 320, height: 640 },
-  'large-text': { textScale: 1.4 },
-  spanish: { language: 'es' },
-};
 const SETTLE_DELAY_MS = 400;
 const DIALOG_SELECTOR = '[role="dialog"], [role="alertdialog"]';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 // A phone scrolls by touch, so a scrolling region needs no keyboard focus.
 const INAPPLICABLE_RULES = ['scrollable-region-focusable'];
+
+const DEFAULTS = { width: 390, height: 844, colorScheme: 'light', language: 'en' };
+const VARIANTS = {
+  light: { configureAxe: (axe) => axe.withTags(WCAG_TAGS).disableRules(INAPPLICABLE_RULES) },
+  // Only the colours differ from `light`.
+  dark: { colorScheme: 'dark', configureAxe: (axe) => axe.withRules('color-contrast') },
+  narrow: { width: 320, height: 640 },
+  'large-text': { textScale: 1.4 },
+  spanish: { language: 'es' },
+};
 
 function getVariantNames() {
   const names = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
@@ -26,49 +29,34 @@ function getVariantNames() {
   return names;
 }
 
-/** Runs in the page. A browser has no font scale, so this enlarges what a phone would enlarge. */
-function applyTextScale(scale) {
-  const UNSCALED_FONT_SIZE = 36;
-  document.getElementById('text-scale')?.remove();
-  if (scale === 1) return;
-
-  const elements = [...document.querySelectorAll('.phone :is([dir="auto"], span, input, textarea)')].filter(
-    (element) => !element.closest('[role="tablist"], [aria-hidden="true"]'),
-  );
-  const rules = elements.map((element, index) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const factor = parseFloat(fontSize) < UNSCALED_FONT_SIZE ? scale : 1;
-    element.dataset.textIndex = index;
-    return `[data-text-index="${index}"] {
-      font-size: calc(${fontSize} * ${factor}) !important;
-      line-height: calc(${lineHeight} * ${factor}) !important;
-    }`;
-  });
-  document.head.append(
-    Object.assign(document.createElement('style'), { id: 'text-scale', textContent: rules.join('') }),
-  );
-}
-
-async function applyVariant(page, app, { width, height, colorScheme, language, textScale }) {
+async function applyVariant(page, app, { width, height, colorScheme, language }) {
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
   await app.setLanguage(language);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
+async function setTextScale(page, textScale) {
   await page.evaluate(applyTextScale, textScale);
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
-/** Runs an `AxeBuilder` against WCAG 2.1 AA. A violation fails the test when it ends. */
-export async function expectNoViolations(axe, label) {
-  const { violations } = await axe.withTags(WCAG_TAGS).setLegacyMode().analyze();
+async function runAxe(axe, label) {
+  const { violations } = await axe.setLegacyMode().analyze();
   const problems = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
   expect.soft(problems, `axe violations in ${label}`).toEqual([]);
 }
 
-async function checkAccessibility(page, label) {
+/** Runs an `AxeBuilder` against WCAG 2.1 AA. A violation fails the test when it ends. */
+export function expectNoViolations(axe, label) {
+  return runAxe(axe.withTags(WCAG_TAGS), label);
+}
+
+async function checkScreen(page, { configureAxe }, label) {
   // What is dimmed behind a sheet or a dialog is not in use.
-  const hasDialog = (await page.locator(DIALOG_SELECTOR).count()) > 0;
-  const axe = new AxeBuilder({ page }).include(hasDialog ? DIALOG_SELECTOR : '.phone');
-  await expectNoViolations(axe.disableRules(INAPPLICABLE_RULES), label);
+  const rootSelector = (await page.locator(DIALOG_SELECTOR).count()) > 0 ? DIALOG_SELECTOR : '.phone';
+  expect.soft(await page.evaluate(findTextOverflows, rootSelector), `text overflows in ${label}`).toEqual([]);
+  if (configureAxe) await runAxe(configureAxe(new AxeBuilder({ page }).include(rootSelector)), label);
 }
 
 /**
@@ -81,12 +69,15 @@ export async function captureScreen(page, app, name, { height } = {}) {
   for (const variantName of getVariantNames()) {
     const variant = { ...DEFAULTS, ...VARIANTS[variantName], ...(height && { height }) };
     await applyVariant(page, app, variant);
+    // After the resize, so that the rows which a list mounts for it are scaled too.
+    if (variant.textScale) await setTextScale(page, variant.textScale);
     await page.screenshot({
       path: path.join(rootDirectory, 'screenshots', variantName === 'light' ? '' : variantName, `${name}.png`),
       animations: 'disabled',
       style: '.panel-handle { display: none !important; }',
     });
-    if (variant.checksAccessibility) await checkAccessibility(page, `${name} (${variantName})`);
+    await checkScreen(page, variant, `${name} (${variantName})`);
+    if (variant.textScale) await page.evaluate(applyTextScale, 1);
   }
   await applyVariant(page, app, DEFAULTS);
 }
