@@ -71,9 +71,12 @@ impl TestApp {
     }
 
     pub async fn start_with_settings(change_settings: impl FnOnce(&mut Settings)) -> Self {
+        Self::start_on_database(Arc::new(TestDatabase::create().await), change_settings).await
+    }
+
+    pub async fn start_on_database(database: Arc<TestDatabase>, change_settings: impl FnOnce(&mut Settings)) -> Self {
         let clock = Arc::new(FakeClock::default());
         clock.set_time_from_text(START_TIME);
-        let database = Arc::new(TestDatabase::create().await);
         Self::start_server(database, Arc::new(TempDir::new().unwrap()), clock, Arc::default(), change_settings).await
     }
 

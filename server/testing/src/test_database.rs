@@ -27,6 +27,11 @@ impl TestDatabase {
         Self::copy_template(&template_name).await
     }
 
+    /// A database with no migration applied.
+    pub async fn create_empty() -> Self {
+        Self::copy_template("template0").await
+    }
+
     pub async fn copy_template(template_name: &str) -> Self {
         let mut connection = connect_database("postgres").await;
         let name = format!("milecairn_test_{}", Uuid::new_v4().simple());

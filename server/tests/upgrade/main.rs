@@ -1,0 +1,4 @@
+//! A database written by version 0.1.0, migrated to the current schema.
+
+mod release;
+mod stored_data;
