@@ -67,15 +67,30 @@ export function buildColumns({ periods, interval, totals }, field, { dates, t, d
   }));
 }
 
-/** The lines of the year statement, as `[translation key, cents]`. */
-export function listStatementLines(totals) {
+/** The sums of a statement. A section's `name` is a key under `reports.section`, and a line's under `reports.figure`. */
+export function listStatementSections(totals) {
+  const { depositCents, fuelRepaidCents, chargesRepaidCents } = totals;
+
   return [
-    ['factored', totals.factoredCents],
-    ['notFactored', totals.notFactoredCents],
-    ['fees', totals.feeCents],
-    ['fuel', totals.fuelCents],
-    ['deposits', totals.depositCents],
-    ['fuelRepaid', totals.fuelRepaidCents],
-    ['chargesRepaid', totals.chargesRepaidCents],
+    {
+      name: 'earnings',
+      lines: [
+        { name: 'factored', cents: totals.factoredCents },
+        { name: 'notFactored', cents: totals.notFactoredCents },
+        { name: 'revenue', cents: totals.revenueCents, isTotal: true },
+        { name: 'fees', cents: -totals.feeCents },
+        { name: 'fuel', cents: -totals.fuelCents },
+        { name: 'net', cents: totals.netCents, isTotal: true },
+      ],
+    },
+    {
+      name: 'payouts',
+      lines: [
+        { name: 'grossPayouts', cents: depositCents + fuelRepaidCents + chargesRepaidCents },
+        { name: 'fuelRepaid', cents: -fuelRepaidCents },
+        { name: 'chargesRepaid', cents: -chargesRepaidCents },
+        { name: 'deposits', cents: depositCents, isTotal: true },
+      ],
+    },
   ];
 }

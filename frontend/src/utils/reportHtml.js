@@ -1,105 +1,132 @@
-// The printable form of the reports. `context` is `{ t, dates, carrier, language }`.
-import { lightColors } from '../theme/colors';
-import { formatCents } from './money';
-import { AGE_BANDS, describePeriod, listStatementLines } from './reportFigures';
+// What the printed reports contain. `context` is `{ t, dates, carrier, language }`.
+import { formatCents, formatInteger } from './money';
+import { buildFigures, buildPage, buildSideBySide, buildTable } from './printLayout';
+import { AGE_BANDS, describePeriod, listStatementSections } from './reportFigures';
 import { joinParts } from './text';
 
-const PERIOD_FIELDS = {
-  revenue: 'revenueCents',
-  fees: 'feeCents',
-  fuel: 'fuelCents',
-  net: 'netCents',
-  deposits: 'depositCents',
-};
+/** The field of `PeriodTotals` for each key under `reports.figure`. */
+const HEADLINE_FIELDS = { revenue: 'revenueCents', fees: 'feeCents', fuel: 'fuelCents', net: 'netCents' };
+const PERIOD_FIELDS = { ...HEADLINE_FIELDS, deposits: 'depositCents' };
 
-export const PAGE_MARGIN_POINTS = 36;
-
-const STYLE = `
-  @page { margin: ${PAGE_MARGIN_POINTS}pt; }
-  body { margin: 0; color: ${lightColors.text}; font: 12px/1.45 -apple-system, Roboto, Arial, sans-serif; }
-  header { padding-bottom: 12px; border-bottom: 3px solid ${lightColors.primary}; }
-  h1 { margin: 0; font-size: 24px; }
-  h2 { margin: 22px 0 4px; color: ${lightColors.primary}; font-size: 14px; break-after: avoid; }
-  p { margin: 4px 0 0; color: ${lightColors.textSecondary}; }
-  table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
-  tr { break-inside: avoid; }
-  th, td { padding: 5px 0 5px 12px; border-bottom: 1px solid ${lightColors.divider}; text-align: right; }
-  th:first-child, td:first-child { padding-left: 0; text-align: left; }
-  th { color: ${lightColors.textSecondary}; font-size: 11px; }
-  .total { font-weight: 700; }
-  footer { margin-top: 22px; font-size: 10px; }`;
-
-function escapeHtml(text) {
-  return String(text).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+function describeLetterhead({ t, carrier }) {
+  const { addressLine, phone, mcNumber, dotNumber, einLast4 } = carrier.company;
+  const identifiers = joinParts(
+    mcNumber && `MC ${mcNumber}`,
+    `USDOT ${dotNumber}`,
+    t('reports.pdf.ein', { last4: einLast4 }),
+  );
+  return { name: carrier.legalName, lines: [joinParts(addressLine, phone), identifiers].filter(Boolean) };
 }
 
-const buildElement = (tag, text) => `<${tag}>${escapeHtml(text)}</${tag}>`;
-const buildCells = (tag, cells) => cells.map((cell) => buildElement(tag, cell)).join('');
-
-function buildTable({ title, headers, rows, total }) {
-  if (rows.length === 0) return '';
-  return `${buildElement('h2', title)}<table>
-    ${headers ? `<thead><tr>${buildCells('th', headers)}</tr></thead>` : ''}
-    <tbody>${rows.map((row) => `<tr>${buildCells('td', row)}</tr>`).join('')}
-    ${total ? `<tr class="total">${buildCells('td', total)}</tr>` : ''}</tbody></table>`;
+function buildSummary(totals, { t }) {
+  const figures = Object.entries(HEADLINE_FIELDS).map(([name, field]) => [
+    t(`reports.figure.${name}`),
+    formatCents(totals[field]),
+  ]);
+  const tables = listStatementSections(totals).map(({ name, lines }) =>
+    buildTable({
+      title: t(`reports.section.${name}`),
+      rows: lines.map((line) => ({
+        cells: [t(`reports.figure.${line.name}`), formatCents(line.cents)],
+        isTotal: line.isTotal,
+      })),
+    }),
+  );
+  return buildFigures(figures) + buildSideBySide(...tables);
 }
 
-function buildPage(title, tables, { t, dates, carrier, language }) {
-  const { mcNumber, dotNumber } = carrier.company;
-  const preparedOn = dates.formatPattern(dates.today, t('dates.monthDayYear'));
-  return `<!doctype html><html lang="${escapeHtml(language)}"><head><meta charset="utf-8">
-    <meta name="viewport" content="width=device-width">${buildElement('title', title)}<style>${STYLE}</style></head><body>
-    <header>${buildElement('h1', title)}
-    ${buildElement('p', joinParts(carrier.legalName, mcNumber && `MC ${mcNumber}`, `USDOT ${dotNumber}`))}</header>
-    ${tables.map(buildTable).join('')}
-    <footer>${buildElement('p', t('reports.basis'))}${buildElement('p', t('reports.pdf.prepared', { date: preparedOn }))}</footer>
-    </body></html>`;
-}
-
-function describeTotals(totals, { t }) {
-  const lines = [['revenue', totals.revenueCents], ...listStatementLines(totals)];
-  return {
-    title: t('reports.pdf.summary'),
-    rows: lines.map(([name, cents]) => [t(`reports.figure.${name}`), formatCents(cents)]),
-  };
-}
-
-function describePeriods(periods, totals, interval, { t, dates }) {
-  const formatFigures = (period) => Object.values(PERIOD_FIELDS).map((field) => formatCents(period[field]));
-  return {
-    title: t(`reports.by.${interval}`),
-    headers: [t('reports.pdf.period'), ...Object.keys(PERIOD_FIELDS).map((name) => t(`reports.figure.${name}`))],
-    rows: periods.map((period) => [describePeriod(period, interval, dates), ...formatFigures(period)]),
-    total: [t('reports.pdf.total'), ...formatFigures(totals)],
-  };
-}
-
-export function buildReportHtml({ totals, periods, interval, daysToPay, owed }, context) {
-  const { t, dates } = context;
-  const formatOwed = ({ centsByAge, totalCents }) => [...centsByAge, totalCents].map(formatCents);
-  const tables = [
-    describeTotals(totals, context),
-    describePeriods(periods, totals, interval, context),
-    {
-      title: t('reports.daysToPay.title'),
-      headers: [t('reports.pdf.broker'), t('reports.pdf.invoicesPaid'), t('reports.pdf.averageDays')],
-      rows: daysToPay.debtors.map((debtor) => [debtor.debtorName, debtor.invoiceCount, debtor.averageDays]),
-    },
-    {
-      title: joinParts(t('reports.owed.title'), dates.formatDate(owed.asOf)),
-      headers: [
-        t('reports.pdf.broker'),
-        ...AGE_BANDS.map(({ name }) => t(`reports.owed.${name}`)),
-        t('reports.pdf.total'),
-      ],
-      rows: owed.debtors.map((debtor) => [debtor.debtorName ?? t('reports.owed.noBroker'), ...formatOwed(debtor)]),
-      total: [t('reports.pdf.total'), ...formatOwed(owed)],
-    },
+function buildPeriodTable({ periods, totals, interval }, { t, dates }) {
+  const formatFigures = (period) => [
+    formatInteger(period.invoiceCount),
+    ...Object.values(PERIOD_FIELDS).map((field) => formatCents(period[field])),
   ];
-  return buildPage(t('reports.pdf.title', { range: dates.formatRange(totals, { showsYear: true }) }), tables, context);
+
+  return buildTable({
+    title: t(`reports.by.${interval}`),
+    headers: [
+      t('reports.pdf.period'),
+      t('reports.pdf.invoices'),
+      ...Object.keys(PERIOD_FIELDS).map((name) => t(`reports.figure.${name}`)),
+    ],
+    rows: [
+      ...periods.map((period) => ({ cells: [describePeriod(period, interval, dates), ...formatFigures(period)] })),
+      { cells: [t('reports.pdf.total'), ...formatFigures(totals)], isTotal: true },
+    ],
+  });
 }
 
+function buildDaysToPayTable({ debtors }, { t }) {
+  return buildTable({
+    title: t('reports.daysToPay.title'),
+    headers: [t('reports.pdf.broker'), t('reports.pdf.invoicesPaid'), t('reports.pdf.averageDays')],
+    rows: debtors.map((debtor) => ({ cells: [debtor.debtorName, debtor.invoiceCount, debtor.averageDays] })),
+  });
+}
+
+function buildOwedTable(owed, { t, dates }) {
+  if (owed.debtors.length === 0) return '';
+
+  const formatOwed = ({ centsByAge, totalCents }) => [...centsByAge, totalCents].map(formatCents);
+  return buildTable({
+    title: t('reports.pdf.owed', { date: dates.formatPattern(owed.asOf, t('dates.monthDayYear')) }),
+    headers: [
+      t('reports.pdf.broker'),
+      ...AGE_BANDS.map(({ name }) => t(`reports.owed.${name}`)),
+      t('reports.pdf.total'),
+    ],
+    rows: [
+      ...owed.debtors.map((debtor) => ({
+        cells: [debtor.debtorName ?? t('reports.owed.noBroker'), ...formatOwed(debtor)],
+      })),
+      { cells: [t('reports.pdf.total'), ...formatOwed(owed)], isTotal: true },
+    ],
+  });
+}
+
+function buildDocument({ title, range, blocks, notes = [] }, context) {
+  const { t, dates, language } = context;
+
+  return buildPage({
+    language,
+    letterhead: describeLetterhead(context),
+    title,
+    period: dates.formatRange(range, { showsYear: true }),
+    dateLine: t('reports.pdf.prepared', { date: dates.formatPattern(dates.today, t('dates.monthDayYear')) }),
+    blocks,
+    notes: [...notes, t('reports.basis'), t('reports.pdf.disclaimer')],
+  });
+}
+
+/** @param {import('../services/api').components['schemas']['BusinessReport']} report */
+export function buildReportHtml(report, context) {
+  const { t } = context;
+  const { totals, daysToPay, owed, inReviewCents } = report;
+  const blocks = [
+    buildSummary(totals, context),
+    buildPeriodTable(report, context),
+    buildOwedTable(owed, context),
+    buildDaysToPayTable(daysToPay, context),
+  ];
+  const notes = [
+    inReviewCents > 0 && t('reports.pdf.inReview', { amount: formatCents(inReviewCents) }),
+    owed.totalCents > 0 &&
+      t('reports.pdf.owedSplit', {
+        factored: formatCents(owed.totalCents - owed.notFactoredCents),
+        notFactored: formatCents(owed.notFactoredCents),
+      }),
+  ].filter(Boolean);
+  return buildDocument({ title: t('reports.pdf.title'), range: totals, blocks, notes }, context);
+}
+
+/**
+ * The current year's statement ends today, so that it cannot pass for a whole year's.
+ *
+ * @param {import('../services/api').components['schemas']['YearStatement']} statement
+ */
 export function buildStatementHtml({ year, totals, months }, context) {
-  const tables = [describeTotals(totals, context), describePeriods(months, totals, 'month', context)];
-  return buildPage(context.t('reports.statement.pdfTitle', { year }), tables, context);
+  const { today } = context.dates;
+  const range = { from: totals.from, to: totals.to < today ? totals.to : today };
+  const periods = months.filter((month) => month.from <= today);
+  const blocks = [buildSummary(totals, context), buildPeriodTable({ periods, totals, interval: 'month' }, context)];
+  return buildDocument({ title: context.t('reports.statement.pdfTitle', { year }), range, blocks }, context);
 }

@@ -18,9 +18,20 @@ import { useDates } from '../../hooks/useDates';
 import { useShareYearStatement, useYearStatement } from '../../hooks/useReports';
 import { spacing } from '../../theme';
 import { formatCents } from '../../utils/money';
-import { hasActivity, listStatementLines } from '../../utils/reportFigures';
+import { hasActivity, listStatementSections } from '../../utils/reportFigures';
 import { getMinOffset, getTaxYearOffset, getYear } from '../../utils/reportRanges';
 import { ShareButton } from './components/ShareButton';
+
+function StatementSection({ section: { name, lines } }) {
+  const { t } = useTranslation();
+  const rows = lines.map((line, index) => ({
+    label: t(`reports.figure.${line.name}`),
+    value: formatCents(line.cents),
+    dividerAfter: lines[index + 1]?.isTotal,
+  }));
+
+  return <KeyValueTable title={t(`reports.section.${name}`)} rows={rows.slice(0, -1)} total={rows.at(-1)} />;
+}
 
 function Statement({ statement: { year, totals, months } }) {
   const { t } = useTranslation();
@@ -42,13 +53,9 @@ function Statement({ statement: { year, totals, months } }) {
         value={formatCents(totals.revenueCents)}
         caption={t('reports.invoiceCount', { count: totals.invoiceCount })}
       />
-      <KeyValueTable
-        divided
-        rows={listStatementLines(totals).map(([name, cents]) => ({
-          label: t(`reports.figure.${name}`),
-          value: formatCents(cents),
-        }))}
-      />
+      {listStatementSections(totals).map((section) => (
+        <StatementSection key={section.name} section={section} />
+      ))}
       <ListCard title={t('reports.by.month')} trailing={t('reports.figure.revenue')} dividerInset={spacing.lg}>
         {months.filter(hasActivity).map((month) => (
           <ListRow key={month.from} title={dates.formatMonthTitle(month.from)} value={formatCents(month.revenueCents)}>

@@ -6,7 +6,7 @@ import { useDates } from '../../../hooks/useDates';
 import { calculateChangeInDays, isSlowPayer } from '../../../utils/reportFigures';
 import { joinParts } from '../../../utils/text';
 import { FigureHeadline } from './FigureHeadline';
-import { useCollapsedList } from './useCollapsedList';
+import { useCollapsedList } from '../useCollapsedList';
 
 const MIN_STEP_DAYS = 10;
 

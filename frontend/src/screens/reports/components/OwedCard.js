@@ -5,7 +5,7 @@ import { Column, KeyValueRow, ListCard, ListRow, Monogram, Row, Text } from '../
 import { radius, spacing, useTheme } from '../../../theme';
 import { formatCents } from '../../../utils/money';
 import { AGE_BANDS } from '../../../utils/reportFigures';
-import { useCollapsedList } from './useCollapsedList';
+import { useCollapsedList } from '../useCollapsedList';
 
 function AgeBreakdown({ owed }) {
   const { t } = useTranslation();

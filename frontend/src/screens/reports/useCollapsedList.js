@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/ui';
+import { Button } from '../../components/ui';
 
 const COLLAPSED_COUNT = 6;
 
