@@ -53,6 +53,11 @@ function createFakeHaptics() {
   return { notifySuccess: skipFeedback, notifyError: skipFeedback, notifySelection: skipFeedback };
 }
 
+/** A browser has no pull gesture. react-native-web's control repeats the list's style, which undoes `inverted`. */
+function FakeRefreshControl({ children }) {
+  return children;
+}
+
 function FakeStatusBar({ style }) {
   useEffect(() => {
     usePhoneStore.setState({ statusBarStyle: style });
@@ -67,6 +72,7 @@ export function createFakeCoreAdapters() {
     DatePicker: FakeDatePicker,
     haptics: createFakeHaptics(),
     linking: createFakeLinking(),
+    RefreshControl: FakeRefreshControl,
     secureStorage: createFakeSecureStorage(),
     StatusBar: FakeStatusBar,
     webBrowser: createFakeWebBrowser(),

@@ -15,9 +15,22 @@ function BottomSheetModal({ ref, onDismiss, children }) {
   return isPresented ? children : null;
 }
 
+/** The library's own mock leaves out the handle. */
+function BottomSheet({ ref, handleComponent: Handle, children }) {
+  useImperativeHandle(ref, () => ({ snapToIndex() {} }));
+
+  return (
+    <>
+      <Handle />
+      {children}
+    </>
+  );
+}
+
 module.exports = {
   ...require('@gorhom/bottom-sheet/mock'),
   __esModule: true,
+  default: BottomSheet,
   BottomSheetModal,
   useBottomSheetScrollableCreator: () => undefined,
 };

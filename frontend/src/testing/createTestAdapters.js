@@ -1,3 +1,5 @@
+import { RefreshControl } from 'react-native';
+
 const createAsyncSpies = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn(async () => {})]));
 
 /** Spies for the core adapters. A test passes the other adapters that it needs as `overrides`. */
@@ -9,6 +11,7 @@ export function createTestAdapters(overrides) {
     DatePicker: () => null,
     haptics: createAsyncSpies('notifySuccess', 'notifyError', 'notifySelection'),
     linking: createAsyncSpies('openUrl', 'openSettings', 'dialNumber'),
+    RefreshControl,
     secureStorage: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => secureItems.set(key, value),

@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { RefreshControl } from 'react-native';
 
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
@@ -7,4 +8,13 @@ import { linking } from './linking';
 import { secureStorage } from './secureStorage';
 import { webBrowser } from './webBrowser';
 
-export const coreAdapters = { connectivity, DatePicker, haptics, linking, secureStorage, StatusBar, webBrowser };
+export const coreAdapters = {
+  connectivity,
+  DatePicker,
+  haptics,
+  linking,
+  RefreshControl,
+  secureStorage,
+  StatusBar,
+  webBrowser,
+};

@@ -67,7 +67,9 @@ export function ColumnChart({ label, columns, height = 168 }) {
     <Column gap="sm">
       <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <View aria-hidden style={styles.plot}>
-          {width > 0 ? <Plot {...{ columns, width, height }} selectedIndex={columns.indexOf(selected)} /> : null}
+          {width > 0 ? (
+            <Plot columns={columns} width={width} height={height} selectedIndex={columns.indexOf(selected)} />
+          ) : null}
         </View>
         <View role="radiogroup" aria-label={label} style={styles.targets}>
           {columns.map(({ key, title, cents, detail }) => (

@@ -32,7 +32,7 @@ export function calculateColumnLayout(columns, { width, height, selectedIndex })
   const doValuesFit = columns.every((column) => estimateWidth(formatDollars(column.cents)) <= slotWidth);
   const doZerosFit = estimateWidth(formatDollars(0)) <= slotWidth;
 
-  function placeText(text, centerX) {
+  function positionLabel(text, centerX) {
     return { text, x: Math.min(centerX, width - estimateWidth(text) / 2) };
   }
 
@@ -45,10 +45,10 @@ export function calculateColumnLayout(columns, { width, height, selectedIndex })
       isSelected,
       top,
       path: buildBarPath(centerX - barWidth / 2, top, barWidth, baseline),
-      axisLabel: Math.abs(index - selectedIndex) % labelInterval === 0 ? placeText(column.label, centerX) : null,
+      axisLabel: Math.abs(index - selectedIndex) % labelInterval === 0 ? positionLabel(column.label, centerX) : null,
       valueLabel:
         doValuesFit || isSelected || (doZerosFit && column.cents === 0)
-          ? placeText(formatDollars(column.cents), centerX)
+          ? positionLabel(formatDollars(column.cents), centerX)
           : null,
     };
   });

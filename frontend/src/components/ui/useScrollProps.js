@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { onlineManager } from '@tanstack/react-query';
 import { use, useState } from 'react';
-import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getAdapters } from '../../adapters/registry';
 import { spacing, useTheme } from '../../theme';
 
 /** The padding that keeps the end of scrolling content clear of the home bar or the raised tab. */
@@ -15,6 +15,7 @@ export function useBottomPadding() {
 
 /** A pull-to-refresh control that spins until the promise of `onRefresh` settles. */
 export function useRefreshControl(onRefresh) {
+  const { RefreshControl } = getAdapters();
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;

@@ -9,19 +9,19 @@ export function LoadRow({ load, ...props }) {
   const title = getLoadTitle(load, t);
   const missingType = getMissingType(load);
   const debtorName = load.debtorName === title ? null : load.debtorName;
-  const remark = missingType ? t(`documents.load.needs.${missingType}`) : debtorName;
+  const detail = missingType ? t(`documents.load.needs.${missingType}`) : debtorName;
 
   const subtitleWithRef = (
     <>
       <Text variant="mono">{load.loadRef}</Text>
-      {remark ? ` · ${remark}` : null}
+      {detail ? ` · ${detail}` : null}
     </>
   );
 
   return (
     <RadioRow
       title={title ?? t('documents.load.title', { loadRef: load.loadRef })}
-      subtitle={title ? subtitleWithRef : remark}
+      subtitle={title ? subtitleWithRef : detail}
       {...props}
     />
   );

@@ -44,13 +44,13 @@ function PageTile({ file, pageNumber, isSelected, onPress }) {
 export function PageEditor({ upload: { id, files }, onAddPages, disabled, isTall, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [chosenIndex, setChosenIndex] = useState(0);
-  const index = Math.min(chosenIndex, files.length - 1);
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const index = Math.min(requestedIndex, files.length - 1);
   const pageNumber = index + 1;
 
   function moveSelectedPage(toIndex) {
     setUploadFiles(id, movePage(files, index, toIndex));
-    setChosenIndex(toIndex);
+    setRequestedIndex(toIndex);
   }
 
   async function removeSelectedPage() {
@@ -64,7 +64,7 @@ export function PageEditor({ upload: { id, files }, onAddPages, disabled, isTall
   }
 
   async function addPages() {
-    if (await onAddPages()) setChosenIndex(files.length);
+    if (await onAddPages()) setRequestedIndex(files.length);
   }
 
   return (
@@ -117,7 +117,7 @@ export function PageEditor({ upload: { id, files }, onAddPages, disabled, isTall
                 file={file}
                 pageNumber={fileIndex + 1}
                 isSelected={fileIndex === index}
-                onPress={() => setChosenIndex(fileIndex)}
+                onPress={() => setRequestedIndex(fileIndex)}
               />
             ))}
           </Column>

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CityField } from '../../components/CityField';
 import { CitySuggestions } from '../../components/CitySuggestions';
-import { Button, Card, Column, LinkButton, Row, Screen, ScreenHeader, SearchField, Text } from '../../components/ui';
-import { useResolveCity } from '../../hooks/useCitySearch';
+import { Button, Card, Column, LinkButton, Row, Screen, ScreenHeader, Text } from '../../components/ui';
 import { clearRoute, setTripCity, useFuelTripStore } from '../../stores/fuelTripStore';
 import { spacing } from '../../theme';
 import { formatCity } from '../../utils/fuelRoutes';
@@ -16,7 +16,6 @@ const DESTINATION_EDIT = { waypoint: 'destination', text: null };
 export function FuelRouteScreen({ navigation }) {
   const { t } = useTranslation();
   const trip = useFuelTripStore();
-  const resolveCity = useResolveCity();
   const destinationRef = useRef(null);
   const [hasViaField, setHasViaField] = useState(Boolean(trip.viaCity));
   const [edit, setEdit] = useState(DESTINATION_EDIT);
@@ -30,11 +29,6 @@ export function FuelRouteScreen({ navigation }) {
     setTripCity(edit.waypoint, city);
     if (edit.waypoint === 'destination' || trip.destination) navigation.goBack();
     else setEdit(DESTINATION_EDIT);
-  }
-
-  async function submitText() {
-    const city = await resolveCity(searchText);
-    if (city) selectCity(city);
   }
 
   function changeText(waypoint, text) {
@@ -54,12 +48,10 @@ export function FuelRouteScreen({ navigation }) {
       label: t(`fuel.route.${waypoint}`),
       placeholder: t(waypoint === 'originCity' ? 'fuel.myLocation' : 'fuel.city.placeholder'),
       value: typedText ?? (trip[waypoint] ? formatCity(trip[waypoint]) : ''),
-      autoCapitalize: 'words',
       selectTextOnFocus: true,
-      submitBehavior: 'submit',
       onFocus: () => setEdit({ waypoint, text: typedText }),
       onChangeText: (text) => changeText(waypoint, text),
-      onSubmitEditing: submitText,
+      onSelect: selectCity,
     };
   }
 
@@ -68,9 +60,9 @@ export function FuelRouteScreen({ navigation }) {
   return (
     <Screen header={<ScreenHeader title={t('fuel.route.title')} backButton="close" />}>
       <Column gap="sm">
-        <SearchField {...getFieldProps('originCity')} />
-        {hasViaField ? <SearchField {...getFieldProps('viaCity')} autoFocus={!trip.viaCity} /> : null}
-        <SearchField {...getFieldProps('destination')} ref={destinationRef} autoFocus />
+        <CityField {...getFieldProps('originCity')} />
+        {hasViaField ? <CityField {...getFieldProps('viaCity')} autoFocus={!trip.viaCity} /> : null}
+        <CityField {...getFieldProps('destination')} ref={destinationRef} autoFocus />
       </Column>
       {hasViaField ? null : (
         <Row style={{ paddingVertical: spacing.sm }}>

@@ -18,8 +18,8 @@ export function LoadDetailScreen({ navigation, route }) {
   const query = useLoad(route.params.loadId, useTruckLocation());
   const toggleSaved = useToggleSavedLoad();
   const brokerCall = useBrokerCall();
-  const isGone = query.error?.status === 404;
-  const load = isGone ? undefined : query.data;
+  const isNotFound = query.error?.status === 404;
+  const load = isNotFound ? undefined : query.data;
 
   function startInvoice() {
     const prefill = {
@@ -55,7 +55,7 @@ export function LoadDetailScreen({ navigation, route }) {
 
   return (
     <Screen header={header} footer={footer} onRefresh={query.refetch}>
-      {isGone ? (
+      {isNotFound ? (
         <EmptyState
           icon="cube-outline"
           tone="neutral"

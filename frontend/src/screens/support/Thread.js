@@ -2,7 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
-import { Button, Column, EmptyState, QueryFallback, Skeleton, useRefreshControl } from '../../components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorBanner,
+  QueryFallback,
+  Skeleton,
+  useRefreshControl,
+} from '../../components/ui';
 import { useDates } from '../../hooks/useDates';
 import { useMarkMessagesRead } from '../../hooks/useSupport';
 import { useUnsentMessages } from '../../hooks/useSupportOutbox';
@@ -31,9 +39,8 @@ function ThreadSkeleton() {
   );
 }
 
-function EmptyThread({ query }) {
+function EmptyThread({ query, refreshControl }) {
   const { t } = useTranslation();
-  const refreshControl = useRefreshControl(query.refetch);
 
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
@@ -60,8 +67,9 @@ export function Thread({ query, listRef }) {
   const messages = query.data ?? [];
   const unsentMessages = useUnsentMessages();
   const rows = buildThreadRows({ messages, unsentMessages, toDate, firstUnreadId: useFirstUnreadId(messages) });
+  const refreshControl = useRefreshControl(query.refetch);
   useMarkMessagesRead(messages);
-  if (rows.length === 0) return <EmptyThread query={query} />;
+  if (rows.length === 0) return <EmptyThread query={query} refreshControl={refreshControl} />;
 
   const loadEarlier = () => query.fetchNextPage({ cancelRefetch: false });
   const earlierButton = (
@@ -74,13 +82,23 @@ export function Thread({ query, listRef }) {
     />
   );
 
+  // Unsent messages are listed even when the thread has not loaded.
+  const loadError = (
+    <ErrorBanner
+      error={query.isLoadingError ? query.error : null}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
+  );
+
+  // The list is inverted: its footer is at the top, and it is refreshed by pulling up from the newest message.
   return (
     <FlatList
       ref={listRef}
       inverted
       data={rows}
       renderItem={({ item }) => <MessageRow message={item} />}
-      ListFooterComponent={query.hasNextPage ? earlierButton : null}
+      ListFooterComponent={query.hasNextPage ? earlierButton : loadError}
+      refreshControl={refreshControl}
       onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadEarlier : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -6,6 +6,7 @@ import { setTripCity, useFuelTripStore } from '../../../stores/fuelTripStore';
 import { endSession } from '../../../stores/sessionStore';
 import { createAccount } from '../../../testing/createAccount';
 import { createStation } from '../../../testing/createStation';
+import { pullToRefresh } from '../../../testing/pullToRefresh';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { FuelScreen } from '../FuelScreen';
 
@@ -46,6 +47,16 @@ beforeEach(() => {
 it('lists the stations although the map has not loaded', async () => {
   renderScreen();
   expect(await screen.findByRole('button', { name: 'Prairie Lantern' })).toHaveTextContent(/\$3\.289Save 44¢/);
+});
+
+it('shows new prices after a pull to refresh', async () => {
+  renderScreen();
+  await screen.findByText('Prairie Lantern');
+  listStations.mockResolvedValue([createAgedStation(1, { cardDieselMills: 3199 })]);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('$3.199')).toBeOnTheScreen();
 });
 
 it('shows the age of a stale price in place of its saving', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CityField } from '../../../components/CityField';
 import { CitySuggestions } from '../../../components/CitySuggestions';
 import {
   Button,
@@ -14,13 +15,11 @@ import {
   ListCard,
   ListRow,
   OfflineBanner,
-  SearchField,
   TabHeader,
   Text,
   useBottomPadding,
 } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
-import { useResolveCity } from '../../../hooks/useCitySearch';
 import { setTripCity, useFuelTripStore } from '../../../stores/fuelTripStore';
 import { sizes, spacing } from '../../../theme';
 
@@ -38,14 +37,8 @@ export function CityPrompt({ location }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
-  const resolveCity = useResolveCity();
   const recentCities = useFuelTripStore((state) => state.recentCities);
   const [text, setText] = useState('');
-
-  async function submitText() {
-    const city = await resolveCity(text);
-    if (city) selectCity(city);
-  }
 
   return (
     <View style={[StyleSheet.absoluteFill, { paddingTop: insets.top }]}>
@@ -78,14 +71,12 @@ export function CityPrompt({ location }) {
                 {t(`fuel.city.${location.status}.message`)}
               </Text>
             </Column>
-            <SearchField
+            <CityField
               label={t('fuel.city.label')}
               placeholder={t('fuel.city.placeholder')}
-              autoCapitalize="words"
-              submitBehavior="submit"
               value={text}
               onChangeText={setText}
-              onSubmitEditing={submitText}
+              onSelect={selectCity}
             />
           </Column>
           <CitySuggestions

@@ -32,7 +32,7 @@ function PlanStop({ stop, number, isCheapest }) {
   const styles = useStyles();
   const openDirections = useDirections();
   const { station } = stop;
-  const place = joinParts(
+  const locationText = joinParts(
     formatCity({ name: station.city, state: station.state }),
     t('fuel.plan.mile', { miles: formatMiles(station.distanceMiles) }),
   );
@@ -52,7 +52,7 @@ function PlanStop({ stop, number, isCheapest }) {
         <Row align="flex-start" gap="sm">
           <Column fill>
             <Text variant="bodyStrong">{station.name}</Text>
-            <Text variant="secondary">{place}</Text>
+            <Text variant="secondary">{locationText}</Text>
           </Column>
           <Column align="flex-end">
             <Text variant="total">{t('fuel.gallons', { gallons: stop.gallons })}</Text>

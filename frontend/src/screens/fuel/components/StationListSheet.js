@@ -1,6 +1,6 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { createContext, use, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import {
   StaleBanner,
   Touchable,
   useBottomPadding,
+  useRefreshControl,
 } from '../../../components/ui';
 import { clearAmenities, useFuelTripStore } from '../../../stores/fuelTripStore';
 import { sizes, spacing } from '../../../theme';
@@ -27,6 +28,29 @@ const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 /** A sideways drag scrolls the chips, and does not move the sheet. */
 const DRAG_THRESHOLDS = { activeOffsetY: [-8, 8], failOffsetX: [-16, 16] };
+
+/** The library passes no props of ours to its `handleComponent`. */
+const HandleContext = createContext(null);
+
+/** The header is part of the handle, because pulling the expanded list down refreshes it and leaves the sheet still. */
+function StationListHandle() {
+  const { t } = useTranslation();
+  const { search, stationCount, onToggle } = use(HandleContext);
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('fuel.list.resize')}
+        hitSlop={{ top: 14, bottom: 14 }}
+        onPress={onToggle}
+        style={styles.handle}
+      >
+        <SheetHandle />
+      </Touchable>
+      <StationListHeader search={search} stationCount={stationCount} />
+    </>
+  );
+}
 
 const RowDivider = () => <Divider inset={spacing.lg + sizes.tile + spacing.md} />;
 
@@ -65,6 +89,8 @@ export function StationListSheet({ layout, position, query, stations, nowMs, onS
   const { destination, sortOrder } = useFuelTripStore();
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, layout.sheetHeight, '100%'], [layout.sheetHeight]);
   const search = query.isPlaceholderData ? undefined : query.data;
+  const refreshControl = useRefreshControl(() => query.isEnabled && query.refetch());
+  const { refreshing, onRefresh } = refreshControl.props;
 
   function selectStation(station) {
     sheetRef.current.snapToIndex(RESTING_INDEX);
@@ -88,51 +114,47 @@ export function StationListSheet({ layout, position, query, stations, nowMs, onS
   );
 
   return (
-    <BottomSheet
-      ref={sheetRef}
-      index={RESTING_INDEX}
-      snapPoints={snapPoints}
-      topInset={insets.top + spacing.sm}
-      animatedPosition={position}
-      animateOnMount={false}
-      enableDynamicSizing={false}
-      handleComponent={null}
-      backgroundComponent={SheetBackground}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      onChange={(index) => (snapIndexRef.current = index)}
-      {...DRAG_THRESHOLDS}
-    >
-      <Touchable
-        aria-label={t('fuel.list.resize')}
-        hitSlop={{ top: 14, bottom: 14 }}
-        onPress={toggleSheet}
-        style={styles.handle}
+    <HandleContext value={{ search, stationCount: stations.length, onToggle: toggleSheet }}>
+      <BottomSheet
+        ref={sheetRef}
+        index={RESTING_INDEX}
+        snapPoints={snapPoints}
+        topInset={insets.top + spacing.sm}
+        animatedPosition={position}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        handleComponent={StationListHandle}
+        backgroundComponent={SheetBackground}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onChange={(index) => (snapIndexRef.current = index)}
+        {...DRAG_THRESHOLDS}
       >
-        <SheetHandle />
-      </Touchable>
-      <StationListHeader search={search} stationCount={stations.length} />
-      <FlashList
-        // A new order starts at its first row.
-        key={sortOrder}
-        role="group"
-        aria-label={t('fuel.list.label')}
-        data={stations}
-        keyExtractor={(station) => station.id}
-        renderItem={({ item }) => <StationRow station={item} nowMs={nowMs} onPress={() => selectStation(item)} />}
-        renderScrollComponent={ScrollComponent}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={RowDivider}
-        ListHeaderComponent={notices}
-        ListEmptyComponent={
-          <View style={styles.notice}>
-            {search ? <NoStations search={search} /> : <PendingStations query={query} />}
-          </View>
-        }
-        contentContainerStyle={{ paddingBottom: bottomPadding }}
-      />
-    </BottomSheet>
+        <FlashList
+          // A new order starts at its first row.
+          key={sortOrder}
+          role="group"
+          aria-label={t('fuel.list.label')}
+          data={stations}
+          keyExtractor={(station) => station.id}
+          renderItem={({ item }) => <StationRow station={item} nowMs={nowMs} onPress={() => selectStation(item)} />}
+          renderScrollComponent={ScrollComponent}
+          refreshControl={refreshControl}
+          // On Android the sheet replaces `refreshControl` with its own, which takes these two props.
+          overrideProps={{ refreshing, onRefresh }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ItemSeparatorComponent={RowDivider}
+          ListHeaderComponent={notices}
+          ListEmptyComponent={
+            <View style={styles.notice}>
+              {search ? <NoStations search={search} /> : <PendingStations query={query} />}
+            </View>
+          }
+          contentContainerStyle={{ paddingBottom: bottomPadding }}
+        />
+      </BottomSheet>
+    </HandleContext>
   );
 }
 

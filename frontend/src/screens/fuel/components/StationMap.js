@@ -12,7 +12,7 @@ import { PositionDot, WaypointRing } from './MapMarks';
 
 /** Without a route, the overview holds the origin and this many of the nearest stations. */
 const OVERVIEW_STATION_COUNT = 12;
-const PLACE_Z_INDEX = 12;
+const WAYPOINT_Z_INDEX = 12;
 
 function listOverviewCoordinates(search, lines, origin) {
   if (lines.length > 0) return lines.flat();
@@ -80,12 +80,12 @@ export function StationMap({ ref, layout, search, position, ...markerProps }) {
       {Object.entries(waypoints)
         .filter(([, city]) => city)
         .map(([waypoint, city]) => (
-          <Marker key={waypoint} coordinate={city} anchor="center" zIndex={PLACE_Z_INDEX} label={formatCity(city)}>
+          <Marker key={waypoint} coordinate={city} anchor="center" zIndex={WAYPOINT_Z_INDEX} label={formatCity(city)}>
             <WaypointRing isDestination={waypoint === 'destination'} />
           </Marker>
         ))}
       {position ? (
-        <Marker coordinate={position} anchor="center" zIndex={PLACE_Z_INDEX} label={t('fuel.myLocation')}>
+        <Marker coordinate={position} anchor="center" zIndex={WAYPOINT_Z_INDEX} label={t('fuel.myLocation')}>
           <PositionDot />
         </Marker>
       ) : null}

@@ -99,7 +99,7 @@ export function StationSheet({ station, nowMs, visible, onClose }) {
   const { t } = useTranslation();
   const openDirections = useDirections();
   const age = formatAge(station.updatedAt, nowMs, t);
-  const place = joinParts(formatCity({ name: station.city, state: station.state }), station.address);
+  const address = joinParts(formatCity({ name: station.city, state: station.state }), station.address);
 
   return (
     <Sheet
@@ -107,7 +107,7 @@ export function StationSheet({ station, nowMs, visible, onClose }) {
       onClose={onClose}
       dimmed={false}
       title={station.name}
-      subtitle={`${place}\n${formatStationDistance(station, t)}`}
+      subtitle={`${address}\n${formatStationDistance(station, t)}`}
     >
       <PriceCard station={station} />
       {station.tier === 'stale' ? (

@@ -16,10 +16,10 @@ export function CardFace({ card }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { carrier } = useAccount();
-  const isStopped = card?.status === 'locked' || card?.status === 'closed';
+  const isBlocked = card?.status === 'locked' || card?.status === 'closed';
 
   return (
-    <HeroCard gradient={isStopped ? [colors.stoppedCardStart, colors.stoppedCardEnd] : undefined} style={styles.face}>
+    <HeroCard gradient={isBlocked ? [colors.stoppedCardStart, colors.stoppedCardEnd] : undefined} style={styles.face}>
       <Row justify="space-between" gap="sm" wrap>
         <Row gap="sm">
           <Logo bare size={28} />
@@ -35,7 +35,7 @@ export function CardFace({ card }) {
         {card ? <FuelCardStatusBadge status={card.status} /> : null}
       </Row>
       <Svg width={42} height={32} aria-hidden>
-        <Rect width={42} height={32} rx={7} fill={isStopped ? colors.paperLine : colors.highlight} />
+        <Rect width={42} height={32} rx={7} fill={isBlocked ? colors.paperLine : colors.highlight} />
         <Path d={CHIP_CONTACTS_PATH} stroke={colors.night} strokeOpacity={0.3} fill="none" />
       </Svg>
       <Column gap="xs">

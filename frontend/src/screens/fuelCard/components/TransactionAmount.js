@@ -9,12 +9,12 @@ export function TransactionAmount({ transaction, variant = 'amount' }) {
   const cents = getShownCents(transaction);
   if (cents === null) return null;
 
-  const isDropped = !isPosted(transaction) && transaction.status !== 'pending';
+  const isUnbilled = !isPosted(transaction) && transaction.status !== 'pending';
   return (
     <Text
       variant={variant}
       color={isPosted(transaction) ? 'text' : 'textSecondary'}
-      style={isDropped && styles.dropped}
+      style={isUnbilled && styles.struck}
     >
       {formatCents(cents)}
     </Text>
@@ -22,5 +22,5 @@ export function TransactionAmount({ transaction, variant = 'amount' }) {
 }
 
 const styles = StyleSheet.create({
-  dropped: { textDecorationLine: 'line-through' },
+  struck: { textDecorationLine: 'line-through' },
 });

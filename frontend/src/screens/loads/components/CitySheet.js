@@ -1,28 +1,15 @@
 import { useState } from 'react';
 
+import { CityField } from '../../../components/CityField';
 import { CitySuggestions } from '../../../components/CitySuggestions';
-import { Card, SearchField, Sheet } from '../../../components/ui';
-import { useResolveCity } from '../../../hooks/useCitySearch';
+import { Card, Sheet } from '../../../components/ui';
 
 function CitySearch({ fieldLabel, renderChoices, onSelectCity }) {
-  const resolveCity = useResolveCity();
   const [text, setText] = useState('');
-
-  async function submitText() {
-    const city = await resolveCity(text);
-    if (city) onSelectCity(city);
-  }
 
   return (
     <>
-      <SearchField
-        label={fieldLabel}
-        autoCapitalize="words"
-        submitBehavior="submit"
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={submitText}
-      />
+      <CityField label={fieldLabel} value={text} onChangeText={setText} onSelect={onSelectCity} />
       {renderChoices(text.trim())}
       {text.trim() ? (
         <Card padded={false}>

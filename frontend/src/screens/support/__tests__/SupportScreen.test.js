@@ -5,6 +5,7 @@ import * as supportService from '../../../services/supportService';
 import { useSupportOutboxStore } from '../../../stores/supportOutboxStore';
 import { useUploadStore } from '../../../stores/uploadStore';
 import { createAccount } from '../../../testing/createAccount';
+import { pullToRefresh } from '../../../testing/pullToRefresh';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { ApiError } from '../../../utils/errors';
 import { SupportScreen } from '../SupportScreen';
@@ -42,6 +43,25 @@ it('marks the thread read up to the newest unread reply', async () => {
   renderSupport([createMessage({ id: 'newer', isUnread: true }), createMessage({ id: 'older', isUnread: true })]);
 
   await waitFor(() => expect(supportService.markRead).toHaveBeenCalledWith('newer'));
+});
+
+it('shows a new reply after a pull to refresh', async () => {
+  renderSupport([createMessage()]);
+  await screen.findByText('Hello');
+  const reply = createMessage({ id: 'm2', fromStaff: true, body: 'Good morning' });
+  supportService.listMessages.mockResolvedValue({ items: [reply, createMessage()], nextCursor: null });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Good morning')).toBeOnTheScreen();
+});
+
+it('says that the thread did not load although an unsent message is listed', async () => {
+  useSupportOutboxStore.setState({ messages: [createMessage({ ...ownIds, errorCode: 'server_unreachable' })] });
+  supportService.listMessages.mockRejectedValue(new ApiError({ code: 'internal_error', status: 500 }));
+  renderWithProviders(SupportScreen, { account });
+
+  expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
 });
 
 it('retries a failed message with the same id', async () => {
