@@ -3,6 +3,7 @@
 use std::path::PathBuf;
 use std::sync::Arc;
 
+use actix_web::http::Uri;
 use anyhow::Context;
 use object_store::ObjectStore;
 use object_store::aws::AmazonS3Builder;
@@ -10,6 +11,9 @@ use object_store::local::LocalFileSystem;
 use secrecy::SecretString;
 
 use crate::ach::AchSettings;
+use crate::typed_values::{parse_email, parse_line};
+
+const MAX_TEXT_LENGTH: usize = 500;
 
 #[derive(clap::Args)]
 pub struct DatabaseConfig {
@@ -63,7 +67,7 @@ pub fn open_directory_store(directory: &std::path::Path) -> anyhow::Result<Arc<d
 #[derive(clap::Args, Clone)]
 pub struct Settings {
     /// Address at which phones and browsers reach this server, such as https://api.example.com
-    #[arg(long, env = "PUBLIC_URL")]
+    #[arg(long, env = "PUBLIC_URL", value_parser = parse_public_url)]
     pub public_url: String,
     /// Signs session tokens and keys code hashes; at least 32 characters
     #[arg(long, env = "SESSION_SECRET", hide_env_values = true)]
@@ -93,15 +97,29 @@ pub struct Settings {
 #[derive(clap::Args, Clone)]
 pub struct FactorSettings {
     /// Legal name of the factoring company
-    #[arg(long = "factor-name", env = "FACTOR_NAME")]
+    #[arg(long = "factor-name", env = "FACTOR_NAME", value_name = "FACTOR_NAME", value_parser = parse_text_setting)]
     pub name: String,
     /// Postal address to which debtors send payment
-    #[arg(long, env = "FACTOR_REMIT_ADDRESS")]
+    #[arg(long, env = "FACTOR_REMIT_ADDRESS", value_name = "FACTOR_REMIT_ADDRESS", value_parser = parse_text_setting)]
     pub remit_address: String,
     /// E-mail address for debtors' billing questions
-    #[arg(long, env = "FACTOR_BILLING_EMAIL")]
+    #[arg(long, env = "FACTOR_BILLING_EMAIL", value_name = "FACTOR_BILLING_EMAIL", value_parser = parse_email_setting)]
     pub billing_email: String,
     /// Telephone number of the support line
-    #[arg(long, env = "SUPPORT_PHONE")]
+    #[arg(long, env = "SUPPORT_PHONE", value_parser = parse_text_setting)]
     pub support_phone: String,
+}
+
+pub(crate) fn parse_text_setting(text: &str) -> Result<String, String> {
+    parse_line(text, MAX_TEXT_LENGTH).map_err(|_| format!("expected text of 1 to {MAX_TEXT_LENGTH} characters"))
+}
+
+fn parse_email_setting(text: &str) -> Result<String, &'static str> {
+    parse_email(text).map_err(|_| "expected an e-mail address")
+}
+
+fn parse_public_url(text: &str) -> Result<String, &'static str> {
+    let has_scheme = text.starts_with("https://") || text.starts_with("http://");
+    let is_valid = has_scheme && text.parse::<Uri>().is_ok_and(|url| url.query().is_none());
+    is_valid.then(|| text.to_owned()).ok_or("expected a URL such as https://api.example.com")
 }

@@ -11,7 +11,7 @@ use crate::config::{DatabaseConfig, FileStoreConfig, Settings, SmtpConfig};
 use crate::debtors::DatabaseCreditSource;
 use crate::mail::SmtpMailer;
 use crate::state::{AppState, Dependencies};
-use crate::{database, http};
+use crate::{database, http, staff};
 
 #[derive(clap::Args)]
 pub struct ServeArguments {
@@ -41,6 +41,7 @@ pub async fn run_server(arguments: ServeArguments) -> anyhow::Result<()> {
         credit_source: Arc::new(DatabaseCreditSource::new(pool.clone())),
     };
     let state = web::Data::new(AppState::new(pool, arguments.settings, dependencies)?);
+    staff::check_encryption_key(&state.pool, &state.cipher).await?;
     let address = (arguments.bind_address, arguments.port);
     let listener = TcpListener::bind(address).with_context(|| format!("cannot bind {address:?}"))?;
     let server = http::create_server(state.clone(), listener)?;

@@ -1,8 +1,9 @@
+use anyhow::ensure;
 use jiff::Timestamp;
 use jiff_sqlx::ToSqlx;
 use secrecy::SecretString;
 use serde_json::json;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use totp_rs::Secret;
 use uuid::Uuid;
 
@@ -10,8 +11,7 @@ use crate::audit::{Actor, record_audit};
 use crate::encryption::Cipher;
 use crate::error::{ApiError, ApiResult, MapConstraint};
 use crate::typed_values::{parse_email, parse_line};
-
-const MAX_NAME_LENGTH: usize = 80;
+use crate::users::MAX_NAME_LENGTH;
 
 pub struct StaffUser {
     pub id: Uuid,
@@ -86,4 +86,15 @@ pub async fn list_staff_users(connection: &mut PgConnection) -> ApiResult<Vec<St
     )
     .fetch_all(connection)
     .await?)
+}
+
+/// Fails when there are staff users and `cipher` decrypts the TOTP secret of none. A process with
+/// the wrong key would store EINs and bank numbers that no other process can read.
+pub async fn check_encryption_key(pool: &PgPool, cipher: &Cipher) -> anyhow::Result<()> {
+    let users = sqlx::query!("SELECT id, totp_secret_encrypted FROM staff_users").fetch_all(pool).await?;
+    ensure!(
+        users.is_empty() || users.iter().any(|user| cipher.decrypt(user.id, &user.totp_secret_encrypted).is_ok()),
+        "ENCRYPTION_KEY is not the key with which this database was encrypted"
+    );
+    Ok(())
 }

@@ -1,6 +1,6 @@
 use secrecy::{ExposeSecret, SecretString};
 
-use super::accounts::create_staff_user;
+use super::accounts::{check_encryption_key, create_staff_user};
 use super::totp::build_totp;
 use crate::clock::{Clock, SystemClock};
 use crate::config::DatabaseConfig;
@@ -26,6 +26,7 @@ pub async fn run_create_staff_user_command(arguments: CreateStaffUserArguments) 
     let cipher = Cipher::new(&arguments.encryption_key)?;
     let pool = database::connect_pool(&arguments.database).await?;
     database::check_migrations(&pool).await?;
+    check_encryption_key(&pool, &cipher).await?;
 
     let mut transaction = pool.begin().await?;
     let user =
