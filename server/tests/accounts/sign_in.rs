@@ -175,6 +175,42 @@ async fn client_ip_address_is_rate_limited_across_addresses() {
     request_code(&app, "other@carrier.example").await.assert_error(429, "too_many_requests");
 }
 
+/// Returns the status of a code request from each of `forwarded_addresses`, with a limit of one per client.
+async fn request_codes_through_proxy(forwarded_addresses: &[&str]) -> Vec<u16> {
+    let app = TestApp::start_with_settings(|settings| {
+        settings.sign_in_requests_per_minute = NonZeroU32::MIN;
+        settings.client_ip_header = Some("X-Forwarded-For".to_owned());
+    })
+    .await;
+    let mut statuses = Vec::new();
+    for address in forwarded_addresses {
+        let request = app.build_anonymous_request(Method::POST, "/auth/code").header("X-Forwarded-For", *address);
+        statuses.push(TestResponse::send(request.json(&json!({ "email": EMAIL }))).await.status);
+    }
+    statuses
+}
+
+#[tokio::test]
+async fn only_the_last_forwarded_address_counts() {
+    let statuses = request_codes_through_proxy(&["192.0.2.1, 192.0.2.9", "192.0.2.2, 192.0.2.9", "192.0.2.1"]).await;
+
+    assert_eq!(statuses, [204, 429, 204]);
+}
+
+#[tokio::test]
+async fn port_of_a_forwarded_address_is_ignored() {
+    let statuses = request_codes_through_proxy(&["192.0.2.1:4001", "192.0.2.1:4002", "192.0.2.2:4001"]).await;
+
+    assert_eq!(statuses, [204, 429, 204]);
+}
+
+#[tokio::test]
+async fn addresses_of_one_ipv6_network_share_a_limit() {
+    let statuses = request_codes_through_proxy(&["2001:db8:0:1::1", "2001:db8:0:1::2", "2001:db8:0:2::1"]).await;
+
+    assert_eq!(statuses, [204, 429, 204]);
+}
+
 #[tokio::test]
 async fn code_request_returns_503_when_mail_is_down() {
     let app = TestApp::start().await;
