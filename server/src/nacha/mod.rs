@@ -5,7 +5,7 @@ mod record;
 mod totals;
 mod writer;
 
-pub use parser::{Addenda, Batch, Entry, parse_file};
+pub use parser::{Addenda, Entry, parse_file};
 pub use record::ParseError;
 pub use writer::{
     AccountKind, Credit, CreditFile, EntryClass, Originator, WriteError, format_trace_number, write_credit_file,

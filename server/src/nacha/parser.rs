@@ -1,5 +1,4 @@
 use std::iter::Peekable;
-use std::vec::IntoIter;
 
 use super::record::{ParseError, Record, split_records};
 use super::totals::ControlTotals;
@@ -37,11 +36,9 @@ pub struct Addenda {
     pub corrected_data: Option<String>,
 }
 
-type Records = Peekable<IntoIter<Record>>;
-
 /// Parses a NACHA file and verifies its record order and control totals.
 pub fn parse_file(text: &str) -> Result<Vec<Batch>, ParseError> {
-    let mut records = split_records(text)?.into_iter().peekable();
+    let mut records = split_records(text)?.peekable();
     if records.peek().is_none() {
         return Err(ParseError::Empty);
     }
@@ -68,7 +65,10 @@ pub fn parse_file(text: &str) -> Result<Vec<Batch>, ParseError> {
     }
 }
 
-fn parse_batch(header: &Record, records: &mut Records) -> Result<(Batch, ControlTotals), ParseError> {
+fn parse_batch(
+    header: &Record,
+    records: &mut Peekable<impl Iterator<Item = Record>>,
+) -> Result<(Batch, ControlTotals), ParseError> {
     let mut entries = Vec::new();
     let mut totals = ControlTotals::default();
     while let Some(record) = take_record(records, '6') {
@@ -92,7 +92,10 @@ fn parse_batch(header: &Record, records: &mut Records) -> Result<(Batch, Control
     Ok((batch, totals))
 }
 
-fn parse_entry(record: &Record, records: &mut Records) -> Result<(Entry, ControlTotals), ParseError> {
+fn parse_entry(
+    record: &Record,
+    records: &mut Peekable<impl Iterator<Item = Record>>,
+) -> Result<(Entry, ControlTotals), ParseError> {
     let mut entry = Entry {
         line_number: record.line_number,
         // The second digit of a transaction code is 1 to 4 for credits and 5 to 9 for debits.
@@ -135,11 +138,15 @@ fn parse_addenda(record: &Record) -> Result<Option<Addenda>, ParseError> {
     }))
 }
 
-fn take_record(records: &mut Records, type_code: char) -> Option<Record> {
+fn take_record(records: &mut Peekable<impl Iterator<Item = Record>>, type_code: char) -> Option<Record> {
     records.next_if(|record| record.get_type_code() == type_code)
 }
 
-fn expect_record(records: &mut Records, type_code: char, expected: &'static str) -> Result<Record, ParseError> {
+fn expect_record(
+    records: &mut Peekable<impl Iterator<Item = Record>>,
+    type_code: char,
+    expected: &'static str,
+) -> Result<Record, ParseError> {
     match records.next() {
         Some(record) if record.get_type_code() == type_code => Ok(record),
         Some(record) => Err(build_unexpected_record_error(&record, expected)),

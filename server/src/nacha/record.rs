@@ -22,7 +22,7 @@ pub enum ParseError {
 /// One record. Columns are 1-based and inclusive, as in the NACHA rules.
 pub(super) struct Record {
     pub line_number: usize,
-    characters: Vec<char>,
+    characters: [char; RECORD_LENGTH],
 }
 
 impl Record {
@@ -88,20 +88,22 @@ impl Record {
 
 /// Splits `text` into records. Blank lines are skipped, trailing spaces are optional, and a line
 /// may hold several whole records, as it does when a bank sends no line breaks.
-pub(super) fn split_records(text: &str) -> Result<Vec<Record>, ParseError> {
-    let mut records = Vec::new();
-    let lines = text.lines().flat_map(|line| line.split('\r'));
-    for (line, line_number) in lines.zip(1..) {
-        let content: Vec<char> = line.trim_end().chars().collect();
+/// Records are built on demand, so a large file of another kind is refused before it fills memory.
+pub(super) fn split_records(text: &str) -> Result<impl Iterator<Item = Record>, ParseError> {
+    let lines = text.lines().flat_map(|line| line.split('\r')).zip(1..);
+    for (line, line_number) in lines.clone() {
         let length = line.chars().count();
-        if content.len() > RECORD_LENGTH && !length.is_multiple_of(RECORD_LENGTH) {
+        if line.trim_end().chars().count() > RECORD_LENGTH && !length.is_multiple_of(RECORD_LENGTH) {
             return Err(ParseError::RecordLength { line_number, length });
         }
-        for chunk in content.chunks(RECORD_LENGTH) {
-            let mut characters = chunk.to_vec();
-            characters.resize(RECORD_LENGTH, ' ');
-            records.push(Record { line_number, characters });
-        }
     }
-    Ok(records)
+    Ok(lines.flat_map(|(line, line_number)| split_line(line, line_number)))
+}
+
+fn split_line(line: &str, line_number: usize) -> impl Iterator<Item = Record> {
+    let mut remainder = line.trim_end().chars().peekable();
+    std::iter::from_fn(move || {
+        remainder.peek()?;
+        Some(Record { line_number, characters: std::array::from_fn(|_| remainder.next().unwrap_or(' ')) })
+    })
 }

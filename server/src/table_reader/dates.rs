@@ -36,8 +36,8 @@ pub(super) enum DateOrder {
     DayFirst,
 }
 
-/// Dates are month first, as in the US, unless the file has only dates that must be day first or,
-/// with no proof either way, writes them with dots.
+/// Dates are month first, as in the US, unless `cells` have only dates that must be day first or,
+/// with no proof either way, write them with dots.
 pub(super) fn infer_date_order<'a>(cells: impl Iterator<Item = &'a str>) -> DateOrder {
     let mut order = DateOrder::MonthFirst;
     for cell in cells.filter(|cell| is_numeric_date(cell)) {

@@ -54,7 +54,8 @@ impl<'table> Row<'table> {
     /// Returns the wall-clock time as written, or midnight for a date alone.
     pub fn get_date_time(&self, column: &Column) -> Result<Option<DateTime>, CellError> {
         self.parse_cell(column, |text| {
-            parse_date_time(text, self.table.date_order).ok_or("is not a date such as 2027-01-31 or 1/31/2027")
+            parse_date_time(text, self.table.get_date_order(column))
+                .ok_or("is not a date such as 2027-01-31 or 1/31/2027")
         })
     }
 

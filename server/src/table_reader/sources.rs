@@ -5,7 +5,6 @@ use std::io::Cursor;
 use calamine::{Data, Range, Reader, SheetVisible};
 
 use super::column::Column;
-use super::dates::infer_date_order;
 use super::decimals::{DecimalMark, infer_decimal_mark};
 use super::error::TableError;
 use super::header::{HEADER_SEARCH_ROW_COUNT, Header};
@@ -22,7 +21,7 @@ pub fn read_table(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError>
     } else {
         read_csv(bytes, columns)?
     };
-    table.date_order = infer_date_order(table.cells());
+    table.infer_date_orders();
     Ok(table)
 }
 

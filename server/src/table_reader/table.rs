@@ -1,7 +1,7 @@
 use jiff::civil::Date;
 
 use super::column::{Column, normalize_label};
-use super::dates::{DateOrder, parse_date_time};
+use super::dates::{DateOrder, infer_date_order, parse_date_time};
 use super::decimals::DecimalMark;
 use super::header::Header;
 use super::row::Row;
@@ -20,7 +20,8 @@ pub struct Table {
     cell_offsets: Vec<usize>,
     pub(super) overlong_row_numbers: Vec<usize>,
     pub(super) decimal_mark: DecimalMark,
-    pub(super) date_order: DateOrder,
+    /// Parallel to `column_names`.
+    date_orders: Vec<DateOrder>,
 }
 
 impl Table {
@@ -37,7 +38,7 @@ impl Table {
             cell_offsets: vec![0],
             overlong_row_numbers: Vec::new(),
             decimal_mark: DecimalMark::Point,
-            date_order: DateOrder::MonthFirst,
+            date_orders: Vec::new(),
         }
     }
 
@@ -60,10 +61,6 @@ impl Table {
         self.row_numbers.iter().enumerate().map(|(index, &number)| Row::new(self, index, number))
     }
 
-    pub fn has_column(&self, column: &Column) -> bool {
-        self.column_names.contains(&column.name)
-    }
-
     /// Rows left out because they have more values than the header, so their columns are shifted.
     pub fn overlong_row_numbers(&self) -> &[usize] {
         &self.overlong_row_numbers
@@ -79,16 +76,31 @@ impl Table {
             })?;
             std::iter::once(inline_value)
                 .chain(cells[index + 1..].iter().map(String::as_str))
-                .find(|value| !value.trim().is_empty())
-                .and_then(|value| parse_date_time(value.trim(), self.date_order))
+                .map(str::trim)
+                .find(|value| !value.is_empty())
+                .and_then(|value| parse_date_time(value, infer_date_order(std::iter::once(value))))
                 .map(|date_time| date_time.date())
         })
     }
 
     pub(super) fn get_cell(&self, row_index: usize, column: &Column) -> Option<&str> {
-        let column_index = self.column_names.iter().position(|&name| name == column.name)?;
-        let cell_index = row_index * self.column_names.len() + column_index;
+        let cell_index = row_index * self.column_names.len() + self.find_column_index(column)?;
         Some(&self.cell_text[self.cell_offsets[cell_index]..self.cell_offsets[cell_index + 1]])
+    }
+
+    /// Each column decides for itself: a load number such as `27-01-12` says nothing about the dates beside it.
+    pub(super) fn infer_date_orders(&mut self) {
+        let column_count = self.column_names.len();
+        self.date_orders =
+            (0..column_count).map(|index| infer_date_order(self.cells().skip(index).step_by(column_count))).collect();
+    }
+
+    pub(super) fn get_date_order(&self, column: &Column) -> DateOrder {
+        self.find_column_index(column).map_or(DateOrder::MonthFirst, |index| self.date_orders[index])
+    }
+
+    fn find_column_index(&self, column: &Column) -> Option<usize> {
+        self.column_names.iter().position(|&name| name == column.name)
     }
 
     pub(super) fn cells(&self) -> impl Iterator<Item = &str> {

@@ -2,7 +2,7 @@ use jiff::ToSpan;
 use jiff::civil::{Date, date};
 use proptest::prelude::*;
 
-use crate::{VALUE, build_table};
+use crate::{VALUE, build_table, read_text};
 
 fn read_dates(values: &[&str]) -> Vec<Option<Date>> {
     build_table(',', values).rows().map(|row| row.require_date(&VALUE).ok()).collect()
@@ -38,6 +38,20 @@ fn file_with_a_day_first_date_is_read_day_first() {
 #[test]
 fn day_first_date_among_month_first_dates_is_refused() {
     assert_eq!(read_dates(&["29/01/2027", "01/30/2027"]), [None, Some(date(2027, 1, 30))]);
+}
+
+#[test]
+fn reference_that_looks_like_a_date_does_not_change_the_order_of_another_column() {
+    let table = read_text("City,Value,Note\nOmaha,1/12/2027,27-01-12\n");
+
+    assert_eq!(table.rows().next().unwrap().require_date(&VALUE), Ok(date(2027, 1, 12)));
+}
+
+#[test]
+fn title_date_with_dots_is_read_day_first() {
+    let table = read_text("Effective Date: 12.01.2027\nCity,Value\n");
+
+    assert_eq!(table.find_title_date("Effective Date"), Some(date(2027, 1, 12)));
 }
 
 #[test]
