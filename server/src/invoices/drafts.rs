@@ -94,9 +94,11 @@ pub async fn delete_draft(
     let draft = draft.ok_or_else(|| invoice_not_found(invoice_id))?;
     require_draft(&draft)?;
     sqlx::query!(
-        "WITH deleted AS (DELETE FROM invoices WHERE id = $1 AND status = 'draft' RETURNING carrier_id, id)
-         INSERT INTO deleted_invoices (carrier_id, id) SELECT carrier_id, id FROM deleted",
+        "WITH deleted AS (DELETE FROM invoices WHERE id = $1 AND status = 'draft' RETURNING carrier_id, id, load_key)
+         INSERT INTO deleted_invoices (carrier_id, id, billed_load_key)
+         SELECT carrier_id, id, CASE WHEN $2 THEN load_key END FROM deleted",
         invoice_id,
+        draft.billing_state.is_some(),
     )
     .execute(&mut *connection)
     .await?;

@@ -28,12 +28,13 @@ mod routes;
 mod self_billing;
 mod settlement;
 mod submission;
+mod submission_history;
 mod timeline;
 mod types;
 mod validation;
 
 pub use blockers::MAX_INVOICE_AGE_DAYS;
-pub use charges::{Charge, ChargeKind, sum_charges};
+pub use charges::{Charge, ChargeKind};
 pub use debtor_merge::reassign_debtor;
 pub use drafts::create_draft;
 pub use driver_responses::DriverInvoice;
@@ -43,10 +44,11 @@ pub use record::{FeeBreakdown, InvoiceDebtor, InvoiceRecord, fetch_invoice_recor
 pub use requests::{BillingAction, DraftFields, InvoiceListQuery, SubmitRequest};
 pub use responses::Invoice;
 pub use review::{Rejection, approve_invoice, confirm_remit_to, list_approval_blockers, reject_invoice, start_review};
-pub use review_flags::{ReviewFlag, ReviewFlagKind, Submission, list_review_flags, list_submissions};
+pub use review_flags::{ReviewFlag, ReviewFlagKind, list_review_flags};
 pub use routes::configure_routes;
 pub use self_billing::apply_billing_action;
 pub use settlement::{mark_funded, mark_paid_by_debtor, reverse_debtor_payment, revert_funding};
 pub use submission::{reopen_invoice, submit_invoice, withdraw_invoice};
+pub use submission_history::{Submission, list_submissions};
 pub use timeline::{TimelineEvent, list_timeline};
 pub use types::{BillingState, InvoiceEventKind, InvoiceStatus, RejectReason};

@@ -1,12 +1,8 @@
 //! What staff should check before they approve. Carriers never see it.
 
-use jiff::Timestamp;
-use jiff::civil::Date;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::Charge;
 use crate::error::ApiResult;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
@@ -18,7 +14,8 @@ pub enum ReviewFlagKind {
     /// A file is also on this carrier's invoice for a different load or debtor.
     SameFileOtherLoad,
     SameFileOtherCarrier,
-    /// The carrier shared or sent its own packet for this invoice or for another of this load.
+    /// The carrier shared or sent its own packet for this invoice or for another of this load, deleted
+    /// ones included. The debtor may differ, since a carrier can bill its private duplicate of a debtor.
     BilledByCarrier,
 }
 
@@ -56,11 +53,15 @@ pub async fn list_review_flags(connection: &mut PgConnection, invoice_ids: &[Uui
            UNION
            SELECT i.id, 'billed_by_carrier', nullif(other.id, i.id)
            FROM invoices i
-           JOIN invoices other ON other.load_key = i.load_key AND other.debtor_id = i.debtor_id
-                              AND other.carrier_id = i.carrier_id
+           JOIN invoices other ON other.load_key = i.load_key AND other.carrier_id = i.carrier_id
            WHERE i.id = ANY($1)
              AND (other.packet_shared_at IS NOT NULL OR other.marked_sent_at IS NOT NULL
                   OR other.marked_paid_at IS NOT NULL)
+           UNION
+           SELECT i.id, 'billed_by_carrier', NULL
+           FROM invoices i
+           JOIN deleted_invoices deleted ON deleted.carrier_id = i.carrier_id AND deleted.billed_load_key = i.load_key
+           WHERE i.id = ANY($1)
            UNION
            SELECT i.id,
                   CASE WHEN submission.carrier_id = i.carrier_id THEN 'same_file_other_load'
@@ -79,39 +80,6 @@ pub async fn list_review_flags(connection: &mut PgConnection, invoice_ids: &[Uui
                       AND (other.load_key, other.debtor_id) <> (i.load_key, i.debtor_id)))
            ORDER BY 1, 2, 3"#,
         invoice_ids,
-    )
-    .fetch_all(connection)
-    .await?)
-}
-
-/// An invoice as it was when it was submitted.
-#[derive(Debug)]
-pub struct Submission {
-    pub debtor_name: String,
-    pub number: String,
-    pub load_ref: String,
-    pub invoice_date: Date,
-    pub amount_cents: i64,
-    pub charges: Json<Vec<Charge>>,
-    pub advance_rate_bps: i32,
-    pub fee_rate_bps: i32,
-    pub submitted_at: Timestamp,
-    pub document_ids: Vec<Uuid>,
-}
-
-/// Oldest first.
-pub async fn list_submissions(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<Vec<Submission>> {
-    Ok(sqlx::query_as!(
-        Submission,
-        r#"SELECT debtor_name, number, load_ref, invoice_date, amount_cents,
-                  charges AS "charges: Json<Vec<Charge>>", advance_rate_bps, fee_rate_bps,
-                  submitted_at,
-                  ARRAY(SELECT document_id FROM submission_documents
-                        WHERE submission_id = submission.id
-                        ORDER BY document_id) AS "document_ids!"
-           FROM invoice_submissions submission
-           WHERE invoice_id = $1 ORDER BY submitted_at, id"#,
-        invoice_id,
     )
     .fetch_all(connection)
     .await?)

@@ -141,6 +141,14 @@ impl TestApp {
         self.state.pool.begin().await.unwrap()
     }
 
+    /// Commits `transaction` once another connection waits for a lock, which forces one order of a race.
+    pub async fn commit_when_blocking(&self, transaction: Transaction<'static, Postgres>) {
+        let query = "SELECT EXISTS (SELECT FROM pg_stat_activity
+                                    WHERE datname = current_database() AND wait_event_type = 'Lock')";
+        while !sqlx::query_scalar::<_, bool>(query).fetch_one(&self.state.pool).await.unwrap() {}
+        transaction.commit().await.unwrap();
+    }
+
     /// Jobs, mail included, run only when a test calls this.
     pub async fn run_jobs(&self) {
         jobs::run_due_jobs(&self.state).await.unwrap();

@@ -101,19 +101,34 @@ async fn a_draft_whose_number_the_target_already_has_is_kept_and_blocked() {
 }
 
 #[tokio::test]
+async fn a_funded_invoice_keeps_its_number_against_a_draft_of_the_target() {
+    let (app, carrier) = start_with_carrier().await;
+    let (source_id, target_id) = (create_approved_debtor(&app).await.id, create_debtor_without_numbers(&app).await);
+    let create_fixture = |debtor_id, status| InvoiceFixture {
+        status,
+        debtor_id: Some(debtor_id),
+        number: Some("7".to_owned()),
+        ..Default::default()
+    };
+    let funded_id = create_invoice_from(&app, &carrier, create_fixture(source_id, InvoiceStatus::Funded)).await;
+    let draft_id = create_invoice_from(&app, &carrier, create_fixture(target_id, InvoiceStatus::Draft)).await;
+
+    merge(&app, source_id, target_id).await.unwrap();
+
+    let blockers = read_invoice(&app, &carrier, draft_id).await["blockers"].clone();
+    let expected = json!({ "code": "number_taken", "invoiceId": funded_id, "invoiceNumber": "7" });
+    assert!(blockers.as_array().unwrap().contains(&expected), "{blockers}");
+}
+
+#[tokio::test]
 async fn a_draft_saved_during_the_merge_gets_the_target() {
     let (app, carrier) = start_with_carrier().await;
     let (source_id, target_id) = create_duplicates(&app, &carrier).await;
     let mut transaction = app.begin().await;
     merge_debtors(&mut transaction, app.now(), Actor::System, source_id, target_id).await.unwrap();
 
-    let commit_when_draft_waits = async {
-        let query = "SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')";
-        while !sqlx::query_scalar::<_, bool>(query).fetch_one(&app.state.pool).await.unwrap() {}
-        transaction.commit().await.unwrap();
-    };
-    let (response, ()) =
-        tokio::join!(app.post(&carrier.owner, "/invoices", json!({ "debtorId": source_id })), commit_when_draft_waits);
+    let request = app.post(&carrier.owner, "/invoices", json!({ "debtorId": source_id }));
+    let (response, ()) = tokio::join!(request, app.commit_when_blocking(transaction));
 
     assert_eq!(response.assert_success()["debtorId"], json!(target_id));
 }

@@ -84,3 +84,32 @@ async fn invoice_is_flagged_when_another_draft_of_its_load_was_sent() {
     let id = scenario.create_load_invoice(InvoiceStatus::Submitted).await;
     assert_eq!(scenario.list_flags(id).await, [ReviewFlagKind::BilledByCarrier]);
 }
+
+#[tokio::test]
+async fn invoice_is_flagged_when_a_sent_draft_of_its_load_was_deleted() {
+    let scenario = Scenario::start().await;
+    let sent_id = scenario.create_draft(json!({})).await;
+    scenario.post_billing(sent_id, "mark_sent").await.assert_success();
+    scenario.delete(&format!("/invoices/{sent_id}")).await.assert_success();
+    let id = scenario.create_load_invoice(InvoiceStatus::Submitted).await;
+    assert_eq!(scenario.list_flags(id).await, [ReviewFlagKind::BilledByCarrier]);
+}
+
+#[tokio::test]
+async fn invoice_is_not_flagged_when_the_deleted_draft_was_never_sent() {
+    let scenario = Scenario::start().await;
+    let draft_id = scenario.create_draft(json!({})).await;
+    scenario.delete(&format!("/invoices/{draft_id}")).await.assert_success();
+    let id = scenario.create_load_invoice(InvoiceStatus::Submitted).await;
+    assert_eq!(scenario.list_flags(id).await, []);
+}
+
+#[tokio::test]
+async fn invoice_is_flagged_when_its_load_was_billed_to_a_private_duplicate_of_the_debtor() {
+    let scenario = Scenario::start().await;
+    let duplicate_id = scenario.post("/debtors", json!({ "name": "Alderbrook" })).await.get_id();
+    let sent_id = scenario.create_draft(json!({ "debtorId": duplicate_id })).await;
+    scenario.post_billing(sent_id, "mark_sent").await.assert_success();
+    let id = scenario.create_load_invoice(InvoiceStatus::Submitted).await;
+    assert_eq!(scenario.list_flags(id).await, [ReviewFlagKind::BilledByCarrier]);
+}
