@@ -86,9 +86,15 @@ pub fn parse_account_number(text: &str) -> ParseResult<String> {
     is_valid.then_some(digits).ok_or("account_number_invalid")
 }
 
-/// Looks up an IANA time zone name.
-pub fn parse_time_zone(text: &str) -> ParseResult<TimeZone> {
-    TimeZone::get(text.trim()).ok().filter(|zone| zone.iana_name().is_some()).ok_or("time_zone_invalid")
+/// Returns the IANA name of a time zone that the system knows.
+pub fn parse_time_zone(text: &str) -> ParseResult<String> {
+    // ICU reports these two zones by their former names, which not every system's database has.
+    let name = match text.trim() {
+        "America/Indianapolis" => "America/Indiana/Indianapolis",
+        "America/Louisville" => "America/Kentucky/Louisville",
+        name => name,
+    };
+    TimeZone::get(name).ok().and_then(|zone| zone.iana_name().map(str::to_owned)).ok_or("time_zone_invalid")
 }
 
 /// Parses a check number, or a bank's reference for a transfer.

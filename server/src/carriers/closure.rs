@@ -69,15 +69,18 @@ pub async fn close_carrier(
     lock_carrier_cards(connection, now, actor, carrier_id).await?;
     support::resolve_closure_requests(connection, now, carrier_id).await?;
     notify_owner(connection, carrier_id, NotificationKind::Account, write_closure_text).await?;
-    let members = sqlx::query!(
-        "WITH deleted_invitations AS (DELETE FROM invitations WHERE carrier_id = $1),
-              closed_carrier AS (UPDATE carriers SET status = 'suspended', closed_at = $2 WHERE id = $1)
-         SELECT id, role FROM users WHERE carrier_id = $1",
+    sqlx::query!(
+        "WITH deleted_invitations AS (DELETE FROM invitations WHERE carrier_id = $1)
+         UPDATE carriers SET status = 'suspended', closed_at = $2 WHERE id = $1",
         carrier_id,
         now.to_sqlx(),
     )
-    .fetch_all(&mut *connection)
+    .execute(&mut *connection)
     .await?;
+    // A statement of its own, so that it sees a driver whose acceptance the deletion waited for.
+    let members = sqlx::query!("SELECT id, role FROM users WHERE carrier_id = $1", carrier_id)
+        .fetch_all(&mut *connection)
+        .await?;
     for member in members {
         detach_user(connection, now, actor, carrier_id, member.id).await?;
         if member.role == Role::Owner {

@@ -2,6 +2,7 @@
 
 mod closure;
 mod onboarding;
+mod registration;
 mod routes;
 mod staff_actions;
 
@@ -14,9 +15,11 @@ use uuid::Uuid;
 
 pub use closure::close_carrier;
 pub use onboarding::{CompanyDetails, ContactDetails, create_carrier, set_contact_details};
+pub use registration::Registration;
 pub use routes::configure_routes;
 pub use staff_actions::{
-    list_carriers_sharing_dot_number, reveal_ein, set_terms, set_time_zone, suspend_carrier, verify_carrier,
+    list_carriers_sharing_dot_number, reveal_ein, set_registration, set_terms, set_time_zone, suspend_carrier,
+    verify_carrier,
 };
 
 use crate::error::{ApiError, ApiResult};

@@ -9,18 +9,15 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{CarrierStatus, lock_carrier};
+use super::{CarrierStatus, Registration, lock_carrier};
 use crate::audit::{Actor, record_audit};
 use crate::auth::Owner;
 use crate::encryption::Cipher;
 use crate::error::{ApiError, ApiResult, FieldErrors};
 use crate::events::{Audience, Topic, publish_event};
-use crate::typed_values::{
-    parse_dot_number, parse_ein, parse_line, parse_mc_number, parse_optional, parse_phone, parse_time_zone,
-};
+use crate::typed_values::{parse_ein, parse_line, parse_optional, parse_phone, parse_time_zone};
 use crate::users::{MAX_NAME_LENGTH, Role, join_carrier};
 
-const MAX_LEGAL_NAME_LENGTH: usize = 120;
 const MAX_ADDRESS_LENGTH: usize = 200;
 
 /// Values as the owner typed them.
@@ -48,9 +45,7 @@ pub struct ContactDetails {
 
 struct ValidCompanyDetails {
     owner_name: Option<String>,
-    legal_name: String,
-    mc_number: Option<String>,
-    dot_number: String,
+    registration: Registration,
     ein: String,
     time_zone: String,
 }
@@ -59,16 +54,16 @@ impl CompanyDetails {
     fn validate(&self) -> ApiResult<ValidCompanyDetails> {
         let mut errors = FieldErrors::default();
         let owner_name = parse_optional(self.owner_name.as_deref(), |name| parse_line(name, MAX_NAME_LENGTH));
-        let time_zone = parse_time_zone(&self.time_zone).map(|_| self.time_zone.trim().to_owned());
+        let registration = Registration {
+            legal_name: self.legal_name.clone(),
+            mc_number: self.mc_number.clone(),
+            dot_number: self.dot_number.clone(),
+        };
         let details = ValidCompanyDetails {
             owner_name: errors.check("ownerName", owner_name).flatten(),
-            legal_name: errors
-                .check("legalName", parse_line(&self.legal_name, MAX_LEGAL_NAME_LENGTH))
-                .unwrap_or_default(),
-            mc_number: errors.check("mcNumber", parse_optional(self.mc_number.as_deref(), parse_mc_number)).flatten(),
-            dot_number: errors.check("dotNumber", parse_dot_number(&self.dot_number)).unwrap_or_default(),
+            registration: registration.parse(&mut errors),
             ein: errors.check("ein", parse_ein(self.ein.expose_secret())).unwrap_or_default(),
-            time_zone: errors.check("timeZone", time_zone).unwrap_or_default(),
+            time_zone: errors.check("timeZone", parse_time_zone(&self.time_zone)).unwrap_or_default(),
         };
         errors.into_result().map(|()| details)
     }
@@ -94,9 +89,9 @@ pub async fn create_carrier(
         "INSERT INTO carriers (id, legal_name, mc_number, dot_number, ein_encrypted, ein_last4, time_zone, created_at)
          VALUES ($1, $2, $3, $4, $5, $6, $7, $8)",
         carrier_id,
-        details.legal_name,
-        details.mc_number,
-        details.dot_number,
+        details.registration.legal_name,
+        details.registration.mc_number,
+        details.registration.dot_number,
         cipher.encrypt(carrier_id, details.ein.as_bytes())?,
         details.get_ein_last4(),
         details.time_zone,
@@ -127,9 +122,9 @@ pub async fn correct_company_details(
          SET legal_name = $2, mc_number = $3, dot_number = $4, ein_encrypted = $5, ein_last4 = $6, time_zone = $7
          WHERE id = $1",
         owner.carrier_id,
-        details.legal_name,
-        details.mc_number,
-        details.dot_number,
+        details.registration.legal_name,
+        details.registration.mc_number,
+        details.registration.dot_number,
         cipher.encrypt(owner.carrier_id, details.ein.as_bytes())?,
         details.get_ein_last4(),
         details.time_zone,

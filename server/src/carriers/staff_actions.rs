@@ -6,10 +6,10 @@ use serde_json::{Value, json};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{Carrier, CarrierStatus, get_carrier, lock_carrier};
+use super::{Carrier, CarrierStatus, Registration, get_carrier, lock_carrier};
 use crate::audit::{Actor, record_audit};
 use crate::encryption::Cipher;
-use crate::error::{ApiError, ApiResult};
+use crate::error::{ApiError, ApiResult, FieldErrors};
 use crate::events::{Audience, Topic, publish_event};
 use crate::money::Terms;
 use crate::notifications::{MailText, NotificationKind, notify_owner};
@@ -91,6 +91,32 @@ pub async fn set_terms(
     record_change(connection, now, actor, "carrier.terms_changed", carrier_id, details).await
 }
 
+/// For a carrier that is renamed or gains an MC number. The EIN stays: another EIN is another company.
+pub async fn set_registration(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    carrier_id: Uuid,
+    registration: &Registration,
+) -> ApiResult<()> {
+    let mut errors = FieldErrors::default();
+    let registration = registration.parse(&mut errors);
+    errors.into_result()?;
+
+    let Carrier { legal_name, mc_number, dot_number, .. } = lock_carrier(connection, carrier_id).await?;
+    sqlx::query!(
+        "UPDATE carriers SET legal_name = $2, mc_number = $3, dot_number = $4 WHERE id = $1",
+        carrier_id,
+        registration.legal_name,
+        registration.mc_number,
+        registration.dot_number,
+    )
+    .execute(&mut *connection)
+    .await?;
+    let details = json!({ "from": Registration { legal_name, mc_number, dot_number }, "to": registration });
+    record_change(connection, now, actor, "carrier.corrected", carrier_id, details).await
+}
+
 pub async fn set_time_zone(
     connection: &mut PgConnection,
     now: Timestamp,
@@ -100,10 +126,10 @@ pub async fn set_time_zone(
 ) -> ApiResult<()> {
     let time_zone = parse_time_zone(time_zone_name).map_err(|code| ApiError::invalid_field("timeZone", code))?;
     let carrier = lock_carrier(connection, carrier_id).await?;
-    sqlx::query!("UPDATE carriers SET time_zone = $2 WHERE id = $1", carrier_id, time_zone.iana_name())
+    sqlx::query!("UPDATE carriers SET time_zone = $2 WHERE id = $1", carrier_id, time_zone)
         .execute(&mut *connection)
         .await?;
-    let details = json!({ "from": carrier.get_time_zone_name(), "to": time_zone.iana_name() });
+    let details = json!({ "from": carrier.get_time_zone_name(), "to": time_zone });
     record_change(connection, now, actor, "carrier.time_zone_changed", carrier_id, details).await
 }
 

@@ -20,6 +20,7 @@ use crate::users::{Language, MAX_NAME_LENGTH, Role, get_user, join_carrier};
 
 const LIFETIME_DAYS: i64 = 14;
 const MAX_INVITATIONS_PER_DAY: i64 = 25;
+const MAX_LISTED_INVITATION_COUNT: i64 = 400;
 
 #[derive(Deserialize, ToSchema)]
 pub struct InvitationRequest {
@@ -163,14 +164,17 @@ pub async fn decline_invitation(
     record_change(connection, now, Actor::User(user_id), "invitation.declined", carrier_id).await
 }
 
+/// Most recently sent first. The daily limit keeps the unexpired ones within the list.
 pub async fn list_sent_invitations(
     connection: &mut PgConnection,
     now: Timestamp,
     carrier_id: Uuid,
 ) -> ApiResult<Vec<SentInvitation>> {
     let rows = sqlx::query!(
-        "SELECT id, email, name, expires_at, is_declined FROM invitations WHERE carrier_id = $1 ORDER BY id DESC",
+        "SELECT id, email, name, expires_at, is_declined FROM invitations WHERE carrier_id = $1
+         ORDER BY expires_at DESC, id DESC LIMIT $2",
         carrier_id,
+        MAX_LISTED_INVITATION_COUNT,
     )
     .fetch_all(connection)
     .await?;

@@ -4,6 +4,6 @@ mod invitations;
 mod members;
 mod routes;
 
-pub use invitations::{InvitationRequest, send_invitation};
+pub use invitations::accept_invitation;
 pub use members::{delete_user, detach_user};
 pub use routes::configure_routes;

@@ -2,6 +2,7 @@ use milecairn::audit::Actor;
 use milecairn::carriers::close_carrier;
 use milecairn::error::ApiResult;
 use milecairn::invoices::InvoiceStatus;
+use milecairn::team::accept_invitation;
 use milecairn_testing::fixtures::fuel_cards::{CardFixture, TestCard};
 use milecairn_testing::fixtures::invoices::create_invoice_in_status;
 use milecairn_testing::{TestApp, TestCarrier};
@@ -87,6 +88,22 @@ async fn closing_signs_out_the_owner_and_the_drivers() {
     close_as_staff(&app, &carrier).await.unwrap();
 
     assert_eq!((app.get(&carrier.owner, "/me").await.status, app.get(&driver, "/me").await.status), (401, 401));
+}
+
+#[tokio::test]
+async fn closing_removes_a_driver_who_accepts_at_the_same_time() {
+    let app = TestApp::start().await;
+    let (carrier, driver) = (app.create_carrier().await, app.create_user().await);
+    app.post(&carrier.owner, "/team/invitations", json!({ "email": driver.email })).await.assert_success();
+    let invitation_id = app.get(&driver, "/me/invitations").await.json[0]["id"].as_str().unwrap().parse().unwrap();
+    request_closure(&app, &carrier).await;
+    let mut acceptance = app.begin().await;
+    accept_invitation(&mut acceptance, app.now(), driver.id, invitation_id).await.unwrap();
+
+    let (closure, ()) = tokio::join!(close_as_staff(&app, &carrier), app.commit_when_blocking(acceptance));
+
+    closure.unwrap();
+    app.get(&driver, "/me").await.assert_error(401, "unauthorized");
 }
 
 #[tokio::test]

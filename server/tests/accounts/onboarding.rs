@@ -42,6 +42,17 @@ async fn onboarding_creates_a_pending_carrier_with_canonical_values() {
 }
 
 #[tokio::test]
+async fn onboarding_stores_the_current_name_of_a_renamed_time_zone() {
+    let app = TestApp::start().await;
+    let mut details = create_details();
+    details["timeZone"] = json!("America/Indianapolis");
+
+    let account = onboard_with(&app, details).await;
+
+    assert_eq!(account["carrier"]["timeZone"], "America/Indiana/Indianapolis");
+}
+
+#[tokio::test]
 async fn onboarding_accepts_a_carrier_without_an_mc_number() {
     let app = TestApp::start().await;
     let mut details = create_details();

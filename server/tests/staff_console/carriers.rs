@@ -108,6 +108,28 @@ async fn suspend_makes_a_carrier_suspended() {
 }
 
 #[tokio::test]
+async fn name_and_numbers_of_a_verified_carrier_are_changed() {
+    let app = TestApp::start().await;
+    let carrier = app.create_carrier().await;
+    let fields = [("legalName", "Calloway & Daughter LLC"), ("mcNumber", "MC-004412"), ("dotNumber", "US DOT 77")];
+
+    post_action(&app, &carrier, "registration", &fields).await;
+
+    let Carrier { legal_name, mc_number, dot_number, .. } = fetch_carrier(&app, &carrier).await;
+    assert_eq!([legal_name, mc_number.unwrap(), dot_number], ["Calloway & Daughter LLC", "4412", "77"]);
+}
+
+#[tokio::test]
+async fn invalid_dot_number_is_shown_at_its_field() {
+    let app = TestApp::start().await;
+    let carrier = app.create_carrier().await;
+
+    let page = post_action(&app, &carrier, "registration", &[("legalName", "Calloway"), ("dotNumber", "7x")]).await;
+
+    assert_contains(&page, "<small class=\"field-error\">Enter 1 to 8 digits.");
+}
+
+#[tokio::test]
 async fn terms_are_read_as_percentages() {
     let app = TestApp::start().await;
     let carrier = app.create_carrier().await;

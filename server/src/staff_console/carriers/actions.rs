@@ -4,6 +4,7 @@ use actix_web::{HttpResponse, post, web};
 use uuid::Uuid;
 
 use super::version::get_carrier_version;
+use crate::carriers::Registration;
 use crate::error::{ApiError, ApiResult};
 use crate::money::Terms;
 use crate::staff_console::{Form, Staff, redirect_with_notice};
@@ -50,6 +51,24 @@ pub async fn close_carrier(state: web::Data<AppState>, staff: Staff, id: web::Pa
     carriers::close_carrier(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
     Ok(redirect_to_carrier(*id, "The account is closed. Its financial records are kept."))
+}
+
+#[post("/carriers/{id}/registration")]
+pub async fn set_registration(
+    state: web::Data<AppState>,
+    staff: Staff,
+    id: web::Path<Uuid>,
+    form: Form,
+) -> ApiResult<HttpResponse> {
+    let registration = Registration {
+        legal_name: form.get("legalName").to_owned(),
+        mc_number: form.get_optional("mcNumber").map(str::to_owned),
+        dot_number: form.get("dotNumber").to_owned(),
+    };
+    let mut transaction = state.pool.begin().await?;
+    carriers::set_registration(&mut transaction, state.clock.now(), staff.to_actor(), *id, &registration).await?;
+    transaction.commit().await?;
+    Ok(redirect_to_carrier(*id, "The name and numbers are saved."))
 }
 
 #[post("/carriers/{id}/terms")]

@@ -15,6 +15,7 @@ pub fn configure_routes(config: &mut web::ServiceConfig) {
         .service(actions::verify_carrier)
         .service(actions::suspend_carrier)
         .service(actions::close_carrier)
+        .service(actions::set_registration)
         .service(actions::set_terms)
         .service(actions::set_time_zone)
         .service(actions::verify_bank_account);

@@ -63,6 +63,18 @@
         {{ ui::fact("Address", carrier.address_line.as_deref().unwrap_or("Not given")) }}
         {{ ui::fact("Phone", carrier.phone.as_deref().unwrap_or("Not given")) }}
       </dl>
+      {% if carrier.closed_at.is_none() %}
+      <div class="row">
+        {% call(form) ui::dialog(self.build_url("registration"), "Change name or numbers", "Change name or numbers", "Save") %}
+          <p class="muted">They are printed on invoices and notices of assignment. A company with a new EIN needs a new account.</p>
+          {{ ui::field(form, "legalName", "Legal name", carrier.legal_name) }}
+          <div class="fields">
+            {{ ui::field(form, "mcNumber", "MC number", carrier.mc_number.as_deref().unwrap_or_default(), is_required = false) }}
+            {{ ui::field(form, "dotNumber", "USDOT number", carrier.dot_number) }}
+          </div>
+        {% endcall %}
+      </div>
+      {% endif %}
     {% endcall %}
 
     {% include "staff/carriers/bank_account.html" %}
