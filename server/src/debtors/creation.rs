@@ -1,4 +1,5 @@
-use jiff::Timestamp;
+use jiff::{SignedDuration, Timestamp};
+use jiff_sqlx::ToSqlx;
 use serde::Deserialize;
 use serde_json::json;
 use sqlx::PgConnection;
@@ -13,6 +14,8 @@ use crate::carriers::lock_carrier;
 use crate::error::{ApiError, ApiResult, FieldErrors};
 use crate::events::{Audience, Topic, publish_event};
 use crate::typed_values::{parse_email, parse_optional};
+
+const MAX_PRIVATE_DEBTORS_PER_DAY: i64 = 50;
 
 #[derive(Debug, Default, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -48,6 +51,7 @@ pub async fn create_private_debtor(
         return Err(ApiError::conflict("debtor_exists", message).with_details(details));
     }
 
+    check_daily_limit(connection, now, owner.carrier_id).await?;
     insert_debtor(connection, now, owner.to_actor(), &record).await?;
     publish_event(connection, Audience::CarrierOwner(owner.carrier_id), Topic::Debtors).await?;
     Ok(record.into())
@@ -65,6 +69,22 @@ pub async fn create_shared_debtor(
     let record = DebtorRecord::new(debtor_id, now, identity.parse(&mut errors));
     errors.into_result()?;
     insert_debtor(connection, now, actor, &record).await
+}
+
+/// Each private debtor waits for staff, so one carrier must not be able to flood their list.
+async fn check_daily_limit(connection: &mut PgConnection, now: Timestamp, carrier_id: Uuid) -> ApiResult<()> {
+    let created_count = sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM debtors WHERE private_carrier_id = $1 AND created_at > $2"#,
+        carrier_id,
+        (now - SignedDuration::from_hours(24)).to_sqlx(),
+    )
+    .fetch_one(connection)
+    .await?;
+    if created_count >= MAX_PRIVATE_DEBTORS_PER_DAY {
+        let message = format!("a carrier can add {MAX_PRIVATE_DEBTORS_PER_DAY} debtors a day");
+        return Err(ApiError::too_many_requests("too_many_debtors", message));
+    }
+    Ok(())
 }
 
 async fn insert_debtor(

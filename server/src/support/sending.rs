@@ -44,6 +44,10 @@ pub async fn send_message(
     }
 
     if let Some(document_id) = message.document_id {
+        // The row lock makes a concurrent deletion either finish first or wait for the message.
+        sqlx::query!("SELECT FROM documents WHERE id = $1 FOR KEY SHARE", document_id)
+            .execute(&mut *connection)
+            .await?;
         get_visible_document(connection, &member, document_id).await?;
     }
     if let Some(invoice_id) = message.invoice_id {

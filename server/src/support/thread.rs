@@ -1,6 +1,6 @@
 //! The one way that a message enters a thread.
 
-use jiff::Timestamp;
+use jiff::{SignedDuration, Timestamp};
 use jiff_sqlx::ToSqlx;
 use serde::Serialize;
 use sqlx::PgConnection;
@@ -9,6 +9,8 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult, MapConstraint};
 use crate::events::{Audience, Topic, publish_event};
+
+const MAX_MESSAGES_PER_DAY: i64 = 200;
 
 /// The user, and the carrier on whose account they write.
 #[derive(Clone, Copy, Debug)]
@@ -76,6 +78,9 @@ pub(super) async fn append_message(
     thread: &LockedThread,
     message: MessageRow<'_>,
 ) -> ApiResult<()> {
+    if message.staff_user_id.is_none() {
+        check_daily_limit(connection, now, thread).await?;
+    }
     let message_id = message.id.unwrap_or_else(Uuid::now_v7);
     let needs_reply = message.staff_user_id.is_none() && message.kind == SupportMessageKind::Text;
     sqlx::query!(
@@ -107,4 +112,21 @@ pub(super) async fn append_message(
         ApiError::conflict("id_taken", format!("message id {message_id} is already in use"))
     })?;
     publish_event(connection, Audience::User(thread.user_id), Topic::Support).await
+}
+
+/// Anyone can sign up, so one user must not be able to flood the staff inbox.
+async fn check_daily_limit(connection: &mut PgConnection, now: Timestamp, thread: &LockedThread) -> ApiResult<()> {
+    let sent_count = sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM support_messages
+           WHERE thread_id = $1 AND staff_user_id IS NULL AND created_at > $2"#,
+        thread.id,
+        (now - SignedDuration::from_hours(24)).to_sqlx(),
+    )
+    .fetch_one(connection)
+    .await?;
+    if sent_count >= MAX_MESSAGES_PER_DAY {
+        let message = format!("a user can send {MAX_MESSAGES_PER_DAY} support messages and requests a day");
+        return Err(ApiError::too_many_requests("too_many_messages", message));
+    }
+    Ok(())
 }

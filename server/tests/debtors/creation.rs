@@ -81,3 +81,15 @@ async fn refuses_a_name_that_no_search_could_find() {
     let (app, carrier) = start_with_carrier().await;
     app.post(&carrier.owner, "/debtors", json!({ "name": "--" })).await.assert_field_error("name", "text_invalid");
 }
+
+#[tokio::test]
+async fn a_carrier_is_limited_to_50_new_debtors_a_day() {
+    let (app, carrier) = start_with_carrier().await;
+    for number in 0..50 {
+        create_private_debtor(&app, &carrier, json!({ "name": format!("Broker {number}") })).await;
+    }
+
+    let response = app.post(&carrier.owner, "/debtors", json!({ "name": "One more" })).await;
+
+    response.assert_error(429, "too_many_debtors");
+}

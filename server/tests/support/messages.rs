@@ -1,4 +1,5 @@
-use milecairn::documents::{Document, DocumentType};
+use jiff::SignedDuration;
+use milecairn::documents::{Document, DocumentType, delete_document};
 use milecairn::invoices::InvoiceStatus;
 use milecairn_testing::fixtures::documents::{Shipment, create_document};
 use milecairn_testing::fixtures::invoices::create_invoice_in_status;
@@ -142,4 +143,32 @@ async fn invoice_amount_goes_to_the_owner_only() {
     assert_eq!(owner_response.json["invoice"]["amountCents"], 200_000);
     assert_eq!(driver_response.assert_success()["invoice"].get("amountCents"), None);
     assert_eq!(list_messages(&app, &driver).await[0]["invoice"].get("amountCents"), None);
+}
+
+#[tokio::test]
+async fn attachment_deleted_at_the_same_time_returns_404() {
+    let app = TestApp::start().await;
+    let carrier = app.create_carrier().await;
+    let document = upload_rate_confirmation(&app, &carrier).await;
+    let mut deletion = app.begin().await;
+    delete_document(&mut deletion, app.now(), &carrier.to_owner().to_member(), document.id).await.unwrap();
+
+    let request = app.post(&carrier.owner, "/support/messages", json!({ "documentId": document.id }));
+    let (response, ()) = tokio::join!(request, app.commit_when_blocking(deletion));
+
+    response.assert_error(404, "document_not_found");
+}
+
+#[tokio::test]
+async fn messages_are_limited_to_200_in_24_hours() {
+    let app = TestApp::start().await;
+    let owner = app.create_carrier().await.owner;
+    for _ in 0..200 {
+        send_text(&app, &owner, "Hello?").await.assert_success();
+    }
+
+    send_text(&app, &owner, "Hello?").await.assert_error(429, "too_many_messages");
+
+    app.clock.advance_time(SignedDuration::from_hours(24));
+    send_text(&app, &owner, "Hello?").await.assert_success();
 }
