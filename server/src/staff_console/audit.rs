@@ -99,6 +99,12 @@ async fn fetch_entries(connection: &mut PgConnection, entry_ids: &[i64]) -> ApiR
                UNION ALL SELECT legal_name, '/staff/carriers/' || id FROM carriers WHERE id = a.subject_id
                UNION ALL SELECT name, '/staff/debtors/' || id FROM debtors WHERE id = a.subject_id
                UNION ALL SELECT 'Payout', '/staff/payouts/' || id FROM payouts WHERE id = a.subject_id
+               UNION ALL SELECT 'Payment ' || reference, '/staff/payments/' || id FROM debtor_payments WHERE id = a.subject_id
+               UNION ALL SELECT 'ACH file', '/staff/ach-files/' || id FROM ach_files WHERE id = a.subject_id
+               UNION ALL SELECT concat_ws(' ', 'Fuel card', last4), '/staff/cards/carriers/' || carrier_id
+                         FROM fuel_cards WHERE id = a.subject_id
+               UNION ALL SELECT 'Fuel repayment ' || reference, '/staff/cards/carriers/' || carrier_id
+                         FROM fuel_repayments WHERE id = a.subject_id
                UNION ALL SELECT 'Conversation', '/staff/support/' || id FROM support_threads WHERE id = a.subject_id
                UNION ALL SELECT file_name, '/staff/imports/' || id FROM imports WHERE id = a.subject_id
                UNION ALL SELECT name, '/staff/users' FROM staff_users WHERE id = a.subject_id

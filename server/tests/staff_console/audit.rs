@@ -1,4 +1,7 @@
+use milecairn::invoices::InvoiceStatus;
 use milecairn_testing::TestApp;
+use milecairn_testing::fixtures::invoices::create_invoice_in_status;
+use milecairn_testing::fixtures::payouts::pay_invoice;
 
 use crate::assert_contains;
 
@@ -27,4 +30,25 @@ async fn actor_filter_leaves_out_other_staff() {
 
     assert_contains(&page, "Staff user signed in");
     assert!(!page.contains("Authority revoked"));
+}
+
+#[tokio::test]
+async fn entry_of_a_debtor_payment_links_to_the_payment() {
+    let app = TestApp::start().await;
+    let invoice_id = create_invoice_in_status(&app, &app.create_carrier().await, InvoiceStatus::Funded).await;
+    let payment_id = pay_invoice(&mut *app.acquire().await, app.now(), invoice_id, 10_000).await.unwrap();
+
+    let page = app.sign_in_staff().await.get_page(&format!("/staff/audit?subject={payment_id}")).await;
+
+    assert_contains(&page, &format!("href=\"/staff/payments/{payment_id}\""));
+}
+
+#[tokio::test]
+async fn entry_of_a_card_names_its_last_four_digits() {
+    let app = TestApp::start().await;
+    let card = app.create_card(&app.create_carrier().await).await;
+
+    let page = app.sign_in_staff().await.get_page(&format!("/staff/audit?subject={}", card.id)).await;
+
+    assert_contains(&page, "Fuel card 7302");
 }
