@@ -164,10 +164,6 @@ impl FieldErrors {
         result.map_err(|code| self.add(field, code)).ok()
     }
 
-    pub fn get_code(&self, field: &str) -> Option<&'static str> {
-        self.0.get(field).copied()
-    }
-
     pub fn into_result(self) -> ApiResult<()> {
         if self.0.is_empty() { Ok(()) } else { Err(self.into()) }
     }

@@ -51,6 +51,7 @@ pub mod mail;
 pub mod notifications;
 pub mod pagination;
 pub mod revision_cache;
+mod secret_token;
 pub mod state;
 
 /// glibc keeps a freed 25 MB buffer in the arena of every thread that has handled a document,

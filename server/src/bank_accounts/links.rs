@@ -1,23 +1,18 @@
 //! Single-use links to the hosted bank form. Only a hash of the token is stored.
 
-use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
 use jiff::{SignedDuration, Timestamp};
 use jiff_sqlx::ToSqlx;
-use sha2::{Digest, Sha256};
 use sqlx::PgConnection;
 
 use crate::auth::Owner;
 use crate::error::ApiResult;
+use crate::secret_token::{generate_token, hash_token};
 
 pub const LINK_LIFETIME: SignedDuration = SignedDuration::from_mins(20);
 
-fn hash_token(token: &str) -> Vec<u8> {
-    Sha256::digest(token).to_vec()
-}
-
 /// Returns the token of a new link, which replaces the carrier's previous one.
 pub async fn create_link(connection: &mut PgConnection, now: Timestamp, owner: Owner) -> ApiResult<String> {
-    let token = BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
+    let token = generate_token();
     sqlx::query!(
         "INSERT INTO bank_form_links (carrier_id, token_hash, user_id, expires_at) VALUES ($1, $2, $3, $4)
          ON CONFLICT (carrier_id) DO UPDATE SET token_hash = $2, user_id = $3, expires_at = $4",

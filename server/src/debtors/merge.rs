@@ -10,7 +10,7 @@ use super::staff_actions::save_change;
 use crate::audit::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{Audience, Topic, publish_event};
-use crate::{debtor_payments, invoices};
+use crate::{debtor_payments, invoices, payouts};
 
 /// Moves everything of `source_id` to `target_id`, which keeps its grade, approval and billing address.
 pub async fn merge_debtors(
@@ -24,7 +24,9 @@ pub async fn merge_debtors(
         return Err(ApiError::unprocessable("merge_into_self", "a debtor cannot be merged into itself"));
     }
     debtor_payments::lock_debtor_payments(connection, source_id).await?;
-    let carrier_ids = lock_carriers(connection, source_id).await?;
+    // Every change to an invoice or its money locks its carrier first; so does the merge, to avoid a deadlock.
+    let carrier_ids = list_carrier_ids(connection, source_id).await?;
+    payouts::lock_carriers(connection, &carrier_ids).await?;
     // FOR UPDATE waits for the transactions that are adding a reference to either debtor.
     sqlx::query!("SELECT id FROM debtors WHERE id IN ($1, $2) ORDER BY id FOR UPDATE", source_id, target_id)
         .fetch_all(&mut *connection)
@@ -65,15 +67,6 @@ pub async fn merge_debtors(
     target.checked_at = None;
     let details = json!({ "sourceId": source_id, "sourceName": source.name });
     save_change(connection, now, actor, "debtor.merged", &target, details).await
-}
-
-/// Every change to an invoice or its money locks its carrier first; so does the merge, to avoid a deadlock.
-async fn lock_carriers(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<Vec<Uuid>> {
-    let carrier_ids = list_carrier_ids(connection, debtor_id).await?;
-    sqlx::query!("SELECT id FROM carriers WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE", &carrier_ids)
-        .fetch_all(connection)
-        .await?;
-    Ok(carrier_ids)
 }
 
 async fn list_carrier_ids(connection: &mut PgConnection, debtor_id: Uuid) -> ApiResult<Vec<Uuid>> {

@@ -15,8 +15,8 @@ mod routes;
 mod search;
 mod staff_actions;
 
-pub use creation::{NewDebtor, create_private_debtor, create_shared_debtor};
-pub use credit_checks::{CreditCheck, run_credit_check};
+pub use creation::create_shared_debtor;
+pub use credit_checks::run_credit_check;
 pub use credit_source::{CreditSource, DatabaseCreditSource};
 pub use identity::DebtorIdentity;
 pub use import::import_debtors;

@@ -5,7 +5,6 @@ use std::{collections::HashMap, sync::LazyLock};
 use super::{
     city_name::{build_name_key, split_words},
     coordinate::Coordinate,
-    point_index::PointIndex,
     states::parse_state,
 };
 
@@ -44,8 +43,6 @@ static CITIES_BY_ZIP_CODE: LazyLock<HashMap<&str, &City>> = LazyLock::new(|| {
     CITIES.iter().flat_map(|city| city.zip_codes.split_whitespace().map(move |zip_code| (zip_code, city))).collect()
 });
 
-static CITY_INDEX: LazyLock<PointIndex> = LazyLock::new(|| PointIndex::new(CITIES.iter().map(|city| city.coordinate)));
-
 fn parse_city(line: &'static str) -> Option<City> {
     let mut columns = line.split('\t');
     let name = columns.next()?;
@@ -68,15 +65,6 @@ pub fn list_cities() -> &'static [City] {
 pub fn find_city(name: &str, state: &str) -> Option<&'static City> {
     let state = parse_state(state)?;
     find_by_key(&build_name_key(&split_words(name))).iter().find(|city| city.state == state)
-}
-
-/// Returns the nearest place, for its name or its time zone.
-pub fn find_nearest_city(point: Coordinate) -> &'static City {
-    // The last radius covers the globe.
-    let nearest = [8.0, 50.0, 400.0, 13_000.0]
-        .into_iter()
-        .find_map(|radius_miles| CITY_INDEX.find_within(point, radius_miles).into_iter().next());
-    &CITIES[nearest.expect("cities.tsv is not empty").index]
 }
 
 pub(super) fn find_by_zip_code(zip_code: &str) -> Option<&'static City> {

@@ -16,7 +16,7 @@ mod trip;
 
 pub use city_name::{build_name_key, split_words};
 pub use city_search::{CityError, resolve_city, search_cities};
-pub use city_table::{City, find_city, find_nearest_city, list_cities};
+pub use city_table::{City, find_city, list_cities};
 pub use coordinate::Coordinate;
 pub use highway_graph::list_highway_lines;
 pub use point_index::PointIndex;

@@ -1,13 +1,12 @@
-use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
 use jiff::{SignedDuration, Timestamp};
 use jiff_sqlx::ToSqlx;
 use serde_json::Value;
-use sha2::{Digest, Sha256};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::auth::{CodePurpose, create_code, send_code, verify_code};
 use crate::error::{ApiError, ApiResult};
+use crate::secret_token::{generate_token, hash_token};
 use crate::state::AppState;
 use crate::users::Language;
 
@@ -34,7 +33,7 @@ pub async fn send_sign_in_code(state: &AppState, email: &str) -> ApiResult<()> {
 pub async fn start_session(state: &AppState, email: &str, code: &str) -> ApiResult<String> {
     verify_code(state, email, CodePurpose::StaffSignIn, code).await?;
     let staff_user_id = find_active_user_id(state, email).await?.ok_or_else(ApiError::unauthorized)?;
-    let token = BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
+    let token = generate_token();
     sqlx::query!(
         "INSERT INTO staff_sessions (id, token_hash, staff_user_id, expires_at) VALUES ($1, $2, $3, $4)",
         Uuid::now_v7(),
@@ -73,10 +72,6 @@ pub async fn set_session_flash(connection: &mut PgConnection, session_id: Uuid, 
 pub async fn delete_session(connection: &mut PgConnection, token: &str) -> ApiResult<()> {
     sqlx::query!("DELETE FROM staff_sessions WHERE token_hash = $1", hash_token(token)).execute(connection).await?;
     Ok(())
-}
-
-pub(super) fn hash_token(token: &str) -> Vec<u8> {
-    Sha256::digest(token).to_vec()
 }
 
 async fn find_active_user_id(state: &AppState, email: &str) -> ApiResult<Option<Uuid>> {

@@ -8,9 +8,9 @@ use sqlx::PgConnection;
 use totp_rs::{Builder, Secret, Totp};
 use uuid::Uuid;
 
-use super::sessions::hash_token;
 use crate::audit::{Actor, record_audit};
 use crate::error::{ApiError, ApiResult};
+use crate::secret_token::hash_token;
 use crate::state::AppState;
 
 const SESSION_LIFETIME: SignedDuration = SignedDuration::from_hours(12);

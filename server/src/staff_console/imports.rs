@@ -8,8 +8,8 @@ use futures_util::TryStreamExt;
 use indicatif::ProgressBar;
 use uuid::Uuid;
 
-use super::{Section, Shell, Staff, download_file, filters, redirect_to, render_page};
-use crate::csv_writer::{CsvCell, CsvWriter};
+use super::{Section, Shell, Staff, filters, redirect_to, render_page};
+use crate::csv_writer::{CsvCell, CsvWriter, create_csv_response};
 use crate::error::{ApiError, ApiResult};
 use crate::imports::{self, ImportFile, ImportKind, ImportSummary, SkippedRow, check_import_size};
 use crate::pagination::{Page, PageQuery};
@@ -105,7 +105,7 @@ async fn download_skipped_rows(state: web::Data<AppState>, id: web::Path<Uuid>) 
     for row in skipped_rows {
         writer.write_row(&[CsvCell::text(row.row_number), CsvCell::text(row.cause)]);
     }
-    Ok(download_file("skipped-rows.csv", "text/csv; charset=utf-8", writer.into_bytes()))
+    Ok(create_csv_response("skipped-rows.csv", writer.into_bytes()))
 }
 
 async fn read_file(mut parts: Multipart) -> ApiResult<ImportFile> {
