@@ -162,7 +162,7 @@ pub async fn list_repayments(connection: &mut PgConnection, carrier_id: Uuid) ->
     .await?)
 }
 
-pub(super) async fn post_balance_change(
+async fn post_balance_change(
     connection: &mut PgConnection,
     now: Timestamp,
     movement: FuelMovement,
@@ -171,6 +171,10 @@ pub(super) async fn post_balance_change(
     amount_cents: i64,
 ) -> ApiResult<()> {
     post_fuel_movement(connection, now, movement, carrier_id, reference_id, amount_cents).await?;
+    publish_balance_change(connection, carrier_id).await
+}
+
+pub(super) async fn publish_balance_change(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<()> {
     // The preview of an advance shows the balance that it could repay.
     publish_event(connection, Audience::CarrierOwner(carrier_id), Topic::Payouts).await?;
     publish_change(connection, carrier_id).await

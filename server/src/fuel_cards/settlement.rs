@@ -9,10 +9,10 @@ use uuid::Uuid;
 
 use super::authorization::find_card_for_update;
 use super::card::create_card_not_found;
-use super::credit::post_balance_change;
+use super::credit::publish_balance_change;
 use super::{Completion, Product, ProductLine, Purchase, TransactionStatus, publish_change};
 use crate::error::ApiResult;
-use crate::ledger::FuelMovement;
+use crate::ledger::{FuelMovement, post_fuel_movement};
 
 /// A card whose carrier the caller has locked.
 #[derive(Clone, Copy)]
@@ -80,7 +80,8 @@ async fn record_event_purchase(
         Some(imported) => (imported.id, imported.total_cents),
         None => (choose_transaction_id(connection, card, authorization_id, &purchase).await?, 0),
     };
-    post_purchase(connection, now, card, id, purchase, posted_cents, false).await
+    post_purchase(connection, now, card, id, purchase, posted_cents, false).await?;
+    publish_balance_change(connection, card.carrier_id).await
 }
 
 /// Records the purchase and returns `None`, or returns the total with which it is already recorded.
@@ -193,7 +194,7 @@ async fn post_purchase(
     } else {
         (FuelMovement::Purchase, change_cents)
     };
-    post_balance_change(connection, now, movement, card.carrier_id, id, amount_cents).await
+    post_fuel_movement(connection, now, movement, card.carrier_id, id, amount_cents).await
 }
 
 /// Gives diesel lines that have no posted price the one from the price list, provided that exactly

@@ -1,7 +1,10 @@
 //! Purchases from a card program's statement, and the staff queue of those that fit no single card.
 
+use std::collections::HashSet;
+
 use jiff::Timestamp;
 use jiff::civil::DateTime;
+use jiff::tz::TimeZone;
 use jiff_sqlx::ToSqlx;
 use serde::{Deserialize, Serialize};
 use serde_json::json;
@@ -10,12 +13,14 @@ use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::card::get_card_for_update;
+use super::credit::publish_balance_change;
 use super::purchase::MAX_TEXT_LENGTH;
 use super::settlement::{ChargedCard, record_statement_purchase};
 use super::{Merchant, ProductLine, Purchase, VendorInvoice};
 use crate::audit::{Actor, record_audit};
-use crate::carriers::lock_carrier;
+use crate::carriers::{load_time_zone, lock_carrier};
 use crate::error::{ApiError, ApiResult};
+use crate::payouts::lock_carriers;
 use crate::typed_values::parse_line;
 
 /// The rows of a statement that share a card, a date, a station and an invoice number.
@@ -46,57 +51,116 @@ pub(super) enum EntryOutcome {
     },
 }
 
-/// Records the entry on the one card that has its last four digits, or else queues it.
-pub(super) async fn record_entry(
+/// A card that has the last four digits of an entry.
+struct MatchingCard {
+    id: Uuid,
+    carrier_id: Uuid,
+    last4: String,
+    time_zone: String,
+}
+
+/// Records each entry on the one card that has its last four digits, or else queues it.
+/// Returns the outcomes in the order of `entries`.
+pub(super) async fn record_entries(
     connection: &mut PgConnection,
     now: Timestamp,
     file_name: &str,
-    entry: StatementEntry,
-) -> ApiResult<EntryOutcome> {
-    let cards = sqlx::query_as!(ChargedCard, "SELECT id, carrier_id FROM fuel_cards WHERE last4 = $1", entry.last4)
-        .fetch_all(&mut *connection)
-        .await?;
-    let card = cards.first().copied().filter(|_| cards.len() == 1);
-    let entry_id = Uuid::now_v7();
-    // The update changes nothing; it makes RETURNING give an existing row.
-    let stored = sqlx::query!(
-        "INSERT INTO card_statement_entries AS stored
-             (id, last4, invoice_date, invoice_number, total_cents, entry, file_name, imported_at, resolved_at,
-              card_id, station_name)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
-         ON CONFLICT (last4, invoice_date, invoice_number, lower(station_name), (total_cents < 0))
-         DO UPDATE SET file_name = stored.file_name
-         RETURNING id, total_cents",
-        entry_id,
-        entry.last4,
-        entry.invoice.date.to_sqlx(),
-        entry.invoice.normalize_number(),
-        entry.total_cents,
-        json!(entry),
-        file_name,
-        now.to_sqlx(),
-        card.map(|_| now.to_sqlx()),
-        card.map(|card| card.id),
-        entry.merchant.name,
-    )
-    .fetch_one(&mut *connection)
-    .await?;
-    if stored.id != entry_id {
-        return Ok(EntryOutcome::Known { total_cents: stored.total_cents });
+    entries: &[&StatementEntry],
+) -> ApiResult<Vec<EntryOutcome>> {
+    let all_cards = list_matching_cards(connection, entries).await?;
+    let cards_by_entry: Vec<Vec<&MatchingCard>> =
+        entries.iter().map(|entry| all_cards.iter().filter(|card| card.last4 == entry.last4).collect()).collect();
+    let only_cards: Vec<_> =
+        cards_by_entry.iter().map(|cards| cards.first().copied().filter(|_| cards.len() == 1)).collect();
+
+    // Entries are locked before carriers, as in `assign_statement_entry`.
+    let known_totals_cents = store_entries(connection, now, file_name, entries, &only_cards).await?;
+    let carrier_ids: Vec<Uuid> = only_cards.iter().flatten().map(|card| card.carrier_id).collect();
+    lock_carriers(connection, &carrier_ids).await?;
+
+    let mut outcomes = Vec::new();
+    let mut billed_carrier_ids = HashSet::new();
+    for (index, &entry) in entries.iter().enumerate() {
+        outcomes.push(match (known_totals_cents[index], only_cards[index]) {
+            (Some(total_cents), _) => EntryOutcome::Known { total_cents },
+            (None, None) => EntryOutcome::Queued { card_count: cards_by_entry[index].len() },
+            (None, Some(&MatchingCard { id, carrier_id, ref time_zone, .. })) => {
+                billed_carrier_ids.insert(carrier_id);
+                let card = ChargedCard { id, carrier_id };
+                charge_card(connection, now, card, &load_time_zone(time_zone)?, entry.clone()).await?
+            }
+        });
     }
-    match card {
-        Some(card) => charge_card(connection, now, card, entry).await,
-        None => Ok(EntryOutcome::Queued { card_count: cards.len() }),
+    for carrier_id in billed_carrier_ids {
+        publish_balance_change(connection, carrier_id).await?;
     }
+    Ok(outcomes)
 }
 
+async fn list_matching_cards(
+    connection: &mut PgConnection,
+    entries: &[&StatementEntry],
+) -> ApiResult<Vec<MatchingCard>> {
+    let digits: Vec<&str> = entries.iter().map(|entry| entry.last4.as_str()).collect();
+    Ok(sqlx::query_as!(
+        MatchingCard,
+        r#"SELECT id, carrier_id, last4 AS "last4!",
+                  (SELECT time_zone FROM carriers WHERE id = card.carrier_id) AS "time_zone!"
+           FROM fuel_cards card WHERE last4 = ANY($1)"#,
+        &digits as &[&str],
+    )
+    .fetch_all(connection)
+    .await?)
+}
+
+/// Inserts the entries that are new, each resolved if it has a card. Returns for each entry `None`,
+/// or the total with which it was stored before.
+async fn store_entries(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    file_name: &str,
+    entries: &[&StatementEntry],
+    cards: &[Option<&MatchingCard>],
+) -> ApiResult<Vec<Option<i64>>> {
+    let mut known_totals_cents = Vec::new();
+    for (entry, card) in entries.iter().zip(cards) {
+        let entry_id = Uuid::now_v7();
+        // The update changes nothing; it makes RETURNING give an existing row.
+        let stored = sqlx::query!(
+            "INSERT INTO card_statement_entries AS stored
+                 (id, last4, invoice_date, invoice_number, total_cents, entry, file_name, imported_at, resolved_at,
+                  card_id, station_name)
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+             ON CONFLICT (last4, invoice_date, invoice_number, lower(station_name), (total_cents < 0))
+             DO UPDATE SET file_name = stored.file_name
+             RETURNING id, total_cents",
+            entry_id,
+            entry.last4,
+            entry.invoice.date.to_sqlx(),
+            entry.invoice.normalize_number(),
+            entry.total_cents,
+            json!(entry),
+            file_name,
+            now.to_sqlx(),
+            card.map(|_| now.to_sqlx()),
+            card.map(|card| card.id),
+            entry.merchant.name,
+        )
+        .fetch_one(&mut *connection)
+        .await?;
+        known_totals_cents.push((stored.id != entry_id).then_some(stored.total_cents));
+    }
+    Ok(known_totals_cents)
+}
+
+/// The caller holds the carrier's lock, and publishes the change.
 async fn charge_card(
     connection: &mut PgConnection,
     now: Timestamp,
     card: ChargedCard,
+    time_zone: &TimeZone,
     entry: StatementEntry,
 ) -> ApiResult<EntryOutcome> {
-    let time_zone = lock_carrier(connection, card.carrier_id).await?.time_zone;
     let purchase = Purchase {
         occurred_at: time_zone.to_timestamp(entry.local_time).map_err(ApiError::internal)?.min(now),
         merchant: entry.merchant,
@@ -127,7 +191,10 @@ pub async fn assign_statement_entry(
         .execute(&mut *connection)
         .await?;
     record_audit(connection, now, actor, "statement_entry.assigned", entry_id, json!({ "cardId": card_id })).await?;
-    let outcome = charge_card(connection, now, ChargedCard { id: card.id, carrier_id: card.carrier_id }, entry).await?;
+    let time_zone = lock_carrier(connection, card.carrier_id).await?.time_zone;
+    let card = ChargedCard { id: card.id, carrier_id: card.carrier_id };
+    let outcome = charge_card(connection, now, card, &time_zone, entry).await?;
+    publish_balance_change(connection, card.carrier_id).await?;
     Ok(matches!(outcome, EntryOutcome::Added))
 }
 

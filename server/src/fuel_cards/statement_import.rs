@@ -7,7 +7,7 @@ use sqlx::{Connection, PgConnection};
 
 use super::StatementEntry;
 use super::purchase::MAX_LINE_COUNT;
-use super::statement::{EntryOutcome, record_entry};
+use super::statement::{EntryOutcome, record_entries};
 use super::statement_row::{COLUMNS, read_entry, read_purchase_key};
 use crate::banking_calendar::get_local_date;
 use crate::error::ApiResult;
@@ -15,38 +15,46 @@ use crate::imports::ImportRun;
 use crate::money::format_cents;
 use crate::table_reader::Table;
 
+/// Purchases per transaction. Their carriers' authorizations wait until it commits.
+const BATCH_SIZE: usize = 25;
+
 struct GroupedRows {
     entry: StatementEntry,
     row_numbers: Vec<usize>,
 }
 
-/// Commits each purchase by itself, so that authorizations never wait for the whole file.
+/// Commits a few purchases at a time, so that authorizations never wait for the whole file.
 /// After an interruption, importing the file again records the rest.
 pub async fn import_card_transactions(connection: &mut PgConnection, run: &mut ImportRun<'_>) -> ApiResult<()> {
     let table = run.read_table(&COLUMNS).await?;
-    for GroupedRows { entry, row_numbers } in group_rows(run, &table) {
-        let (last4, stated_cents) = (entry.last4.clone(), entry.total_cents);
+    for batch in group_rows(run, &table).chunks(BATCH_SIZE) {
+        let entries: Vec<_> = batch.iter().map(|group| &group.entry).collect();
         let mut transaction = connection.begin().await?;
-        let outcome = record_entry(&mut transaction, run.now, run.file_name, entry).await?;
+        let outcomes = record_entries(&mut transaction, run.now, run.file_name, &entries).await?;
         transaction.commit().await?;
-
-        match outcome {
-            EntryOutcome::Added => run.record_added(row_numbers.len()),
-            EntryOutcome::Known { total_cents } if total_cents == stated_cents => {
-                run.record_unchanged(row_numbers.len())
-            }
-            EntryOutcome::Known { total_cents } => {
-                let (recorded, stated) = (format_cents(total_cents), format_cents(stated_cents));
-                skip_rows(run, &row_numbers, &format!("This invoice is already recorded as {recorded}, not {stated}"));
-            }
-            EntryOutcome::Queued { card_count } => {
-                let cards = if card_count == 0 { "No card ends".to_owned() } else { format!("{card_count} cards end") };
-                let cause = format!("{cards} in {last4}; it waits under Fuel cards, Unmatched purchases");
-                skip_rows(run, &row_numbers, &cause);
-            }
+        for (group, outcome) in batch.iter().zip(outcomes) {
+            report_outcome(run, group, outcome);
         }
     }
     Ok(())
+}
+
+fn report_outcome(run: &mut ImportRun<'_>, GroupedRows { entry, row_numbers }: &GroupedRows, outcome: EntryOutcome) {
+    match outcome {
+        EntryOutcome::Added => run.record_added(row_numbers.len()),
+        EntryOutcome::Known { total_cents } if total_cents == entry.total_cents => {
+            run.record_unchanged(row_numbers.len())
+        }
+        EntryOutcome::Known { total_cents } => {
+            let (recorded, stated) = (format_cents(total_cents), format_cents(entry.total_cents));
+            skip_rows(run, row_numbers, &format!("This invoice is already recorded as {recorded}, not {stated}"));
+        }
+        EntryOutcome::Queued { card_count } => {
+            let cards = if card_count == 0 { "No card ends".to_owned() } else { format!("{card_count} cards end") };
+            let cause = format!("{cards} in {}; it waits under Fuel cards, Unmatched purchases", entry.last4);
+            skip_rows(run, row_numbers, &cause);
+        }
+    }
 }
 
 /// Joins the rows of each purchase. One faulty row skips its whole purchase: recording the rest
@@ -59,8 +67,8 @@ fn group_rows(run: &mut ImportRun<'_>, table: &Table) -> Vec<GroupedRows> {
         match read_entry(&row, latest_date) {
             Ok(entry) => {
                 let key = (
-                    entry.invoice.date,
                     entry.last4.clone(),
+                    entry.invoice.date,
                     entry.invoice.number.clone(),
                     entry.merchant.name.to_lowercase(),
                 );
@@ -80,7 +88,7 @@ fn group_rows(run: &mut ImportRun<'_>, table: &Table) -> Vec<GroupedRows> {
     }
 
     let mut complete_groups = Vec::new();
-    for ((_, last4, invoice_number, _), group) in groups {
+    for ((last4, _, invoice_number, _), group) in groups {
         if let Some(faulty_row_number) = faulty_row_numbers.get(&(last4, invoice_number)) {
             skip_rows(run, &group.row_numbers, &format!("Row {faulty_row_number} of the same invoice has an error"));
         } else if group.row_numbers.len() > MAX_LINE_COUNT {

@@ -40,7 +40,7 @@ pub async fn run_import(
     check_import_size(file.bytes.len() as u64)?;
     let run = ImportRun::new(now, actor, file, progress);
 
-    // This importer commits each purchase, so that it never blocks card authorizations for long.
+    // This importer commits in batches, so that it never blocks card authorizations for long.
     if kind == ImportKind::CardTransactions {
         return import_and_store(&mut *pool.acquire().await?, kind, run).await;
     }

@@ -1,5 +1,6 @@
 use milecairn::fuel_cards::{Authorization, Purchase, VendorInvoice};
 use milecairn::imports::{ImportKind, ImportReport};
+use milecairn::ledger::get_carrier_balances;
 use milecairn_testing::fixtures::fuel_cards::CardFixture;
 use serde_json::json;
 
@@ -186,4 +187,24 @@ async fn same_digits_date_and_invoice_number_at_two_stations_are_queued_apart() 
     let queue = test.app.sign_in_staff().await.get_page("/staff/cards/unmatched").await;
     assert!(queue.contains("$374.51 at Prairie Lantern"));
     assert!(queue.contains("$212.64 at Wagonmark Plaza"));
+}
+
+#[tokio::test]
+async fn long_statement_bills_each_carrier_its_own_rows_and_queues_the_rest() {
+    let test = start_test().await;
+    let other_carrier = test.app.create_carrier().await;
+    test.app.create_card_from(&other_carrier, CardFixture { last4: "0777".to_owned(), ..Default::default() }).await;
+    let mut content = "Card #,Tran Date,Invoice,Location Name,State,Item,Qty,Amt\n".to_owned();
+    for invoice_number in 1..=20 {
+        for (last4, amount) in [("0541", "1.00"), ("0600", "2.00"), ("0777", "3.00")] {
+            content += &format!("*{last4},2027-01-05,{invoice_number},Prairie Lantern,NE,ULSD,1,{amount}\n");
+        }
+    }
+
+    assert_eq!(get_counts(&import_statement(&test, &content).await), (40, 0, 20));
+
+    assert_eq!(test.get_account().await["balanceCents"], 2_000);
+    let other_balances = get_carrier_balances(&mut *test.app.acquire().await, other_carrier.id).await.unwrap();
+    assert_eq!(other_balances.fuel_cents, 6_000);
+    test.assert_reconciled().await;
 }
