@@ -81,14 +81,6 @@ impl StationIndex {
             .collect()
     }
 
-    /// The station along `route` with the lowest fresh card price.
-    pub fn find_cheapest_along_route(&self, route: &Route, now: Timestamp) -> Option<RouteStation<'_>> {
-        self.find_along_route(route)
-            .into_iter()
-            .filter(|found| found.station.has_fresh_price(now))
-            .min_by_key(|found| found.station.card_diesel_mills)
-    }
-
     /// The mean of the country's fresh card prices, or `None` when every price is stale.
     pub fn calculate_average_mills(&self, now: Timestamp) -> Option<i64> {
         let fresh_stations = self.stations.iter().filter(|station| station.has_fresh_price(now));

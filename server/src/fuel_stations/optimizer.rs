@@ -4,9 +4,10 @@
 //! table holds the least cost of passing it with each level in the tank, so the work is the number
 //! of stations times the size of the tank.
 
-use std::{iter, rc::Rc};
-
 pub const TENTHS_PER_GALLON: usize = 10;
+
+/// The cost of a level that no plan reaches. It leaves room for additions.
+const UNREACHABLE_MILLS: i64 = i64::MAX / 2;
 
 /// A station at which the truck may stop.
 #[derive(Clone, Debug)]
@@ -53,26 +54,17 @@ pub enum Solution {
     },
 }
 
-/// The cheapest way found to one fuel level.
-#[derive(Clone)]
-struct State {
-    cost_mills: i64,
-    /// `None` before the first purchase.
-    last_step: Option<Rc<Step>>,
+/// A purchase that is the cheapest way so far to pass its option's exit with `route_tenths` in the tank.
+struct Improvement {
+    route_tenths: u32,
+    gallons: u32,
 }
 
-/// A purchase, linked to the one before it.
-struct Step {
-    purchase: Purchase,
-    previous_step: Option<Rc<Step>>,
-}
-
-/// A purchase in progress at one pump.
+/// A purchase in progress at one pump, with the cost of the trip so far.
 #[derive(Clone, Copy)]
-struct Filling<'a> {
+struct Filling {
     cost_mills: i64,
-    arrival_tenths: usize,
-    previous_step: Option<&'a Rc<Step>>,
+    gallons: u32,
 }
 
 impl FuelProblem {
@@ -94,95 +86,102 @@ impl FuelProblem {
         }
         let first_stop_reserve = self.calculate_first_stop_reserve();
         // Indexed by the fuel level on the route, for trips with at least one purchase.
-        let mut states: Vec<Option<State>> = vec![None; self.tank_tenths + 1];
+        let mut costs_mills = vec![UNREACHABLE_MILLS; self.tank_tenths + 1];
+        let mut improvements_by_option = Vec::with_capacity(self.options.len());
         let mut position_tenths = 0;
         let mut last_reachable_index = None;
 
         for (option_index, option) in self.options.iter().enumerate() {
-            burn_fuel(&mut states, option.position_tenths - position_tenths);
+            burn_fuel(&mut costs_mills, option.position_tenths - position_tenths);
             position_tenths = option.position_tenths;
-            let arrivals = self.list_arrivals(&states, option, first_stop_reserve);
-            if arrivals.iter().any(Option::is_some) {
+            let arrival_costs_mills = self.list_arrival_costs(&costs_mills, option, first_stop_reserve);
+            if arrival_costs_mills.iter().any(|&mills| mills < UNREACHABLE_MILLS) {
                 last_reachable_index = Some(option_index);
-                record_purchases(&mut states, option_index, option, &arrivals);
             }
+            improvements_by_option.push(apply_purchases(&mut costs_mills, option, &arrival_costs_mills));
         }
 
-        burn_fuel(&mut states, self.trip_tenths - position_tenths);
-        let best = (states.iter().enumerate().skip(self.reserve_tenths))
-            .filter_map(|(level, state)| Some((level, state.as_ref()?)))
-            .min_by_key(|(_, state)| state.cost_mills);
-        match best {
-            Some((final_tenths, state)) => Solution::Purchases { purchases: trace_purchases(state), final_tenths },
+        burn_fuel(&mut costs_mills, self.trip_tenths - position_tenths);
+        let best_level = (self.reserve_tenths..costs_mills.len())
+            .filter(|&level| costs_mills[level] < UNREACHABLE_MILLS)
+            .min_by_key(|&level| costs_mills[level]);
+        match best_level {
+            Some(final_tenths) => Solution::Purchases {
+                purchases: self.trace_purchases(&improvements_by_option, final_tenths, first_stop_reserve),
+                final_tenths,
+            },
             None => Solution::Gap { last_reachable_index },
         }
     }
 
-    /// The cheapest way to reach the pump of `option` with each fuel level.
-    fn list_arrivals(
-        &self,
-        states: &[Option<State>],
-        option: &StopOption,
-        first_stop_reserve: usize,
-    ) -> Vec<Option<State>> {
-        let mut arrivals = states.to_vec();
-        burn_fuel(&mut arrivals, option.detour_tenths);
-        arrivals[..self.reserve_tenths.min(states.len())].fill(None);
+    /// The least cost of reaching the pump of `option` with each fuel level.
+    fn list_arrival_costs(&self, costs_mills: &[i64], option: &StopOption, first_stop_reserve: usize) -> Vec<i64> {
+        let mut arrival_costs_mills = costs_mills.to_vec();
+        burn_fuel(&mut arrival_costs_mills, option.detour_tenths);
+        arrival_costs_mills[..self.reserve_tenths.min(costs_mills.len())].fill(UNREACHABLE_MILLS);
         if let Some(level) = self.calculate_first_arrival(option)
             && level >= first_stop_reserve
         {
-            arrivals[level] = Some(State { cost_mills: 0, last_step: None });
+            arrival_costs_mills[level] = 0;
         }
-        arrivals
+        arrival_costs_mills
+    }
+
+    /// Walks back from the destination to the first stop.
+    fn trace_purchases(
+        &self,
+        improvements_by_option: &[Vec<Improvement>],
+        final_tenths: usize,
+        first_stop_reserve: usize,
+    ) -> Vec<Purchase> {
+        let mut purchases = Vec::new();
+        let (mut level, mut position_tenths) = (final_tenths, self.trip_tenths);
+        for (option_index, option) in self.options.iter().enumerate().rev() {
+            level += position_tenths - option.position_tenths;
+            position_tenths = option.position_tenths;
+            let improvements = &improvements_by_option[option_index];
+            let Some(improvement) = improvements.iter().find(|found| found.route_tenths as usize == level) else {
+                continue;
+            };
+            let gallons = improvement.gallons as usize;
+            let arrival_tenths = level + option.detour_tenths - gallons * TENTHS_PER_GALLON;
+            purchases.push(Purchase { option_index, arrival_tenths, gallons });
+            if self.calculate_first_arrival(option) == Some(arrival_tenths) && arrival_tenths >= first_stop_reserve {
+                break;
+            }
+            level = arrival_tenths + option.detour_tenths;
+        }
+        purchases.reverse();
+        purchases
     }
 }
 
 /// Lowers every level by `tenths`, dropping those that run dry.
-fn burn_fuel(states: &mut Vec<Option<State>>, tenths: usize) {
-    let level_count = states.len();
-    states.drain(..tenths.min(level_count));
-    states.resize(level_count, None);
+fn burn_fuel(costs_mills: &mut Vec<i64>, tenths: usize) {
+    let level_count = costs_mills.len();
+    costs_mills.drain(..tenths.min(level_count));
+    costs_mills.resize(level_count, UNREACHABLE_MILLS);
 }
 
-/// Improves `states` with every purchase of one gallon or more at `option`.
-fn record_purchases(
-    states: &mut [Option<State>],
-    option_index: usize,
-    option: &StopOption,
-    arrivals: &[Option<State>],
-) {
-    let mut fillings: Vec<Option<Filling>> = vec![None; arrivals.len()];
-    for level in TENTHS_PER_GALLON..arrivals.len() {
+/// Lowers `costs_mills` with every purchase of one gallon or more at `option`.
+fn apply_purchases(costs_mills: &mut [i64], option: &StopOption, arrival_costs_mills: &[i64]) -> Vec<Improvement> {
+    let mut improvements = Vec::new();
+    let mut fillings = vec![Filling { cost_mills: UNREACHABLE_MILLS, gallons: 0 }; arrival_costs_mills.len()];
+    for level in TENTHS_PER_GALLON..arrival_costs_mills.len() {
         // The last gallon is either the first one of this stop, or continues a purchase.
         let lower_level = level - TENTHS_PER_GALLON;
-        let started = arrivals[lower_level].as_ref().map(|state| Filling {
-            cost_mills: state.cost_mills + option.overhead_mills,
-            arrival_tenths: lower_level,
-            previous_step: state.last_step.as_ref(),
-        });
-        let mut filling = match (started, fillings[lower_level]) {
-            (Some(started), Some(continued)) if continued.cost_mills < started.cost_mills => continued,
-            (Some(filling), _) | (None, Some(filling)) => filling,
-            (None, None) => continue,
-        };
-        filling.cost_mills += option.price_mills;
-        fillings[level] = Some(filling);
+        let started = Filling { cost_mills: arrival_costs_mills[lower_level] + option.overhead_mills, gallons: 0 };
+        let continued = fillings[lower_level];
+        let previous = if continued.cost_mills < started.cost_mills { continued } else { started };
+        let filling = Filling { cost_mills: previous.cost_mills + option.price_mills, gallons: previous.gallons + 1 };
+        fillings[level] = filling;
 
-        let Filling { cost_mills, arrival_tenths, previous_step } = filling;
         if let Some(route_level) = level.checked_sub(option.detour_tenths)
-            && states[route_level].as_ref().is_none_or(|state| cost_mills < state.cost_mills)
+            && filling.cost_mills < costs_mills[route_level]
         {
-            let gallons = (level - arrival_tenths) / TENTHS_PER_GALLON;
-            let purchase = Purchase { option_index, arrival_tenths, gallons };
-            let step = Step { purchase, previous_step: previous_step.cloned() };
-            states[route_level] = Some(State { cost_mills, last_step: Some(Rc::new(step)) });
+            costs_mills[route_level] = filling.cost_mills;
+            improvements.push(Improvement { route_tenths: route_level as u32, gallons: filling.gallons });
         }
     }
-}
-
-fn trace_purchases(state: &State) -> Vec<Purchase> {
-    let steps = iter::successors(state.last_step.as_ref(), |step| step.previous_step.as_ref());
-    let mut purchases: Vec<Purchase> = steps.map(|step| step.purchase).collect();
-    purchases.reverse();
-    purchases
+    improvements
 }
