@@ -20,12 +20,12 @@ pub use city_table::{City, find_city, list_cities};
 pub use coordinate::Coordinate;
 pub use highway_graph::list_highway_lines;
 pub use point_index::PointIndex;
-pub use road_distances::RoadDistances;
+pub use road_distances::{RoadDestination, RoadDistances};
 pub use route::{Route, encode_polyline};
 pub use routes::configure_routes;
 pub use routing::{calculate_road_miles, find_route, find_routes, preload_data};
 pub use states::parse_state;
-pub use trip::{RouteChoice, TripQuery};
+pub use trip::{RouteChoice, TripQuery, check_query_length};
 
 /// Rounds a distance for a response, to a tenth of a mile.
 pub fn round_miles(miles: f64) -> f64 {

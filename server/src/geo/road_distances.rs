@@ -4,13 +4,30 @@ use std::{cmp::Reverse, collections::BinaryHeap};
 
 use super::{
     coordinate::Coordinate,
-    highway_graph::{Cost, GRAPH, Snap},
+    highway_graph::{Access, Cost, GRAPH, Snap},
 };
 
+/// A place with its ways onto the highways. Finding those takes far longer than a lookup in
+/// [`RoadDistances`], so a place that is looked up often keeps them.
+pub struct RoadDestination {
+    snap: Snap,
+    accesses: [Access; 2],
+    off_highway_miles: f64,
+}
+
+impl RoadDestination {
+    /// Returns `None` when `place` is more than 50 miles from every highway.
+    pub fn find(place: Coordinate) -> Option<Self> {
+        let snap = GRAPH.snap(place)?;
+        Some(Self { snap, accesses: snap.list_accesses(), off_highway_miles: snap.calculate_off_highway_miles() })
+    }
+}
+
 /// The road miles from one origin to everywhere. Building it takes a few milliseconds, and each
-/// lookup a few microseconds, so it suits ranking many places by distance.
+/// lookup a few additions, so it suits ranking many places by distance.
 pub struct RoadDistances {
     origin: Snap,
+    origin_off_highway_miles: f64,
     pub(super) node_costs: Vec<Cost>,
     node_miles: Vec<f64>,
 }
@@ -41,21 +58,21 @@ impl RoadDistances {
                 }
             }
         }
-        Some(Self { origin, node_costs, node_miles })
+        Some(Self { origin, origin_off_highway_miles: origin.calculate_off_highway_miles(), node_costs, node_miles })
     }
 
-    /// The length of the best route, or `None` when `destination` is too far from every highway.
-    pub fn get_miles_to(&self, destination: Coordinate) -> Option<f64> {
-        if destination == self.origin.place {
-            return Some(0.0);
+    /// The length of the best route.
+    pub fn get_miles_to(&self, destination: &RoadDestination) -> f64 {
+        if destination.snap.place == self.origin.place {
+            return 0.0;
         }
-        let destination = GRAPH.snap(destination)?;
         let through_nodes = destination
-            .list_accesses()
+            .accesses
             .map(|access| (self.node_costs[access.node] + access.cost, self.node_miles[access.node] + access.miles));
-        let along_edge = (self.origin.calculate_same_edge_miles(&destination))
-            .map(|miles| (destination.get_edge().calculate_cost(miles), miles));
-        let (_, highway_miles) = along_edge.into_iter().chain(through_nodes).min_by_key(|(cost, _)| *cost)?;
-        Some(self.origin.calculate_off_highway_miles() + highway_miles + destination.calculate_off_highway_miles())
+        let along_edge = (self.origin.calculate_same_edge_miles(&destination.snap))
+            .map(|miles| (destination.snap.get_edge().calculate_cost(miles), miles));
+        let routes = along_edge.into_iter().chain(through_nodes);
+        let (_, highway_miles) = routes.min_by_key(|(cost, _)| *cost).expect("an edge has two ends");
+        self.origin_off_highway_miles + highway_miles + destination.off_highway_miles
     }
 }

@@ -92,7 +92,7 @@ fn get_text(parameter: &Option<String>) -> Option<&str> {
     parameter.as_deref().filter(|text| !text.trim().is_empty())
 }
 
-pub(super) fn check_query_length(parameter_name: &'static str, query: &str) -> ApiResult<()> {
+pub fn check_query_length(parameter_name: &'static str, query: &str) -> ApiResult<()> {
     if query.chars().count() > MAX_CITY_QUERY_LENGTH {
         return Err(ApiError::invalid_field(parameter_name, "too_long"));
     }

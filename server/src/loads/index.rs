@@ -10,7 +10,7 @@ use sqlx::PgConnection;
 use super::posting::Equipment;
 use super::profit::calculate_rate_per_mile_cents;
 use crate::error::ApiResult;
-use crate::geo::Coordinate;
+use crate::geo::{Coordinate, RoadDestination};
 use crate::revision_cache::RevisionCache;
 
 pub struct IndexedLoad {
@@ -24,9 +24,21 @@ pub struct IndexedLoad {
     pub pickup_date: Date,
 }
 
+pub struct Pickup {
+    pub coordinate: Coordinate,
+    /// `None` where the highway graph does not reach.
+    pub road_destination: Option<RoadDestination>,
+}
+
+impl Pickup {
+    pub fn new(coordinate: Coordinate) -> Self {
+        Self { coordinate, road_destination: RoadDestination::find(coordinate) }
+    }
+}
+
 /// The loads of one pickup city, which share their empty miles.
 pub struct OriginGroup {
-    pub origin: Coordinate,
+    pub pickup: Pickup,
     pub loads: Vec<IndexedLoad>,
 }
 
@@ -61,8 +73,8 @@ async fn read_groups(connection: &mut PgConnection) -> ApiResult<Vec<OriginGroup
             pickup_date: row.pickup_date.into(),
         };
         match groups.last_mut() {
-            Some(group) if group.origin == origin => group.loads.push(load),
-            _ => groups.push(OriginGroup { origin, loads: vec![load] }),
+            Some(group) if group.pickup.coordinate == origin => group.loads.push(load),
+            _ => groups.push(OriginGroup { pickup: Pickup::new(origin), loads: vec![load] }),
         }
     }
     Ok(groups)

@@ -9,14 +9,14 @@ use sqlx::PgConnection;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
-use super::index::IndexedLoad;
+use super::index::{IndexedLoad, Pickup};
 use super::posting::Equipment;
 use super::profit::CostModel;
 use crate::auth::Member;
 use crate::carriers::get_carrier;
 use crate::error::{ApiError, ApiResult};
 use crate::fuel_stations::StationIndex;
-use crate::geo::{Coordinate, RoadDistances, parse_state, resolve_city};
+use crate::geo::{Coordinate, RoadDistances, check_query_length, parse_state, resolve_city};
 use crate::state::AppState;
 use crate::trucks::get_truck;
 
@@ -61,6 +61,7 @@ impl DestinationArea {
         let Some(text) = text.filter(|text| !text.trim().is_empty()) else {
             return Ok(Self::Anywhere);
         };
+        check_query_length("destination", text)?;
         match parse_state(text) {
             Some(state) => Ok(Self::State(state)),
             None => Ok(Self::Around(
@@ -79,15 +80,18 @@ impl DestinationArea {
 }
 
 pub struct TruckLocation {
-    pub coordinate: Coordinate,
+    coordinate: Coordinate,
     road_distances: Option<RoadDistances>,
 }
 
 impl TruckLocation {
     /// By road, or in a straight line where the highway graph does not reach.
-    pub fn calculate_empty_miles(&self, pickup: Coordinate) -> i32 {
-        let road_miles = self.road_distances.as_ref().and_then(|distances| distances.get_miles_to(pickup));
-        road_miles.unwrap_or_else(|| self.coordinate.calculate_distance_miles(pickup)).round() as i32
+    fn calculate_empty_miles(&self, pickup: &Pickup) -> i32 {
+        let miles = match (&self.road_distances, &pickup.road_destination) {
+            (Some(distances), Some(destination)) => distances.get_miles_to(destination),
+            _ => self.coordinate.calculate_distance_miles(pickup.coordinate),
+        };
+        miles.round() as i32
     }
 }
 
@@ -141,7 +145,7 @@ impl Viewer {
         })
     }
 
-    pub fn calculate_empty_miles(&self, pickup: Coordinate) -> Option<i32> {
+    pub fn calculate_empty_miles(&self, pickup: &Pickup) -> Option<i32> {
         self.location.as_ref().map(|location| location.calculate_empty_miles(pickup))
     }
 }

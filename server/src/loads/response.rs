@@ -5,6 +5,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::index::Pickup;
 use super::posting::Equipment;
 use super::profit::{ProfitEstimate, calculate_rate_per_mile_cents};
 use super::query::Viewer;
@@ -77,6 +78,7 @@ pub async fn find_loads(
     .await?;
     let loads = rows.into_iter().map(|row| {
         let pickup = Coordinate { lat: row.origin_lat, lng: row.origin_lng };
+        let empty_miles = viewer.calculate_empty_miles(&Pickup::new(pickup));
         Load {
             id: row.id,
             reference: row.reference,
@@ -95,7 +97,7 @@ pub async fn find_loads(
             broker_days_to_pay: row.broker_days_to_pay,
             is_factorable: row.is_factorable,
             saved: row.saved,
-            estimate: viewer.costs.estimate_profit(row.rate_cents, row.miles, viewer.calculate_empty_miles(pickup)),
+            estimate: viewer.costs.estimate_profit(row.rate_cents, row.miles, empty_miles),
             endpoints: (pickup, Coordinate { lat: row.destination_lat, lng: row.destination_lng }),
         }
     });

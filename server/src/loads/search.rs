@@ -63,24 +63,13 @@ async fn list_saved_ids(connection: &mut PgConnection, viewer: &Viewer) -> ApiRe
 }
 
 impl Criteria<'_> {
-    fn list_sort_keys<'a>(&self, group: &'a OriginGroup) -> Vec<SortKey<'a>> {
-        let radius_miles = self.filters.radius_miles.map_or(f64::INFINITY, f64::from);
-        // No road is shorter than the straight line, which is much cheaper to measure.
-        let location = self.viewer.location.as_ref();
-        if location
-            .is_some_and(|location| location.coordinate.calculate_distance_miles(group.origin) > radius_miles + 1.0)
-        {
-            return Vec::new();
-        }
-        let mut loads = group.loads.iter().filter(|load| self.is_match(load)).peekable();
-        let empty_miles = loads.peek().and_then(|_| self.viewer.calculate_empty_miles(group.origin));
-        if empty_miles.is_some_and(|miles| f64::from(miles) > radius_miles) {
-            return Vec::new();
-        }
-        let costs = &self.viewer.costs;
-        loads
-            .map(|load| (costs.estimate_profit(load.rate_cents, load.miles, empty_miles).profit_cents, &*load.id))
-            .collect()
+    fn list_sort_keys<'a>(&self, group: &'a OriginGroup) -> impl Iterator<Item = SortKey<'a>> {
+        let empty_miles = self.viewer.calculate_empty_miles(&group.pickup);
+        let is_too_far = empty_miles.zip(self.filters.radius_miles).is_some_and(|(miles, max)| miles > max.into());
+        let loads = if is_too_far { &[] } else { group.loads.as_slice() };
+        loads.iter().filter(|load| self.is_match(load)).map(move |load| {
+            (self.viewer.costs.estimate_profit(load.rate_cents, load.miles, empty_miles).profit_cents, &*load.id)
+        })
     }
 
     fn is_match(&self, load: &IndexedLoad) -> bool {

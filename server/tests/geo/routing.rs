@@ -1,5 +1,6 @@
 use milecairn::geo::{
-    Coordinate, PointIndex, RoadDistances, Route, calculate_road_miles, find_route, find_routes, resolve_city,
+    Coordinate, PointIndex, RoadDestination, RoadDistances, Route, calculate_road_miles, find_route, find_routes,
+    resolve_city,
 };
 use milecairn_testing::create_proptest_config;
 use proptest::prelude::*;
@@ -100,9 +101,10 @@ proptest! {
         origin in generate_inland_point(),
         destination in generate_inland_point(),
     ) {
-        let expected_miles = RoadDistances::calculate_from(origin).unwrap().get_miles_to(destination);
+        let distances = RoadDistances::calculate_from(origin).unwrap();
+        let expected_miles = distances.get_miles_to(&RoadDestination::find(destination).unwrap());
         let miles = calculate_road_miles(origin, destination);
-        prop_assert!((miles.unwrap() - expected_miles.unwrap()).abs() < 0.05);
+        prop_assert!((miles.unwrap() - expected_miles).abs() < 0.05);
     }
 
     #[test]
