@@ -2,7 +2,7 @@
 
 use jiff::civil::Date;
 use jiff_sqlx::ToSqlx;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use crate::error::ApiResult;
@@ -41,13 +41,16 @@ pub async fn get_aging_totals(
     today: Date,
     debtor_id: Option<Uuid>,
 ) -> ApiResult<AgingBuckets> {
-    let (first_id, last_id) = debtor_id.map_or((Uuid::nil(), Uuid::max()), |id| (id, id));
     let (indexes, amounts_cents): (Vec<i32>, Vec<i64>) = sqlx::query!(
-        r#"SELECT get_aging_bucket($1::date - invoice_date) AS "index!", sum(outstanding_cents)::bigint AS "amount_cents!"
-           FROM receivables WHERE outstanding_cents > 0 AND debtor_id BETWEEN $2 AND $3 GROUP BY 1"#,
+        r#"SELECT get_aging_bucket($1::date - invoice_date) AS "index!", sum(cents)::bigint AS "amount_cents!"
+           FROM (
+               SELECT invoice_date, outstanding_cents FROM receivables WHERE debtor_id = $2 AND outstanding_cents > 0
+               UNION ALL
+               SELECT invoice_date, change_cents FROM outstanding_changes WHERE $2 IS NULL
+           ) outstanding (invoice_date, cents)
+           GROUP BY 1"#,
         today.to_sqlx(),
-        first_id,
-        last_id,
+        debtor_id,
     )
     .map(|row| (row.index, row.amount_cents))
     .fetch_all(connection)
@@ -55,6 +58,18 @@ pub async fn get_aging_totals(
     .into_iter()
     .unzip();
     Ok(AgingBuckets::from_sums(&indexes, &amounts_cents))
+}
+
+/// Replaces the `outstanding_changes` of each invoice date with their sum. No total changes.
+pub async fn compact_outstanding_changes(pool: &PgPool) -> ApiResult<()> {
+    sqlx::query!(
+        "WITH removed AS (DELETE FROM outstanding_changes RETURNING invoice_date, change_cents)
+         INSERT INTO outstanding_changes (invoice_date, change_cents)
+         SELECT invoice_date, sum(change_cents) FROM removed GROUP BY invoice_date HAVING sum(change_cents) <> 0"
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
 }
 
 /// Lists the debtors that owe something, by name.

@@ -11,7 +11,7 @@ mod queries;
 mod receivable;
 mod reversal;
 
-pub use aging::{AgingBuckets, DebtorAging, get_aging_totals, list_debtor_aging};
+pub use aging::{AgingBuckets, DebtorAging, compact_outstanding_changes, get_aging_totals, list_debtor_aging};
 pub use allocation::{Allocation, AllocationKind, allocate_payment};
 pub use closure::{ShortfallDisposition, close_invoice_short};
 pub use payment::{NewPayment, PaymentMethod, reassign_debtor, record_payment};

@@ -21,19 +21,25 @@ pub enum Job {
     DeleteExpiredRows,
     Reconcile,
     ExpireCardHolds,
+    CompactOutstandingChanges,
     DeleteDocumentFiles { storage_key: String },
 }
 
 /// Each job with its period in minutes. Periods are counted from 08:00 UTC, so a daily job runs
 /// during the US night.
-const PERIODIC_JOBS: &[(Job, i64)] =
-    &[(Job::DeleteExpiredRows, 60), (Job::ExpireCardHolds, 15), (Job::Reconcile, 24 * 60)];
+const PERIODIC_JOBS: &[(Job, i64)] = &[
+    (Job::DeleteExpiredRows, 60),
+    (Job::ExpireCardHolds, 15),
+    (Job::CompactOutstandingChanges, 60),
+    (Job::Reconcile, 24 * 60),
+];
 
 async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     match job {
         Job::SendMail(mail) => state.mailer.send_mail(&mail, None).await,
         Job::MailInvoicePacket { invoice_id } => crate::invoices::mail_packet(state, invoice_id).await,
         Job::ExpireCardHolds => Ok(crate::fuel_cards::expire_holds(&state.pool, state.clock.now()).await?),
+        Job::CompactOutstandingChanges => Ok(crate::debtor_payments::compact_outstanding_changes(&state.pool).await?),
         Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
         Job::Reconcile => {
             crate::reconcile::run_reconciliation(&state.pool, state.clock.now()).await?;

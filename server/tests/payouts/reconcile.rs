@@ -41,6 +41,7 @@ async fn each_kind_of_corruption_fails_its_check() {
         ("UPDATE invoices SET reserve_cents = 0, advance_cents = amount_cents", "invoice_ledger_reserve"),
         ("UPDATE receivables SET paid_cents = 1", "invoice_payments"),
         ("UPDATE receivables SET paid_cents = 1", "invoice_ledger_receivable"),
+        ("DELETE FROM outstanding_changes", "aging_total"),
         ("UPDATE carrier_balances SET fuel_cents = 1", "carrier_fuel_balance"),
         ("UPDATE carrier_balances SET charges_cents = 1", "carrier_charges_balance"),
         ("UPDATE charges SET outstanding_cents = 1", "carrier_ledger_charges"),
