@@ -24,3 +24,12 @@ test('code entry', async ({ app, api, capture }) => {
   await expect(app.getText('That code isn’t right')).toBeVisible();
   await capture('code-entry-wrong');
 });
+
+test('sign-in failing', async ({ app, capture }) => {
+  await app.open();
+  await app.failRequests('/auth/*');
+  await app.getField('Email').fill('robin@carrier.example');
+  await app.pressButton('Email me a code');
+  await expect(app.getText('Something went wrong on our side')).toBeVisible();
+  await capture('sign-in-failed');
+});

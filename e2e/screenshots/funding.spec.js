@@ -1,5 +1,5 @@
 import { expect, getDemoEmail, test } from '../support/fixtures';
-import { signInAsNewOwner } from '../support/invoices';
+import { createLargestFields, signInAsNewOwner } from '../support/invoices';
 
 const DEMO_STATES = [
   { state: 'owner', accountKey: 'owner', expectedText: 'Recent invoices' },
@@ -26,12 +26,11 @@ test('funding, driver of a new carrier', async ({ app, api, capture }) => {
 
 test('funding, largest values and offline', async ({ app, api, capture }) => {
   const carrier = await signInAsNewOwner({ app, api });
-  const name = 'Pellridge Intermountain Refrigerated Distribution Services Co';
-  const fields = { debtorId: (await api.post('/dev/fixtures/debtor', { name })).id, amountCents: 10_000_000 };
+  const fields = await createLargestFields(api);
   for (const status of ['funded', 'in_review', 'draft', 'draft']) await carrier.createInvoice({ ...fields, status });
   await expect(app.getText('2 drafts ready to submit')).toBeVisible();
   await app.setOffline(true);
-  await capture('funding-offline');
+  await capture('funding-offline', { height: 1240 });
 });
 
 test('funding, loading', async ({ app, capture }) => {
@@ -45,4 +44,26 @@ test('funding, error', async ({ app, capture }) => {
   await app.signIn(getDemoEmail('owner'));
   await expect(app.getText('We couldn’t load this')).toBeVisible();
   await capture('funding-error');
+});
+
+test('account failing to load', async ({ app, api, page, capture }) => {
+  await app.open();
+  await app.failRequests('/me');
+  await page.evaluate(
+    (session) => window.preview.startSession(session),
+    await api.createSession(getDemoEmail('owner')),
+  );
+  await expect(app.getText('We couldn’t load this')).toBeVisible();
+  await capture('account-error');
+});
+
+test('crash', async ({ app, api, page, capture }) => {
+  await app.signIn((await api.createCarrier()).email);
+  // A null payout makes the screen throw.
+  await page.route(`${api.serverUrl}/payouts`, (route) =>
+    route.fulfill({ json: { items: [null] }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await app.openScreen('Payouts');
+  await expect(app.getButton('Start again')).toBeVisible();
+  await capture('crash');
 });

@@ -1,15 +1,17 @@
 import { expect, getDemoEmail, test } from '../support/fixtures';
+import { runPump } from '../support/fuelCards';
 import {
   addCharge,
   chooseBroker,
   editElsewhere,
   fillInvoice,
   findBrokerId,
+  getBrokerField,
   openNewInvoice,
   scanBillOfLading,
   UNAPPROVED_BROKER,
 } from '../support/invoiceForm';
-import { signInAsNewOwner } from '../support/invoices';
+import { createLargestFields, signInAsNewOwner } from '../support/invoices';
 
 const TALL = { height: 1240 };
 
@@ -21,6 +23,12 @@ test('new invoice', async ({ app, api, page, capture }) => {
   await app.getField('Amount').fill('123,00');
   await app.pressButton('Continue');
   await capture('invoice-form-errors');
+
+  await getBrokerField(app).click();
+  await app.getField('Broker name or MC number').fill('lark');
+  await expect(app.getText('Larkspan Brokerage')).toBeVisible();
+  await capture('invoice-form-broker-sheet');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
   await fillInvoice({ app, page }, { amount: '2100' });
   await addCharge({ app, page }, 'Lumper', '250');
@@ -129,4 +137,49 @@ test('batch', async ({ app, api, capture }) => {
   await app.pressButton('Submit 3 invoices');
   await expect(app.getText('2 of 3 submitted')).toBeVisible();
   await capture('batch-submit-results');
+});
+
+test('largest values', async ({ app, api, page, capture }) => {
+  const { carrierId, createInvoice } = await signInAsNewOwner({ app, api });
+  await runPump(api, (await api.post('/dev/fixtures/fuel-card', { carrierId })).id);
+  const fields = { status: 'draft', ...(await createLargestFields(api)) };
+  await createInvoice(fields);
+  await app.openScreen('InvoiceForm', { invoiceId: (await createInvoice(fields)).id });
+  await expect(app.getField('Amount')).toBeVisible();
+  await capture('invoice-form-largest', TALL);
+
+  await app.pressButton('Continue');
+  await app.failRequests('/invoices/*/submit');
+  await app.pressButton('Submit');
+  await expect(app.getText('We couldn’t confirm')).toBeVisible();
+  await capture('invoice-choice-largest-failed', TALL);
+
+  await app.openScreen('BatchSubmit');
+  await page.getByRole('switch', { name: 'Pay the fuel card from these advances' }).click();
+  await capture('batch-submit-largest', TALL);
+});
+
+test('loading, failing and closed', async ({ app, api, capture }) => {
+  const { id } = await (await signInAsNewOwner({ app, api })).createInvoice({ status: 'submitted' });
+  await app.stallRequests(`/invoices/${id}`);
+  await app.openScreen('InvoiceForm', { invoiceId: id });
+  await capture('invoice-form-loading');
+
+  await app.restoreRequests();
+  await app.failRequests(`/invoices/${id}`);
+  await app.restart();
+  await app.openScreen('InvoiceForm', { invoiceId: id });
+  await expect(app.getText('We couldn’t load this')).toBeVisible();
+  await capture('invoice-form-load-failed');
+
+  await app.restoreRequests();
+  await app.pressButton('Retry');
+  await expect(app.getText('This is no longer a draft')).toBeVisible();
+  await capture('invoice-form-closed');
+});
+
+test('suspended', async ({ app, api, capture }) => {
+  await signInAsNewOwner({ app, api }, { status: 'suspended' });
+  await openNewInvoice(app);
+  await capture('invoice-form-suspended');
 });

@@ -1,5 +1,5 @@
 import { expect, getDemoEmail, test } from '../support/fixtures';
-import { signInAsNewOwner } from '../support/invoices';
+import { createLargestFields, signInAsNewOwner } from '../support/invoices';
 
 const STATUSES = ['draft', 'submitted', 'in_review', 'approved', 'funded', 'paid_by_debtor', 'rejected', 'withdrawn'];
 
@@ -76,10 +76,33 @@ test('invoice detail, incomplete and self-billed drafts', async ({ app, api, cap
 
 test('invoice detail, closed short', async ({ app, api, capture }) => {
   const carrier = await signInAsNewOwner({ app, api });
-  const name = 'Pellridge Intermountain Refrigerated Distribution Services Co';
-  const debtor = await api.post('/dev/fixtures/debtor', { name });
-  const invoice = await carrier.openInvoice({ status: 'funded', debtorId: debtor.id, amountCents: 10_000_000 });
+  const invoice = await carrier.openInvoice({ status: 'funded', ...(await createLargestFields(api)) });
   await api.post(`/dev/invoices/${invoice.id}/debtor-payment`, { shortfallCents: 15_000 });
   await expect(app.getText('Broker paid short')).toBeVisible();
   await capture('invoice-closed-short', { height: 1100 });
+});
+
+test('invoice list and detail, loading and failing', async ({ app, api, capture }) => {
+  const { id } = await (await signInAsNewOwner({ app, api })).createInvoice({ status: 'submitted' });
+  await app.stallRequests('/invoices**');
+  await app.openScreen('Invoices');
+  await capture('invoices-loading');
+
+  await app.restoreRequests();
+  await app.failRequests('/invoices/*');
+  await app.openScreen('InvoiceDetail', { invoiceId: id });
+  await expect(app.getText('We couldn’t load this')).toBeVisible();
+  await capture('invoice-error');
+});
+
+test('withdrawal', async ({ app, api, capture }) => {
+  const carrier = await signInAsNewOwner({ app, api });
+  await carrier.openInvoice({ status: 'submitted', ...(await createLargestFields(api)) });
+  await app.pressButton('Withdraw');
+  await capture('invoice-withdraw-dialog');
+
+  await app.failRequests('/invoices/*/withdraw');
+  await app.pressButton('Withdraw invoice');
+  await expect(app.getText('Something went wrong on our side')).toBeVisible();
+  await capture('invoice-withdraw-failed');
 });

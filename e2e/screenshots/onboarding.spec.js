@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, getDemoEmail, test } from '../support/fixtures';
 import { fillCompanyForm, generateEmail, submitBankForm, waitForBankForm } from '../support/onboarding';
 
 test('onboarding', async ({ app, api, page, capture }) => {
@@ -31,6 +31,15 @@ test('onboarding', async ({ app, api, page, capture }) => {
   await expect(app.getText('We’re verifying your account')).toBeVisible();
   await capture('onboarding-pending');
 
+  await app.pressButton('Correct your company details');
+  await app.getField('EIN').fill('01-2345678');
+  await app.failRequests('/carrier*');
+  await app.pressButton('Save');
+  await expect(app.getText('Something went wrong on our side')).toBeVisible();
+  await capture('onboarding-correction-failed');
+  await app.restoreRequests();
+  await app.pressButton('Back');
+
   await api.post(`/dev/carriers/${(await ownerApi.get('/me')).carrier.id}/verify`);
   await expect(app.getText('You’re verified')).toBeVisible();
   await capture('onboarding-verified');
@@ -42,4 +51,10 @@ test('invitation', async ({ app, api, capture }) => {
   await app.signIn(email);
   await expect(app.getText('Join as a driver')).toBeVisible();
   await capture('onboarding-invited');
+});
+
+test('suspended', async ({ app, capture }) => {
+  await app.signIn(getDemoEmail('suspendedOwner'));
+  await app.openScreen('Verification');
+  await capture('onboarding-suspended');
 });

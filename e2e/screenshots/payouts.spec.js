@@ -1,4 +1,5 @@
 import { expect, getDemoEmail, test } from '../support/fixtures';
+import { createLargestFields } from '../support/invoices';
 import { createPayoutScenario, payInvoiceInFull, reverseDebtorPayment } from '../support/payouts';
 
 async function captureStatement(app, capture, payout, state) {
@@ -45,10 +46,7 @@ test('statements', async ({ api, app, capture }) => {
   const release = await scenario.getLastPayout();
   await scenario.createShortPay(30_000);
   const advance = await scenario.createPayout('funded', { amountCents: 150_000 });
-  const debtor = await api.post('/dev/fixtures/debtor', {
-    name: 'Consolidated Great Plains Refrigerated Freight Brokerage Co.',
-  });
-  const largest = await scenario.createPayout('approved', { amountCents: 10_000_000, debtorId: debtor.id });
+  const largest = await scenario.createPayout('approved', await createLargestFields(api));
   await app.signIn(scenario.email);
 
   await captureStatement(app, capture, advance, 'paid');

@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import {
   editElsewhere,
   fillInvoice,
+  importRateConfirmation,
   findBrokerId,
   listInvoices,
   loseNextResponse,
@@ -194,4 +195,17 @@ test('deleting a draft whose suggested value was cleared leaves no edit on the p
 
   await expect(app.getText('No invoices yet')).toBeVisible();
   await expect(app.getText('Drafts on this phone')).toBeHidden();
+});
+
+test('the Suggested marks of a synced draft survive a restart', async ({ app, api, page }) => {
+  const { owner } = await signInAsNewOwner({ app, api });
+  await openNewInvoice(app);
+  await importRateConfirmation({ app, page });
+  await expect.poll(() => listInvoices(owner)).toMatchObject([{ amountCents: expect.any(Number) }]);
+  const [{ id }] = await listInvoices(owner);
+
+  await app.restart();
+  await app.openScreen('InvoiceForm', { invoiceId: id });
+
+  await expect(app.getText('Suggested', { exact: true })).toHaveCount(3);
 });

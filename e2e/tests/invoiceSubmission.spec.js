@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { runPump } from '../support/fuelCards';
 import {
   addCharge,
   APPROVED_BROKER,
@@ -233,4 +234,28 @@ test('a batch gives a result for each draft', async ({ app, api, page }) => {
   await expect(app.getText('1 of 2 submitted.')).toBeVisible();
   await expect(app.getText('This load is already on invoice A-')).toBeVisible();
   expect((await listStatuses(owner)).sort()).toEqual(['draft', 'draft', 'submitted']);
+});
+
+test('a batch reaches all ready drafts, also those behind newer incomplete ones', async ({ app, api }) => {
+  const { owner, createInvoice } = await signInAsNewOwner({ app, api });
+  for (let index = 0; index < 11; index++) await createInvoice({ status: 'draft' });
+  for (let index = 0; index < 10; index++) await owner.post('/invoices', {});
+
+  await app.pressButton(/^11 drafts ready to submit/);
+  await app.pressButton('Submit 11 invoices');
+
+  await expect(app.getText('11 of 11 submitted.')).toBeVisible();
+});
+
+test('a batch pays the fuel card from its advances once that is turned on', async ({ app, api, page }) => {
+  const { owner, carrierId, createInvoice } = await signInAsNewOwner({ app, api });
+  await runPump(api, (await api.post('/dev/fixtures/fuel-card', { carrierId })).id);
+  const drafts = [await createInvoice({ status: 'draft' }), await createInvoice({ status: 'draft' })];
+  await app.openScreen('BatchSubmit');
+
+  await page.getByRole('switch', { name: 'Pay the fuel card from these advances' }).click();
+  await app.pressButton('Submit 2 invoices');
+
+  await expect(app.getText('2 of 2 submitted.')).toBeVisible();
+  for (const { id } of drafts) expect(await owner.get(`/invoices/${id}`)).toMatchObject({ paysFuelBalance: true });
 });

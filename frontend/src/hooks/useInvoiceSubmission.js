@@ -2,11 +2,14 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getAdapters } from '../adapters/registry';
+import { MAX_INVOICE_AGE_DAYS } from '../constants/drafts';
 import * as invoiceService from '../services/invoiceService';
 import { findEdit } from '../stores/draftStore';
+import { addDays } from '../utils/dates';
 import { skipUsedNumbers } from '../utils/draftSuggestions';
 import { useAccount } from './useAccount';
-import { useDraftEdits, useSyncDraft } from './useDraftSync';
+import { useDates } from './useDates';
+import { useDraftEdits, useSyncDraft, useUnsyncedEdits } from './useDraftSync';
 import { INVOICES_QUERY_KEY } from './useInvoices';
 
 const selectRates = ({ advanceRateBps, feeRateBps }) => ({ advanceRateBps, feeRateBps });
@@ -20,6 +23,19 @@ export function useNextNumber() {
   });
 
   return { number: data && skipUsedNumbers(data, usedNumbers), isLoading };
+}
+
+/** The drafts that can be submitted as they are. One with an edit that the server lacks is left out. */
+export function useReadyDrafts({ enabled = true } = {}) {
+  const { today } = useDates();
+  const unsyncedIds = useUnsyncedEdits().map(({ id }) => id);
+  const query = useQuery({
+    queryKey: [...INVOICES_QUERY_KEY, 'ready-drafts'],
+    queryFn: () => invoiceService.listReadyDrafts(addDays(today, -MAX_INVOICE_AGE_DAYS)),
+    enabled,
+  });
+
+  return { query, drafts: (query.data ?? []).filter(({ id }) => !unsyncedIds.includes(id)) };
 }
 
 /**
@@ -70,13 +86,13 @@ export function useSubmitDraft(draft) {
   return { ...mutation, terms, haveTermsChanged };
 }
 
-/** `mutate(invoices)` submits each draft on its own. `data` pairs each one with its `error`, or null. */
+/** `mutate({ invoices, paysFuelBalance })` submits each draft on its own. `data` pairs each one with its `error`, or null. */
 export function useSubmitBatch() {
   const { terms, haveTermsChanged, adoptRefusedTerms } = usePreviewedTerms();
 
   const mutation = useMutation({
-    async mutationFn(invoices) {
-      const items = invoices.map(({ id, version }) => ({ id, version }));
+    async mutationFn({ invoices, paysFuelBalance }) {
+      const items = invoices.map(({ id, version }) => ({ id, version, paysFuelBalance }));
       const results = await invoiceService.submitBatch({ items, ...terms });
       return invoices.map((invoice) => {
         const result = results.find(({ id }) => id === invoice.id);

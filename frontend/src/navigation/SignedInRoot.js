@@ -28,7 +28,7 @@ function SessionTasks() {
 }
 
 /** Syncs drafts, and keeps cached what a new invoice needs when the signal is gone. */
-function OwnerTasks() {
+function OwnerSessionTasks() {
   useBackgroundDraftSync();
   useNextNumber();
   useRecentDebtors();
@@ -56,7 +56,7 @@ export function SignedInRoot() {
   return (
     <View style={styles.root}>
       <SessionTasks />
-      {accountQuery.data.carrier?.company ? <OwnerTasks /> : null}
+      {accountQuery.data.carrier?.company ? <OwnerSessionTasks /> : null}
       <AppNavigator account={accountQuery.data} />
       <DocumentSourceSheet />
     </View>

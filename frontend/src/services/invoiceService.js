@@ -1,7 +1,10 @@
 import { getAdapters } from '../adapters/registry';
 import { PDF_MEDIA_TYPE } from '../constants/documents';
+import { MAX_BATCH_SIZE } from '../constants/drafts';
 import { client } from './client';
 import { downloadFile } from './fileService';
+
+const MAX_PAGE_SIZE = 100;
 
 /** @typedef {import('./api').components['schemas']} Schemas */
 
@@ -15,6 +18,23 @@ export async function getFunding() {
 export async function listInvoices({ status, searchText, cursor }) {
   const { data } = await client.get('/invoices', { params: { status, q: searchText || undefined, cursor } });
   return data;
+}
+
+/**
+ * Every draft that nothing blocks and that the carrier is not billing itself.
+ *
+ * @param {string} oldestDate The oldest invoice date that can be submitted. No page past it is requested.
+ * @returns {Promise<Schemas['Invoice'][]>}
+ */
+export async function listReadyDrafts(oldestDate) {
+  const drafts = [];
+  let cursor;
+  do {
+    const { data } = await client.get('/invoices', { params: { status: 'draft', limit: MAX_PAGE_SIZE, cursor } });
+    drafts.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor && drafts.at(-1).invoiceDate >= oldestDate);
+  return drafts.filter(({ isReadyToSubmit, billingState }) => isReadyToSubmit && !billingState);
 }
 
 /** @returns {Promise<Schemas['InvoiceResponse']>} */
@@ -61,12 +81,19 @@ export async function submitInvoice(id, request) {
 }
 
 /**
+ * Sends any number of `items`, `MAX_BATCH_SIZE` to a request.
+ *
  * @param {Schemas['SubmitBatchRequest']} request
  * @returns {Promise<Schemas['SubmitResult'][]>}
  */
-export async function submitBatch(request) {
-  const { data } = await client.post('/invoices/submit-batch', request);
-  return data.results;
+export async function submitBatch({ items, ...terms }) {
+  const results = [];
+  for (let start = 0; start < items.length; start += MAX_BATCH_SIZE) {
+    const request = { ...terms, items: items.slice(start, start + MAX_BATCH_SIZE) };
+    const { data } = await client.post('/invoices/submit-batch', request);
+    results.push(...data.results);
+  }
+  return results;
 }
 
 /** @returns {Promise<Schemas['InvoiceDetail']>} */

@@ -2,7 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { hasRateConfirmationValues } from '../utils/draftSuggestions';
 import { areFieldsEqual, buildDraftFields, isAmountInvalid, isLoadRefInvalid } from '../utils/draftValues';
+
+const MAX_STORED_SYNCED_EDIT_COUNT = 50;
 
 /**
  * The phone's edit of one draft. The server's draft is the authority.
@@ -23,15 +26,23 @@ export function isUnsynced({ values, savedFields, unconfirmedFields }) {
   return unconfirmedFields !== null || hasInvalidText || !areFieldsEqual(buildDraftFields(values), savedFields);
 }
 
+/** Every unsynced edit, and the newest synced ones with "Suggested" marks, which the server does not store. */
+function selectStoredEdits(edits) {
+  const markedEdits = edits
+    .filter((edit) => !isUnsynced(edit) && hasRateConfirmationValues(edit.values))
+    .slice(0, MAX_STORED_SYNCED_EDIT_COUNT);
+  return edits.filter((edit) => isUnsynced(edit) || markedEdits.includes(edit));
+}
+
 /**
- * The edits of every user of this phone. Unsynced ones outlast restarts and sign-out. Synced ones stay
- * in memory only, so that text is not reformatted while it is being typed.
+ * The edits of every user of this phone. The stored ones outlast restarts and sign-out. The rest stay
+ * in memory, so that text is not reformatted while it is being typed.
  */
 export const useDraftStore = create(
   persist(() => ({ edits: [] }), {
     name: 'drafts',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ edits }) => ({ edits: edits.filter(isUnsynced) }),
+    partialize: ({ edits }) => ({ edits: selectStoredEdits(edits) }),
     skipHydration: true,
   }),
 );

@@ -44,6 +44,10 @@ export function applySuggestions(values, suggestions, origin) {
   return filled;
 }
 
+export function hasRateConfirmationValues({ origins }) {
+  return Object.values(origins).includes('rateConfirmation');
+}
+
 /** Empties the fields that still hold what a rate confirmation said, for when it is removed. */
 export function clearRateConfirmationValues(values) {
   const emptyValues = createEmptyValues(values.invoiceDate);

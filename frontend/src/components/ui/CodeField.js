@@ -6,25 +6,25 @@ import { FieldMessage } from './FieldFrame';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-const DIGIT_COUNT = 6;
+export const CODE_LENGTH = 6;
 
 /** A one-time code. One transparent input covers the boxes, so paste and autofill work. */
 export function CodeField({ label, value, onChangeText, onComplete, error }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, DIGIT_COUNT - 1) : -1;
+  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
 
   function handleChangeText(text) {
-    const digits = text.replace(/\D/g, '').slice(0, DIGIT_COUNT);
+    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     onChangeText(digits);
-    if (digits.length === DIGIT_COUNT && digits !== value) onComplete?.(digits);
+    if (digits.length === CODE_LENGTH && digits !== value) onComplete?.(digits);
   }
 
   return (
     <Column gap="sm">
       <View>
         <Row gap="sm" aria-hidden>
-          {Array.from({ length: DIGIT_COUNT }, (_, index) => (
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View key={index} style={[styles.box, error && styles.invalid, index === activeIndex && styles.active]}>
               <Text variant="total">{value[index]}</Text>
             </View>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getAdapters } from '../../adapters/registry';
 import { createStyles, spacing, useTheme } from '../../theme';
 import { OfflineBanner } from './Banner';
+import { useToastClearance } from './Toast';
 import { useBottomPadding, useRefreshControl } from './useScrollProps';
 
 /** Sets the status bar's colour while the screen has focus. `Screen` already includes it. */
@@ -43,6 +44,7 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const footerInset = Math.max(insets.bottom, spacing.md);
+  useToastClearance(footer ? footerHeight - insets.bottom : 0);
 
   return (
     <View style={[styles.screen, { paddingTop: darkHeader ? 0 : insets.top }]}>

@@ -2,13 +2,13 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const FULL_HEIGHT = ['100%'];
 
@@ -50,7 +50,7 @@ export function Sheet({ visible, onClose, title, subtitle, fullHeight = false, d
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const sheetRef = useRef(null);
   const statusRef = useRef('closed');
   const [dismissCount, setDismissCount] = useState(0);

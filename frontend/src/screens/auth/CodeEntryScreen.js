@@ -6,6 +6,7 @@ import { getAdapters } from '../../adapters/registry';
 import {
   Button,
   Card,
+  CODE_LENGTH,
   CodeField,
   Column,
   ErrorBanner,
@@ -20,8 +21,6 @@ import { useRequestCode, useVerifyCode } from '../../hooks/useAuth';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { useResendCountdown } from './useResendCountdown';
-
-const CODE_LENGTH = 6;
 
 export function CodeEntryScreen({ route }) {
   const { email } = route.params;

@@ -26,7 +26,7 @@ export function SignInScreen({ navigation }) {
   const requestCode = useRequestCode();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
 
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     if (requestCode.isPending) return;
 
     const email = parseEmail(values.email);
@@ -66,10 +66,10 @@ export function SignInScreen({ navigation }) {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         {requestCode.error?.details?.fields ? null : <ErrorBanner error={requestCode.error} />}
-        <Button label={t('auth.sendCode')} loading={requestCode.isPending} onPress={submit} />
+        <Button label={t('auth.sendCode')} loading={requestCode.isPending} onPress={submitForm} />
         <Text variant="secondary" align="center">
           {t('auth.newHere')}
         </Text>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ReadyDraftsRow } from '../../components/ReadyDraftsRow';
 import { Button, ListCard, ListRow } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
+import { useReadyDrafts } from '../../hooks/useInvoiceSubmission';
 import { getShortNumber } from '../../utils/invoices';
 import { joinParts } from '../../utils/text';
 
@@ -61,8 +62,9 @@ function ReadyLoadRow({ load }) {
   );
 }
 
-export function OwnerTasks({ funding: { rejectedInvoices, readyLoads, readyDrafts } }) {
+export function OwnerTasks({ funding: { rejectedInvoices, readyLoads } }) {
   const { t } = useTranslation();
+  const readyDrafts = useReadyDrafts().drafts;
   // Keeping a draft is the owner's choice, so only the shortcut of submitting several at once is offered here.
   const hasBatch = readyDrafts.length > 1;
   if (rejectedInvoices.length === 0 && readyLoads.length === 0 && !hasBatch) return null;

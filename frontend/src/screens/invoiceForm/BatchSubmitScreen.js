@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { CutoffChip } from '../../components/CutoffChip';
 import { FeeTable } from '../../components/FeeTable';
 import {
-  Banner,
   Button,
   CheckboxRow,
   EmptyState,
@@ -16,18 +15,18 @@ import {
 } from '../../components/ui';
 import { useSubmitBatch } from '../../hooks/useInvoiceSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOpenBalances } from '../../hooks/usePayouts';
 import { formatCents } from '../../utils/money';
 import { BatchResults } from './BatchResults';
+import { DeductionsSection } from './DeductionsSection';
 import { SubmissionNotices } from './SubmissionNotices';
 import { useBatchSelection } from './useBatchSelection';
+import { useDeductions } from './useDeductions';
 import { usePayday } from './usePayday';
 
-function DraftPicker({ selection }) {
+function DraftPicker({ selection, deductions }) {
   const { t } = useTranslation();
   const payday = usePayday();
-  const chargesCents = useOpenBalances().data?.chargesCents;
-  const { drafts, isSelected, setSelected, totals } = selection;
+  const { drafts, selectedDrafts, isSelected, setSelected, totals } = selection;
 
   if (drafts.length === 0) {
     return <EmptyState title={t('invoiceForm.batch.emptyTitle')} message={t('invoiceForm.batch.emptyMessage')} />;
@@ -53,9 +52,7 @@ function DraftPicker({ selection }) {
         ))}
       </ListCard>
       <FeeTable fees={totals} />
-      {chargesCents > 0 ? (
-        <Banner tone="warning">{t('invoiceForm.batch.charges', { amount: formatCents(chargesCents) })}</Banner>
-      ) : null}
+      <DeductionsSection deductions={deductions} invoiceCount={selectedDrafts.length} />
     </>
   );
 }
@@ -66,6 +63,7 @@ export function BatchSubmitScreen({ navigation }) {
   const isOnline = useIsOnline();
   const submission = useSubmitBatch();
   const selection = useBatchSelection(submission.terms);
+  const deductions = useDeductions(selection.totals.advanceCents);
   const header = <ScreenHeader title={t('invoiceForm.batch.title')} />;
   // New rates refuse the whole batch, and the picker is the new preview.
   const hasResults = submission.data?.some(({ error }) => error?.code !== 'terms_changed');
@@ -88,13 +86,17 @@ export function BatchSubmitScreen({ navigation }) {
             label={t('invoiceForm.batch.submit', { count: selection.selectedDrafts.length })}
             disabled={!isOnline || selection.selectedDrafts.length === 0}
             loading={submission.isPending}
-            onPress={() => submission.mutate(selection.selectedDrafts)}
+            onPress={() =>
+              submission.mutate({ invoices: selection.selectedDrafts, paysFuelBalance: deductions.paysFuelBalance })
+            }
           />
         ) : null
       }
     >
       <SubmissionNotices submission={submission} />
-      <QueryState query={selection.query}>{() => <DraftPicker selection={selection} />}</QueryState>
+      <QueryState query={selection.query}>
+        {() => <DraftPicker selection={selection} deductions={deductions} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ function ChargeForm({ charge, onSave, onRemove }) {
   });
   const selectedKind = useWatch({ control, name: 'kind' });
 
-  const submit = handleSubmit(({ kind, amount, description }) =>
+  const submitForm = handleSubmit(({ kind, amount, description }) =>
     onSave({ kind, amountCents: parseAmount(amount), description: description.trim() || null }),
   );
 
@@ -52,7 +52,7 @@ function ChargeForm({ charge, onSave, onRemove }) {
       {KINDS_WITH_NOTES.includes(selectedKind) ? (
         <Banner>{t(`invoiceForm.charges.notes.${selectedKind}`)}</Banner>
       ) : null}
-      <Button label={t(charge ? 'common.save' : 'invoiceForm.charges.confirm')} onPress={submit} />
+      <Button label={t(charge ? 'common.save' : 'invoiceForm.charges.confirm')} onPress={submitForm} />
       {charge ? <Button label={t('common.remove')} variant="text" tone="error" onPress={onRemove} /> : null}
     </>
   );

@@ -9,56 +9,34 @@ import { formatCents } from '../../utils/money';
 /** From $10,000.00 the hero size no longer fits beside the mark on a 320-wide phone. */
 const LONG_AMOUNT_CENTS = 1_000_000;
 
-function SelectedOption({ title, amountCents, lead, description, trailing }) {
+function OptionCard({ isSelected, title, amountCents, lead, description, chip }) {
   const styles = useStyles();
+  const Container = isSelected ? HeroCard : Card;
+  const color = isSelected ? 'onGradient' : 'text';
+  const selectedAmountVariant = amountCents < LONG_AMOUNT_CENTS ? 'hero' : 'headline';
 
   return (
-    <HeroCard>
+    <Container style={!isSelected && styles.unselected}>
       <Row align="flex-start" gap="sm">
         <View style={styles.mark}>
-          <Icon name="checkmark-circle" size={28} color="onGradient" />
+          {isSelected ? <Icon name="checkmark-circle" size={28} color={color} /> : <RadioMark selected={false} />}
         </View>
         <Column fill>
           <Row justify="space-between" gap="sm" wrap style={styles.titleRow}>
-            <Text variant="button" color="onGradient" style={styles.title}>
+            <Text variant="button" color={color} style={styles.title}>
               {title}
             </Text>
-            {trailing}
+            {isSelected ? chip : null}
           </Row>
-          <Text variant={amountCents < LONG_AMOUNT_CENTS ? 'hero' : 'headline'} color="onGradient">
+          <Text variant={isSelected ? selectedAmountVariant : 'total'} color={color}>
             {formatCents(amountCents)}
           </Text>
-          <Text variant="secondary" color="onGradientSecondary">
+          <Text variant="secondary" color={isSelected ? 'onGradientSecondary' : 'textSecondary'}>
             {lead}. {description}
           </Text>
         </Column>
       </Row>
-    </HeroCard>
-  );
-}
-
-function UnselectedOption({ title, amountCents, lead, description }) {
-  const styles = useStyles();
-
-  return (
-    <Card style={styles.unselected}>
-      <Row align="flex-start" gap="sm">
-        <View style={styles.mark}>
-          <RadioMark selected={false} />
-        </View>
-        <Column fill>
-          <Row style={styles.titleRow}>
-            <Text variant="button" style={styles.title}>
-              {title}
-            </Text>
-          </Row>
-          <Text variant="total">{formatCents(amountCents)}</Text>
-          <Text variant="secondary">
-            {lead}. {description}
-          </Text>
-        </Column>
-      </Row>
-    </Card>
+    </Container>
   );
 }
 
@@ -76,7 +54,7 @@ export function ChoiceOptions({ choice, onChange, fees, deductions, payday, debt
         deductedCents > 0
           ? t('invoiceForm.choice.factorDeductions', { amount: formatCents(deductedCents) })
           : t('invoiceForm.choice.factorDescription'),
-      trailing: <CutoffChip compact />,
+      chip: <CutoffChip compact />,
     },
     bill: {
       title: t('invoiceForm.choice.billTitle'),
@@ -98,7 +76,7 @@ export function ChoiceOptions({ choice, onChange, fees, deductions, payday, debt
           onPress={() => onChange(name)}
           style={styles.option}
         >
-          {name === choice ? <SelectedOption {...option} /> : <UnselectedOption {...option} />}
+          <OptionCard isSelected={name === choice} {...option} />
         </Touchable>
       ))}
     </Column>

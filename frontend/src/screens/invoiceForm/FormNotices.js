@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
+import { hasRateConfirmationValues } from '../../utils/draftSuggestions';
 
 /** The notes above the form: a refused save, why it was rejected, a locked account, and what was filled in. */
 export function FormNotices({ draft, values, isReading }) {
   const { t } = useTranslation();
   const { carrier } = useAccount();
   const { rejectReason, rejectNote } = draft.invoice ?? {};
-  const hasSuggestions = Object.values(values.origins).includes('rateConfirmation');
+  const hasSuggestions = hasRateConfirmationValues(values);
 
   return (
     <>

@@ -21,8 +21,6 @@ import { useDates } from '../../hooks/useDates';
 import { useDraft, useDraftChecks, useDraftDocuments } from '../../hooks/useDraft';
 import { useSaveDraftNow, useSubmitDraft } from '../../hooks/useInvoiceSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOpenBalances } from '../../hooks/usePayouts';
-import { calculateDeductions } from '../../utils/deductions';
 import { getLastSubmitDate } from '../../utils/draftBlockers';
 import { getAmountCents } from '../../utils/draftValues';
 import { calculateFees } from '../../utils/money';
@@ -33,10 +31,9 @@ import { FactoringDetails } from './FactoringDetails';
 import { showInvoiceDetail } from './leaveInvoiceFlow';
 import { SubmissionNotices } from './SubmissionNotices';
 import { useAttachDocument } from './useAttachDocument';
-import { useDraftExits } from './useDraftExits';
+import { useDeductions } from './useDeductions';
+import { useKeepDraft } from './useKeepDraft';
 import { usePayday } from './usePayday';
-
-const NO_BALANCES = { chargesCents: 0, fuelCents: 0 };
 
 function DraftSummary({ debtor, values }) {
   const { t } = useTranslation();
@@ -73,18 +70,16 @@ function InvoiceChoice({ draft, submission }) {
   const payday = usePayday();
   const scrollRef = useRef(null);
   const [choice, setChoice] = useState('factor');
-  const [paysFuelBalance, setPaysFuelBalance] = useState(false);
   const [isRefused, setIsRefused] = useState(false);
 
   const { id, values, invoice } = draft;
   const documents = useDraftDocuments(values.documentIds, invoice?.documents ?? []);
   const { debtor, blockers } = useDraftChecks({ values, documents, invoice });
   const attachDocument = useAttachDocument(values, draft.saveValues);
-  const { keepDraft } = useDraftExits(draft);
+  const keepDraft = useKeepDraft(draft);
   const saveNow = useSaveDraftNow();
   const fees = calculateFees(getAmountCents(values) ?? 0, submission.terms);
-  const balances = useOpenBalances().data ?? NO_BALANCES;
-  const deductions = calculateDeductions(fees.advanceCents, balances, paysFuelBalance);
+  const deductions = useDeductions(fees.advanceCents);
   const isFactoring = choice === 'factor';
 
   function showRefusal() {
@@ -92,17 +87,17 @@ function InvoiceChoice({ draft, submission }) {
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
-  function submit() {
+  function submitDraft() {
     // The server does not know of papers that are still on the phone, and would submit without them.
     if (documents.some(({ uploadState }) => uploadState !== 'done')) {
       getAdapters().haptics.notifyError();
       showRefusal();
     } else {
-      submission.mutate({ paysFuelBalance }, { onError: showRefusal });
+      submission.mutate({ paysFuelBalance: deductions.paysFuelBalance }, { onError: showRefusal });
     }
   }
 
-  function billMyself() {
+  function startSelfBilling() {
     saveNow.mutate(id, { onSuccess: () => showInvoiceDetail(navigation, id), onError: showErrorToast });
   }
 
@@ -125,7 +120,7 @@ function InvoiceChoice({ draft, submission }) {
             label={t(isFactoring ? 'invoiceForm.choice.submit' : 'invoiceForm.choice.bill')}
             disabled={!isOnline}
             loading={submission.isPending || saveNow.isPending}
-            onPress={isFactoring ? submit : billMyself}
+            onPress={isFactoring ? submitDraft : startSelfBilling}
           />
         </Row>
       }
@@ -146,12 +141,9 @@ function InvoiceChoice({ draft, submission }) {
       {isFactoring ? (
         <FactoringDetails
           fees={fees}
-          balances={balances}
           deductions={deductions}
           payday={payday}
           debtorName={debtor?.name ?? t('invoiceForm.choice.theBroker')}
-          paysFuelBalance={paysFuelBalance}
-          onPaysFuelBalanceChange={setPaysFuelBalance}
         />
       ) : (
         <SelfBillingNote invoiceDate={values.invoiceDate} />

@@ -5,18 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { getAdapters } from '../../adapters/registry';
+import { DeleteDraftButton } from '../../components/DeleteDraftButton';
 import { Button, LinkButton, Screen, ScreenHeader } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useDraft, useDraftChecks } from '../../hooks/useDraft';
+import { useDeleteDraft } from '../../hooks/useDraftSync';
 import { applyChanges, getAmountCents } from '../../utils/draftValues';
 import { DraftFields } from './DraftFields';
 import { DraftGate } from './DraftGate';
 import { FeePreview } from './FeePreview';
 import { FormNotices } from './FormNotices';
+import { leaveInvoiceFlow } from './leaveInvoiceFlow';
 import { PapersSection } from './PapersSection';
 import { detachDocument, useAttachDocument, useInitialDocument } from './useAttachDocument';
-import { useDraftExits } from './useDraftExits';
 import { useFilledValues } from './useFilledValues';
+import { useKeepDraft } from './useKeepDraft';
 
 /** Without these fixed there is no invoice to bill either way. The other blockers only stop factoring. */
 const INCOMPLETE_CODES = [
@@ -33,10 +36,11 @@ function InvoiceForm({ draft, title, params }) {
   const navigation = useNavigation();
   const scrollRef = useRef(null);
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false);
-  const { keepDraft, deleteDraft, isDeleting } = useDraftExits(draft);
+  const keepDraft = useKeepDraft(draft);
+  const deletion = useDeleteDraft();
   const { values, documents, suggestions, isReading, isAwaitingValues } = useFilledValues(draft, {
     ...params,
-    isDeleting,
+    isDeleting: deletion.isPending || deletion.isSuccess,
   });
   const { debtor, blockers } = useDraftChecks({ values, documents, invoice: draft.invoice });
   const attachDocument = useAttachDocument(values, draft.saveValues);
@@ -91,14 +95,10 @@ function InvoiceForm({ draft, title, params }) {
         onDetach={(document) => draft.saveValues(detachDocument(values, document))}
       />
       {draft.isSaved ? (
-        <Button
-          label={t('invoiceForm.delete.action')}
-          icon="trash-outline"
-          variant="text"
-          tone="error"
-          size="small"
-          loading={isDeleting}
-          onPress={deleteDraft}
+        <DeleteDraftButton
+          invoiceId={draft.id}
+          deletion={deletion}
+          onDeleted={() => leaveInvoiceFlow(navigation, draft.id)}
         />
       ) : null}
     </Screen>

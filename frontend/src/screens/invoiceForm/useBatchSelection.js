@@ -1,17 +1,13 @@
 import { useState } from 'react';
 
-import { MAX_BATCH_SIZE } from '../../constants/drafts';
-import { useUnsyncedEdits } from '../../hooks/useDraftSync';
-import { useFunding } from '../../hooks/useInvoices';
+import { useReadyDrafts } from '../../hooks/useInvoiceSubmission';
 import { calculateFees } from '../../utils/money';
 
 /** The drafts that can be submitted as they are, which of them are ticked, and the totals of those. */
 export function useBatchSelection(terms) {
-  const query = useFunding();
-  const unsyncedIds = useUnsyncedEdits().map(({ id }) => id);
+  const { query, drafts } = useReadyDrafts();
   const [choiceById, setChoiceById] = useState({});
 
-  const drafts = (query.data?.readyDrafts ?? []).filter(({ id }) => !unsyncedIds.includes(id)).slice(0, MAX_BATCH_SIZE);
   const isSelected = (draft) => choiceById[draft.id] ?? true;
   const selectedDrafts = drafts.filter(isSelected);
   const sumFees = (name) =>

@@ -22,7 +22,8 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDates } from '../../hooks/useDates';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useUnsyncedEdits } from '../../hooks/useDraftSync';
-import { useFunding, useInvoiceList } from '../../hooks/useInvoices';
+import { useInvoiceList } from '../../hooks/useInvoices';
+import { useReadyDrafts } from '../../hooks/useInvoiceSubmission';
 import { buildInvoiceListItems } from '../../utils/invoices';
 import { InvoiceListItem } from './InvoiceListItem';
 
@@ -73,7 +74,7 @@ export function InvoicesScreen({ navigation, route }) {
   const isSearching = typedText !== null;
   const searchText = useDebouncedValue(typedText?.trim() ?? '');
   const listQuery = useInvoiceList({ status, searchText });
-  const readyDrafts = useFunding().data?.readyDrafts ?? [];
+  const readyDrafts = useReadyDrafts({ enabled: isOwner }).drafts;
   const unsyncedEdits = useUnsyncedEdits();
 
   const { data: invoices, hasNextPage } = listQuery;

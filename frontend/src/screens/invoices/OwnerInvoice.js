@@ -1,18 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteDraftButton } from '../../components/DeleteDraftButton';
 import { FeeTable } from '../../components/FeeTable';
 import { PayoutRow } from '../../components/PayoutRow';
 import { Banner, KeyValueTable, ListCard } from '../../components/ui';
 import { UnsyncedDraftsCard } from '../../components/UnsyncedDraftsCard';
+import { useDeleteDraft } from '../../hooks/useDraftSync';
 import { getSignedCents } from '../../utils/draftValues';
 import { formatCents } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import { AmountCard } from './AmountCard';
-import { DeleteDraftButton } from './DeleteDraftButton';
 import { DraftNotices } from './DraftNotices';
 import { PapersCard } from './PapersCard';
-import { PendingHero, PayoutHero } from './PayoutHero';
-import { RejectionCard, ResubmitOffer } from './RejectionCard';
+import { PayoutHero } from './PayoutHero';
+import { PendingHero } from './PendingHero';
+import { RejectionCard } from './RejectionCard';
+import { ResubmitOffer } from './ResubmitOffer';
 import { SelfBillingCard } from './SelfBillingCard';
 import { Timeline } from './Timeline';
 
@@ -28,6 +32,9 @@ function ChargesTable({ invoice: { charges } }) {
 }
 
 function DraftInvoice({ invoice }) {
+  const navigation = useNavigation();
+  const deletion = useDeleteDraft();
+
   return (
     <>
       <UnsyncedDraftsCard invoiceId={invoice.id} />
@@ -38,7 +45,7 @@ function DraftInvoice({ invoice }) {
       <ChargesTable invoice={invoice} />
       <PapersCard invoice={invoice} />
       <Timeline invoice={invoice} />
-      <DeleteDraftButton invoice={invoice} />
+      <DeleteDraftButton invoiceId={invoice.id} deletion={deletion} onDeleted={() => navigation.goBack()} />
     </>
   );
 }

@@ -5,34 +5,9 @@ import { InvoiceStatusBadge } from '../../components/InvoiceStatusBadge';
 import { PayoutNotice } from '../../components/PayoutNotice';
 import { Banner, HeroCard } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
-import { useAccount } from '../../hooks/useAccount';
-import { useCutoff } from '../../hooks/useCutoff';
 import { useDates } from '../../hooks/useDates';
 import { summarizePayouts } from '../../utils/invoices';
 import { formatCents } from '../../utils/money';
-
-/** The advance that a submitted invoice brings, and when. */
-export function PendingHero({ invoice }) {
-  const { t } = useTranslation();
-  const dates = useDates();
-  const { carrier } = useAccount();
-  const { isToday, paymentDate } = useCutoff();
-
-  function getCaption() {
-    if (!paymentDate || carrier.status !== 'verified') return t('invoices.summary.pending');
-    if (isToday) return t('invoices.summary.pendingToday');
-    return t('invoices.summary.pendingLater', { date: dates.formatWeekday(paymentDate) });
-  }
-
-  return (
-    <HeroCard
-      label={t('invoices.summary.advance')}
-      value={formatCents(invoice.advanceCents)}
-      caption={getCaption()}
-      trailing={<InvoiceStatusBadge invoice={invoice} />}
-    />
-  );
-}
 
 /** What an approved invoice has paid, or pays and when. */
 export function PayoutHero({ invoice }) {

@@ -2,12 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentThumbnail } from '../../components/documents';
-import { Banner, Card, Column, Icon, RichText, Row, Text, Touchable } from '../../components/ui';
+import { Banner, Card, Column, Icon, Row, Text, Touchable } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
-import { useAccount } from '../../hooks/useAccount';
-import { useCutoff } from '../../hooks/useCutoff';
 import { createStyles, spacing } from '../../theme';
-import { calculateFees, formatCents } from '../../utils/money';
 
 const THUMBNAIL_WIDTH = 104;
 const SCAN_REASONS = ['document_unreadable', 'signature_missing'];
@@ -58,24 +55,6 @@ export function RejectionCard({ invoice }) {
         </Banner>
       ) : null}
     </Card>
-  );
-}
-
-/** What resubmitting would pay, at the carrier's current terms. */
-export function ResubmitOffer({ invoice }) {
-  const { carrier } = useAccount();
-  const { isToday } = useCutoff();
-  const canBeFixed = !['debtor_declined', 'duplicate_invoice'].includes(invoice.rejectReason);
-  if (carrier.status !== 'verified' || !canBeFixed) return null;
-
-  const { advanceCents, feeCents } = calculateFees(invoice.amountCents, carrier.company);
-  return (
-    <Banner icon="time-outline">
-      <RichText
-        i18nKey={isToday ? 'invoices.rejection.offerToday' : 'invoices.rejection.offerLater'}
-        values={{ advance: formatCents(advanceCents), fee: formatCents(feeCents) }}
-      />
-    </Banner>
   );
 }
 

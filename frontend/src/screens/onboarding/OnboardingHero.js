@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, HeroCard, Icon, Row, Text } from '../../components/ui';
+import { Column, HeroCard, Icon, Row, Text, useKeyboardHeight } from '../../components/ui';
 import { createStyles, radius, spacing } from '../../theme';
 
 const STEPS = ['company', 'bank', 'review'];
@@ -31,6 +31,16 @@ export function OnboardingHero({ icon, title, message, doneStepCount }) {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
 
+  // The form needs the room.
+  if (useKeyboardHeight() > 0) {
+    return (
+      <HeroCard showRoad={false} style={[styles.hero, { paddingTop: insets.top + spacing.xs }]}>
+        <Text variant="title" color="onGradient" role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+      </HeroCard>
+    );
+  }
   return (
     <HeroCard showRoad={false} style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}>
       <Row gap="lg">

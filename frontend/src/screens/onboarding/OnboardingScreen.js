@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmedSignOut } from '../../components/account';
 import { UnsentDocumentsCard } from '../../components/documents';
-import { Banner, Button, Column, Logo, Row, Screen, TabHeader, Text } from '../../components/ui';
+import { Banner, Button, Column, ErrorBanner, Logo, Row, Screen, TabHeader, Text } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
 import { useReceivedInvitations } from '../../hooks/useTeam';
@@ -38,7 +38,7 @@ function AccountLinks({ navigation }) {
 export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const invitationsQuery = useReceivedInvitations();
-  const { form, submit, isSaving } = useCompanyForm();
+  const { form, submitForm, isSaving, error } = useCompanyForm();
 
   if (invitationsQuery.data?.length > 0) {
     return (
@@ -59,7 +59,12 @@ export function OnboardingScreen({ navigation }) {
     <Screen
       darkHeader
       header={<OnboardingHero icon="business-outline" title={t('onboarding.company.title')} doneStepCount={0} />}
-      footer={<Button label={t('common.continue')} loading={isSaving} onPress={submit} />}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button label={t('common.continue')} loading={isSaving} onPress={submitForm} />
+        </>
+      }
       offlineMessage={t('onboarding.offline')}
       onRefresh={invitationsQuery.refetch}
     >

@@ -22,18 +22,18 @@ export function VerificationScreen({ navigation }) {
   const stage = carrier.company.bankAccount ? carrier.status : 'bank';
 
   // This screen can be the first of the stack, so the tabs replace it.
-  const openTab = (screen) => navigation.reset({ routes: [{ name: ROUTES.Tabs, params: { screen } }] });
+  const resetToTab = (screen) => navigation.reset({ routes: [{ name: ROUTES.Tabs, params: { screen } }] });
 
   const footer =
     stage === 'bank' ? (
       <Column fill gap="xs">
         <Button label={t('settings.bank.add')} loading={openBankForm.isPending} onPress={() => openBankForm.mutate()} />
-        <Button label={t('onboarding.later')} variant="text" size="small" onPress={() => openTab(ROUTES.Funding)} />
+        <Button label={t('onboarding.later')} variant="text" size="small" onPress={() => resetToTab(ROUTES.Funding)} />
       </Column>
     ) : (
       <Button
         label={t(stage === 'verified' ? 'onboarding.start' : 'onboarding.lookAround')}
-        onPress={() => openTab(ROUTES.Funding)}
+        onPress={() => resetToTab(ROUTES.Funding)}
       />
     );
 
@@ -60,13 +60,13 @@ export function VerificationScreen({ navigation }) {
             tone="success"
             title={t('onboarding.findDiesel.title')}
             subtitle={t('onboarding.findDiesel.subtitle')}
-            onPress={() => openTab(ROUTES.Fuel)}
+            onPress={() => resetToTab(ROUTES.Fuel)}
           />
           <ListRow
             icon="scan-outline"
             title={t('onboarding.scanPaperwork.title')}
             subtitle={t('onboarding.scanPaperwork.subtitle')}
-            onPress={() => openTab(ROUTES.Documents)}
+            onPress={() => resetToTab(ROUTES.Documents)}
           />
         </ListCard>
       ) : null}

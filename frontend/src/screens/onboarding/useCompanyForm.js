@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-import { showErrorToast } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useSaveCompany } from '../../hooks/useCarrier';
 import { applyFieldErrors } from '../../utils/errors';
@@ -20,18 +19,15 @@ export function useCompanyForm({ onSaved } = {}) {
     },
   });
 
-  const submit = form.handleSubmit(({ hasNoMcNumber, mcNumber, ...details }) => {
+  const submitForm = form.handleSubmit(({ hasNoMcNumber, mcNumber, ...details }) => {
     saveCompany.mutate(
       { ...details, mcNumber: hasNoMcNumber ? null : mcNumber },
       {
         onSuccess: onSaved,
-        onError(error) {
-          applyFieldErrors(error, form.setError);
-          showErrorToast(error);
-        },
+        onError: (error) => applyFieldErrors(error, form.setError),
       },
     );
   });
 
-  return { form, submit, isSaving: saveCompany.isPending };
+  return { form, submitForm, isSaving: saveCompany.isPending, error: saveCompany.error };
 }

@@ -58,6 +58,14 @@ it('keeps an edit on disk only until the server has it', async () => {
   expect(await readStoredIds()).toEqual([]);
 });
 
+it('keeps a synced edit on disk while a field holds what the rate confirmation said', async () => {
+  await createEdit({ amount: '2000', origins: { amount: 'rateConfirmation' } });
+
+  await sync();
+
+  expect(await readStoredIds()).toEqual([ID]);
+});
+
 it('keeps text that it cannot send on disk', async () => {
   await createEdit({ amount: '123,00' });
 

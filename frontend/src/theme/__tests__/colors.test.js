@@ -23,6 +23,7 @@ const TEXT_PAIRS = [
   ...combine(['onGradient', 'onGradientSecondary'], ['gradientStart', 'gradientEnd', 'gradientChip']),
   ...Object.values(TONES).map(({ text, container }) => [text, container]),
   ['highlight', 'gradientChip'],
+  ['onGradient', 'toast'],
 ];
 
 it.each([

@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmAction, showErrorToast, showToast } from '../../components/ui';
-import { useDeleteDraft } from '../../hooks/useDraftSync';
+import { Button, confirmAction, showErrorToast, showToast } from './ui';
 
-export function DeleteDraftButton({ invoice }) {
+/** `deletion` is a `useDeleteDraft` mutation. */
+export function DeleteDraftButton({ invoiceId, deletion, onDeleted }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const deleteDraft = useDeleteDraft();
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
@@ -18,9 +15,10 @@ export function DeleteDraftButton({ invoice }) {
     });
     if (!isConfirmed) return;
     try {
-      await deleteDraft.mutateAsync(invoice.id);
+      // Not `mutate`: its callbacks are dropped when this unmounts, as it does once its draft is gone.
+      await deletion.mutateAsync(invoiceId);
       showToast(t('invoices.draft.deleted'));
-      navigation.goBack();
+      onDeleted();
     } catch (error) {
       showErrorToast(error);
     }
@@ -32,7 +30,8 @@ export function DeleteDraftButton({ invoice }) {
       icon="trash-outline"
       variant="text"
       tone="error"
-      loading={deleteDraft.isPending}
+      size="small"
+      loading={deletion.isPending}
       onPress={confirmDeletion}
     />
   );
