@@ -6,7 +6,7 @@ import { persist } from 'zustand/middleware';
  * as `{ kind, target }`.
  */
 export const usePhoneStore = create(
-  persist(() => ({ isAirplaneMode: false, statusBarStyle: 'dark', handOffs: [] }), {
+  persist(() => ({ isAirplaneMode: false, fontScale: 1, statusBarStyle: 'dark', handOffs: [] }), {
     name: 'preview.phone',
     partialize: ({ isAirplaneMode }) => ({ isAirplaneMode }),
   }),

@@ -14,6 +14,7 @@ export function exposeTestControls() {
       TAB_NAMES.includes(name) ? openTab(navigationRef, name, params) : navigationRef.navigate(name, params),
     setLanguage: (language) => usePreferencesStore.getState().setLanguage(language),
     setAirplaneMode: (isAirplaneMode) => usePhoneStore.setState({ isAirplaneMode }),
+    setFontScale: (fontScale) => usePhoneStore.setState({ fontScale }),
     getHandOffs: () => usePhoneStore.getState().handOffs,
   };
 }

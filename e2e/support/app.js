@@ -43,6 +43,9 @@ export function createAppDriver(page, api) {
 
     setLanguage: (language) => callPreview('setLanguage', language),
 
+    /** What the app's layouts take the phone's text size to be. It does not enlarge the text. */
+    setFontScale: (fontScale) => callPreview('setFontScale', fontScale),
+
     /** The button whose accessible name is exactly `name`, or matches it if it is a RegExp. */
     getButton,
 

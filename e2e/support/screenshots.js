@@ -12,7 +12,7 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 // A phone scrolls by touch, so a scrolling region needs no keyboard focus.
 const INAPPLICABLE_RULES = ['scrollable-region-focusable'];
 
-const DEFAULTS = { width: 390, height: 844, colorScheme: 'light', language: 'en' };
+const DEFAULTS = { width: 390, height: 844, colorScheme: 'light', language: 'en', textScale: 1 };
 const VARIANTS = {
   light: { configureAxe: (axe) => axe.withTags(WCAG_TAGS).disableRules(INAPPLICABLE_RULES) },
   // Only the colours differ from `light`.
@@ -29,16 +29,22 @@ function getVariantNames() {
   return names;
 }
 
-async function applyVariant(page, app, { width, height, colorScheme, language }) {
+async function applyVariant(page, app, { width, height, colorScheme, language, textScale }) {
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
   await app.setLanguage(language);
+  await app.setFontScale(textScale);
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
 async function setTextScale(page, textScale) {
   await page.evaluate(applyTextScale, textScale);
   await page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
+/** Saving a variant's language would refetch the screen's queries, and so end an error state. */
+function blockProfileUpdate(route) {
+  return route.request().method() === 'PATCH' ? route.abort() : route.fallback();
 }
 
 async function runAxe(axe, label) {
@@ -66,18 +72,20 @@ async function checkScreen(page, { configureAxe }, label) {
 export async function captureScreen(page, app, name, { height } = {}) {
   // A pointer left over a control would draw its hover state.
   await page.mouse.move(0, 0);
+  await page.route('**/me', blockProfileUpdate);
   for (const variantName of getVariantNames()) {
     const variant = { ...DEFAULTS, ...VARIANTS[variantName], ...(height && { height }) };
     await applyVariant(page, app, variant);
     // After the resize, so that the rows which a list mounts for it are scaled too.
-    if (variant.textScale) await setTextScale(page, variant.textScale);
+    if (variant.textScale > 1) await setTextScale(page, variant.textScale);
     await page.screenshot({
       path: path.join(rootDirectory, 'screenshots', variantName === 'light' ? '' : variantName, `${name}.png`),
       animations: 'disabled',
       style: '.panel-handle { display: none !important; }',
     });
     await checkScreen(page, variant, `${name} (${variantName})`);
-    if (variant.textScale) await page.evaluate(applyTextScale, 1);
+    if (variant.textScale > 1) await page.evaluate(applyTextScale, 1);
   }
   await applyVariant(page, app, DEFAULTS);
+  await page.unroute('**/me', blockProfileUpdate);
 }

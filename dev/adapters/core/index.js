@@ -70,6 +70,7 @@ export function createFakeCoreAdapters() {
   return {
     connectivity: createFakeConnectivity(),
     DatePicker: FakeDatePicker,
+    fontScale: { getFactor: () => usePhoneStore.getState().fontScale, subscribe: usePhoneStore.subscribe },
     haptics: createFakeHaptics(),
     linking: createFakeLinking(),
     RefreshControl: FakeRefreshControl,

@@ -6,7 +6,7 @@ import { BLOCKERS } from '../constants/drafts';
 import { ROUTES } from '../constants/routes';
 import { spacing, useTheme } from '../theme';
 import { getCodeMessage } from '../utils/errors';
-import { Column, Icon, LinkButton, ListCard, Row, Text } from './ui';
+import { Column, FirstLine, Icon, LinkButton, ListCard, Row, Text } from './ui';
 
 export function getBlockerMessage(blocker) {
   return getCodeMessage(blocker.code, 'request_failed', blocker);
@@ -44,11 +44,13 @@ export function BlockerList({ invoiceId, blockers, onAddDocument, isRefused = fa
         const fix = BLOCKERS[blocker.code]?.fix;
         return (
           <Row key={blocker.code} align="flex-start" style={styles.row}>
-            <Icon
-              name={fix ? 'alert-circle-outline' : 'time-outline'}
-              size={20}
-              color={isRefused ? 'error' : 'warning'}
-            />
+            <FirstLine>
+              <Icon
+                name={fix ? 'alert-circle-outline' : 'time-outline'}
+                size={20}
+                color={isRefused ? 'error' : 'warning'}
+              />
+            </FirstLine>
             <Column fill gap="sm" align="flex-start">
               <Text variant="secondary" color="text">
                 {getBlockerMessage(blocker)}

@@ -5,14 +5,14 @@ import { useDates } from '../hooks/useDates';
 import { formatDuration } from '../utils/dates';
 import { HeroChip, Text } from './ui';
 
-/** On a `HeroCard`: the countdown to today's cut-off or, after it, the next payment date. */
-export function CutoffChip({ compact = false }) {
+/** On a `HeroCard`: the countdown to today's cut-off or, after it, the next payment date unless `countdownOnly`. */
+export function CutoffChip({ countdownOnly = false }) {
   const { t } = useTranslation();
   const dates = useDates();
   const { isToday, paymentDate, remainingMs } = useCutoff();
-  if (!paymentDate || (compact && !isToday)) return null;
+  if (!paymentDate || (countdownOnly && !isToday)) return null;
 
-  const countdownKey = compact ? 'invoiceForm.cutoff.compact' : 'invoiceForm.cutoff.today';
+  const countdownKey = countdownOnly ? 'invoiceForm.cutoff.short' : 'invoiceForm.cutoff.today';
   return (
     <HeroChip icon="time-outline">
       {t(isToday ? countdownKey : 'invoiceForm.cutoff.next')}{' '}

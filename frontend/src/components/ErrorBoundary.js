@@ -2,15 +2,19 @@ import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, spacing } from '../theme';
+import { getAdapters } from '../adapters/registry';
+import { createStyles, spacing, useTheme } from '../theme';
 import { EmptyState } from './ui';
 
 function CrashNotice({ onRestart }) {
   const { t } = useTranslation();
+  const { StatusBar } = getAdapters();
+  const { dark } = useTheme();
   const styles = useStyles();
 
   return (
     <View style={styles.page}>
+      <StatusBar style={dark ? 'light' : 'dark'} />
       <EmptyState
         icon="construct-outline"
         tone="warning"

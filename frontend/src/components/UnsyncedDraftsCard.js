@@ -5,7 +5,7 @@ import { ROUTES } from '../constants/routes';
 import { useUnsyncedEdits } from '../hooks/useDraftSync';
 import { getAmountCents } from '../utils/draftValues';
 import { formatCents } from '../utils/money';
-import { Badge, ListCard, ListRow } from './ui';
+import { Badge, ListCard, ListRow, Text } from './ui';
 
 /** The drafts whose latest edit is only on this phone, or just `invoiceId`. It renders nothing when there are none. */
 export function UnsyncedDraftsCard({ invoiceId, style }) {
@@ -21,10 +21,10 @@ export function UnsyncedDraftsCard({ invoiceId, style }) {
         return (
           <ListRow
             key={id}
-            icon={refusal ? 'git-compare-outline' : 'phone-portrait-outline'}
+            icon={refusal ? 'swap-horizontal-outline' : 'phone-portrait-outline'}
             tone={refusal ? 'error' : 'warning'}
             title={values.debtor?.name ?? t('invoices.noBroker')}
-            subtitle={values.number || values.loadRef}
+            subtitle={<Text variant="mono">{values.number || values.loadRef}</Text>}
             value={amountCents === null ? undefined : formatCents(amountCents)}
             trailing={
               <Badge

@@ -9,6 +9,7 @@ export function createTestAdapters(overrides) {
   return {
     connectivity: { subscribe: () => () => {} },
     DatePicker: () => null,
+    fontScale: { getFactor: () => 1, subscribe: () => () => {} },
     haptics: createAsyncSpies('notifySuccess', 'notifyError', 'notifySelection'),
     linking: createAsyncSpies('openUrl', 'openSettings', 'dialNumber'),
     RefreshControl,

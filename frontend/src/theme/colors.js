@@ -42,6 +42,7 @@ const COLOR_TOKENS = {
   paper: ['#FFFFFF', '#E8EBF5'],
   paperLine: ['#C3CADB', '#A3ACC4'],
   focusRing: ['#2F58EE38', '#829BF547'],
+  errorRing: ['#C8324033', '#FF8A9440'],
   pressed: ['#171C301F', '#E8EBF51F'],
   scrim: ['#0C102080', '#000000A6'],
   shadow: ['#171C3014', '#00000059'],

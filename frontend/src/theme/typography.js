@@ -5,6 +5,8 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 
 export const fontFiles = { DMMono_500Medium, DMSans_700Bold, Inter_400Regular, Inter_600SemiBold };
 
+export const MAX_FONT_SCALE = 2;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
@@ -21,6 +23,7 @@ export const typography = {
   display: { fontFamily: fonts.display, fontSize: 40, lineHeight: 44, letterSpacing: -1 },
   headline: { fontFamily: fonts.display, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
   title: { fontFamily: fonts.display, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  compactTitle: { fontFamily: fonts.display, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   button: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 24, letterSpacing: -0.2 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },

@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { fontScale } from './fontScale';
 import { haptics } from './haptics';
 import { linking } from './linking';
 import { secureStorage } from './secureStorage';
@@ -11,6 +12,7 @@ import { webBrowser } from './webBrowser';
 export const coreAdapters = {
   connectivity,
   DatePicker,
+  fontScale,
   haptics,
   linking,
   RefreshControl,

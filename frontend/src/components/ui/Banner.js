@@ -6,7 +6,7 @@ import { radius, spacing, TONES, useTheme } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { LinkButton } from './Button';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { Column, FirstLine, Row } from './Layout';
 import { Text } from './Text';
 
 const DEFAULT_ICONS = {
@@ -33,7 +33,9 @@ export function Banner({ tone = 'info', icon = DEFAULT_ICONS[tone], title, actio
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[container] }, style]}
     >
-      <Icon name={icon} size={20} color={text} />
+      <FirstLine>
+        <Icon name={icon} size={20} color={text} />
+      </FirstLine>
       <Column fill gap="sm" align="flex-start">
         <Text variant="secondary" color={text}>
           {title ? (
@@ -43,7 +45,7 @@ export function Banner({ tone = 'info', icon = DEFAULT_ICONS[tone], title, actio
           ) : null}
           {children}
         </Text>
-        {action ? <LinkButton color={text} {...action} /> : null}
+        {action ? <LinkButton color={text} underlined {...action} /> : null}
       </Column>
     </Row>
   );

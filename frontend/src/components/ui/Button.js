@@ -4,6 +4,7 @@ import { radius, sizes, spacing, TONES, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useTextMetrics';
 
 function getColorNames(variant, tone, isDisabled) {
   const isFlat = variant === 'text';
@@ -40,6 +41,7 @@ export function Button({
   const { colors } = useTheme();
   const { content, container, border } = getColorNames(variant, tone, disabled);
   const isLarge = size === 'large';
+  const fillStyle = useIsCompact() ? styles.fillByLabel : styles.fill;
 
   return (
     <Touchable
@@ -48,7 +50,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        fill && styles.fill,
+        fill && fillStyle,
         { backgroundColor: colors[container] },
         border && { borderWidth: 1, borderColor: colors[border] },
         style,
@@ -65,12 +67,19 @@ export function Button({
 }
 
 /** An inline action such as "See all". Its 48 target overlaps its neighbours, so it adds no height. */
-export function LinkButton({ label, icon, color = 'primary', style, ...props }) {
+export function LinkButton({ label, icon, color = 'primary', underlined = false, disabled = false, style, ...props }) {
+  const contentColor = disabled ? 'textTertiary' : color;
+
   return (
-    <Pressable role="button" style={({ pressed }) => [styles.link, pressed && styles.linkPressed, style]} {...props}>
-      {icon ? <Icon name={icon} size={20} color={color} /> : null}
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [styles.link, pressed && styles.linkPressed, style]}
+      {...props}
+    >
+      {icon ? <Icon name={icon} size={20} color={contentColor} /> : null}
       <View style={styles.label}>
-        <Text variant="secondaryStrong" color={color}>
+        <Text variant="secondaryStrong" color={contentColor} style={underlined && styles.underlined}>
           {label}
         </Text>
       </View>
@@ -91,6 +100,7 @@ const styles = StyleSheet.create({
   small: { minHeight: sizes.target, borderRadius: radius.field },
   pill: { minHeight: sizes.target, borderRadius: radius.pill },
   fill: { flex: 1, alignSelf: 'stretch' },
+  fillByLabel: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
   label: { flexShrink: 1 },
   link: {
     flexDirection: 'row',
@@ -100,5 +110,6 @@ const styles = StyleSheet.create({
     minWidth: sizes.target,
     marginVertical: -14,
   },
+  underlined: { textDecorationLine: 'underline' },
   linkPressed: { opacity: 0.6 },
 });

@@ -25,7 +25,14 @@ export function CodeField({ label, value, onChangeText, onComplete, error }) {
       <View>
         <Row gap="sm" aria-hidden>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <View key={index} style={[styles.box, error && styles.invalid, index === activeIndex && styles.active]}>
+            <View
+              key={index}
+              style={[
+                styles.box,
+                error && styles.invalid,
+                index === activeIndex && (error ? styles.invalidActive : styles.active),
+              ]}
+            >
               <Text variant="total">{value[index]}</Text>
             </View>
           ))}
@@ -62,6 +69,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   active: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.focusRing}` },
+  invalidActive: { boxShadow: `0 0 0 3px ${colors.errorRing}` },
   invalid: { borderColor: colors.errorDot },
   // iOS sends no touches to a view whose opacity is below 0.01.
   input: { opacity: 0.02, color: 'transparent' },

@@ -21,7 +21,7 @@ export function EmptyState({ icon, tone = 'info', title, message, action, childr
     <Card style={styles.card}>
       <Column gap="md" align="center">
         {icon ? <IconTile icon={icon} tone={tone} size={72} round /> : <PapersIllustration />}
-        <Column gap="xs">
+        <Column gap="xs" style={styles.text}>
           <Text variant="title" role="heading" align="center">
             {title}
           </Text>
@@ -61,4 +61,5 @@ export function ErrorState({ error, onRetry, isRetrying = false }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xl, gap: spacing.lg },
+  text: { alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });

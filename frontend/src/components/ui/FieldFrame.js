@@ -33,7 +33,14 @@ export function FieldFrame({
 
   return (
     <Column gap="xs" fill={fill} style={style}>
-      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          error && styles.invalid,
+          error && isFocused && styles.invalidFocused,
+        ]}
+      >
         <Content style={pressableProps ? getPressedStyle : styles.content} {...pressableProps}>
           {icon ? <Icon name={icon} /> : leading}
           <Column fill>
@@ -84,6 +91,7 @@ const useStyles = createStyles((colors) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.focusRing}` },
   invalid: { borderColor: colors.errorDot },
+  invalidFocused: { boxShadow: `0 0 0 3px ${colors.errorRing}` },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,10 +6,13 @@ import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useIsCompact } from './useTextMetrics';
 
 function Header({ title, titleVariant, subtitle, leading, actions, wrapsActions = false }) {
+  const isCompact = useIsCompact();
+
   return (
-    <Row wrap={wrapsActions} justify="space-between" style={styles.header}>
+    <Row gap={isCompact ? 'sm' : 'md'} wrap={wrapsActions} justify="space-between" style={styles.header}>
       {leading}
       <Column fill={!wrapsActions}>
         <Text variant={titleVariant} role="heading">
@@ -21,7 +24,7 @@ function Header({ title, titleVariant, subtitle, leading, actions, wrapsActions 
           </Text>
         ) : null}
       </Column>
-      {actions ? <Row gap="sm">{actions}</Row> : null}
+      {actions ? <Row gap={isCompact ? 'xs' : 'sm'}>{actions}</Row> : null}
     </Row>
   );
 }
@@ -40,11 +43,12 @@ export function TabHeader(props) {
 export function ScreenHeader({ backButton = 'back', onBack, leading, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const isClose = backButton === 'close';
 
   return (
     <Header
-      titleVariant="title"
+      titleVariant={isCompact ? 'compactTitle' : 'title'}
       leading={
         <>
           {backButton === 'none' ? null : (

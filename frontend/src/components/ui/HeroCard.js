@@ -6,16 +6,18 @@ import { createStyles, radius, spacing, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useIsCompact } from './useTextMetrics';
 
-const ROAD_PATH = 'M130 22C70 36 34 56 36 80s70 46 66 84c-3 26-40 44-70 76';
+const ROAD_PATH = 'M130 22C70 36 34 56 36 80s70 46 66 84c-3 26-44 44-44 76s44 50 90 62';
 
 function RoadDrawing() {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isCompact = useIsCompact();
 
   return (
-    <View style={styles.road} aria-hidden>
-      <Svg width={104} height={220} viewBox="0 0 104 220" fill="none">
+    <View style={[styles.road, isCompact && styles.compactRoad]} aria-hidden>
+      <Svg width={104} height={330} viewBox="0 0 104 330" fill="none">
         <Path d={ROAD_PATH} stroke={colors.night} strokeOpacity={0.16} strokeWidth={40} />
         <Path
           d={ROAD_PATH}
@@ -50,13 +52,13 @@ export function HeroCard({ label, value, caption, trailing, gradient, showRoad =
       {showRoad ? <RoadDrawing /> : null}
       {label || value ? (
         <Column gap="xs">
-          <Row justify="space-between" gap="sm" wrap>
+          <Row justify="space-between" gap="sm" style={styles.heading}>
             <Text variant="label" color="onGradientSecondary">
               {label}
             </Text>
             {trailing}
           </Row>
-          <Text variant="hero" color="onGradient" adjustsFontSizeToFit>
+          <Text variant="hero" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
           {caption ? (
@@ -94,6 +96,9 @@ export function HeroPanel({ style, children }) {
 const useStyles = createStyles((colors) => ({
   card: { borderRadius: radius.hero, padding: spacing.lg, gap: spacing.md, overflow: 'hidden' },
   road: { position: 'absolute', top: 14, right: 0, pointerEvents: 'none' },
+  compactRoad: { right: -24 },
+  // A chip that does not fit goes above the label, which stays next to its value.
+  heading: { flexWrap: 'wrap-reverse' },
   chip: {
     backgroundColor: colors.gradientChip,
     borderRadius: radius.card,

@@ -8,6 +8,7 @@ import { getAdapters } from '../../adapters/registry';
 import { createStyles, spacing, useTheme } from '../../theme';
 import { OfflineBanner } from './Banner';
 import { useToastClearance } from './Toast';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useBottomPadding, useRefreshControl } from './useScrollProps';
 
 /** Sets the status bar's colour while the screen has focus. `Screen` already includes it. */
@@ -43,6 +44,8 @@ export function Screen({
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  // Between the banner, the footer and the keyboard, a small phone has no room left for the field.
+  const showsOfflineBanner = useKeyboardHeight() === 0 || !footer;
   const footerInset = Math.max(insets.bottom, spacing.md);
   useToastClearance(footer ? footerHeight - insets.bottom : 0);
 
@@ -50,7 +53,7 @@ export function Screen({
     <View style={[styles.screen, { paddingTop: darkHeader ? 0 : insets.top }]}>
       <ScreenStatusBar onDark={darkHeader} />
       {header}
-      <OfflineBanner message={offlineMessage} style={styles.toolbar} />
+      {showsOfflineBanner ? <OfflineBanner message={offlineMessage} style={styles.toolbar} /> : null}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {scroll ? (
         <KeyboardAwareScrollView
@@ -82,7 +85,7 @@ export function Screen({
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  toolbar: { marginHorizontal: spacing.lg, marginBottom: spacing.sm, gap: spacing.sm },
+  toolbar: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm, gap: spacing.sm },
   body: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
   footer: {

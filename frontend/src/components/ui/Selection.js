@@ -43,7 +43,7 @@ export function SwitchRow({ value, onValueChange, loading = false, disabled = fa
       disabled={disabled || loading}
       onPress={() => onValueChange(!value)}
       showChevron={false}
-      trailing={<SwitchMark value={value} loading={loading} disabled={disabled} />}
+      mark={<SwitchMark value={value} loading={loading} disabled={disabled} />}
       {...props}
     />
   );

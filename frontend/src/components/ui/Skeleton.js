@@ -25,6 +25,19 @@ export function Skeleton({ width = '100%', height = 16, borderRadius = spacing.s
   );
 }
 
+/** Loading fields or cards, one for each of `heights`. */
+export function BlockSkeleton({ heights, label }) {
+  const { t } = useTranslation();
+
+  return (
+    <Column gap="md" accessible role="progressbar" aria-label={label ?? t('common.loading')}>
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} borderRadius={radius.card} />
+      ))}
+    </Column>
+  );
+}
+
 /** A card of loading rows, under a loading hero card if `showHero` is set. */
 export function ListSkeleton({ rowCount = 5, showHero = false }) {
   const { t } = useTranslation();

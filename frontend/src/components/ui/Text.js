@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { typography, useTheme } from '../../theme';
+import { MAX_FONT_SCALE, typography, useTheme } from '../../theme';
 
 const SECONDARY_VARIANTS = ['secondary', 'mono', 'caption', 'label'];
 const UNSCALED_VARIANTS = ['hero', 'display'];
@@ -16,7 +16,7 @@ export function Text({ variant = 'body', color, align, style, ...props }) {
 
   return (
     <NativeText
-      maxFontSizeMultiplier={UNSCALED_VARIANTS.includes(variant) ? 1 : 2}
+      maxFontSizeMultiplier={UNSCALED_VARIANTS.includes(variant) ? 1 : MAX_FONT_SCALE}
       style={[styles[variant], { color: colors[color ?? defaultColor], textAlign: align }, style]}
       {...props}
     />

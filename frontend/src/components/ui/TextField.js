@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
 
-import { createStyles, fonts, spacing, typography, useTheme } from '../../theme';
+import { createStyles, fonts, MAX_FONT_SCALE, spacing, typography, useTheme } from '../../theme';
 import { formatCents } from '../../utils/money';
 import { parseAmount } from '../../utils/typedValues';
 import { FieldFrame } from './FieldFrame';
@@ -50,7 +50,7 @@ export function TextField({
         cursorColor={colors.accent}
         selectionHandleColor={colors.accent}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={variant === 'hero' ? 1 : 2}
+        maxFontSizeMultiplier={variant === 'hero' ? 1 : MAX_FONT_SCALE}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,21 +1,21 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, Icon, Logo, Row, Text } from '../../components/ui';
+import { Column, Icon, Logo, Row, Text, useFontScale } from '../../components/ui';
 import { spacing, useTheme } from '../../theme';
 import { RoadIllustration } from './RoadIllustration';
 
 const BENEFIT_ICONS = { pay: 'flash-outline', fuel: 'water-outline', paperwork: 'scan-outline' };
-/** Below this window height the benefits give their room to the form. */
+/** Below this window height, divided by the font scale, the benefits give their room to the form. */
 const MIN_HEIGHT_FOR_BENEFITS = 780;
 
-export function SignInHero({ windowHeight }) {
+export function SignInHero() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isTall = windowHeight >= MIN_HEIGHT_FOR_BENEFITS;
+  const isTall = useSafeAreaFrame().height / useFontScale() >= MIN_HEIGHT_FOR_BENEFITS;
 
   return (
     <LinearGradient

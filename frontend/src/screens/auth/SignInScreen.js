@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner, Button, Column, ErrorBanner, FormTextField, ScreenStatusBar, Text } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
@@ -21,7 +21,6 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
   const wasRevoked = useSessionStore((state) => state.wasRevoked);
   const requestCode = useRequestCode();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
@@ -45,7 +44,7 @@ export function SignInScreen({ navigation }) {
       contentContainerStyle={styles.content}
     >
       <ScreenStatusBar onDark />
-      <SignInHero windowHeight={frame.height} />
+      <SignInHero />
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
         <Column gap="xs">
           <Text variant="headline" role="heading">

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import {
+  BlockSkeleton,
   Button,
   CardSegment,
-  Column,
-  ErrorBanner,
+  EmptyState,
   PagedList,
   Screen,
   ScreenHeader,
   SearchField,
   SectionHeader,
-  Skeleton,
 } from '../../components/ui';
 import { useCreditCheck, useCreditCheckHistory } from '../../hooks/useDebtors';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errors';
 import { CreditCheckIntro } from './CreditCheckIntro';
 import { CreditCheckRow } from './CreditCheckRow';
 import { CreditResultCard } from './CreditResultCard';
@@ -24,16 +24,22 @@ import { CreditSearchResults } from './CreditSearchResults';
 function CheckOutcome({ mutation }) {
   const { t } = useTranslation();
 
-  if (mutation.isPending) {
-    return (
-      <Column accessible role="progressbar" aria-label={t('debtors.check.running')}>
-        <Skeleton height={340} borderRadius={radius.card} />
-      </Column>
-    );
-  }
+  if (mutation.isPending) return <BlockSkeleton heights={[340]} label={t('debtors.check.running')} />;
   if (mutation.isError) {
-    const action = { label: t('common.retry'), onPress: () => mutation.mutate(mutation.variables) };
-    return <ErrorBanner error={mutation.error} action={action} />;
+    return (
+      <EmptyState
+        icon="shield-outline"
+        tone="error"
+        title={t('debtors.check.failedTitle')}
+        message={getErrorMessage(mutation.error)}
+        action={{
+          label: t('common.retry'),
+          icon: 'refresh',
+          variant: 'secondary',
+          onPress: () => mutation.mutate(mutation.variables),
+        }}
+      />
+    );
   }
   return <CreditResultCard check={mutation.data} />;
 }

@@ -52,7 +52,7 @@ export function DriverFunding({ funding: { missingPaperwork, recentInvoices } })
         label={t('funding.driver.paperwork')}
         value={count > 0 ? t('funding.driver.toScan', { count }) : t('funding.driver.allIn')}
         caption={count > 0 ? t('funding.driver.reason', { count, name }) : t('funding.driver.allInCaption')}
-        trailing={carrier.status === 'verified' ? <CutoffChip /> : null}
+        trailing={carrier.status === 'verified' ? <CutoffChip countdownOnly /> : null}
       />
       {paperwork.length > 0 ? (
         <ListCard title={t('funding.needsYou')}>

@@ -2,7 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountField, Column, Divider, FieldFrame, Icon, LinkButton, Row, Text, Touchable } from '../../components/ui';
+import {
+  AmountField,
+  Column,
+  Divider,
+  FieldFrame,
+  Icon,
+  LinkButton,
+  Row,
+  Text,
+  Touchable,
+  useIsCompact,
+} from '../../components/ui';
 import { MAX_CHARGE_COUNT } from '../../constants/drafts';
 import { sizes, spacing } from '../../theme';
 import { addCharge, getSignedCents, isAmountInvalid, removeCharge, sumCharges } from '../../utils/draftValues';
@@ -27,6 +38,7 @@ function ChargeRow({ charge, onPress }) {
 /** The amount: typed as one figure, or added up from charge lines. */
 export function AmountSection({ values, onChange, error, ...fieldProps }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const [isTyping, setIsTyping] = useState(false);
   const [sheet, setSheet] = useState({ isOpen: false });
   const { charges } = values;
@@ -53,7 +65,9 @@ export function AmountSection({ values, onChange, error, ...fieldProps }) {
             disabled={isAmountInvalid(values)}
             onPress={() => setSheet({ isOpen: true })}
           />
-          {charges.length === 0 ? <Text variant="secondary">{t('invoiceForm.charges.examples')}</Text> : null}
+          {charges.length === 0 && !isCompact ? (
+            <Text variant="secondary">{t('invoiceForm.charges.examples')}</Text>
+          ) : null}
         </Row>
       ) : null}
     </>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getBlockerMessage } from '../../components/BlockerList';
-import { Badge, Banner, ListCard, ListRow, Text } from '../../components/ui';
+import { InvoiceStatusBadge } from '../../components/InvoiceStatusBadge';
+import { Banner, ListCard, ListRow, Text } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../theme';
 import { formatCents } from '../../utils/money';
@@ -32,7 +33,7 @@ export function BatchResults({ results }) {
               title={invoice.debtorName}
               subtitle={<Text variant="mono">{invoice.number}</Text>}
               value={formatCents(invoice.amountCents)}
-              trailing={error ? null : <Badge tone="success" label={t('invoiceForm.batch.submitted')} />}
+              trailing={<InvoiceStatusBadge invoice={invoice} />}
               onPress={() => navigation.navigate(ROUTES.InvoiceDetail, { invoiceId: invoice.id })}
             />
             {error ? (

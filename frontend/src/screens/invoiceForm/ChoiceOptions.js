@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CutoffChip } from '../../components/CutoffChip';
-import { Card, Column, HeroCard, Icon, RadioMark, Row, Text, Touchable } from '../../components/ui';
+import { Card, Column, HeroCard, Icon, RadioMark, Row, Text, Touchable, useIsCompact } from '../../components/ui';
 import { createStyles, radius, spacing } from '../../theme';
 import { formatCents } from '../../utils/money';
 
@@ -13,7 +13,7 @@ function OptionCard({ isSelected, title, amountCents, lead, description, chip })
   const styles = useStyles();
   const Container = isSelected ? HeroCard : Card;
   const color = isSelected ? 'onGradient' : 'text';
-  const selectedAmountVariant = amountCents < LONG_AMOUNT_CENTS ? 'hero' : 'headline';
+  const isTooLongForHero = useIsCompact() && amountCents >= LONG_AMOUNT_CENTS;
 
   return (
     <Container style={!isSelected && styles.unselected}>
@@ -28,7 +28,7 @@ function OptionCard({ isSelected, title, amountCents, lead, description, chip })
             </Text>
             {isSelected ? chip : null}
           </Row>
-          <Text variant={isSelected ? selectedAmountVariant : 'total'} color={color}>
+          <Text variant={isSelected && !isTooLongForHero ? 'hero' : 'total'} color={color}>
             {formatCents(amountCents)}
           </Text>
           <Text variant="secondary" color={isSelected ? 'onGradientSecondary' : 'textSecondary'}>
@@ -54,7 +54,7 @@ export function ChoiceOptions({ choice, onChange, fees, deductions, payday, debt
         deductedCents > 0
           ? t('invoiceForm.choice.factorDeductions', { amount: formatCents(deductedCents) })
           : t('invoiceForm.choice.factorDescription'),
-      chip: <CutoffChip compact />,
+      chip: <CutoffChip countdownOnly />,
     },
     bill: {
       title: t('invoiceForm.choice.billTitle'),

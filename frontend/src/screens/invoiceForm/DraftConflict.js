@@ -45,6 +45,7 @@ function VersionCard({ title, values, otherValues = values, children }) {
               key={field}
               label={t(`invoiceForm.fields.${field}`)}
               value={texts[field] || '—'}
+              mono={field === 'number' || field === 'loadRef'}
               valueColor={texts[field] === otherTexts[field] ? 'text' : 'warning'}
             />
           ))}
@@ -85,7 +86,7 @@ export function DraftConflict({ draft }) {
 
   return (
     <>
-      <Banner tone="warning" icon="git-compare-outline">
+      <Banner tone="warning" icon="swap-horizontal-outline">
         {getCodeMessage(code)} {serverValues ? t('invoiceForm.conflict.choose') : null}
       </Banner>
       <VersionCard title={t('invoiceForm.conflict.phoneVersion')} values={draft.values} otherValues={serverValues}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row, Stat } from '../../components/ui';
+import { Row, Stat, useIsCompact } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { calculateFees, formatCents, formatRate } from '../../utils/money';
 
@@ -8,21 +8,26 @@ import { calculateFees, formatCents, formatRate } from '../../utils/money';
 export function FeePreview({ amountCents }) {
   const { t } = useTranslation();
   const fees = calculateFees(amountCents, useAccount().carrier.company);
+  const valueVariant = useIsCompact() ? 'secondaryStrong' : 'amount';
 
   return (
     <Row wrap justify="space-between" role="group" aria-label={t('invoiceForm.preview.label')}>
       <Stat
         label={t('invoiceForm.preview.advance', { rate: formatRate(fees.advanceRateBps) })}
         value={formatCents(fees.advanceCents)}
-        valueVariant="amount"
+        valueVariant={valueVariant}
         valueColor="primary"
       />
       <Stat
         label={t('invoiceForm.preview.fee', { rate: formatRate(fees.feeRateBps) })}
         value={formatCents(fees.feeCents)}
-        valueVariant="amount"
+        valueVariant={valueVariant}
       />
-      <Stat label={t('invoiceForm.preview.reserve')} value={formatCents(fees.reserveCents)} valueVariant="amount" />
+      <Stat
+        label={t('invoiceForm.preview.reserve')}
+        value={formatCents(fees.reserveCents)}
+        valueVariant={valueVariant}
+      />
     </Row>
   );
 }

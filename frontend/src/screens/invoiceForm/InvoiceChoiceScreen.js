@@ -21,6 +21,7 @@ import { useDates } from '../../hooks/useDates';
 import { useDraft, useDraftChecks, useDraftDocuments } from '../../hooks/useDraft';
 import { useSaveDraftNow, useSubmitDraft } from '../../hooks/useInvoiceSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { sizes } from '../../theme';
 import { getLastSubmitDate } from '../../utils/draftBlockers';
 import { getAmountCents } from '../../utils/draftValues';
 import { calculateFees } from '../../utils/money';
@@ -40,7 +41,7 @@ function DraftSummary({ debtor, values }) {
 
   return (
     <Row>
-      <GradeBadge grade={debtor?.creditGrade ?? 'unknown'} />
+      <GradeBadge grade={debtor?.creditGrade ?? 'unknown'} size={sizes.target} />
       <Column fill>
         <Text variant="bodyStrong">{debtor?.name ?? t('invoices.noBroker')}</Text>
         <Text variant="mono">{joinParts(values.number, values.loadRef)}</Text>

@@ -116,7 +116,7 @@ export function InvoiceFormScreen({ route: { params = {} } }) {
   const title = t(isNew ? 'invoiceForm.newTitle' : editTitleKey);
 
   return (
-    <DraftGate draft={draft} title={title}>
+    <DraftGate draft={draft} title={title} backButton="close">
       <InvoiceForm key={invoiceId} draft={draft} title={title} params={params} />
     </DraftGate>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DocumentRow } from '../../components/documents';
 import { Button, Card, Column, Icon, IconButton, IconTile, SectionHeader, Text, Touchable } from '../../components/ui';
@@ -35,31 +36,37 @@ function AttachedPaper({ document, isRejected, onReplace, onDetach }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const rejectedProps = {
-    subtitle: t('invoiceForm.papers.rejected'),
-    subtitleColor: 'error',
-    action: (
-      <Button label={t('invoiceForm.papers.replace')} variant="tonal" tone="error" size="small" onPress={onReplace} />
-    ),
-  };
 
   return (
-    <Card padded={false} style={[styles.paper, isRejected && styles.rejectedPaper]}>
-      <DocumentRow
-        document={document}
-        onPress={() => navigation.navigate(ROUTES.DocumentViewer, { documentId: document.id })}
-        style={styles.paperRow}
-        {...((isRejected || document.uploadState === 'done') && { trailing: null })}
-        {...(isRejected && rejectedProps)}
-      />
-      <IconButton
-        icon="close"
-        label={t('invoiceForm.papers.detach', { paper: t(`documents.types.${document.type}`) })}
-        variant="plain"
-        color="textSecondary"
-        onPress={onDetach}
-        style={styles.detach}
-      />
+    <Card padded={false} style={isRejected && styles.rejectedPaper}>
+      <View style={styles.paper}>
+        <DocumentRow
+          document={document}
+          onPress={() => navigation.navigate(ROUTES.DocumentViewer, { documentId: document.id })}
+          {...((isRejected || document.uploadState === 'done') && { trailing: null })}
+          {...(isRejected && { subtitle: t('invoiceForm.papers.rejected'), subtitleColor: 'error' })}
+          style={styles.paperRow}
+        />
+        <IconButton
+          icon="close"
+          label={t('invoiceForm.papers.detach', { paper: t(`documents.types.${document.type}`) })}
+          variant="plain"
+          color="textSecondary"
+          onPress={onDetach}
+          style={styles.detach}
+        />
+      </View>
+      {isRejected ? (
+        <Button
+          label={t('invoiceForm.papers.replace')}
+          icon="camera-outline"
+          variant="tonal"
+          tone="error"
+          size="small"
+          onPress={onReplace}
+          style={styles.replace}
+        />
+      ) : null}
     </Card>
   );
 }
@@ -129,5 +136,6 @@ const useStyles = createStyles((colors) => ({
   paper: { flexDirection: 'row', alignItems: 'center' },
   rejectedPaper: { borderColor: colors.errorDot },
   paperRow: { flex: 1 },
+  replace: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   detach: { marginLeft: -spacing.md, marginRight: spacing.xs },
 }));

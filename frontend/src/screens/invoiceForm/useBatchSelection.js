@@ -19,6 +19,7 @@ export function useBatchSelection(terms) {
     selectedDrafts,
     isSelected,
     setSelected: (draft, isChecked) => setChoiceById({ ...choiceById, [draft.id]: isChecked }),
+    setAllSelected: (isChecked) => setChoiceById(Object.fromEntries(drafts.map(({ id }) => [id, isChecked]))),
     totals: {
       ...terms,
       amountCents: sumFees('amountCents'),

@@ -59,7 +59,7 @@ export function AmountCard({ invoice }) {
             {t('invoices.summary.noAmount')}
           </Text>
         ) : (
-          <Text variant="hero" adjustsFontSizeToFit>
+          <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit>
             {formatCents(amountCents)}
           </Text>
         )}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { InvoiceRow } from '../../components/InvoiceRow';
-import { CardSegment, SectionHeader, Text } from '../../components/ui';
+import { CardSegment, SectionHeader, Text, useIsCompact } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useDates } from '../../hooks/useDates';
 import { spacing } from '../../theme';
@@ -11,11 +11,13 @@ import { formatCents } from '../../utils/money';
 function GroupTotals({ totals }) {
   const { t } = useTranslation();
   const { isOwner } = useAccount();
+  const amount = isOwner && <Text variant="secondaryStrong">{formatCents(totals.amountCents)}</Text>;
+  if (useIsCompact() && amount) return amount;
 
   return (
     <Text variant="secondary" align="right" style={styles.totals}>
       {t('invoices.list.count', { count: totals.count })}
-      {isOwner ? <Text variant="secondaryStrong">{` · ${formatCents(totals.amountCents)}`}</Text> : null}
+      {amount ? <> · {amount}</> : null}
     </Text>
   );
 }

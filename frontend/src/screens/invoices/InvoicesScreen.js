@@ -14,6 +14,7 @@ import {
   Screen,
   ScreenHeader,
   SearchField,
+  useIsCompact,
 } from '../../components/ui';
 import { UnsyncedDraftsCard } from '../../components/UnsyncedDraftsCard';
 import { INVOICE_STATUS_TONES } from '../../constants/invoices';
@@ -43,6 +44,13 @@ function StatusChips({ status, onChange }) {
       ))}
     </ChipRow>
   );
+}
+
+function NewInvoiceButton({ onPress }) {
+  const { t } = useTranslation();
+  const props = { label: t('invoices.list.new'), icon: 'add', onPress };
+
+  return useIsCompact() ? <IconButton variant="filled" {...props} /> : <Button size="pill" {...props} />;
 }
 
 function EmptyList({ isFiltered, onClearFilters, onCreate }) {
@@ -97,7 +105,7 @@ export function InvoicesScreen({ navigation, route }) {
         label={t(isSearching ? 'invoices.list.closeSearch' : 'common.search')}
         onPress={() => setTypedText(isSearching ? null : '')}
       />
-      {openForm ? <Button label={t('invoices.list.new')} icon="add" size="pill" onPress={openForm} /> : null}
+      {openForm ? <NewInvoiceButton onPress={openForm} /> : null}
     </>
   );
   const toolbar = (

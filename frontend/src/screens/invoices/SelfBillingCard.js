@@ -56,7 +56,7 @@ export function SelfBillingCard({ invoice }) {
         icon="share-outline"
         title={t('invoices.billing.share')}
         subtitle={t('invoices.billing.shareHint')}
-        trailing={sharePacket.isPending ? <ActivityIndicator size="small" aria-label={t('common.loading')} /> : null}
+        mark={sharePacket.isPending ? <ActivityIndicator size="small" aria-label={t('common.loading')} /> : null}
         disabled={isBusy}
         onPress={() => sharePacket.mutate(invoice)}
       />

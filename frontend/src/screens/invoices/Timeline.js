@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Column, Row, Text } from '../../components/ui';
+import { Card, Column, FirstLine, Row, Text, useIsCompact } from '../../components/ui';
 import { useDates } from '../../hooks/useDates';
 import { createStyles, spacing, TONES } from '../../theme';
 import { buildTimelineSteps } from '../../utils/invoices';
@@ -25,6 +25,7 @@ function TimelineStep({ step, nextStep }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
+  const isCompact = useIsCompact();
   const { kind, at, rejectReason, isCurrent, isUpcoming, expectedInDays } = step;
   const tone = getTone(step);
   const label = t(isUpcoming ? `invoices.timeline.upcoming.${kind}` : `invoices.timeline.${kind}`);
@@ -41,11 +42,13 @@ function TimelineStep({ step, nextStep }) {
       align="stretch"
     >
       <Column align="center">
-        <StepMarker tone={tone} isUpcoming={isUpcoming} isCurrent={isCurrent} />
+        <FirstLine variant="body">
+          <StepMarker tone={tone} isUpcoming={isUpcoming} isCurrent={isCurrent} />
+        </FirstLine>
         {nextStep ? <View style={[styles.line, nextStep.isUpcoming && styles.upcomingLine]} /> : null}
       </Column>
       <Column fill style={nextStep && styles.spacedText}>
-        <View style={styles.heading}>
+        <View style={!isCompact && styles.heading}>
           <Text
             variant={isCurrent ? 'bodyStrong' : 'body'}
             color={isCurrent ? TONES[tone].text : inactiveColor}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, confirmAction, ErrorBanner, Monogram, Text } from '../../components/ui';
+import { Button, Column, confirmAction, EmptyState, ErrorBanner } from '../../components/ui';
 import { useAcceptInvitation, useDeclineInvitation } from '../../hooks/useTeam';
 
 export function InvitationCard({ invitation: { id, carrierName, ownerName } }) {
@@ -19,17 +19,12 @@ export function InvitationCard({ invitation: { id, carrierName, ownerName } }) {
   }
 
   return (
-    <Card>
+    <EmptyState
+      icon="people-outline"
+      title={t('onboarding.invitation.title', { carrierName })}
+      message={t('onboarding.invitation.message', { ownerName: ownerName ?? carrierName })}
+    >
       <Column gap="md">
-        <Column gap="sm" align="center">
-          <Monogram name={carrierName} tone="info" size={72} round />
-          <Text variant="title" align="center">
-            {t('onboarding.invitation.title', { carrierName })}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {t('onboarding.invitation.message', { ownerName: ownerName ?? carrierName })}
-          </Text>
-        </Column>
         <ErrorBanner error={acceptInvitation.error ?? declineInvitation.error} />
         <Button
           label={t('onboarding.invitation.accept')}
@@ -43,6 +38,6 @@ export function InvitationCard({ invitation: { id, carrierName, ownerName } }) {
           onPress={confirmDecline}
         />
       </Column>
-    </Card>
+    </EmptyState>
   );
 }
