@@ -13,15 +13,16 @@ import { ListRow, RichText } from './ui';
 export function PayoutRow({ payout, showsInvoice = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const date = useDates().formatDate(getPayoutDate(payout));
+  const dates = useDates();
+  const date = getPayoutDate(payout);
   const kind = getPayoutKind(payout);
-  const values = { reference: payout.invoiceNumber, date };
+  const values = { reference: payout.invoiceNumber, date: dates.formatPattern(date, t('dates.monthDay')) };
 
   return (
     <ListRow
       {...PAYOUT_STATES[getPayoutState(payout)]}
       title={showsInvoice && kind === 'advance' ? payout.debtorName : t(`payouts.kind.${kind}`)}
-      subtitle={showsInvoice ? <RichText i18nKey="invoices.referenceAndDate" values={values} /> : date}
+      subtitle={showsInvoice ? <RichText i18nKey="invoices.referenceAndDate" values={values} /> : dates.formatDate(date)}
       value={formatCents(payout.amountCents)}
       trailing={<PayoutStatusBadge payout={payout} />}
       onPress={() => navigation.navigate(ROUTES.PayoutDetail, { payoutId: payout.id })}

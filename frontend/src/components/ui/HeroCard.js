@@ -58,7 +58,7 @@ export function HeroCard({ label, value, caption, trailing, gradient, showRoad =
             </Text>
             {trailing}
           </Row>
-          <Text variant="hero" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="hero" color="onGradient">
             {value}
           </Text>
           {caption ? (

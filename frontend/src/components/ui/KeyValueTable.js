@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   entry: { gap: spacing.xs },
   row: { paddingVertical: spacing.xs },
   label: { flex: 1 },
-  value: { maxWidth: '62%', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '68%', fontVariant: ['tabular-nums'] },
   total: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

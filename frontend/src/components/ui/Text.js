@@ -4,6 +4,8 @@ import { MAX_FONT_SCALE, typography, useTheme } from '../../theme';
 
 const SECONDARY_VARIANTS = ['secondary', 'mono', 'caption', 'label'];
 const UNSCALED_VARIANTS = ['hero', 'display'];
+/** A hero figure shrinks rather than wraps. */
+const HERO_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 /**
  * @param {keyof typeof typography} [props.variant]
@@ -18,6 +20,7 @@ export function Text({ variant = 'body', color, align, style, ...props }) {
     <NativeText
       maxFontSizeMultiplier={UNSCALED_VARIANTS.includes(variant) ? 1 : MAX_FONT_SCALE}
       style={[styles[variant], { color: colors[color ?? defaultColor], textAlign: align }, style]}
+      {...(variant === 'hero' && HERO_PROPS)}
       {...props}
     />
   );

@@ -8,6 +8,7 @@ export { confirmAction, ConfirmDialogHost } from './ConfirmDialog';
 export { DateField } from './DateField';
 export { EmptyState } from './EmptyState';
 export { FieldFrame } from './FieldFrame';
+export { FigureCard } from './FigureCard';
 export { FormAmountField, FormDateField, FormSelectField, FormTextField } from './FormFields';
 export { ScreenHeader, TabHeader } from './Header';
 export { HeroCard, HeroChip, HeroPanel } from './HeroCard';

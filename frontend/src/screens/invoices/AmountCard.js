@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InvoiceStatusBadge } from '../../components/InvoiceStatusBadge';
-import { Card, Column, Row, SectionHeader, Text } from '../../components/ui';
+import { Column, FigureCard, Row, Text } from '../../components/ui';
 import { BILLED_STATES } from '../../constants/invoices';
 import { useDates } from '../../hooks/useDates';
 import { createStyles } from '../../theme';
@@ -46,29 +46,20 @@ export function AmountCard({ invoice }) {
   const dates = useDates();
   const { status, billingState, amountCents, rejectedAt } = invoice;
   const state = status === 'draft' && BILLED_STATES.includes(billingState) ? billingState : status;
+  const valueProps =
+    amountCents === null
+      ? { value: t('invoices.summary.noAmount'), valueVariant: 'total', valueColor: 'textSecondary' }
+      : { value: formatCents(amountCents) };
 
   return (
-    <Card>
-      <Column gap="xs">
-        <SectionHeader
-          title={t('invoices.summary.invoiceAmount')}
-          trailing={<InvoiceStatusBadge invoice={invoice} />}
-        />
-        {amountCents === null ? (
-          <Text variant="total" color="textSecondary">
-            {t('invoices.summary.noAmount')}
-          </Text>
-        ) : (
-          <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit>
-            {formatCents(amountCents)}
-          </Text>
-        )}
-        <Text variant="secondary">
-          {t(`invoices.summary.${state}`, { time: rejectedAt && dates.formatDateTime(rejectedAt) })}
-        </Text>
-      </Column>
+    <FigureCard
+      label={t('invoices.summary.invoiceAmount')}
+      caption={t(`invoices.summary.${state}`, { time: rejectedAt && dates.formatDateTime(rejectedAt) })}
+      trailing={<InvoiceStatusBadge invoice={invoice} />}
+      {...valueProps}
+    >
       {status === 'rejected' ? <RejectionProgress /> : null}
-    </Card>
+    </FigureCard>
   );
 }
 

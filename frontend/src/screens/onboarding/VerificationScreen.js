@@ -24,18 +24,19 @@ export function VerificationScreen({ navigation }) {
   // This screen can be the first of the stack, so the tabs replace it.
   const resetToTab = (screen) => navigation.reset({ routes: [{ name: ROUTES.Tabs, params: { screen } }] });
 
-  const footer =
-    stage === 'bank' ? (
-      <Column fill gap="xs">
-        <Button label={t('settings.bank.add')} loading={openBankForm.isPending} onPress={() => openBankForm.mutate()} />
-        <Button label={t('onboarding.later')} variant="text" size="small" onPress={() => resetToTab(ROUTES.Funding)} />
-      </Column>
-    ) : (
-      <Button
-        label={t(stage === 'verified' ? 'onboarding.start' : 'onboarding.lookAround')}
-        onPress={() => resetToTab(ROUTES.Funding)}
-      />
-    );
+  const mainAction = {
+    bank: { label: t('settings.bank.add'), loading: openBankForm.isPending, onPress: () => openBankForm.mutate() },
+    suspended: { label: t('funding.carrier.suspended.action'), onPress: () => navigation.navigate(ROUTES.Support) },
+  }[stage];
+  const exitAction = { label: t(`onboarding.stages.${stage}.exit`), onPress: () => resetToTab(ROUTES.Funding) };
+  const footer = mainAction ? (
+    <Column gap="xs">
+      <Button {...mainAction} />
+      <Button {...exitAction} variant="text" size="small" />
+    </Column>
+  ) : (
+    <Button {...exitAction} />
+  );
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { PayoutStatusBadge } from '../../components/PayoutStatusBadge';
-import { Banner, Card, HeroCard, Text } from '../../components/ui';
+import { Banner, FigureCard, HeroCard } from '../../components/ui';
 import { PAYOUT_STATES } from '../../constants/payouts';
 import { ROUTES } from '../../constants/routes';
 import { useDates } from '../../hooks/useDates';
@@ -27,17 +27,10 @@ function PayoutAmount({ payout, state }) {
     date: dates.formatWeekday(payout.paymentDate),
     time: changedAt && dates.formatDateTime(changedAt),
   });
+  const figureProps = { label, value, caption, trailing: badge };
 
-  if (isDue || payout.status === 'paid')
-    return <HeroCard label={label} value={value} caption={caption} trailing={badge} />;
-  return (
-    <Card title={label} trailing={badge}>
-      <Text variant="hero" color={['replaced', 'cancelled'].includes(state) ? 'textSecondary' : 'text'}>
-        {value}
-      </Text>
-      <Text variant="secondary">{caption}</Text>
-    </Card>
-  );
+  if (isDue || payout.status === 'paid') return <HeroCard {...figureProps} />;
+  return <FigureCard {...figureProps} valueColor={['replaced', 'cancelled'].includes(state) ? 'textSecondary' : 'text'} />;
 }
 
 /** The amount, where it stands, and what happens next if it is held, returned or cancelled. */
