@@ -1,23 +1,26 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useSessionStore } from '../../frontend/src/stores/sessionStore';
 import { PanelNote } from './controls';
 import { CarrierSection } from './sections/CarrierSection';
-import { DocumentsSection } from './sections/DocumentsSection';
+import { CreditSection } from './sections/CreditSection';
 import { FuelCardSection } from './sections/FuelCardSection';
 import { FuelSection } from './sections/FuelSection';
 import { InvoicesSection } from './sections/InvoicesSection';
 import { PayoutsSection } from './sections/PayoutsSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { SignInSection } from './sections/SignInSection';
-import { StaffLoginSection, SupportSection } from './sections/SupportSection';
-import { useSignedInAccount } from './useSignedInAccount';
+import { StaffLoginSection } from './sections/StaffLoginSection';
+import { SupportSection } from './sections/SupportSection';
+import { usePolledData } from './usePolledData';
 
 /** Matches the breakpoint in preview.css. */
 const MIN_SIDE_BY_SIDE_WIDTH = 840;
 
 function Sections({ onSignedIn }) {
-  const account = useSignedInAccount();
+  const token = useSessionStore((state) => state.session?.token);
+  const [account] = usePolledData(token ? '/me' : null, token);
 
   return (
     <>
@@ -33,7 +36,7 @@ function Sections({ onSignedIn }) {
       ) : null}
       <StaffLoginSection />
       <PhoneSection />
-      <DocumentsSection />
+      <CreditSection />
       <FuelSection />
     </>
   );

@@ -1,9 +1,5 @@
 // The dev panel's controls. They are plain DOM, so that nobody takes them for the app.
-import { useCallback, useEffect, useState } from 'react';
-
-import { callDevServer } from '../devApi';
-
-const POLL_INTERVAL_MS = 3000;
+import { useState } from 'react';
 
 export function PanelSection({ title, children }) {
   return (
@@ -83,25 +79,4 @@ export function PanelInput({ label, value, onChange, ...props }) {
       <input value={value} onChange={(event) => onChange(event.target.value)} {...props} />
     </label>
   );
-}
-
-/** Polls a GET of the dev server. Returns `[data, refresh]`; `data` is null until it arrives, or if `path` is. */
-export function usePolledData(path) {
-  const [response, setResponse] = useState(null);
-
-  const refresh = useCallback(() => {
-    if (!path) return undefined;
-    return callDevServer('GET', path).then(
-      (data) => setResponse({ path, data }),
-      () => setResponse(null),
-    );
-  }, [path]);
-
-  useEffect(() => {
-    refresh();
-    const timer = setInterval(refresh, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [refresh]);
-
-  return [response?.path === path ? response.data : null, refresh];
 }

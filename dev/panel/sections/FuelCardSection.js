@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { formatCents } from '../../../frontend/src/utils/money';
 import { callDevServer } from '../../devApi';
-import { PanelButton, PanelInput, PanelNote, PanelRow, PanelSection, PanelSelect, usePolledData } from '../controls';
+import { PanelButton, PanelInput, PanelNote, PanelRow, PanelSection, PanelSelect } from '../controls';
+import { usePolledData } from '../usePolledData';
 
 function describeOutcome({ approved, approvedCents, totalCents, declineReason }) {
   if (!approved) return `Declined: ${declineReason}`;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { callDevServer } from '../../devApi';
-import { PanelButton, PanelNote, PanelRow, PanelSection, PanelSelect, usePolledData } from '../controls';
+import { PanelButton, PanelNote, PanelRow, PanelSection, PanelSelect } from '../controls';
+import { usePolledData } from '../usePolledData';
 
 const NEXT_STEP_LABELS = {
   submitted: 'Start review',

@@ -1,5 +1,6 @@
 import { callDevServer } from '../../devApi';
-import { PanelButton, PanelNote, PanelRow, PanelSection, usePolledData } from '../controls';
+import { PanelButton, PanelNote, PanelRow, PanelSection } from '../controls';
+import { usePolledData } from '../usePolledData';
 
 function PayoutControls({ payout, onChanged }) {
   const runAction = (action) => callDevServer('POST', `/dev/payouts/${payout.id}/${action}`, {}).then(onChanged);

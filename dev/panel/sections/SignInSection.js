@@ -5,7 +5,8 @@ import { requestCode, verifyCode } from '../../../frontend/src/services/authServ
 import { startSession } from '../../../frontend/src/stores/sessionStore';
 import accounts from '../../accounts.json';
 import { callDevServer } from '../../devApi';
-import { PanelButton, PanelInput, PanelNote, PanelSection, usePolledData } from '../controls';
+import { PanelButton, PanelInput, PanelNote, PanelSection } from '../controls';
+import { usePolledData } from '../usePolledData';
 
 const CODE_PATTERN = /\b\d{6}\b/;
 const MAILBOX_LENGTH = 3;
