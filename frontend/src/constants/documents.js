@@ -2,6 +2,7 @@
 export const DOCUMENT_TYPES = ['bol', 'rate_confirmation', 'invoice', 'receipt', 'other'];
 
 export const PDF_MEDIA_TYPE = 'application/pdf';
+export const CSV_MEDIA_TYPE = 'text/csv';
 export const JPEG_MEDIA_TYPE = 'image/jpeg';
 
 export const MAX_PAGE_COUNT = 50;

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getAccount } from '../services/authService';
+import { getAccount } from '../services/accountService';
 
 export const ACCOUNT_QUERY_KEY = ['account', 'me'];
 

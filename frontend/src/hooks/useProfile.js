@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import * as accountService from '../services/accountService';
+import { signOutEverywhere } from '../services/authService';
 import { deleteUnsentData } from '../services/phoneData';
 import { endSession } from '../stores/sessionStore';
 import { useAccount } from './useAccount';
@@ -14,7 +15,7 @@ export function useUpdateProfile() {
 }
 
 export function useSignOutEverywhere() {
-  return useMutation({ mutationFn: accountService.signOutEverywhere, onSuccess: () => endSession() });
+  return useMutation({ mutationFn: signOutEverywhere, onSuccess: () => endSession() });
 }
 
 export function useDeleteAccount() {

@@ -18,8 +18,6 @@ export async function deleteSession(token) {
   await client.post('/auth/sign-out', undefined, { headers: { Authorization: `Bearer ${token}` } });
 }
 
-/** @returns {Promise<Schemas['Account']>} */
-export async function getAccount() {
-  const { data } = await client.get('/me');
-  return data;
+export async function signOutEverywhere() {
+  await client.post('/auth/sign-out-everywhere');
 }

@@ -1,3 +1,4 @@
+import { CSV_MEDIA_TYPE } from '../constants/documents';
 import { client } from './client';
 import { shareDownload } from './fileService';
 
@@ -75,5 +76,5 @@ export async function getIftaReport({ year, quarter }) {
 
 export function shareIftaCsv({ year, quarter }) {
   const fileName = `ifta-${year}-q${quarter}.csv`;
-  return shareDownload('/fuel/ifta/csv', { fileName, mimeType: 'text/csv', params: { year, quarter } });
+  return shareDownload('/fuel/ifta/csv', { fileName, mimeType: CSV_MEDIA_TYPE, params: { year, quarter } });
 }

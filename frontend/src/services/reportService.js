@@ -1,9 +1,8 @@
+import { CSV_MEDIA_TYPE } from '../constants/documents';
 import { client } from './client';
 import { shareDownload } from './fileService';
 
 /** @typedef {import('./api').components['schemas']} Schemas */
-
-const CSV_MEDIA_TYPE = 'text/csv';
 
 /**
  * @param {{ from: string, to: string, interval: Schemas['ReportInterval'], compareOffset?: Schemas['ReportInterval'] }} params

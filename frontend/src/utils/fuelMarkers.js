@@ -69,7 +69,7 @@ function doLabelsOverlap(left, right) {
   );
 }
 
-/** A cluster has no exact place, so one that a label would cover is moved below or beside it, whichever is nearer. */
+/** A cluster has no exact position, so one that a label would cover is moved below or beside it, whichever is nearer. */
 function moveClearOfLabels(coordinate, labels, zoom) {
   const { x, y } = projectCoordinate(coordinate, zoom);
   const coveringLabel = labels.find(

@@ -17,8 +17,8 @@ export function isSameLoad(loadRef, otherLoadRef) {
 
 /** Whether a load's reference, broker or cities contain `q`, ignoring case, spaces and punctuation. */
 export function matchesLoad({ loadRef, debtorName, origin, destination }, q) {
-  const needle = normalizeLoadRef(q);
-  return [loadRef, debtorName, origin, destination].some((text) => text && normalizeLoadRef(text).includes(needle));
+  const searchKey = normalizeLoadRef(q);
+  return [loadRef, debtorName, origin, destination].some((text) => text && normalizeLoadRef(text).includes(searchKey));
 }
 
 /** Counts the phone's saved uploads as papers of their loads, and moves those loads to the front. */
@@ -57,6 +57,6 @@ export function listSuggestedLoads(loads, loadRef) {
 export function getLoadTitle({ origin, destination, debtorName }, t) {
   if (!origin || !destination) return debtorName ?? null;
 
-  const removeState = (place) => place.split(',')[0];
+  const removeState = (city) => city.split(',')[0];
   return t('documents.lane', { origin: removeState(origin), destination: removeState(destination) });
 }
