@@ -8,10 +8,11 @@ import { deleteUpload } from '../services/uploadQueue';
 import { findUpload, updateUpload } from '../stores/uploadStore';
 import { filterDocumentGroups, mergeDocumentGroups, parseDocumentSearch } from '../utils/documentGroups';
 import { matchesLoad, mergeLoadChoices } from '../utils/loadChoices';
+import { prependItem } from '../utils/pagedData';
 import { useAccount } from './useAccount';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';
-import { usePagedQuery } from './usePagedQuery';
+import { listCachedItems, usePagedQuery } from './usePagedQuery';
 import { useUpload, useUploads } from './useUploadQueue';
 
 const LISTS_KEY = ['documents', 'list'];
@@ -26,12 +27,9 @@ function invalidateDocuments(queryClient) {
 /** Shows a confirmed upload in the list before the refetch ends, so that its row never disappears. */
 export function cacheUploadedDocument(queryClient, document) {
   queryClient.setQueryData(getDetailKey(document.id), document);
-  queryClient.setQueryData(getListKey({}), (data) => {
-    if (!data) return undefined;
-    const [firstPage, ...otherPages] = data.pages;
-    const items = [{ loadRef: document.loadRef, documents: [document] }, ...firstPage.items];
-    return { ...data, pages: [{ ...firstPage, items }, ...otherPages] };
-  });
+  queryClient.setQueryData(getListKey({}), (data) =>
+    prependItem(data, { loadRef: document.loadRef, documents: [document] }),
+  );
   invalidateDocuments(queryClient);
 }
 
@@ -41,10 +39,8 @@ function createDetailOptions(queryClient, documentId) {
     queryKey: getDetailKey(documentId),
     queryFn: () => documentService.getDocument(documentId),
     initialData: () =>
-      queryClient
-        .getQueriesData({ queryKey: LISTS_KEY })
-        .flatMap(([, data]) => data?.pages ?? [])
-        .flatMap((page) => page.items.flatMap((group) => group.documents))
+      listCachedItems(queryClient, LISTS_KEY)
+        .flatMap((group) => group.documents)
         .find(({ id }) => id === documentId),
     initialDataUpdatedAt: 0,
   };

@@ -3,7 +3,7 @@ import { useMutation, useMutationState, useQuery, useQueryClient } from '@tansta
 import { getAdapters } from '../adapters/registry';
 import { showErrorToast } from '../components/ui';
 import * as fuelCardService from '../services/fuelCardService';
-import { usePagedQuery } from './usePagedQuery';
+import { listCachedItems, usePagedQuery } from './usePagedQuery';
 
 const TOPIC_KEY = ['fuelCards'];
 const OVERVIEW_KEY = [...TOPIC_KEY, 'overview'];
@@ -80,13 +80,6 @@ export function useFuelTransactions(filters) {
   });
 }
 
-function findListedTransaction(queryClient, transactionId) {
-  return queryClient
-    .getQueriesData({ queryKey: TRANSACTION_LISTS_KEY })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-    .find(({ id }) => id === transactionId);
-}
-
 /** Starts from the copy in a cached list, so that it opens at once and offline. */
 export function useFuelTransaction(transactionId) {
   const queryClient = useQueryClient();
@@ -94,7 +87,7 @@ export function useFuelTransaction(transactionId) {
   return useQuery({
     queryKey: getTransactionKey(transactionId),
     queryFn: () => fuelCardService.getTransaction(transactionId),
-    initialData: () => findListedTransaction(queryClient, transactionId),
+    initialData: () => listCachedItems(queryClient, TRANSACTION_LISTS_KEY).find(({ id }) => id === transactionId),
     initialDataUpdatedAt: 0,
   });
 }

@@ -7,7 +7,7 @@ import { getLoad, listLoads, setLoadSaved } from '../services/loadService';
 import { useLoadSearchStore } from '../stores/loadSearchStore';
 import { getActiveFilters } from '../utils/loads';
 import { useDeviceLocation } from './useDeviceLocation';
-import { usePagedQuery } from './usePagedQuery';
+import { listCachedItems, usePagedQuery } from './usePagedQuery';
 
 const LIST_QUERY_KEY = ['loads', 'list'];
 const DETAIL_QUERY_KEY = ['loads', 'detail'];
@@ -53,15 +53,6 @@ export function useLoadList(location) {
   return query;
 }
 
-function findListedLoad(queryClient, loadId) {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: LIST_QUERY_KEY })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap((query) => query.state.data?.pages.flatMap((page) => page.items) ?? [])
-    .find((load) => load.id === loadId);
-}
-
 /** Starts from the list's copy of the load, which has no `route`. */
 export function useLoad(loadId, location) {
   const queryClient = useQueryClient();
@@ -70,7 +61,7 @@ export function useLoad(loadId, location) {
     queryKey: [...DETAIL_QUERY_KEY, loadId, location.city],
     queryFn: () => getLoad(loadId, location.params),
     enabled: !location.isPending,
-    initialData: () => findListedLoad(queryClient, loadId),
+    initialData: () => listCachedItems(queryClient, LIST_QUERY_KEY).find(({ id }) => id === loadId),
     initialDataUpdatedAt: 0,
   });
 }

@@ -10,6 +10,7 @@ import {
   updateUnsentMessage,
   useSupportOutboxStore,
 } from '../stores/supportOutboxStore';
+import { listItems, prependItem } from '../utils/pagedData';
 import { belongsToAccount } from '../utils/uploadRules';
 import { useIsOnline } from './useIsOnline';
 import { MESSAGES_QUERY_KEY } from './useSupport';
@@ -48,12 +49,9 @@ export function retryMessage({ id, errorCode }) {
 
 /** Shows a confirmed message before the refetch ends, so that its bubble never disappears. */
 function cacheSentMessage(queryClient, message) {
-  queryClient.setQueryData(MESSAGES_QUERY_KEY, (data) => {
-    if (!data) return undefined;
-    const [firstPage, ...otherPages] = data.pages;
-    if (firstPage.items.some(({ id }) => id === message.id)) return data;
-    return { ...data, pages: [{ ...firstPage, items: [message, ...firstPage.items] }, ...otherPages] };
-  });
+  queryClient.setQueryData(MESSAGES_QUERY_KEY, (data) =>
+    listItems(data).some(({ id }) => id === message.id) ? data : prependItem(data, message),
+  );
   queryClient.invalidateQueries({ queryKey: MESSAGES_QUERY_KEY });
 }
 

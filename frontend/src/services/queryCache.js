@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 
 import { getSession } from '../stores/sessionStore';
+import { truncatePages } from '../utils/pagedData';
 
 const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
@@ -27,12 +28,25 @@ export function createQueryClient() {
   });
 }
 
-/** Serializes the most recently updated queries that fit in `MAX_STORED_LENGTH`. */
+/**
+ * Newest first, but the newest query of each kind, such as `['invoices', 'funding']`, precedes all
+ * others. So a few long fuel routes cannot displace the account or a tab's data.
+ */
+function sortByPriority(queries) {
+  const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const newestByKind = new Map();
+  for (const query of newestFirst) {
+    const kind = query.queryKey.slice(0, 2).join();
+    if (!newestByKind.has(kind)) newestByKind.set(kind, query);
+  }
+  return new Set([...newestByKind.values(), ...newestFirst]);
+}
+
+/** Serializes the queries that fit in `MAX_STORED_LENGTH`. */
 function serializeCache(cache) {
-  const newestFirst = [...cache.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   const queries = [];
   let length = 0;
-  for (const query of newestFirst) {
+  for (const query of sortByPriority(cache.clientState.queries)) {
     const queryLength = JSON.stringify(query).length;
     if (length + queryLength <= MAX_STORED_LENGTH) {
       queries.push(query);
@@ -59,6 +73,7 @@ export function createPersistOptions(userId) {
     maxAge: CACHE_MAX_AGE_MS,
     buster: CACHE_VERSION,
     dehydrateOptions: {
+      serializeData: truncatePages,
       // The default drops a query whose last refetch failed, although it still has data.
       shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
       shouldDehydrateMutation: (mutation) => mutation.state.isPaused && mutation.meta?.persist === true,

@@ -36,8 +36,11 @@ export function PagedList({ query, items = query.data, header, empty, skeleton, 
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
 
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) query.fetchNextPage();
+  async function fetchNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+    // Cancelling a running refetch would leave the loaded rows out of date, so it ends first.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -6,12 +6,14 @@ import { createPersistOptions } from '../queryCache';
 
 let queryClient;
 
-async function saveAndListKeys() {
+async function saveAndListQueries() {
   const options = createPersistOptions('user-1');
   await persistQueryClientSave({ queryClient, ...options });
   const stored = await options.persister.restoreClient();
-  return stored?.clientState.queries.map(({ queryKey }) => queryKey[0]);
+  return stored?.clientState.queries;
 }
+
+const saveAndListKeys = async () => (await saveAndListQueries())?.map(({ queryKey }) => queryKey[0]);
 
 beforeEach(async () => {
   queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
@@ -36,6 +38,22 @@ it('drops the oldest queries past the size limit', async () => {
   queryClient.setQueryData(['newer'], 'x'.repeat(1_000_000), { updatedAt: 2 });
 
   expect(await saveAndListKeys()).toEqual(['newer']);
+});
+
+it('keeps the account although newer fuel routes would fill the limit', async () => {
+  queryClient.setQueryData(['account', 'me'], 'x'.repeat(5_000), { updatedAt: 1 });
+  queryClient.setQueryData(['fuelStations', 'search', 'Denver'], 'x'.repeat(749_000), { updatedAt: 2 });
+  queryClient.setQueryData(['fuelStations', 'search', 'Boston'], 'x'.repeat(749_000), { updatedAt: 3 });
+
+  expect(await saveAndListKeys()).toEqual(['fuelStations', 'account']);
+});
+
+it('stores the first five pages of a longer list', async () => {
+  queryClient.setQueryData(['invoices'], { pages: [1, 2, 3, 4, 5, 6], pageParams: [null, 'a', 'b', 'c', 'd', 'e'] });
+
+  const [query] = await saveAndListQueries();
+
+  expect(query.state.data).toEqual({ pages: [1, 2, 3, 4, 5], pageParams: [null, 'a', 'b', 'c', 'd'] });
 });
 
 it('writes nothing after sign-out', async () => {
