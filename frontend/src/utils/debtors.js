@@ -6,11 +6,6 @@ export function formatRegistration({ mcNumber, dotNumber }) {
   return dotNumber ? `USDOT ${dotNumber}` : null;
 }
 
-/** "Tulsa, OK", or an empty string. */
-export function formatCity({ city, state }) {
-  return [city, state].filter(Boolean).join(', ');
-}
-
 /** Reads search text as the field of a new debtor that it fits. A bare number is an MC number. */
 export function parseDebtorSearch(text) {
   const mcNumber = parseMcNumber(text);

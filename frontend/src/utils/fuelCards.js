@@ -45,10 +45,6 @@ export function describeCardBriefly(card, t) {
   return joinParts(holder, card.last4, card.status !== 'active' && t(`fuelCard.status.${card.status}`));
 }
 
-export function describeLocation({ city, state }) {
-  return [city, state].filter(Boolean).join(', ');
-}
-
 export function isIssuedAndOpen({ status }) {
   return status === 'active' || status === 'locked';
 }

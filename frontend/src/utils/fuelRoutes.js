@@ -1,9 +1,9 @@
 import { decode } from '@googlemaps/polyline-codec';
 
 import { formatInteger } from './money';
-import { joinParts } from './text';
+import { formatCityAndState, joinParts } from './text';
 
-export const formatCity = (city) => `${city.name}, ${city.state}`;
+export const formatCity = ({ name, state }) => formatCityAndState({ city: name, state });
 
 /**
  * Gives each route a `name`: its longest highway that names no better route, or else its two longest.

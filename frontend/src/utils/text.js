@@ -11,3 +11,8 @@ export function getInitials(name) {
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "Tulsa, OK", without a part that is missing. */
+export function formatCityAndState({ city, state }) {
+  return [city, state].filter(Boolean).join(', ');
+}

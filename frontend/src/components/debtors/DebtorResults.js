@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCity, formatRegistration } from '../../utils/debtors';
+import { formatRegistration } from '../../utils/debtors';
+import { formatCityAndState } from '../../utils/text';
 import { Button, EmptyState, ListCard, ListRow, ListSkeleton, QueryState, Text } from '../ui';
 
 /** "MC 9041872 · Tulsa, OK", to nest inside `Text`. */
 export function DebtorRegistration({ debtor }) {
   const { t } = useTranslation();
   const registration = formatRegistration(debtor);
-  const city = formatCity(debtor);
+  const city = formatCityAndState(debtor);
   if (!registration) return city || t('debtors.noNumber');
 
   return (

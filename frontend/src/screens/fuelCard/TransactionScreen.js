@@ -16,8 +16,8 @@ import {
 import { TRANSACTION_STYLES } from '../../constants/fuelCards';
 import { useDates } from '../../hooks/useDates';
 import { useFuelTransaction } from '../../hooks/useFuelCards';
-import { describeLocation, isPosted } from '../../utils/fuelCards';
-import { joinParts } from '../../utils/text';
+import { isPosted } from '../../utils/fuelCards';
+import { formatCityAndState, joinParts } from '../../utils/text';
 import { ReceiptCard } from './components/ReceiptCard';
 import { TransactionAmount } from './components/TransactionAmount';
 import { TransactionLines } from './components/TransactionLines';
@@ -38,7 +38,7 @@ function TransactionDetails({ transaction }) {
             {transaction.stationName}
           </Text>
           <Text variant="secondary" align="center">
-            {joinParts(describeLocation(transaction), dates.formatDateTime(transaction.at))}
+            {joinParts(formatCityAndState(transaction), dates.formatDateTime(transaction.at))}
           </Text>
         </Column>
         <TransactionAmount transaction={transaction} variant="hero" />

@@ -5,9 +5,9 @@ import { Badge, ListRow, Text } from '../../../components/ui';
 import { TRANSACTION_STYLES } from '../../../constants/fuelCards';
 import { ROUTES } from '../../../constants/routes';
 import { useDates } from '../../../hooks/useDates';
-import { describeLocation, findMainFuelLine, formatGallons } from '../../../utils/fuelCards';
+import { findMainFuelLine, formatGallons } from '../../../utils/fuelCards';
 import { formatCents, formatMills } from '../../../utils/money';
-import { joinParts } from '../../../utils/text';
+import { formatCityAndState, joinParts } from '../../../utils/text';
 import { TransactionAmount } from './TransactionAmount';
 
 function describeTransaction(transaction, t) {
@@ -16,7 +16,7 @@ function describeTransaction(transaction, t) {
     return t(`fuelCard.decline.${declineReason}.short`, { product: t(`fuelCard.productNoun.${declinedProduct}`) });
 
   const line = findMainFuelLine(transaction);
-  if (!line) return describeLocation(transaction);
+  if (!line) return formatCityAndState(transaction);
   const gallons = formatGallons(line.milligallons);
   return line.cardPriceMills === null
     ? t('fuelCard.gallons', { gallons })
