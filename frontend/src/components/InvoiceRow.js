@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ROUTES } from '../constants/routes';
@@ -9,7 +10,7 @@ import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 import { ListRow, Monogram, RichText } from './ui';
 
 /** An invoice in a list, which opens its detail. A driver sees the load reference and no amount. */
-export function InvoiceRow({ invoice, ...rowProps }) {
+export const InvoiceRow = memo(function InvoiceRow({ invoice, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isOwner } = useAccount();
@@ -31,4 +32,4 @@ export function InvoiceRow({ invoice, ...rowProps }) {
       {...rowProps}
     />
   );
-}
+});

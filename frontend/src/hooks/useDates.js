@@ -9,7 +9,8 @@ import { useNow } from './useNow';
 export function useDates() {
   const { t, i18n } = useTranslation();
   const timeZone = useAccount().carrier?.timeZone;
-  const today = getCalendarDate(useNow(), timeZone);
+  const nowMs = useNow();
+  const today = useMemo(() => getCalendarDate(nowMs, timeZone), [nowMs, timeZone]);
   const { language } = i18n;
 
   return useMemo(() => createDateFormatters({ timeZone, today, language, t }), [timeZone, today, language, t]);

@@ -24,6 +24,12 @@ export function useUnsyncedEdits() {
   return useMemo(() => edits.filter(isUnsynced), [edits]);
 }
 
+/** Unlike `useUnsyncedEdits`, it does not render its caller again for each character typed in a draft. */
+export function useHasUnsyncedEdits() {
+  const userId = useAccount().user.id;
+  return useDraftStore(({ edits }) => edits.some((edit) => edit.userId === userId && isUnsynced(edit)));
+}
+
 /** Returns `syncDraft(id)`, bound to the query cache. */
 export function useSyncDraft() {
   const queryClient = useQueryClient();

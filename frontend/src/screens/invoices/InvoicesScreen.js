@@ -22,7 +22,7 @@ import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
 import { useDates } from '../../hooks/useDates';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useUnsyncedEdits } from '../../hooks/useDraftSync';
+import { useHasUnsyncedEdits } from '../../hooks/useDraftSync';
 import { useInvoiceList } from '../../hooks/useInvoices';
 import { useReadyDrafts } from '../../hooks/useInvoiceSubmission';
 import { buildInvoiceListItems } from '../../utils/invoices';
@@ -83,7 +83,7 @@ export function InvoicesScreen({ navigation, route }) {
   const searchText = useDebouncedValue(typedText?.trim() ?? '');
   const listQuery = useInvoiceList({ status, searchText });
   const readyDrafts = useReadyDrafts({ enabled: isOwner }).drafts;
-  const unsyncedEdits = useUnsyncedEdits();
+  const hasUnsyncedEdits = useHasUnsyncedEdits();
 
   const { data: invoices, hasNextPage } = listQuery;
   const items = useMemo(
@@ -122,7 +122,7 @@ export function InvoicesScreen({ navigation, route }) {
     </Column>
   );
   const showsReadyDrafts = status === 'draft' && !searchText && readyDrafts.length > 0;
-  const showsUnsyncedDrafts = isOwner && (!status || status === 'draft') && !searchText && unsyncedEdits.length > 0;
+  const showsUnsyncedDrafts = isOwner && (!status || status === 'draft') && !searchText && hasUnsyncedEdits;
   const draftCards = (
     <Column gap="md">
       {showsUnsyncedDrafts ? <UnsyncedDraftsCard /> : null}
