@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { deleteDraft, getFieldsToSend, keepPhoneVersion, saveAsNewDraft, syncDraft } from '../services/draftSync';
 import { findEdit, isUnsynced, removeEdit, useDraftStore } from '../stores/draftStore';
@@ -25,9 +26,11 @@ export function useUnsyncedEdits() {
 }
 
 /** Unlike `useUnsyncedEdits`, it does not render its caller again for each character typed in a draft. */
-export function useHasUnsyncedEdits() {
+export function useUnsyncedDraftIds() {
   const userId = useAccount().user.id;
-  return useDraftStore(({ edits }) => edits.some((edit) => edit.userId === userId && isUnsynced(edit)));
+  return useDraftStore(
+    useShallow(({ edits }) => edits.filter((edit) => edit.userId === userId && isUnsynced(edit)).map(({ id }) => id)),
+  );
 }
 
 /** Returns `syncDraft(id)`, bound to the query cache. */

@@ -9,7 +9,7 @@ import { addDays } from '../utils/dates';
 import { skipUsedNumbers } from '../utils/draftSuggestions';
 import { useAccount } from './useAccount';
 import { useDates } from './useDates';
-import { useDraftEdits, useSyncDraft, useUnsyncedEdits } from './useDraftSync';
+import { useDraftEdits, useSyncDraft, useUnsyncedDraftIds } from './useDraftSync';
 import { INVOICES_QUERY_KEY } from './useInvoices';
 
 const selectRates = ({ advanceRateBps, feeRateBps }) => ({ advanceRateBps, feeRateBps });
@@ -28,7 +28,7 @@ export function useNextNumber() {
 /** The drafts that can be submitted as they are. One with an edit that the server lacks is left out. */
 export function useReadyDrafts({ enabled = true } = {}) {
   const { today } = useDates();
-  const unsyncedIds = useUnsyncedEdits().map(({ id }) => id);
+  const unsyncedIds = useUnsyncedDraftIds();
   const query = useQuery({
     queryKey: [...INVOICES_QUERY_KEY, 'ready-drafts'],
     queryFn: () => invoiceService.listReadyDrafts(addDays(today, -MAX_INVOICE_AGE_DAYS)),

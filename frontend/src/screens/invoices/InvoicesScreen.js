@@ -22,7 +22,7 @@ import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
 import { useDates } from '../../hooks/useDates';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useHasUnsyncedEdits } from '../../hooks/useDraftSync';
+import { useUnsyncedDraftIds } from '../../hooks/useDraftSync';
 import { useInvoiceList } from '../../hooks/useInvoices';
 import { useReadyDrafts } from '../../hooks/useInvoiceSubmission';
 import { buildInvoiceListItems } from '../../utils/invoices';
@@ -83,7 +83,7 @@ export function InvoicesScreen({ navigation, route }) {
   const searchText = useDebouncedValue(typedText?.trim() ?? '');
   const listQuery = useInvoiceList({ status, searchText });
   const readyDrafts = useReadyDrafts({ enabled: isOwner }).drafts;
-  const hasUnsyncedEdits = useHasUnsyncedEdits();
+  const hasUnsyncedEdits = useUnsyncedDraftIds().length > 0;
 
   const { data: invoices, hasNextPage } = listQuery;
   const items = useMemo(
