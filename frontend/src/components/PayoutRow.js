@@ -22,7 +22,9 @@ export function PayoutRow({ payout, showsInvoice = false }) {
     <ListRow
       {...PAYOUT_STATES[getPayoutState(payout)]}
       title={showsInvoice && kind === 'advance' ? payout.debtorName : t(`payouts.kind.${kind}`)}
-      subtitle={showsInvoice ? <RichText i18nKey="invoices.referenceAndDate" values={values} /> : dates.formatDate(date)}
+      subtitle={
+        showsInvoice ? <RichText i18nKey="invoices.referenceAndDate" values={values} /> : dates.formatDate(date)
+      }
       value={formatCents(payout.amountCents)}
       trailing={<PayoutStatusBadge payout={payout} />}
       onPress={() => navigation.navigate(ROUTES.PayoutDetail, { payoutId: payout.id })}

@@ -30,7 +30,9 @@ function PayoutAmount({ payout, state }) {
   const figureProps = { label, value, caption, trailing: badge };
 
   if (isDue || payout.status === 'paid') return <HeroCard {...figureProps} />;
-  return <FigureCard {...figureProps} valueColor={['replaced', 'cancelled'].includes(state) ? 'textSecondary' : 'text'} />;
+  return (
+    <FigureCard {...figureProps} valueColor={['replaced', 'cancelled'].includes(state) ? 'textSecondary' : 'text'} />
+  );
 }
 
 /** The amount, where it stands, and what happens next if it is held, returned or cancelled. */
