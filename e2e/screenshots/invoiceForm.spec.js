@@ -7,6 +7,7 @@ import {
   fillInvoice,
   findBrokerId,
   getBrokerField,
+  importRateConfirmation,
   openNewInvoice,
   scanBillOfLading,
   UNAPPROVED_BROKER,
@@ -42,6 +43,14 @@ test('new invoice', async ({ app, api, page, capture }) => {
 
   await app.pressButton('Continue');
   await capture('invoice-choice-offline', TALL);
+});
+
+test('imported rate confirmation', async ({ app, api, page, capture }) => {
+  await signInAsNewOwner({ app, api });
+  await openNewInvoice(app);
+  await importRateConfirmation({ app, page });
+  await expect(app.getText('pays in about')).toBeVisible();
+  await capture('invoice-form-imported');
 });
 
 test('ready load', async ({ app, api, page, capture }) => {

@@ -114,3 +114,19 @@ test('a message to support from an invoice names that invoice', async ({ app, ap
     .poll(() => carrier.owner.get('/support/messages'))
     .toMatchObject({ items: [{ body: 'When is this one paid?', invoice: { id: invoice.id } }] });
 });
+
+test('a toast covers neither the header nor the footer', async ({ app, api }) => {
+  await (await signInAsNewOwner({ app, api })).openInvoice({ status: 'submitted' });
+  await app.failRequests('/invoices/*/withdraw');
+  await app.pressButton('Withdraw');
+
+  await app.pressButton('Withdraw invoice');
+
+  await expect(async () => {
+    const toast = await app.getText('Something went wrong on our side').boundingBox();
+    const header = await app.getButton('Back').boundingBox();
+    const footer = await app.getText('You can withdraw it').boundingBox();
+    expect(toast.y).toBeGreaterThan(header.y + header.height);
+    expect(toast.y + toast.height).toBeLessThan(footer.y);
+  }).toPass();
+});

@@ -7,7 +7,6 @@ const COLOR_TOKENS = {
   textSecondary: ['#555E74', '#AEB6CC'],
   textTertiary: ['#626B81', '#929BB8'],
   primary: ['#213EA7', '#9DB1FA'],
-  primaryPressed: ['#172D85', '#829BF5'],
   onPrimary: ['#FFFFFF', '#0C1020'],
   primaryContainer: ['#EAEEFF', '#1F2A5C'],
   onPrimaryContainer: ['#213EA7', '#C9D3FF'],

@@ -45,7 +45,7 @@ export function Banner({ tone = 'info', icon = DEFAULT_ICONS[tone], title, actio
           ) : null}
           {children}
         </Text>
-        {action ? <LinkButton color={text} underlined {...action} /> : null}
+        {action ? <LinkButton color={text} inline {...action} /> : null}
       </Column>
     </Row>
   );

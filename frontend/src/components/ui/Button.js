@@ -66,20 +66,24 @@ export function Button({
   );
 }
 
-/** An inline action such as "See all". Its 48 target overlaps its neighbours, so it adds no height. */
-export function LinkButton({ label, icon, color = 'primary', underlined = false, disabled = false, style, ...props }) {
+/**
+ * A text action such as "See all". Its 48 target overlaps its neighbours, so it adds no height.
+ *
+ * @param {boolean} [props.inline] For one under text of its own colour: underlined, and aligned left.
+ */
+export function LinkButton({ label, icon, color = 'primary', inline = false, disabled = false, style, ...props }) {
   const contentColor = disabled ? 'textTertiary' : color;
 
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [styles.link, pressed && styles.linkPressed, style]}
+      style={({ pressed }) => [styles.link, inline && styles.inlineLink, pressed && styles.linkPressed, style]}
       {...props}
     >
       {icon ? <Icon name={icon} size={20} color={contentColor} /> : null}
       <View style={styles.label}>
-        <Text variant="secondaryStrong" color={contentColor} style={underlined && styles.underlined}>
+        <Text variant="secondaryStrong" color={contentColor} style={inline && styles.underlined}>
           {label}
         </Text>
       </View>
@@ -105,11 +109,13 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 6,
     minHeight: sizes.target,
     minWidth: sizes.target,
     marginVertical: -14,
   },
+  inlineLink: { justifyContent: 'flex-start' },
   underlined: { textDecorationLine: 'underline' },
   linkPressed: { opacity: 0.6 },
 });

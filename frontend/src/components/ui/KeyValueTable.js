@@ -24,11 +24,11 @@ export function TotalRow({ label, value, tone = 'info' }) {
   const { text, container } = TONES[tone];
 
   return (
-    <Row accessible justify="space-between" style={[styles.total, { backgroundColor: colors[container] }]}>
-      <Text variant="bodyStrong" color={text} style={styles.label}>
+    <Row accessible justify="space-between" wrap style={[styles.total, { backgroundColor: colors[container] }]}>
+      <Text variant="bodyStrong" color={text} style={styles.totalLabel}>
         {label}
       </Text>
-      <Text variant="total" color={text}>
+      <Text variant="total" color={text} style={styles.totalValue}>
         {value}
       </Text>
     </Row>
@@ -65,5 +65,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs },
   label: { flex: 1 },
   value: { maxWidth: '68%', fontVariant: ['tabular-nums'] },
+  totalLabel: { flexShrink: 1 },
+  totalValue: { marginLeft: 'auto' },
   total: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { getBlockerMessage } from '../../components/BlockerList';
 import { DebtorField } from '../../components/debtors';
-import { DateField, Row, TextField } from '../../components/ui';
+import { DateField, Row, TextField, useIsCompact } from '../../components/ui';
 import { MAX_LOAD_REF_LENGTH } from '../../constants/documents';
 import { BLOCKERS, MAX_INVOICE_AGE_DAYS, MAX_NUMBER_LENGTH } from '../../constants/drafts';
 import { useDates } from '../../hooks/useDates';
@@ -31,6 +31,7 @@ const REFERENCE_INPUT_PROPS = {
 
 export function DraftFields({ values, debtor, suggestions, blockers, showsErrors, onChange }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { today } = useDates();
 
   function getFieldProps(field) {
@@ -51,7 +52,7 @@ export function DraftFields({ values, debtor, suggestions, blockers, showsErrors
   const numberProps = getFieldProps('number');
   const loadRefProps = getFieldProps('loadRef');
   // A message needs the full width.
-  const referenceStyle = numberProps.error || loadRefProps.error ? styles.fullField : styles.halfField;
+  const areReferencesStacked = isCompact || numberProps.error || loadRefProps.error;
 
   return (
     <>
@@ -77,7 +78,7 @@ export function DraftFields({ values, debtor, suggestions, blockers, showsErrors
           value={values.number}
           onChangeText={(number) => onChange({ number })}
           maxLength={MAX_NUMBER_LENGTH}
-          style={referenceStyle}
+          style={areReferencesStacked ? styles.fullField : styles.numberField}
           {...REFERENCE_INPUT_PROPS}
           {...numberProps}
         />
@@ -86,7 +87,7 @@ export function DraftFields({ values, debtor, suggestions, blockers, showsErrors
           value={values.loadRef}
           onChangeText={(loadRef) => onChange({ loadRef })}
           maxLength={MAX_LOAD_REF_LENGTH}
-          style={referenceStyle}
+          style={areReferencesStacked ? styles.fullField : styles.loadRefField}
           {...REFERENCE_INPUT_PROPS}
           {...loadRefProps}
         />
@@ -105,6 +106,8 @@ export function DraftFields({ values, debtor, suggestions, blockers, showsErrors
 
 const styles = StyleSheet.create({
   references: { rowGap: spacing.md },
-  halfField: { flexGrow: 1, flexBasis: 150 },
+  numberField: { flexGrow: 1, flexBasis: 126 },
+  // Fits its label and the "Suggested" tag on one line.
+  loadRefField: { flexGrow: 1, flexBasis: 186 },
   fullField: { flexBasis: '100%' },
 });

@@ -26,20 +26,22 @@ export function useFilledValues(draft, { readyLoad, prefill, isDeleting }) {
     enabled: rateConfirmation?.uploadState === 'done' && !isFromReadyLoad,
   });
   const suggestions = isFromReadyLoad ? readyLoad.suggestions : suggestionsQuery.data;
+  const isReading = suggestionsQuery.isLoading;
   const nextNumber = useNextNumber();
 
   // A load's tag comes before what was read, since its papers are filed under the tag.
   let values = applySuggestions(attachedValues, { loadRef: readyLoad?.loadRef, number: nextNumber.number }, 'prefill');
   values = applySuggestions(values, suggestions, 'rateConfirmation');
   values = applySuggestions(values, prefill, 'prefill');
-  values = applySuggestions(values, { loadRef: documents.find(({ loadRef }) => loadRef)?.loadRef }, 'prefill');
+  // The server tags a rate confirmation with the reference that it read, which has to be marked as read.
+  const taggedLoadRef = isReading ? undefined : documents.find(({ loadRef }) => loadRef)?.loadRef;
+  values = applySuggestions(values, { loadRef: taggedLoadRef }, 'prefill');
 
   const hasUnsavedValues = draft.isSaved && !areFieldsEqual(buildDraftFields(values), buildDraftFields(draft.values));
   useEffect(() => {
     if (hasUnsavedValues && !isDeleting) draft.saveValues(values);
   });
 
-  const isReading = suggestionsQuery.isLoading;
   // On a slow connection the user can type what is awaited, and go on.
   const isAwaitingValues = (isReading && getAmountCents(values) === null) || (nextNumber.isLoading && !values.number);
 
