@@ -14,6 +14,7 @@ use crate::encryption::Cipher;
 use crate::events::EventHub;
 use crate::fuel_cards::WebhookSecret;
 use crate::fuel_stations::StationCache;
+use crate::invoices::SubmissionQueue;
 use crate::loads::LoadCache;
 use crate::mail::Mailer;
 
@@ -39,6 +40,7 @@ pub struct AppState {
     pub event_hub: EventHub,
     pub station_cache: StationCache,
     pub load_cache: LoadCache,
+    pub submission_queue: SubmissionQueue,
     pub settings: Settings,
 }
 
@@ -59,6 +61,7 @@ impl AppState {
             event_hub: EventHub::default(),
             station_cache: StationCache::default(),
             load_cache: LoadCache::default(),
+            submission_queue: SubmissionQueue::default(),
             settings,
         })
     }

@@ -6,6 +6,8 @@ mod registration;
 mod routes;
 mod staff_actions;
 
+use std::collections::HashSet;
+
 use jiff::Timestamp;
 use jiff::tz::TimeZone;
 use serde::{Deserialize, Serialize};
@@ -101,6 +103,13 @@ pub async fn lock_carrier(connection: &mut PgConnection, carrier_id: Uuid) -> Ap
     .fetch_optional(connection)
     .await?;
     convert_row(carrier_id, row)
+}
+
+/// Takes the lock of [`lock_carrier`] on those of `carrier_ids` that no other transaction holds, and returns them.
+pub async fn lock_unlocked_carriers(connection: &mut PgConnection, carrier_ids: &[Uuid]) -> ApiResult<HashSet<Uuid>> {
+    let query =
+        sqlx::query_scalar!("SELECT id FROM carriers WHERE id = ANY($1) FOR NO KEY UPDATE SKIP LOCKED", carrier_ids);
+    Ok(query.fetch_all(connection).await?.into_iter().collect())
 }
 
 /// Looks up a value of `carriers.time_zone`.

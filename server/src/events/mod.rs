@@ -57,7 +57,17 @@ pub struct EventMessage {
 
 /// The event is delivered only if the surrounding transaction commits.
 pub async fn publish_event(connection: &mut PgConnection, audience: Audience, topic: Topic) -> ApiResult<()> {
-    sqlx::query!("INSERT INTO pending_events (payload) VALUES ($1)", encode_event(audience, topic))
+    publish_events(connection, [audience], topic).await
+}
+
+/// As [`publish_event`], for several audiences.
+pub async fn publish_events(
+    connection: &mut PgConnection,
+    audiences: impl IntoIterator<Item = Audience>,
+    topic: Topic,
+) -> ApiResult<()> {
+    let payloads: Vec<_> = audiences.into_iter().map(|audience| encode_event(audience, topic)).collect();
+    sqlx::query!("INSERT INTO pending_events (payload) SELECT unnest($1::text[])", &payloads)
         .execute(connection)
         .await?;
     Ok(())

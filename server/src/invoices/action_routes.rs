@@ -10,7 +10,8 @@ use uuid::Uuid;
 use super::requests::{BillingRequest, SubmitBatchRequest};
 use super::responses::InvoiceDetail;
 use super::routes::commit_with_detail;
-use super::{Invoice, SubmitRequest, self_billing, submission};
+use super::submission_queue::submit_in_group;
+use super::{Invoice, PendingSubmission, SubmitRequest, self_billing, submission, withdrawal};
 use crate::auth::Owner;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
@@ -111,6 +112,9 @@ async fn commit_submission(
     request: SubmitRequest,
 ) -> ApiResult<Invoice> {
     let now = state.clock.now();
+    if let Some(record) = submit_in_group(state, PendingSubmission { owner, invoice_id, request }).await {
+        return Ok(Invoice::from_record(&record, now));
+    }
     let mut transaction = state.pool.begin().await?;
     let record = submission::submit_invoice(&mut transaction, now, owner, invoice_id, request).await?;
     transaction.commit().await?;
@@ -126,7 +130,7 @@ async fn withdraw_invoice(
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<InvoiceDetail>> {
     let mut transaction = state.pool.begin().await?;
-    submission::withdraw_invoice(&mut transaction, state.clock.now(), owner, *id).await?;
+    withdrawal::withdraw_invoice(&mut transaction, state.clock.now(), owner, *id).await?;
     commit_with_detail(&state, transaction, *id).await
 }
 
@@ -139,7 +143,7 @@ async fn reopen_invoice(
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<InvoiceDetail>> {
     let mut transaction = state.pool.begin().await?;
-    submission::reopen_invoice(&mut transaction, state.clock.now(), owner, *id).await?;
+    withdrawal::reopen_invoice(&mut transaction, state.clock.now(), owner, *id).await?;
     commit_with_detail(&state, transaction, *id).await
 }
 

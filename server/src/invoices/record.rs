@@ -1,5 +1,7 @@
 //! The read model that every invoice rule and response is computed from.
 
+use std::cmp::Reverse;
+
 use jiff::Timestamp;
 use jiff::civil::Date;
 use jiff::tz::TimeZone;
@@ -31,7 +33,7 @@ pub struct InvoiceRecord {
     pub invoice_date: Date,
     pub amount_cents: Option<i64>,
     pub charges: Vec<Charge>,
-    /// Sorted, and parallel to `document_types`.
+    /// Sorted.
     pub document_ids: Vec<Uuid>,
     pub document_types: Vec<DocumentType>,
     /// For a draft: the invoice that holds the same number for the same debtor.
@@ -152,7 +154,8 @@ pub async fn fetch_invoice_records(
 ) -> ApiResult<Vec<InvoiceRecord>> {
     // Planning costs four times as much as running this. The subquery around $1 hides the array's
     // length, so PostgreSQL keeps one generic plan, and each LIMIT 1 keeps that plan on the indexes.
-    let rows = sqlx::query!(
+    // The few rows are sorted here, which costs less than setting up a sort in PostgreSQL.
+    let mut rows = sqlx::query!(
         r#"SELECT i.id, i.status, i.version, i.created_at, i.number, i.load_ref, i.invoice_date,
                   i.amount_cents, i.charges AS "charges: Json<Vec<Charge>>", i.pays_fuel_balance,
                   i.submitted_at, i.rejected_at, i.reject_reason, i.reject_note, i.reject_document_id,
@@ -172,8 +175,7 @@ pub async fn fetch_invoice_records(
            CROSS JOIN LATERAL (SELECT * FROM carriers WHERE id = i.carrier_id LIMIT 1) c
            LEFT JOIN LATERAL (SELECT * FROM debtors WHERE id = i.debtor_id LIMIT 1) d ON true
            CROSS JOIN LATERAL (
-               SELECT array_agg(document.id ORDER BY document.id) AS ids,
-                      array_agg(document.type ORDER BY document.id) AS types
+               SELECT array_agg(document.id) AS ids, array_agg(document.type) AS types
                FROM invoice_documents link
                JOIN documents document ON document.id = link.document_id
                WHERE link.invoice_id = i.id
@@ -193,15 +195,17 @@ pub async fn fetch_invoice_records(
                  AND other.status NOT IN ('draft', 'rejected', 'withdrawn')
                LIMIT 1
            ) duplicate ON true
-           WHERE i.id = ANY((SELECT $1::uuid[])::uuid[])
-           ORDER BY i.invoice_date DESC, i.created_at DESC, i.id DESC"#,
+           WHERE i.id = ANY((SELECT $1::uuid[])::uuid[])"#,
         invoice_ids,
     )
     .fetch_all(connection)
     .await?;
+    rows.sort_by_key(|row| Reverse((row.invoice_date.to_jiff(), row.created_at.to_jiff(), row.id)));
 
     rows.into_iter()
         .map(|row| {
+            let mut document_ids = row.document_ids.unwrap_or_default();
+            document_ids.sort_unstable();
             let debtor = row.debtor_id.zip(row.debtor_name).zip(row.credit_grade);
             Ok(InvoiceRecord {
                 id: row.id,
@@ -226,7 +230,7 @@ pub async fn fetch_invoice_records(
                 invoice_date: row.invoice_date.into(),
                 amount_cents: row.amount_cents,
                 charges: row.charges.0,
-                document_ids: row.document_ids.unwrap_or_default(),
+                document_ids,
                 document_types: row.document_types.unwrap_or_default(),
                 number_conflict_id: row.number_conflict_id,
                 duplicate_id: row.duplicate_id,

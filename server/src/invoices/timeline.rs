@@ -9,9 +9,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{InvoiceEventKind, RejectReason};
-use crate::audit::{Actor, record_audit};
+use crate::audit::Actor;
 use crate::error::ApiResult;
-use crate::events::{Audience, Topic, publish_event};
+use crate::events::{Audience, Topic, publish_events};
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -43,24 +43,44 @@ pub(super) async fn record_change(
     invoice_id: Uuid,
     kind: InvoiceEventKind,
 ) -> ApiResult<()> {
-    let invoice = sqlx::query!(
-        "WITH invoice AS (
-             SELECT id, carrier_id, number, amount_cents,
-                    CASE WHEN status = 'rejected' THEN reject_reason END AS reject_reason,
-                    CASE WHEN status = 'rejected' THEN reject_note END AS reject_note
-             FROM invoices WHERE id = $1
-         ), event AS (
-             INSERT INTO invoice_events (invoice_id, kind, occurred_at, reject_reason, note)
-             SELECT id, $2, $3, reject_reason, reject_note FROM invoice
-         )
-         SELECT carrier_id, number, amount_cents FROM invoice",
-        invoice_id,
+    record_changes(connection, now, &[(actor, invoice_id)], kind).await
+}
+
+/// As [`record_change`], for several pairs of an actor and an invoice id.
+pub(super) async fn record_changes(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    changes: &[(Actor, Uuid)],
+    kind: InvoiceEventKind,
+) -> ApiResult<()> {
+    let rows = changes.iter().map(|(actor, invoice_id)| {
+        json!({ "invoice_id": invoice_id, "actor_kind": actor.get_kind(), "actor_id": actor.get_id() })
+    });
+    let carrier_ids = sqlx::query_scalar!(
+        r#"WITH change AS (
+               SELECT input.*, invoice.*
+               FROM jsonb_to_recordset($1) AS input (invoice_id uuid, actor_kind text, actor_id uuid), LATERAL (
+                   SELECT carrier_id, number, amount_cents,
+                          CASE WHEN status = 'rejected' THEN reject_reason END AS reject_reason,
+                          CASE WHEN status = 'rejected' THEN reject_note END AS reject_note
+                   FROM invoices WHERE id = input.invoice_id LIMIT 1
+               ) invoice
+           ), event AS (
+               INSERT INTO invoice_events (invoice_id, kind, occurred_at, reject_reason, note)
+               SELECT invoice_id, $2, $3, reject_reason, reject_note FROM change
+           ), audit AS (
+               INSERT INTO audit_log (created_at, actor_kind, actor_id, action, subject_id, details)
+               SELECT $3, actor_kind, actor_id, $4, invoice_id,
+                      jsonb_build_object('number', number, 'amountCents', amount_cents)
+               FROM change
+           )
+           SELECT carrier_id AS "carrier_id!" FROM change"#,
+        rows.collect::<serde_json::Value>(),
         kind as InvoiceEventKind,
         now.to_sqlx(),
+        kind.get_audit_action(),
     )
-    .fetch_one(&mut *connection)
+    .fetch_all(&mut *connection)
     .await?;
-    let details = json!({ "number": invoice.number, "amountCents": invoice.amount_cents });
-    record_audit(connection, now, actor, kind.get_audit_action(), invoice_id, details).await?;
-    publish_event(connection, Audience::Carrier(invoice.carrier_id), Topic::Invoices).await
+    publish_events(connection, carrier_ids.into_iter().map(Audience::Carrier), Topic::Invoices).await
 }

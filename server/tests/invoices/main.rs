@@ -12,3 +12,4 @@ mod scenario;
 mod self_billing;
 mod settlement;
 mod submission;
+mod submission_groups;
