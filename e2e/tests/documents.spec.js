@@ -166,7 +166,7 @@ test('a driver tags a scan with a load that the owner started', async ({ app, ap
 
   await app.pressButton('Scan');
   await chooseSample(page, 'Bill of lading');
-  await page.getByRole('radio', { name: 'Load LD-48213 needs a bill of lading' }).click();
+  await page.getByRole('radio', { name: 'Load LD-48213 needs a BOL' }).click();
   await app.pressButton('Save to this load');
 
   await expect(getDocumentRow(page, 'Bill of lading')).toContainText('Done');

@@ -27,7 +27,7 @@ test('acceptance check 9, route filter: only the station 2 mi from the route is 
 
   await fuel.chooseDestination('garden city ks', 'Garden City, KS');
 
-  await expect(app.getText('1 stop within 5 mi of route')).toBeVisible();
+  await expect(app.getText('1 stop on the route')).toBeVisible();
   await expect(fuel.rows).toHaveText([/Two Mile Fuel.*20 mi ahead · 2 mi off/]);
   await expect(fuel.map.getByRole('button', { name: /Twelve Mile Fuel/ })).toHaveCount(0);
 });
@@ -50,7 +50,7 @@ test('an ambiguous destination waits for the driver to pick a state', async ({ a
 
   await app.pressButton('Springfield, IL');
 
-  await expect(app.getText(/stops within 5 mi of route/)).toBeVisible();
+  await expect(app.getText(/stops on the route/)).toBeVisible();
 });
 
 test('a via city changes the highway', async ({ app, page, fuel, email }) => {

@@ -6,6 +6,7 @@ import { DocumentRow, UnsentDocumentsCard } from '../../components/documents';
 import {
   Button,
   CardSegment,
+  Column,
   EmptyState,
   ErrorBanner,
   IconButton,
@@ -14,7 +15,6 @@ import {
   Screen,
   SearchField,
   TabHeader,
-  Text,
 } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useDocumentCapture } from '../../hooks/useDocumentCapture';
@@ -22,32 +22,9 @@ import { useDocumentGroups } from '../../hooks/useDocuments';
 import { useOrphanedUploads } from '../../hooks/useUploadQueue';
 import { spacing } from '../../theme';
 import { flattenDocumentGroups } from '../../utils/documentGroups';
-import { getLoadTitle } from '../../utils/loadChoices';
+import { GroupHeading } from './GroupHeading';
 
 const IMPORT_SOURCES = ['photos', 'pdf'];
-
-function GroupHeading({ group }) {
-  const { t } = useTranslation();
-  const title = getLoadTitle(group, t);
-  const fallbackTitle = group.loadRef
-    ? t('documents.load.title', { loadRef: group.loadRef })
-    : t('documents.load.none');
-
-  return (
-    <CardSegment isFirst>
-      <Row justify="space-between" wrap style={styles.heading}>
-        <Text variant="secondaryStrong" role="heading" style={styles.headingText}>
-          {title ?? fallbackTitle}
-        </Text>
-        {title ? (
-          <Text variant="mono" style={styles.headingText}>
-            {group.loadRef}
-          </Text>
-        ) : null}
-      </Row>
-    </CardSegment>
-  );
-}
 
 export function DocumentsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -107,22 +84,22 @@ export function DocumentsScreen({ navigation }) {
         <TabHeader
           title={t('common.tabs.Documents')}
           wrapsActions
-          actions={
-            <>
-              <IconButton icon="images-outline" label={t('documents.list.importLabel')} onPress={importDocument} />
-              <Button label={t('documents.list.scan')} icon="scan-outline" size="pill" onPress={scanDocument} />
-            </>
-          }
+          actions={<Button label={t('documents.list.scan')} icon="scan-outline" size="pill" onPress={scanDocument} />}
         />
       }
       toolbar={
         hasNoDocuments ? null : (
-          <SearchField
-            aria-label={t('documents.list.searchLabel')}
-            placeholder={t('documents.list.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <Row gap="sm">
+            <Column fill>
+              <SearchField
+                aria-label={t('documents.list.searchLabel')}
+                placeholder={t('documents.list.searchPlaceholder')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            </Column>
+            <IconButton icon="images-outline" label={t('documents.list.import')} onPress={importDocument} />
+          </Row>
         )
       }
     >
@@ -139,7 +116,5 @@ export function DocumentsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
-  headingText: { flexShrink: 1 },
   lastRow: { paddingBottom: spacing.md },
 });

@@ -151,7 +151,7 @@ const useStyles = createStyles((colors) => ({
   pageArea: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   tallPageArea: { flexDirection: 'column-reverse' },
   tools: { gap: spacing.sm },
-  toolRow: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
+  toolRow: { flexDirection: 'row', justifyContent: 'space-evenly', gap: 0 },
   tool: { backgroundColor: colors.stageControl },
   page: { flex: 1 },
   strip: { flexGrow: 0, flexShrink: 1 },

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { radius } from '../../theme';
 import { zoomAround } from '../../utils/zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
@@ -66,5 +67,5 @@ export function ZoomableView({ ref, onSwipe, children }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
+  frame: { flex: 1, overflow: 'hidden', borderRadius: radius.field },
 });

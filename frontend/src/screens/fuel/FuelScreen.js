@@ -68,7 +68,9 @@ export function FuelScreen() {
       ) : (
         <>
           <TripBar routes={search?.routes} onLayout={handleTripBarLayout} />
-          <MapControls layout={layout} sheetPosition={sheetPosition} scale={scale} onLocate={showMyLocation} />
+          {selection.isOpen ? null : (
+            <MapControls layout={layout} sheetPosition={sheetPosition} scale={scale} onLocate={showMyLocation} />
+          )}
           {/* A sheet that is laid out in no space loses its snap point. */}
           {hasSize ? (
             <StationListSheet

@@ -21,7 +21,7 @@ import {
 } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { setTripCity, useFuelTripStore } from '../../../stores/fuelTripStore';
-import { sizes, spacing } from '../../../theme';
+import { createStyles, sizes, spacing } from '../../../theme';
 
 /** Keeps the field far enough above the keyboard for the first suggestions to show. */
 const SUGGESTION_CLEARANCE = 3 * sizes.control;
@@ -34,6 +34,7 @@ const selectCity = (city) => setTripCity('originCity', city);
 /** Asks for a city when the phone gives no position. `location` is the result of `useDeviceLocation`. */
 export function CityPrompt({ location }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
@@ -60,7 +61,7 @@ export function CityPrompt({ location }) {
         contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
       >
         <OfflineBanner />
-        <Card padded={false}>
+        <Card padded={false} style={styles.card}>
           <Column gap="md" style={styles.question}>
             <Column gap="xs" align="center">
               <IconTile icon="location-outline" size={72} round />
@@ -86,7 +87,7 @@ export function CityPrompt({ location }) {
             onSelect={selectCity}
           />
         </Card>
-        <ListCard>
+        <ListCard style={styles.card}>
           <ListRow
             icon="navigate-outline"
             tone="neutral"
@@ -107,8 +108,9 @@ export function CityPrompt({ location }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
+  card: { boxShadow: `0 4px 16px ${colors.shadow}` },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
   question: { padding: spacing.lg, paddingTop: spacing.xl },
   title: { marginTop: spacing.sm },
-});
+}));

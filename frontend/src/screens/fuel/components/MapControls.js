@@ -14,7 +14,7 @@ function PriceLegend({ scale }) {
   const styles = useStyles();
   const { lowCents, lastMiddleCents, highCents } = getScaleLimitsCents(scale);
   const labelsByTier = {
-    low: t('fuel.map.under', { price: formatCents(lowCents) }),
+    low: `<${formatCents(lowCents)}`,
     middle: `${formatCents(lowCents)}–${formatCents(lastMiddleCents).replace('$', '')}`,
     high: `${formatCents(highCents)}+`,
   };
@@ -23,7 +23,7 @@ function PriceLegend({ scale }) {
     <Row gap="sm" wrap role="group" aria-label={t('fuel.map.legend')} style={styles.legend}>
       {Object.entries(labelsByTier).map(([tier, label]) => (
         <Row key={tier} gap="xs">
-          <PriceDot tier={tier} size={11} />
+          <PriceDot tier={tier} size={10} />
           <Text variant="captionStrong" maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
@@ -67,7 +67,7 @@ const useStyles = createStyles((colors) => ({
   legend: {
     flexShrink: 1,
     rowGap: 0,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     borderRadius: radius.card,
     borderWidth: 1,

@@ -10,11 +10,37 @@ import { spacing } from '../../../theme';
 
 const OTHER_SORT_ORDERS = { price: 'distance', distance: 'price' };
 
+function StationFilters() {
+  const { t } = useTranslation();
+  const { sortOrder, amenities } = useFuelTripStore();
+
+  return (
+    <ChipRow label={t('fuel.list.filters')}>
+      <Chip
+        role="button"
+        icon="swap-vertical"
+        label={t(`fuel.list.sortBy.${OTHER_SORT_ORDERS[sortOrder]}`)}
+        onPress={() => setSortOrder(OTHER_SORT_ORDERS[sortOrder])}
+      />
+      {Object.keys(AMENITY_ICONS).map((amenity) => (
+        <Chip
+          key={amenity}
+          role="checkbox"
+          icon={amenities.includes(amenity) ? 'checkmark' : undefined}
+          label={t(`fuel.amenities.${amenity}`)}
+          selected={amenities.includes(amenity)}
+          onPress={() => toggleAmenity(amenity)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
 /** @param {import('../../../hooks/useFuelStations').FuelSearch} [props.search] Undefined while it loads. */
-export function StationListHeader({ search, stationCount }) {
+export function StationListHeader({ search, stationCount, showsFilters }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { originCity, sortOrder, amenities } = useFuelTripStore();
+  const { originCity, sortOrder } = useFuelTripStore();
   const route = search?.routes[search.params.routeIndex];
 
   function describeStations() {
@@ -49,24 +75,7 @@ export function StationListHeader({ search, stationCount }) {
           />
         ) : null}
       </Row>
-      <ChipRow label={t('fuel.list.filters')}>
-        <Chip
-          role="button"
-          icon="swap-vertical"
-          label={t(`fuel.list.sortBy.${OTHER_SORT_ORDERS[sortOrder]}`)}
-          onPress={() => setSortOrder(OTHER_SORT_ORDERS[sortOrder])}
-        />
-        {Object.keys(AMENITY_ICONS).map((amenity) => (
-          <Chip
-            key={amenity}
-            role="checkbox"
-            icon={amenities.includes(amenity) ? 'checkmark' : undefined}
-            label={t(`fuel.amenities.${amenity}`)}
-            selected={amenities.includes(amenity)}
-            onPress={() => toggleAmenity(amenity)}
-          />
-        ))}
-      </ChipRow>
+      {showsFilters ? <StationFilters /> : null}
     </Column>
   );
 }

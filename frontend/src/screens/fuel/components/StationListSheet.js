@@ -35,7 +35,7 @@ const HandleContext = createContext(null);
 /** The header is part of the handle, because pulling the expanded list down refreshes it and leaves the sheet still. */
 function StationListHandle() {
   const { t } = useTranslation();
-  const { search, stationCount, onToggle } = use(HandleContext);
+  const { onToggle, ...headerProps } = use(HandleContext);
 
   return (
     <>
@@ -47,7 +47,7 @@ function StationListHandle() {
       >
         <SheetHandle />
       </Touchable>
-      <StationListHeader search={search} stationCount={stationCount} />
+      <StationListHeader {...headerProps} />
     </>
   );
 }
@@ -89,6 +89,7 @@ export function StationListSheet({ layout, position, query, stations, nowMs, onS
   const { destination, sortOrder } = useFuelTripStore();
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, layout.sheetHeight, '100%'], [layout.sheetHeight]);
   const search = query.isPlaceholderData ? undefined : query.data;
+  const showsFilters = search ? search.stations.length > 0 : !query.isError && !query.isPaused;
   const refreshControl = useRefreshControl(() => query.isEnabled && query.refetch());
   const { refreshing, onRefresh } = refreshControl.props;
 
@@ -114,7 +115,7 @@ export function StationListSheet({ layout, position, query, stations, nowMs, onS
   );
 
   return (
-    <HandleContext value={{ search, stationCount: stations.length, onToggle: toggleSheet }}>
+    <HandleContext value={{ search, stationCount: stations.length, showsFilters, onToggle: toggleSheet }}>
       <BottomSheet
         ref={sheetRef}
         index={RESTING_INDEX}

@@ -140,7 +140,7 @@ const useStyles = createStyles((colors) => ({
   struck: { textDecorationLine: 'line-through' },
   savingStrip: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, backgroundColor: colors.successContainer },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  gridCell: { width: '33.33%', padding: spacing.xs },
+  gridCell: { flexGrow: 1, flexBasis: '33%', padding: spacing.xs },
   amenity: {
     flexGrow: 1,
     paddingVertical: 10,
