@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   chooseFiles,
   chooseSample,
@@ -8,6 +10,7 @@ import {
   scanDocument,
 } from '../support/documents';
 import { expect, getDemoEmail, test } from '../support/fixtures';
+import { captureLoadingAndError, LONGEST_NAME } from '../support/responses';
 
 async function openNewCarrier(app, api, loads = []) {
   const carrier = await api.createCarrier();
@@ -38,18 +41,6 @@ test('documents of a driver', async ({ app, page, capture }) => {
   await app.openScreen('Documents');
   await expect(getDocumentRow(page, 'Bill of lading').first()).toBeVisible();
   await capture('documents-driver');
-});
-
-test('documents loading and error', async ({ app, api, capture }) => {
-  await app.stallRequests('/documents');
-  await openNewCarrier(app, api);
-  await capture('documents-loading');
-
-  await app.failRequests('/documents');
-  await app.restart();
-  await app.openScreen('Documents');
-  await expect(app.getText('We couldn’t load this')).toBeVisible();
-  await capture('documents-error');
 });
 
 test('documents empty and camera denied', async ({ app, api, page, capture }) => {
@@ -179,5 +170,36 @@ test('invoice form pickers', async ({ app, api, page, capture }) => {
   await app.pressButton(/^Scan with the camera/);
   await chooseSample(page, 'Bill of lading');
   await expect(app.getText('Check your scan')).toBeVisible();
+  await app.pressButton('Add pages');
+  await app.pressButton(/^Scan with the camera/);
+  await chooseSample(page, 'Lumper receipt');
+  await page.getByRole('radio', { name: 'Page 2' }).waitFor();
   await capture('tag-scan-check');
+});
+
+test('documents loading and error', async ({ app, api, capture }) => {
+  await app.signIn((await api.createCarrier()).email);
+  await captureLoadingAndError({ app, capture }, 'documents', '/documents', () => app.openScreen('Documents'));
+});
+
+test('viewer loading and error', async ({ app, capture }) => {
+  await app.signIn(getDemoEmail('newOwner'));
+  const documentId = randomUUID();
+  await captureLoadingAndError({ app, capture }, 'document-viewer', `/documents/${documentId}`, () =>
+    app.openScreen('DocumentViewer', { documentId }),
+  );
+});
+
+test('viewer with the longest name and a failed save', async ({ app, api, page, capture }) => {
+  await openNewCarrier(app, api, [{ loadRef: 'IR-2027-0110-88213', brokerName: LONGEST_NAME }]);
+  await getDocumentRow(page, 'Bill of lading').waitFor();
+  await app.failRequests('/documents/**');
+  await getDocumentRow(page, 'Bill of lading').click();
+  await expect(app.getText('We couldn’t load this page.')).toBeVisible();
+  await capture('document-viewer-page-failed');
+
+  await app.pressButton('Retag');
+  await app.pressButton('Save tags');
+  await expect(app.getText('Something went wrong on our side')).toBeVisible();
+  await capture('document-viewer-retag-failed');
 });

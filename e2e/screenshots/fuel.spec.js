@@ -1,5 +1,6 @@
 import { expect } from '../support/fixtures';
 import { test } from '../support/fuel';
+import { LONGEST_NAME, overrideFields } from '../support/responses';
 
 test('fuel map', async ({ app, page, fuel, email, capture }) => {
   await fuel.open(email);
@@ -13,7 +14,7 @@ test('fuel map', async ({ app, page, fuel, email, capture }) => {
   await capture('fuel-route-suggestions');
 
   await app.pressButton('Denver, CO');
-  await expect(app.getText(/stops within 5 mi/)).toBeVisible();
+  await expect(app.getText(/stops on the route/)).toBeVisible();
   await capture('fuel-route');
 
   await fuel.rows.first().click();
@@ -58,7 +59,7 @@ test('fuel map without data', async ({ app, page, fuel, email, capture }) => {
   await capture('fuel-no-route');
 
   await fuel.chooseDestination('Chicago', 'Chicago, IL');
-  await expect(app.getText(/stops within 5 mi/)).toBeVisible();
+  await expect(app.getText(/stops on the route/)).toBeVisible();
   await fuel.setLocation({ hasMapTiles: false });
   await app.setOffline(true);
   await capture('fuel-offline');
@@ -105,4 +106,38 @@ test('fuel plan', async ({ app, page, fuel, email, capture }) => {
   await app.pressButton('Fuel plan');
   await expect(app.getText('No fuel stop needed')).toBeVisible();
   await capture('fuel-plan-no-stop');
+});
+
+test('fuel plan loading and error', async ({ app, fuel, email, capture }) => {
+  await fuel.open(email);
+  await fuel.chooseDestination('Reno', 'Reno, NV');
+  await app.stallRequests('/fuel/plan*');
+  await app.pressButton('Fuel plan');
+  await capture('fuel-plan-loading');
+
+  await app.failRequests('/fuel/plan*');
+  await app.getText('Full').click();
+  await expect(app.getText('We couldn’t load this')).toBeVisible();
+  await capture('fuel-plan-error');
+});
+
+test('fuel with the longest name', async ({ app, page, fuel, email, capture }) => {
+  const amenities = ['showers', 'scale', 'parking', 'food', 'def'];
+  await overrideFields(page, '/fuel/stations*', { name: LONGEST_NAME, isLocationApproximate: true, amenities });
+  await fuel.open(email);
+  await fuel.rows.first().waitFor();
+  await capture('fuel-longest');
+
+  await fuel.rows.first().click();
+  await expect(app.getText('The pin is approximate')).toBeVisible();
+  await capture('fuel-station-longest');
+
+  await app.pressButton('Close');
+  await page.getByRole('checkbox', { name: 'Repair shop' }).click();
+  await expect(app.getText('No stop here has everything')).toBeVisible();
+  await capture('fuel-no-match');
+
+  await app.pressButton('Where to?');
+  await expect(app.getText('Enter a destination')).toBeVisible();
+  await capture('fuel-route-empty');
 });

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, getDemoEmail, test } from '../support/fixtures';
 import { createCarrierWithCard, runPump } from '../support/fuelCards';
+import { captureLoadingAndError, LARGEST_CENTS, LONGEST_NAME, overrideFields } from '../support/responses';
 
 async function openAs(app, email, screenName) {
   await app.signIn(email);
@@ -50,7 +53,7 @@ test('no savings and no gallons', async ({ app, capture }) => {
   await waitForText(app, 'No savings yet');
   await capture('fuel-savings-empty');
   await app.openScreen('Ifta');
-  await waitForText(app, 'No diesel this quarter');
+  await waitForText(app, 'No diesel in this quarter');
   await capture('ifta-empty');
 });
 
@@ -60,6 +63,11 @@ test('from no card to requested', async ({ app, api, capture }) => {
   await capture('fuel-card-none');
   await app.pressButton('Request a card');
   await capture('fuel-card-request-form');
+  await app.failRequests('/fuel/cards');
+  await app.pressButton('Send request');
+  await waitForText(app, 'Something went wrong on our side');
+  await capture('fuel-card-request-failed');
+  await app.restoreRequests();
   await app.pressButton('Send request');
   await waitForText(app, 'Request sent');
   await expect(app.getText('Card requested')).toBeHidden();
@@ -103,15 +111,56 @@ test('suspended', async ({ app, capture }) => {
   await capture('fuel-card-suspended');
 });
 
-test('loading', async ({ app, capture }) => {
-  await app.stallRequests('/fuel/cards');
-  await openAs(app, getDemoEmail('owner'), 'FuelCard');
-  await capture('fuel-card-loading');
+test('pending, with a failed change', async ({ app, api, page, capture }) => {
+  await openAs(app, (await createCarrierWithCard(api, { status: 'pending' })).email, 'FuelCard');
+  await waitForText(app, 'once we’ve verified the company');
+  await capture('fuel-card-pending');
+  await app.pressButton('Card controls');
+  await app.failRequests('/fuel/cards/*');
+  await page.getByRole('switch', { name: /Store items/ }).click();
+  await waitForText(app, 'Not saved.');
+  await capture('fuel-card-controls-failed', { height: 1150 });
 });
 
-test('error', async ({ app, capture }) => {
-  await app.failRequests('/fuel/cards');
-  await openAs(app, getDemoEmail('owner'), 'FuelCard');
-  await waitForText(app, 'We couldn’t load this');
-  await capture('fuel-card-error');
+test('a driver’s locked card and refund', async ({ app, api, capture }) => {
+  const { email, driverEmail, cardId } = await createCarrierWithCard(api, { isForDriver: true });
+  await runPump(api, cardId, { action: 'refund' });
+  await (await api.signIn(email)).post(`/fuel/cards/${cardId}/lock`);
+  await openAs(app, driverEmail, 'FuelCard');
+  await waitForText(app, 'Latest charges');
+  await capture('fuel-card-driver-locked');
+  await app.pressButton(/Refund/);
+  await waitForText(app, 'The station gave this back');
+  await capture('fuel-charge-refund');
 });
+
+test('card with the longest name and amounts', async ({ app, page, capture }) => {
+  await overrideFields(page, '/fuel/**', {
+    stationName: LONGEST_NAME,
+    assignedUserName: 'María Guadalupe Hernández de la Cruz',
+    balanceCents: LARGEST_CENTS,
+    creditLimitCents: LARGEST_CENTS,
+    availableCents: 1_000_000,
+    totalCents: 1_000_000,
+  });
+  await openAs(app, getDemoEmail('owner'), 'FuelCard');
+  await waitForText(app, 'Latest charges');
+  await capture('fuel-card-longest', { height: 1800 });
+});
+
+const QUERY_SCREENS = [
+  ['fuel-card', '/fuel/cards', 'FuelCard'],
+  ['fuel-charges', '/fuel/transactions*', 'FuelTransactions'],
+  ['fuel-charge', '/fuel/transactions/*', 'FuelTransaction', { transactionId: randomUUID() }],
+  ['fuel-savings', '/fuel/savings', 'FuelSavings'],
+  ['ifta', '/fuel/ifta*', 'Ifta'],
+];
+
+for (const [name, pathPattern, routeName, params] of QUERY_SCREENS) {
+  test(`${name} loading and error`, async ({ app, capture }) => {
+    // Funding asks for the cards at sign-in.
+    await app.stallRequests(pathPattern);
+    await app.signIn(getDemoEmail('owner'));
+    await captureLoadingAndError({ app, capture }, name, pathPattern, () => app.openScreen(routeName, params));
+  });
+}

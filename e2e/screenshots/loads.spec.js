@@ -1,5 +1,6 @@
 import { expect } from '../support/fixtures';
 import { test } from '../support/loads';
+import { captureLoadingAndError, LARGEST_CENTS, LONGEST_NAME, overrideFields } from '../support/responses';
 
 test('loads', async ({ app, loads, carrier, capture }) => {
   await loads.open(carrier.email);
@@ -50,19 +51,6 @@ test('loads without location', async ({ app, loads, carrier, capture }) => {
   await capture('loads-near-city');
 });
 
-test('loads loading', async ({ app, loads, carrier, capture }) => {
-  await app.stallRequests('/loads*');
-  await loads.open(carrier.email);
-  await capture('loads-loading');
-});
-
-test('loads error', async ({ app, loads, carrier, capture }) => {
-  await app.failRequests('/loads*');
-  await loads.open(carrier.email);
-  await expect(app.getText('We couldn’t load this')).toBeVisible();
-  await capture('loads-error');
-});
-
 test('load detail', async ({ app, loads, carrier, capture }) => {
   await loads.open(carrier.email);
   await loads.openBestLoad();
@@ -80,4 +68,34 @@ test('load detail as a driver', async ({ app, loads, carrier, capture }) => {
   await loads.openBestLoad();
   await expect(app.getText('Diesel on the route')).toBeVisible();
   await capture('load-detail-driver', { height: 1360 });
+});
+
+test('loads loading and error', async ({ app, carrier, capture }) => {
+  await app.signIn(carrier.email);
+  await captureLoadingAndError({ app, capture }, 'loads', '/loads*', () => app.openScreen('Loads'));
+});
+
+test('load detail loading and error', async ({ app, carrier, capture }) => {
+  await app.signIn(carrier.email);
+  await captureLoadingAndError({ app, capture }, 'load-detail', '/loads/*', () =>
+    app.openScreen('LoadDetail', { loadId: 'unanswered' }),
+  );
+});
+
+test('a load with the longest name, at a loss', async ({ page, loads, carrier, capture }) => {
+  const values = {
+    brokerName: LONGEST_NAME,
+    origin: 'Rancho Santa Margarita, CA',
+    rateCents: LARGEST_CENTS,
+    profitCents: -123_456,
+    isFactorable: false,
+  };
+  await overrideFields(page, '/loads*', values);
+  await overrideFields(page, '/loads/*', values);
+  await loads.open(carrier.email);
+  await loads.cards.first().waitFor();
+  await capture('loads-longest');
+
+  await loads.openBestLoad();
+  await capture('load-detail-longest', { height: 1360 });
 });

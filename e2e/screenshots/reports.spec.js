@@ -1,4 +1,9 @@
+import path from 'node:path';
+
+import { readSharedFile } from '../support/downloads';
 import { expect, getDemoEmail, test } from '../support/fixtures';
+import { captureLoadingAndError, LARGEST_CENTS, LONGEST_NAME, overrideFields } from '../support/responses';
+import { rootDirectory } from '../support/settings';
 
 const FULL_PAGE = { height: 2700 };
 
@@ -39,7 +44,7 @@ test('year statement', async ({ app, capture }) => {
   await openReports(app, 'owner');
   await app.pressButton(/Year statement/);
   await expect(app.getText('Gross revenue')).toBeVisible();
-  await capture('year-statement-filled', { height: 1400 });
+  await capture('year-statement-filled', { height: 1700 });
 });
 
 test('empty', async ({ app, capture }) => {
@@ -58,15 +63,43 @@ test('offline', async ({ app, capture }) => {
   await capture('reports-offline');
 });
 
-test('loading', async ({ app, capture }) => {
-  await app.stallRequests('/reports*');
-  await openReports(app, 'owner');
-  await capture('reports-loading');
+test('reports loading and error', async ({ app, capture }) => {
+  await app.signIn(getDemoEmail('owner'));
+  await captureLoadingAndError({ app, capture }, 'reports', '/reports*', () => app.openScreen('Reports'));
 });
 
-test('error', async ({ app, capture }) => {
-  await app.failRequests('/reports*');
+test('year statement loading and error', async ({ app, capture }) => {
+  await app.signIn(getDemoEmail('owner'));
+  await captureLoadingAndError({ app, capture }, 'year-statement', '/reports/years/*', () =>
+    app.openScreen('YearStatement'),
+  );
+});
+
+test('report with the longest name and amounts', async ({ app, page, capture }) => {
+  const amountFields = ['revenueCents', 'feeCents', 'fuelCents', 'netCents', 'totalCents'];
+  const amounts = Object.fromEntries(amountFields.map((field) => [field, LARGEST_CENTS]));
+  await overrideFields(page, '/reports*', { ...amounts, debtorName: LONGEST_NAME });
   await openReports(app, 'owner');
-  await expect(app.getText('We couldn’t load this')).toBeVisible();
-  await capture('reports-error');
+  await app.pressButton('Earlier');
+  await waitForReport(app);
+  await capture('reports-longest', FULL_PAGE);
+});
+
+// The preview's printer hands over the HTML, which Chromium prints here as a phone's web view would.
+test('printed pages', async ({ app, page, context }) => {
+  const printPage = await context.newPage();
+  async function printSharedPdf(name) {
+    const { text } = await readSharedFile(page, () => app.pressButton(/Share PDF/));
+    await printPage.setContent(text);
+    await printPage.pdf({ path: path.join(rootDirectory, 'screenshots', `${name}.pdf`), format: 'Letter' });
+  }
+  await openReports(app, 'owner');
+  await app.pressButton('Earlier');
+  await waitForReport(app);
+  await app.pressButton('Share');
+  await printSharedPdf('report');
+
+  await app.openScreen('YearStatement');
+  await app.pressButton('Share with your accountant');
+  await printSharedPdf('year-statement');
 });

@@ -1,5 +1,6 @@
 import { getDemoEmail, test } from '../support/fixtures';
 import { attachScan, sendMessage } from '../support/chat';
+import { captureLoadingAndError, LARGEST_CENTS, LONGEST_NAME } from '../support/responses';
 
 test('thread', async ({ app, capture }) => {
   await app.signIn(getDemoEmail('owner'));
@@ -8,30 +9,19 @@ test('thread', async ({ app, capture }) => {
   await capture('support-thread');
 });
 
-test('loading', async ({ app, capture }) => {
-  await app.signIn(getDemoEmail('newOwner'));
-  await app.stallRequests('/support/messages*');
-  await app.openScreen('Support');
-  await capture('support-loading');
-});
-
-test('error', async ({ app, capture }) => {
-  await app.signIn(getDemoEmail('newOwner'));
-  await app.failRequests('/support/messages*');
-  await app.openScreen('Support');
-  await app.getText('We couldn’t load this').waitFor();
-  await capture('support-error');
-});
-
 test('writing', async ({ app, api, capture, page }) => {
   const { email, carrierId } = await api.createCarrier();
-  const invoice = await api.post('/dev/fixtures/invoice', { carrierId, status: 'rejected', amountCents: 10_000_000 });
+  const invoice = await api.post('/dev/fixtures/invoice', {
+    carrierId,
+    status: 'rejected',
+    amountCents: LARGEST_CENTS,
+  });
   const owner = await app.signIn(email);
   await app.openScreen('Support');
   await app.getText('How can we help?').waitFor();
   await capture('support-empty');
 
-  const debtor = await owner.post('/debtors', { name: 'Intermountain Refrigerated Transportation Brokerage Partners' });
+  const debtor = await owner.post('/debtors', { name: LONGEST_NAME });
   await owner.post(`/debtors/${debtor.id}/check`);
   await app.openScreen('Support', { invoiceId: invoice.id });
   await app.getText('Credit review requested').waitFor();
@@ -50,4 +40,9 @@ test('writing', async ({ app, api, capture, page }) => {
 
   await sendMessage(app, 'Here is the signed page.');
   await capture('support-offline');
+});
+
+test('support loading and error', async ({ app, capture }) => {
+  await app.signIn(getDemoEmail('newOwner'));
+  await captureLoadingAndError({ app, capture }, 'support', '/support/messages*', () => app.openScreen('Support'));
 });

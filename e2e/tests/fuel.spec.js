@@ -28,7 +28,7 @@ test('acceptance check 9, route filter: only the station 2 mi from the route is 
   await fuel.chooseDestination('garden city ks', 'Garden City, KS');
 
   await expect(app.getText('1 stop on the route')).toBeVisible();
-  await expect(fuel.rows).toHaveText([/Two Mile Fuel.*20 mi ahead · 2 mi off/]);
+  await expect(fuel.rows).toHaveText([/Two Mile Fuel.*20 mi ahead · 2\smi\soff/]);
   await expect(fuel.map.getByRole('button', { name: /Twelve Mile Fuel/ })).toHaveCount(0);
 });
 

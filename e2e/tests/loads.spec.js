@@ -64,7 +64,7 @@ test('with location denied, a typed city gives the empty miles', async ({ app, l
   await app.getField('City or ZIP code').fill('denver');
   await app.pressButton('Denver, CO');
 
-  await expect(app.getText('Near Denver, CO')).toBeVisible();
+  await expect(app.getButton('Near Denver, CO')).toBeVisible();
   await expectEveryCard(loads, (text) => text.includes('Empty'));
 });
 

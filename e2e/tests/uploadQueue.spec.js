@@ -106,7 +106,7 @@ test('a full queue waits for its own user and is never sent under another accoun
   await app.setOffline(false);
 
   const secondApi = await openDocuments(app, second.email);
-  await scanDocument(page, app, { typeLabel: 'Other' });
+  await scanDocument(page, app, { typeLabel: 'Other paper' });
   await expect(getDocumentRow(page, 'Other')).toContainText('Done');
   expect(await listDocuments(secondApi)).toMatchObject([{ type: 'other' }]);
   expect(await listDocuments(firstApi)).toEqual([]);

@@ -7,7 +7,7 @@ export function PeriodStepper({ label, caption, offset, minOffset, onChange }) {
   const { t } = useTranslation();
 
   return (
-    <Row gap="sm">
+    <Row gap="xs">
       <IconButton
         icon="chevron-back"
         label={t('common.earlier')}

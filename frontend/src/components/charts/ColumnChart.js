@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 
 import { getAdapters } from '../../adapters/registry';
 import { createStyles, radius, spacing, useTheme } from '../../theme';
@@ -9,6 +9,9 @@ import { joinParts } from '../../utils/text';
 import { Column, Row, Text } from '../ui';
 import { ChartLabel, LABEL_FONT_SIZE } from './ChartLabel';
 import { AXIS_WIDTH, calculateColumnLayout } from './columnLayout';
+
+/** From the top of a bar to the baseline of its value. */
+const VALUE_OFFSET = 6;
 
 function Plot({ columns, width, height, selectedIndex }) {
   const { colors } = useTheme();
@@ -24,13 +27,26 @@ function Plot({ columns, width, height, selectedIndex }) {
           </ChartLabel>
         </Fragment>
       ))}
+      {/* These hide the grid line behind each value. */}
+      {bars.map(({ key, top, valueLabel }) =>
+        valueLabel ? (
+          <Rect
+            key={key}
+            x={valueLabel.x - valueLabel.width / 2}
+            y={top - VALUE_OFFSET - LABEL_FONT_SIZE}
+            width={valueLabel.width}
+            height={LABEL_FONT_SIZE + spacing.xs}
+            fill={colors.surface}
+          />
+        ) : null,
+      )}
       {bars.map(({ key, path, isSelected }) => (
         <Path key={key} d={path} fill={isSelected ? colors.primary : colors.chartMuted} />
       ))}
       {bars.map(({ key, top, isSelected, axisLabel, valueLabel }) => (
         <Fragment key={key}>
           {valueLabel ? (
-            <ChartLabel x={valueLabel.x} y={top - 6} isStrong>
+            <ChartLabel x={valueLabel.x} y={top - VALUE_OFFSET} isStrong>
               {valueLabel.text}
             </ChartLabel>
           ) : null}
@@ -84,8 +100,8 @@ export function ColumnChart({ label, columns, height = 168 }) {
           ))}
         </View>
       </View>
-      <Row style={styles.readout}>
-        <Column fill>
+      <Row justify="space-between" wrap style={styles.readout}>
+        <Column style={styles.readoutText}>
           <Text variant="secondaryStrong">{selected.title}</Text>
           {selected.detail ? <Text variant="caption">{selected.detail}</Text> : null}
         </Column>
@@ -99,6 +115,7 @@ const useStyles = createStyles((colors) => ({
   plot: { position: 'absolute' },
   targets: { flex: 1, flexDirection: 'row', marginLeft: AXIS_WIDTH },
   target: { flex: 1 },
+  readoutText: { flexShrink: 1 },
   readout: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

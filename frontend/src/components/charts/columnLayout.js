@@ -6,6 +6,8 @@ const TOP_MARGIN = 20;
 const BOTTOM_MARGIN = 24;
 const MIN_STEP_CENTS = 1000;
 const MAX_BAR_WIDTH = 64;
+/** An empty column stays visible. */
+const MIN_BAR_HEIGHT = 2;
 const BAR_WIDTH_RATIO = 0.68;
 const CORNER_RADIUS = 8;
 /** A little more than the average width of a character in a chart label. */
@@ -20,7 +22,7 @@ function buildBarPath(left, top, width, bottom) {
 
 /**
  * Positions the ticks, bars and labels of a column chart. Where labels would collide, only every
- * nth column keeps its axis label and only the selected and the empty ones their value.
+ * nth column keeps its axis label. Values are then abbreviated or, failing that, only the selected one is shown.
  */
 export function calculateColumnLayout(columns, { width, height, selectedIndex }) {
   const tickValues = calculateTicks(Math.max(...columns.map((column) => column.cents)), MIN_STEP_CENTS);
@@ -29,16 +31,17 @@ export function calculateColumnLayout(columns, { width, height, selectedIndex })
   const slotWidth = (width - AXIS_WIDTH) / columns.length;
   const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
   const labelInterval = Math.ceil(Math.max(...columns.map((column) => estimateWidth(column.label) + 4)) / slotWidth);
-  const doValuesFit = columns.every((column) => estimateWidth(formatDollars(column.cents)) <= slotWidth);
-  const doZerosFit = estimateWidth(formatDollars(0)) <= slotWidth;
+  const fitsEveryColumn = (format) => columns.every((column) => estimateWidth(format(column.cents)) <= slotWidth);
+  const formatValue = [formatDollars, formatCompactDollars].find(fitsEveryColumn);
 
   function positionLabel(text, centerX) {
-    return { text, x: Math.min(centerX, width - estimateWidth(text) / 2) };
+    const textWidth = estimateWidth(text);
+    return { text, width: textWidth, x: Math.min(centerX, width - textWidth / 2) };
   }
 
   const bars = columns.map((column, index) => {
     const centerX = AXIS_WIDTH + slotWidth * (index + 0.5);
-    const top = getY(column.cents);
+    const top = Math.min(getY(column.cents), baseline - MIN_BAR_HEIGHT);
     const isSelected = index === selectedIndex;
     return {
       key: column.key,
@@ -47,8 +50,8 @@ export function calculateColumnLayout(columns, { width, height, selectedIndex })
       path: buildBarPath(centerX - barWidth / 2, top, barWidth, baseline),
       axisLabel: Math.abs(index - selectedIndex) % labelInterval === 0 ? positionLabel(column.label, centerX) : null,
       valueLabel:
-        doValuesFit || isSelected || (doZerosFit && column.cents === 0)
-          ? positionLabel(formatDollars(column.cents), centerX)
+        isSelected || (formatValue && column.cents !== 0)
+          ? positionLabel((formatValue ?? formatDollars)(column.cents), centerX)
           : null,
     };
   });

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   Chip,
   ChipRow,
   IconButton,
@@ -39,6 +40,13 @@ export function FuelCardScreen({ navigation, route }) {
       icon="options-outline"
       label={t('fuelCard.controls.title')}
       onPress={() => navigation.navigate(ROUTES.FuelCardControls, { cardId: card.id })}
+    />
+  );
+  const requestButton = isOwner && query.data && !card && (
+    <Button
+      label={t('fuelCard.request.title')}
+      icon="add"
+      onPress={() => navigation.navigate(ROUTES.RequestFuelCard)}
     />
   );
   const cardPicker = cards.length > 1 && (
@@ -91,6 +99,7 @@ export function FuelCardScreen({ navigation, route }) {
     <Screen
       header={<ScreenHeader title={t('fuelCard.title')} actions={controlsButton} />}
       toolbar={cardPicker}
+      footer={requestButton}
       offlineMessage={card && t('fuelCard.offline')}
       onRefresh={refresh}
     >

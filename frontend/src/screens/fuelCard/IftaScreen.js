@@ -23,14 +23,21 @@ import { formatCents } from '../../utils/money';
 /** IFTA records are kept for four years after the return is due. */
 const MIN_QUARTER_OFFSET = -20;
 
-function IftaDetails({ report }) {
+function IftaDetails({ report, emptyAction }) {
   const { t } = useTranslation();
   const dates = useDates();
   const describeGallons = (milligallons) =>
     t('fuelCard.gallons', { gallons: `${milligallons < 0 ? '−' : ''}${formatGallons(milligallons)}` });
 
   if (report.jurisdictions.length === 0) {
-    return <EmptyState icon="map-outline" title={t('fuelCard.ifta.empty')} message={t('fuelCard.ifta.emptyHint')} />;
+    return (
+      <EmptyState
+        icon="map-outline"
+        title={t('fuelCard.ifta.empty')}
+        message={t('fuelCard.ifta.emptyHint')}
+        action={emptyAction}
+      />
+    );
   }
   return (
     <>
@@ -39,7 +46,6 @@ function IftaDetails({ report }) {
         value={describeGallons(report.milligallons)}
         caption={t('fuelCard.ifta.cost', { amount: formatCents(report.costCents), range: dates.formatRange(report) })}
       />
-      <Banner title={t('fuelCard.ifta.milesTitle')}>{t('fuelCard.ifta.miles')}</Banner>
       <ListCard title={t('fuelCard.ifta.byState')}>
         {report.jurisdictions.map(({ state, purchaseCount, milligallons, costCents }) => (
           <ListRow
@@ -52,6 +58,7 @@ function IftaDetails({ report }) {
           />
         ))}
       </ListCard>
+      <Banner title={t('fuelCard.ifta.milesTitle')}>{t('fuelCard.ifta.miles')}</Banner>
     </>
   );
 }
@@ -63,6 +70,11 @@ export function IftaScreen() {
   const period = getQuarter(today, offset);
   const query = useIftaReport(period);
   const shareCsv = useShareIftaCsv(period);
+  const currentQuarterAction = {
+    label: t('fuelCard.ifta.showCurrent'),
+    variant: 'secondary',
+    onPress: () => setOffset(0),
+  };
 
   return (
     <Screen
@@ -89,7 +101,7 @@ export function IftaScreen() {
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={<ListSkeleton showHero />}>
-        {(report) => <IftaDetails report={report} />}
+        {(report) => <IftaDetails report={report} emptyAction={offset < 0 && currentQuarterAction} />}
       </QueryState>
     </Screen>
   );

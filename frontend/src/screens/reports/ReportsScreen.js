@@ -1,16 +1,7 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  ListCard,
-  ListRow,
-  ListSkeleton,
-  QueryState,
-  Screen,
-  ScreenHeader,
-  Text,
-} from '../../components/ui';
+import { EmptyState, ListCard, ListRow, QueryState, Screen, ScreenHeader, Text } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useDates } from '../../hooks/useDates';
 import { useReport, useShareReport } from '../../hooks/useReports';
@@ -20,6 +11,7 @@ import { CostSummary } from './components/CostSummary';
 import { DaysToPayCard } from './components/DaysToPayCard';
 import { OwedCard } from './components/OwedCard';
 import { RangeControls } from './components/RangeControls';
+import { ReportSkeleton } from './components/ReportSkeleton';
 import { ShareButton } from './components/ShareButton';
 import { FeesCard, FuelSpendCard, RevenueCard } from './components/TrendCards';
 
@@ -86,7 +78,7 @@ export function ReportsScreen({ navigation }) {
       toolbar={<RangeControls selection={selection} range={params} onChange={setSelection} />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={<ListSkeleton showHero rowCount={4} />}>
+      <QueryState query={query} skeleton={<ReportSkeleton />}>
         {renderReport}
       </QueryState>
     </Screen>

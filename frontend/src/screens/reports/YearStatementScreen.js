@@ -33,7 +33,7 @@ function StatementSection({ section: { name, lines } }) {
   return <KeyValueTable title={t(`reports.section.${name}`)} rows={rows.slice(0, -1)} total={rows.at(-1)} />;
 }
 
-function Statement({ statement: { year, totals, months } }) {
+function Statement({ statement: { year, totals, months }, emptyAction }) {
   const { t } = useTranslation();
   const dates = useDates();
 
@@ -43,6 +43,7 @@ function Statement({ statement: { year, totals, months } }) {
         icon="document-text-outline"
         title={t('reports.statement.empty', { year })}
         message={t('reports.statement.emptyHint')}
+        action={emptyAction}
       />
     );
   }
@@ -78,6 +79,11 @@ export function YearStatementScreen() {
   const year = getYear(today, offset);
   const query = useYearStatement(year);
   const shareStatement = useShareYearStatement(year, query.data);
+  const currentYearAction = {
+    label: t('reports.statement.showCurrent'),
+    variant: 'secondary',
+    onPress: () => setOffset(0),
+  };
   const canShare = query.data && hasActivity(query.data.totals);
 
   return (
@@ -106,7 +112,7 @@ export function YearStatementScreen() {
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={<ListSkeleton showHero />}>
-        {(statement) => <Statement statement={statement} />}
+        {(statement) => <Statement statement={statement} emptyAction={offset < 0 && currentYearAction} />}
       </QueryState>
     </Screen>
   );

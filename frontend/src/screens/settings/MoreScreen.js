@@ -22,7 +22,7 @@ const LANGUAGES = ['system', 'en', 'es'];
 
 function ReportsRow({ onPress }) {
   const { t } = useTranslation();
-  const { today, formatMonth } = useDates();
+  const { today, formatPattern } = useDates();
   const totals = useReport().data?.totals;
 
   return (
@@ -30,7 +30,8 @@ function ReportsRow({ onPress }) {
       icon="bar-chart-outline"
       title={t('settings.more.reports')}
       trailing={
-        totals && t('settings.more.revenue', { amount: formatDollars(totals.revenueCents), month: formatMonth(today) })
+        totals &&
+        t('settings.more.revenue', { amount: formatDollars(totals.revenueCents), month: formatPattern(today, 'MMM') })
       }
       onPress={onPress}
     />

@@ -1,29 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StatusBadge } from '../../components/account';
 import { Column, HeroCard, HeroPanel, Icon, Row, Text, Touchable } from '../../components/ui';
 import { CARRIER_STATUS_BADGES } from '../../constants/accountStatus';
 import { useAccount } from '../../hooks/useAccount';
-import { createStyles, radius, sizes, spacing } from '../../theme';
+import { radius, spacing } from '../../theme';
 import { formatRate } from '../../utils/money';
-import { getInitials, joinParts } from '../../utils/text';
+import { joinParts } from '../../utils/text';
+import { Avatar } from './Avatar';
 
 export function ProfileCard({ onPress }) {
   const { t } = useTranslation();
   const { user, carrier } = useAccount();
-  const styles = useStyles();
   const name = user.name ?? user.email;
 
   return (
     <Touchable aria-label={joinParts(t('settings.profile.title'), name)} onPress={onPress} style={styles.target}>
       <HeroCard showRoad={false}>
         <Row>
-          <View style={styles.avatar}>
-            <Text variant="title" color="night" maxFontSizeMultiplier={1.2}>
-              {getInitials(name)}
-            </Text>
-          </View>
+          <Avatar name={name} />
           <Column fill>
             <Text variant="title" color="onGradient">
               {name}
@@ -52,15 +48,7 @@ export function ProfileCard({ onPress }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   target: { borderRadius: radius.hero },
-  avatar: {
-    width: sizes.control,
-    height: sizes.control,
-    borderRadius: radius.pill,
-    backgroundColor: colors.highlight,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   panel: { paddingVertical: spacing.sm },
-}));
+});

@@ -1,26 +1,63 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
+  Button,
+  Card,
+  Column,
   confirmAction,
   ErrorBanner,
-  KeyValueTable,
-  LinkButton,
   ListCard,
   ListRow,
   Screen,
   ScreenHeader,
+  Text,
 } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
 import { useSignOutEverywhere, useUpdateProfile } from '../../hooks/useProfile';
 import { useUnsentDocumentCount } from '../../hooks/useUploadQueue';
+import { spacing } from '../../theme';
 import { requiredRule } from '../../utils/formRules';
+import { joinParts } from '../../utils/text';
+import { Avatar } from './Avatar';
 import { FormSheet } from './FormSheet';
+
+function IdentityCard({ onEditName }) {
+  const { t } = useTranslation();
+  const { user, carrier } = useAccount();
+
+  return (
+    <Card style={styles.identity}>
+      <Avatar name={user.name ?? user.email} />
+      <Column gap="xs">
+        {user.name ? (
+          <Text variant="title" align="center">
+            {user.name}
+          </Text>
+        ) : null}
+        <Text selectable align="center">
+          {user.email}
+        </Text>
+        <Text variant="secondary" align="center">
+          {joinParts(t(`settings.roles.${user.role}`), carrier.legalName)}
+        </Text>
+      </Column>
+      <Button
+        label={t('settings.profile.editName')}
+        icon="pencil-outline"
+        variant="tonal"
+        size="pill"
+        onPress={onEditName}
+      />
+    </Card>
+  );
+}
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const { user, carrier, isOwner, refetch } = useAccount();
+  const { user, isOwner, refetch } = useAccount();
   const updateProfile = useUpdateProfile();
   const signOutEverywhere = useSignOutEverywhere();
   const unsentCount = useUnsentDocumentCount();
@@ -41,17 +78,7 @@ export function ProfileScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title={t('settings.profile.title')} />} onRefresh={refetch}>
-      <KeyValueTable
-        title={t('settings.profile.you')}
-        trailing={<LinkButton label={t('settings.profile.editName')} onPress={() => setIsEditing(true)} />}
-        divided
-        rows={[
-          { label: t('settings.profile.name'), value: user.name ?? t('settings.none') },
-          { label: t('auth.email'), value: user.email },
-          { label: t('settings.profile.role'), value: t(`settings.roles.${user.role}`) },
-          { label: t('onboarding.steps.company'), value: carrier.legalName },
-        ]}
-      />
+      <IdentityCard onEditName={() => setIsEditing(true)} />
       {isOwner ? (
         <ListCard>
           <ListRow
@@ -98,3 +125,7 @@ export function ProfileScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', paddingTop: spacing.xl },
+});

@@ -13,10 +13,19 @@ import {
   Row,
   showErrorToast,
   showToast,
+  Text,
 } from '../../components/ui';
 import { INVITATION_STATUS_BADGES } from '../../constants/accountStatus';
 import { useCancelInvitation, useRemoveDriver, useSendInvitation } from '../../hooks/useTeam';
 import { spacing } from '../../theme';
+
+function EmailLine({ email }) {
+  return (
+    <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+      {email}
+    </Text>
+  );
+}
 
 export function MemberRow({ member }) {
   const { t } = useTranslation();
@@ -38,7 +47,6 @@ export function MemberRow({ member }) {
     <ListRow
       leading={<Monogram name={name} tone={isOwner ? 'info' : 'neutral'} round />}
       title={name}
-      subtitle={member.name && member.email}
       trailing={isOwner && <Badge label={t('settings.roles.owner')} tone="info" showDot={false} />}
       action={
         !isOwner && (
@@ -52,7 +60,9 @@ export function MemberRow({ member }) {
           />
         )
       }
-    />
+    >
+      {member.name ? <EmailLine email={member.email} /> : null}
+    </ListRow>
   );
 }
 
@@ -83,9 +93,10 @@ export function InvitationRow({ invitation: { id, email, name, status } }) {
         icon="mail-outline"
         tone="neutral"
         title={name ?? email}
-        subtitle={name && email}
         trailing={<StatusBadge badge={INVITATION_STATUS_BADGES[status]} />}
-      />
+      >
+        {name ? <EmailLine email={email} /> : null}
+      </ListRow>
       <Row gap="sm" wrap style={styles.actions}>
         <Button
           label={t('settings.team.resend')}

@@ -14,6 +14,7 @@ import {
   ScreenStatusBar,
   showErrorToast,
   StaleBanner,
+  useIsCompact,
 } from '../../components/ui';
 import { useSupportMessages, useSupportSummary } from '../../hooks/useSupport';
 import { createStyles, radius, sizes, spacing } from '../../theme';
@@ -23,6 +24,7 @@ import { Thread } from './Thread';
 function SupportHeader() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const phone = useSupportSummary().data?.phone;
 
   function callSupport() {
@@ -36,9 +38,11 @@ function SupportHeader() {
       title={t('support.title')}
       subtitle={t('support.subtitle')}
       leading={
-        <View style={styles.avatar}>
-          <Icon name="headset-outline" color="onPrimary" />
-        </View>
+        isCompact ? null : (
+          <View style={styles.avatar}>
+            <Icon name="headset-outline" color="onPrimary" />
+          </View>
+        )
       }
       actions={phone ? <IconButton icon="call-outline" label={t('support.call')} onPress={callSupport} /> : null}
     />

@@ -35,6 +35,14 @@ it.each([
   expect(calculateTicks(maxCents, 1000).map(formatCompactDollars)).toEqual(expected);
 });
 
+it('abbreviates the values of a week, and leaves an empty day unlabelled', () => {
+  const columns = [183_500, 0, 0, 0, 0, 0, 215_000].map((cents, index) => ({ key: index, label: 'Mon', cents }));
+
+  const { bars } = calculateColumnLayout(columns, { width: 324, height: 168, selectedIndex: 6 });
+
+  expect(bars.flatMap((bar) => bar.valueLabel?.text ?? [])).toEqual(['$1.8k', '$2.2k']);
+});
+
 it('labels only the selected value when the values would collide', () => {
   const columns = Array.from({ length: 14 }, (_, index) => ({ key: index, label: 'Nov 16', cents: 1_234_500 }));
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Text } from '../../../components/ui';
+import { Column, ListRow, Text } from '../../../components/ui';
 import { PRICE_TIERS } from '../../../constants/fuel';
 import { formatAge } from '../../../utils/dates';
 import { formatSaving } from '../../../utils/fuelPrices';
@@ -22,8 +22,8 @@ export function StationRow({ station, nowMs, onPress }) {
       subtitle={joinParts(formatStationDistance(station, t), station.offRouteMiles === null && station.city)}
       showChevron={false}
       onPress={onPress}
-      trailing={
-        <>
+      mark={
+        <Column align="flex-end">
           <Text variant="amount" color={color}>
             {formatMills(station.cardDieselMills)}
           </Text>
@@ -37,7 +37,7 @@ export function StationRow({ station, nowMs, onPress }) {
               {t('fuel.save', { amount: formatSaving(station.savingMills) })}
             </Text>
           ) : null}
-        </>
+        </Column>
       }
     />
   );

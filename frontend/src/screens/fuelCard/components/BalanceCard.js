@@ -12,7 +12,7 @@ export function BalanceCard({ account }) {
   return (
     <UsageCard
       title={t('fuelCard.balance.title')}
-      trailing={heldCents > 0 ? t('fuelCard.balance.pending', { amount: formatCents(heldCents) }) : null}
+      amountNote={heldCents > 0 ? t('fuelCard.balance.pending', { amount: formatCents(heldCents) }) : null}
       amount={formatCents(balanceCents)}
       usage={calculateCreditUsage(account)}
       usedText={t('fuelCard.balance.limit', { amount: formatCents(creditLimitCents) })}

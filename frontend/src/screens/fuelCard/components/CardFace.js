@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { FuelCardStatusBadge } from '../../../components/FuelCardStatusBadge';
@@ -10,6 +10,18 @@ import { describeHolder } from '../../../utils/fuelCards';
 
 const CHIP_CONTACTS_PATH = 'M14 0v32M28 0v32M0 11h14M0 21h14M28 11h14M28 21h14M14 16h14';
 const MASKED_GROUP = '••••';
+
+function CardNumber({ last4 }) {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible role="img" aria-label={last4 ? t('fuelCard.endingIn', { last4 }) : t('fuelCard.noNumber')}>
+      <Text aria-hidden color="onGradient" maxFontSizeMultiplier={1} style={styles.number}>
+        {[MASKED_GROUP, MASKED_GROUP, MASKED_GROUP, last4 ?? MASKED_GROUP].join(' ')}
+      </Text>
+    </View>
+  );
+}
 
 /** The plastic card, grey while it cannot be used. Without a `card` it is a sample. */
 export function CardFace({ card }) {
@@ -23,14 +35,9 @@ export function CardFace({ card }) {
       <Row justify="space-between" gap="sm" wrap>
         <Row gap="sm">
           <Logo bare size={28} />
-          <Row gap="sm" align="baseline">
-            <Text variant="title" color="onGradient" maxFontSizeMultiplier={1.2}>
-              {t('common.appName')}
-            </Text>
-            <Text variant="secondary" color="onGradientSecondary" maxFontSizeMultiplier={1.2}>
-              {t('fuelCard.brand')}
-            </Text>
-          </Row>
+          <Text variant="title" color="onGradient" maxFontSizeMultiplier={1.2}>
+            {t('common.appName')}
+          </Text>
         </Row>
         {card ? <FuelCardStatusBadge status={card.status} /> : null}
       </Row>
@@ -39,17 +46,17 @@ export function CardFace({ card }) {
         <Path d={CHIP_CONTACTS_PATH} stroke={colors.night} strokeOpacity={0.3} fill="none" />
       </Svg>
       <Column gap="xs">
-        <Text
-          color="onGradient"
-          aria-label={card?.last4 ? t('fuelCard.endingIn', { last4: card.last4 }) : t('fuelCard.noNumber')}
-          maxFontSizeMultiplier={1}
-          style={styles.number}
-        >
-          {[MASKED_GROUP, MASKED_GROUP, MASKED_GROUP, card?.last4 ?? MASKED_GROUP].join(' ')}
-        </Text>
-        <Text variant="label" color="onGradientSecondary" numberOfLines={2}>
-          {card ? describeHolder(card, t) : carrier.legalName}
-        </Text>
+        <CardNumber last4={card?.last4} />
+        <Row align="flex-end">
+          <Column fill>
+            <Text variant="label" color="onGradientSecondary" numberOfLines={2}>
+              {card ? describeHolder(card, t) : carrier.legalName}
+            </Text>
+          </Column>
+          <Text variant="label" color="onGradient">
+            {t('fuelCard.brand')}
+          </Text>
+        </Row>
       </Column>
     </HeroCard>
   );

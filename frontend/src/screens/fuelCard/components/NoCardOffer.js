@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ListCard, ListRow } from '../../../components/ui';
+import { EmptyState, ListCard, ListRow } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { useAccount } from '../../../hooks/useAccount';
 import { openTab } from '../../../navigation/tabs';
@@ -46,11 +46,6 @@ export function NoCardOffer() {
           />
         ))}
       </ListCard>
-      <Button
-        label={t('fuelCard.request.title')}
-        icon="add"
-        onPress={() => navigation.navigate(ROUTES.RequestFuelCard)}
-      />
     </>
   );
 }

@@ -15,8 +15,7 @@ export function TransactionNotice({ transaction: { status, declineReason, declin
   const { isOwner } = useAccount();
 
   if (status === 'settled') return null;
-  if (!declineReason)
-    return <Banner tone={TRANSACTION_STYLES[status].tone}>{t(`fuelCard.detail.notice.${status}`)}</Banner>;
+  if (!declineReason) return <Banner {...TRANSACTION_STYLES[status]}>{t(`fuelCard.detail.notice.${status}`)}</Banner>;
 
   const action = REASONS_FIXED_IN_CONTROLS.includes(declineReason)
     ? {

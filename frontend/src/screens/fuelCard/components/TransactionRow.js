@@ -5,7 +5,7 @@ import { Badge, ListRow, Text } from '../../../components/ui';
 import { TRANSACTION_STYLES } from '../../../constants/fuelCards';
 import { ROUTES } from '../../../constants/routes';
 import { useDates } from '../../../hooks/useDates';
-import { findMainFuelLine, formatGallons } from '../../../utils/fuelCards';
+import { findMainFuelLine, formatGallons, getShownCents } from '../../../utils/fuelCards';
 import { formatCents, formatMills } from '../../../utils/money';
 import { formatCityAndState, joinParts } from '../../../utils/text';
 import { TransactionAmount } from './TransactionAmount';
@@ -49,16 +49,12 @@ export function TransactionRow({ transaction, showsCard = false }) {
       {...TRANSACTION_STYLES[transaction.status]}
       title={transaction.stationName}
       subtitle={joinParts(day, describeTransaction(transaction, t))}
-      trailing={
-        <>
-          <TransactionAmount transaction={transaction} />
-          <TransactionOutcome transaction={transaction} />
-        </>
-      }
+      value={getShownCents(transaction) === null ? null : <TransactionAmount transaction={transaction} />}
+      trailing={<TransactionOutcome transaction={transaction} />}
       showChevron={false}
       onPress={() => navigation.navigate(ROUTES.FuelTransaction, { transactionId: transaction.id })}
     >
-      {showsCard ? <Text variant="caption">{t('fuelCard.endingIn', { last4: transaction.cardLast4 })}</Text> : null}
+      {showsCard ? <Text variant="caption">{t('fuelCard.charges.card', { last4: transaction.cardLast4 })}</Text> : null}
     </ListRow>
   );
 }

@@ -63,7 +63,7 @@ it('requests the list once, from the position of the phone', async () => {
 it('shows the cost per mile with fuel included', async () => {
   await renderLoads();
 
-  expect(screen.getByText(/your cost \$1\.53 a mile/)).toBeOnTheScreen();
+  expect(screen.getByText(/your cost \$1\.53\/mi/)).toBeOnTheScreen();
 });
 
 it('lists saved loads without the other filters', async () => {

@@ -9,7 +9,13 @@ function CitySearch({ fieldLabel, renderChoices, onSelectCity }) {
 
   return (
     <>
-      <CityField label={fieldLabel} value={text} onChangeText={setText} onSelect={onSelectCity} />
+      <CityField
+        aria-label={fieldLabel}
+        placeholder={fieldLabel}
+        value={text}
+        onChangeText={setText}
+        onSelect={onSelectCity}
+      />
       {renderChoices(text.trim())}
       {text.trim() ? (
         <Card padded={false}>

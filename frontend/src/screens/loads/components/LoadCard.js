@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GradeBadge } from '../../../components/debtors';
-import { Card, Column, IconButton, Row, Text, Touchable } from '../../../components/ui';
+import { Card, Column, IconButton, Row, Text, Touchable, useIsCompact } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
 import { radius, spacing, TONES, useTheme } from '../../../theme';
 import { formatMiles } from '../../../utils/fuelRoutes';
@@ -12,11 +12,9 @@ import { joinParts } from '../../../utils/text';
 import { Lane } from './Lane';
 import { SaveLoadButton } from './SaveLoadButton';
 
-const keepOnOneLine = (text) => text.replaceAll(' ', '\u00A0');
-
 function Figure({ label, value, tone }) {
   const { colors } = useTheme();
-  const { text, container = 'background' } = TONES[tone] ?? {};
+  const { text, container = 'surfaceVariant' } = TONES[tone] ?? {};
 
   return (
     <View style={[styles.figure, { backgroundColor: colors[container] }]}>
@@ -35,6 +33,13 @@ export function LoadCard({ load, isCalling, onPress, onCall, onToggleSaved }) {
   const { formatDay } = useDates();
   const { emptyMiles, feeCents, profitCents } = load.estimate;
   const formatDistance = (miles) => t('loads.miles', { miles: formatMiles(miles) });
+  const isCompact = useIsCompact();
+  const rate = (
+    <>
+      <Text variant="total">{formatDollars(load.rateCents)}</Text>
+      <Text variant="secondary">{t('loads.perMile', { amount: formatCents(load.ratePerMileCents) })}</Text>
+    </>
+  );
 
   return (
     <Card padded={false} role="group" aria-label={t('loads.lane', { replace: load })}>
@@ -42,17 +47,22 @@ export function LoadCard({ load, isCalling, onPress, onCall, onToggleSaved }) {
         <Row align="flex-start">
           <Lane
             origin={
-              <Text variant="bodyStrong">
-                {load.origin} <Text variant="secondary">{keepOnOneLine(`· ${formatDay(load.pickupDate)}`)}</Text>
-              </Text>
+              <Row gap="sm" align="baseline" wrap style={styles.origin}>
+                <Text variant="bodyStrong" style={styles.city}>
+                  {load.origin}
+                </Text>
+                <Text variant="secondary">{formatDay(load.pickupDate)}</Text>
+              </Row>
             }
             destination={<Text variant="bodyStrong">{load.destination}</Text>}
           />
-          <Column align="flex-end">
-            <Text variant="total">{formatDollars(load.rateCents)}</Text>
-            <Text variant="secondary">{t('loads.perMile', { amount: formatCents(load.ratePerMileCents) })}</Text>
-          </Column>
+          {isCompact ? null : <Column align="flex-end">{rate}</Column>}
         </Row>
+        {isCompact ? (
+          <Row justify="space-between" align="baseline" wrap>
+            {rate}
+          </Row>
+        ) : null}
         <Row gap="sm" align="stretch" wrap>
           <Figure label={t('loads.loaded')} value={formatDistance(load.miles)} />
           {emptyMiles === null ? null : <Figure label={t('loads.emptyMiles')} value={formatDistance(emptyMiles)} />}
@@ -65,7 +75,7 @@ export function LoadCard({ load, isCalling, onPress, onCall, onToggleSaved }) {
       </Touchable>
       <Row gap="sm" style={styles.broker}>
         <GradeBadge grade={load.brokerGrade} size={32} />
-        <Column fill>
+        <Column fill style={styles.brokerName}>
           <Text variant="secondaryStrong" color="text">
             {load.brokerName}
           </Text>
@@ -91,5 +101,8 @@ export function LoadCard({ load, isCalling, onPress, onCall, onToggleSaved }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   figure: { flexGrow: 1, minWidth: '29%', paddingHorizontal: 10, paddingVertical: 6, borderRadius: radius.field },
+  origin: { rowGap: 0 },
+  city: { flexShrink: 1 },
+  brokerName: { paddingVertical: 6 },
   broker: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -16,10 +16,14 @@ export function OriginButton({ location, onPress }) {
   const deviceLabel = t(location.isKnown || location.isPending ? 'loads.origin.nearMe' : 'loads.origin.unset');
 
   return (
-    <Touchable onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={location.city ? t('loads.origin.nearCity', { name: formatCity(location.city) }) : deviceLabel}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name="location-outline" size={18} color="primary" />
-      <Text variant="secondaryStrong" color="text" maxFontSizeMultiplier={1.2} style={styles.label}>
-        {location.city ? t('loads.origin.nearCity', { name: formatCity(location.city) }) : deviceLabel}
+      <Text variant="secondaryStrong" color="text" maxFontSizeMultiplier={1.2} numberOfLines={1} style={styles.label}>
+        {location.city?.name ?? deviceLabel}
       </Text>
       <Icon name="chevron-down" size={16} />
     </Touchable>

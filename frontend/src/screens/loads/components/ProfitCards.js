@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, HeroCard, HeroPanel, KeyValueTable, Stat, StatRow } from '../../../components/ui';
+import { Banner, HeroCard, HeroPanel, KeyValueTable, Stat, StatRow, Text } from '../../../components/ui';
 import { isProfitable } from '../../../utils/loads';
 import { formatCents, formatDollars, formatInteger, formatMills, formatRate } from '../../../utils/money';
 import { ChangeCostsButton } from './ChangeCostsButton';
@@ -13,12 +13,23 @@ export function ProfitHero({ load }) {
   return (
     <HeroCard label={t(getProfitLabelKey(load.estimate))} value={formatDollars(load.estimate.profitCents)}>
       <HeroPanel>
-        <StatRow onGradient>
+        <StatRow onGradient wrap>
           <Stat onGradient label={t('loads.sum.rate')} value={formatCents(load.rateCents)} />
           <Stat onGradient label={t('loads.detail.ratePerMile')} value={formatCents(load.ratePerMileCents)} />
         </StatRow>
       </HeroPanel>
     </HeroCard>
+  );
+}
+
+function CostLabel({ name, basis }) {
+  return (
+    <>
+      {`${name}\n`}
+      <Text variant="caption" color="textTertiary">
+        {basis}
+      </Text>
+    </>
   );
 }
 
@@ -29,7 +40,16 @@ export function ProfitSum({ load }) {
   const rows = [
     { label: t('loads.sum.rate'), value: formatCents(load.rateCents), dividerAfter: true },
     {
-      label: t('loads.sum.fuel', { miles, mpg: estimate.milesPerGallon, price: formatMills(estimate.dieselMills) }),
+      label: (
+        <CostLabel
+          name={t('loads.sum.fuel')}
+          basis={t('loads.sum.fuelBasis', {
+            miles,
+            mpg: estimate.milesPerGallon,
+            price: formatMills(estimate.dieselMills),
+          })}
+        />
+      ),
       value: formatCents(-estimate.fuelCents),
     },
     estimate.feeCents !== null && {
@@ -37,7 +57,12 @@ export function ProfitSum({ load }) {
       value: formatCents(-estimate.feeCents),
     },
     {
-      label: t('loads.sum.otherCosts', { miles, amount: formatCents(estimate.otherCostPerMileCents) }),
+      label: (
+        <CostLabel
+          name={t('loads.sum.otherCosts')}
+          basis={t('loads.sum.otherCostsBasis', { miles, amount: formatCents(estimate.otherCostPerMileCents) })}
+        />
+      ),
       value: formatCents(-estimate.otherCostCents),
     },
   ];

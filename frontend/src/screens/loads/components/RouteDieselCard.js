@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard, ListRow, Text } from '../../../components/ui';
+import { formatCity } from '../../../utils/fuelRoutes';
 import { formatInteger, formatMills } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { useShowOnFuelMap } from '../useShowOnFuelMap';
@@ -26,7 +27,7 @@ export function RouteDieselCard({ load }) {
           tone={index === 0 ? 'success' : 'neutral'}
           title={stop.name}
           subtitle={joinParts(
-            `${stop.city}, ${stop.state}`,
+            formatCity({ name: stop.city, state: stop.state }),
             t('loads.diesel.mile', { mile: formatInteger(stop.routeMile) }),
           )}
           value={formatMills(stop.cardDieselMills)}

@@ -6,11 +6,12 @@ import { formatInteger } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { Lane } from './Lane';
 
-function Stop({ city, detail }) {
+function Stop({ city, detail, highways }) {
   return (
     <>
       <Text variant="bodyStrong">{city}</Text>
       <Text variant="secondary">{detail}</Text>
+      {highways ? <Text variant="secondary">{highways}</Text> : null}
     </>
   );
 }
@@ -24,7 +25,7 @@ export function TripCard({ load }) {
     t('loads.detail.pickup', { date: formatWeekday(load.pickupDate) }),
     emptyMiles !== null && t('loads.detail.emptyMiles', { miles: formatInteger(emptyMiles) }),
   );
-  const deliveryDetail = joinParts(t('loads.detail.loadedMiles', { miles: formatInteger(load.miles) }), highways);
+  const deliveryDetail = t('loads.detail.loadedMiles', { miles: formatInteger(load.miles) });
 
   return (
     <Card>
@@ -32,7 +33,7 @@ export function TripCard({ load }) {
         <Lane
           gap="md"
           origin={<Stop city={load.origin} detail={pickupDetail} />}
-          destination={<Stop city={load.destination} detail={deliveryDetail} />}
+          destination={<Stop city={load.destination} detail={deliveryDetail} highways={highways} />}
         />
       </Row>
       <Divider />

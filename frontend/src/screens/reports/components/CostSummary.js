@@ -21,7 +21,7 @@ export function CostSummary({ totals }) {
   return (
     <Card padded={false}>
       <View style={styles.figures}>
-        <StatRow>
+        <StatRow wrap>
           <Stat
             label={t('reports.figure.fees')}
             value={formatCents(totals.feeCents)}
