@@ -10,7 +10,7 @@ import {
   scanDocument,
 } from '../support/documents';
 import { expect, getDemoEmail, test } from '../support/fixtures';
-import { captureLoadingAndError, LONGEST_NAME } from '../support/responses';
+import { captureLoadingAndError, LONGEST_NAME, overrideFields } from '../support/responses';
 
 async function openNewCarrier(app, api, loads = []) {
   const carrier = await api.createCarrier();
@@ -191,8 +191,11 @@ test('viewer loading and error', async ({ app, capture }) => {
 });
 
 test('viewer with the longest name and a failed save', async ({ app, api, page, capture }) => {
-  await openNewCarrier(app, api, [{ loadRef: 'IR-2027-0110-88213', brokerName: LONGEST_NAME }]);
-  await getDocumentRow(page, 'Bill of lading').waitFor();
+  await overrideFields(page, '/documents', { debtorName: LONGEST_NAME, origin: null, destination: null });
+  await openNewCarrier(app, api, [{ loadRef: 'IR-2027-0110-88213' }]);
+  await app.getText(LONGEST_NAME).waitFor();
+  await capture('documents-longest');
+
   await app.failRequests('/documents/**');
   await getDocumentRow(page, 'Bill of lading').click();
   await expect(app.getText('We couldn’t load this page.')).toBeVisible();

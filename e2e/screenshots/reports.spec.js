@@ -100,6 +100,6 @@ test('printed pages', async ({ app, page, context }) => {
   await printSharedPdf('report');
 
   await app.openScreen('YearStatement');
-  await app.pressButton('Share with your accountant');
+  await app.pressButton('Send to accountant');
   await printSharedPdf('year-statement');
 });

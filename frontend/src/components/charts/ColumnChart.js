@@ -12,6 +12,7 @@ import { AXIS_WIDTH, calculateColumnLayout } from './columnLayout';
 
 /** From the top of a bar to the baseline of its value. */
 const VALUE_OFFSET = 6;
+const DIGIT_HEIGHT = 10;
 
 function Plot({ columns, width, height, selectedIndex }) {
   const { colors } = useTheme();
@@ -33,9 +34,9 @@ function Plot({ columns, width, height, selectedIndex }) {
           <Rect
             key={key}
             x={valueLabel.x - valueLabel.width / 2}
-            y={top - VALUE_OFFSET - LABEL_FONT_SIZE}
+            y={top - VALUE_OFFSET - DIGIT_HEIGHT}
             width={valueLabel.width}
-            height={LABEL_FONT_SIZE + spacing.xs}
+            height={DIGIT_HEIGHT + 2}
             fill={colors.surface}
           />
         ) : null,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { UPLOAD_STATE_BADGES } from '../../constants/documents';
 import { useUploadProgress } from '../../hooks/useUploadQueue';
 import { retryUpload } from '../../services/uploadQueue';
-import { Badge, Button, ListRow, ProgressBar, Row, Text } from '../ui';
+import { Badge, Button, ListRow, ProgressBar, Row, Text, useIsCompact } from '../ui';
 import { DocumentThumbnail } from './DocumentThumbnail';
 import { useDocumentStatus } from './useDocumentStatus';
 
@@ -27,6 +27,7 @@ function UploadProgress({ uploadId }) {
 export function DocumentRow({ document, action, ...props }) {
   const { t } = useTranslation();
   const status = useDocumentStatus(document);
+  const isCompact = useIsCompact();
   const { id, type, uploadState, refusalCode } = document;
   const isUploading = uploadState === 'uploading';
   const canRetry = uploadState === 'failed' && !refusalCode;
@@ -46,7 +47,7 @@ export function DocumentRow({ document, action, ...props }) {
   return (
     <ListRow
       leading={<DocumentThumbnail documentId={id} />}
-      title={t(`documents.types.${type}`)}
+      title={t(`documents.${isCompact ? 'shortTypes' : 'types'}.${type}`)}
       subtitle={isUploading ? null : status}
       subtitleColor={uploadState === 'failed' ? 'error' : undefined}
       trailing={canRetry ? null : badge}

@@ -5,7 +5,7 @@ import { useFontScale } from './useTextMetrics';
 
 /** Children side by side, centred vertically. `gap` is a key of `spacing`. */
 export function Row({ gap = 'md', align = 'center', justify, wrap = false, style, ...props }) {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = { columnGap: spacing[gap], alignItems: align, justifyContent: justify };
   return <View style={[styles.row, layout, wrap && styles.wrap, style]} {...props} />;
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CityField } from '../../components/CityField';
 import { CitySuggestions } from '../../components/CitySuggestions';
-import { Button, Card, Column, LinkButton, Row, Screen, ScreenHeader, Text } from '../../components/ui';
+import { Banner, Button, Card, Column, LinkButton, Row, Screen, ScreenHeader } from '../../components/ui';
 import { clearRoute, setTripCity, useFuelTripStore } from '../../stores/fuelTripStore';
 import { spacing } from '../../theme';
 import { formatCity } from '../../utils/fuelRoutes';
@@ -74,7 +74,7 @@ export function FuelRouteScreen({ navigation }) {
           <CitySuggestions text={searchText} recentCities={trip.recentCities} onSelect={selectCity} />
         </Card>
       ) : (
-        <Text variant="secondary">{t('fuel.route.hint')}</Text>
+        <Banner icon="trail-sign-outline">{t('fuel.route.hint')}</Banner>
       )}
       {trip.destination ? <Button variant="text" label={t('fuel.route.clear')} onPress={removeRoute} /> : null}
     </Screen>

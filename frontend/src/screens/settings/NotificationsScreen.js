@@ -28,7 +28,7 @@ export function NotificationsScreen() {
       header={<ScreenHeader title={t('settings.notifications.title')} subtitle={user.email} />}
       onRefresh={refetch}
     >
-      <ErrorBanner error={updateProfile.error} />
+      <ErrorBanner error={updateProfile.error} title={t('settings.notSaved')} />
       <ListCard title={t('settings.notifications.emailMeWhen')}>
         {NOTIFICATIONS.filter(({ isOwnerOnly }) => isOwner || !isOwnerOnly).map(({ kind, icon, tone }) => (
           <SwitchRow

@@ -46,7 +46,7 @@ function IdentityCard({ onEditName }) {
       </Column>
       <Button
         label={t('settings.profile.editName')}
-        icon="pencil-outline"
+        icon="create-outline"
         variant="tonal"
         size="pill"
         onPress={onEditName}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, Column, Icon, RichText, Row, Sheet, Text } from '../../../components/ui';
+import { Banner, Button, Card, Column, Icon, RichText, Row, Sheet, Text, useIsCompact } from '../../../components/ui';
 import { AMENITY_ICONS } from '../../../constants/fuel';
 import { useDirections } from '../../../hooks/useDirections';
 import { createStyles, radius, spacing } from '../../../theme';
@@ -98,6 +98,8 @@ function AmenityGrid({ amenities }) {
 export function StationSheet({ station, nowMs, visible, onClose }) {
   const { t } = useTranslation();
   const openDirections = useDirections();
+  const isCompact = useIsCompact();
+  const amenityGrid = <AmenityGrid amenities={station.amenities} />;
   const age = formatAge(station.updatedAt, nowMs, t);
   const address = joinParts(formatCity({ name: station.city, state: station.state }), station.address);
 
@@ -125,8 +127,10 @@ export function StationSheet({ station, nowMs, visible, onClose }) {
           {t('fuel.station.approximate', { city: station.city })}
         </Banner>
       ) : null}
-      <AmenityGrid amenities={station.amenities} />
+      {/* On a small screen the main action comes first, so that it shows without scrolling. */}
+      {isCompact ? null : amenityGrid}
       <Button icon="navigate-outline" label={t('fuel.station.navigate')} onPress={() => openDirections(station)} />
+      {isCompact ? amenityGrid : null}
     </Sheet>
   );
 }

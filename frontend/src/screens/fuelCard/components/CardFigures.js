@@ -27,7 +27,7 @@ export function CardFigures({ card, isOneOfSeveral }) {
         <Stat
           label={t(isOneOfSeveral ? 'fuelCard.figures.savedOnCard' : 'fuelCard.figures.saved', { month })}
           value={formatCents(card.monthSavingsCents)}
-          valueColor="success"
+          valueColor={card.monthSavingsCents > 0 ? 'success' : 'text'}
           caption={describeSavingsRate(card.monthSavingsCents, card.monthDieselMilligallons, t)}
         />
       </Card>

@@ -76,7 +76,7 @@ export function LoadCard({ load, isCalling, onPress, onCall, onToggleSaved }) {
       <Row gap="sm" style={styles.broker}>
         <GradeBadge grade={load.brokerGrade} size={32} />
         <Column fill style={styles.brokerName}>
-          <Text variant="secondaryStrong" color="text">
+          <Text variant="secondaryStrong" color="text" numberOfLines={2}>
             {load.brokerName}
           </Text>
           <Text variant="caption">

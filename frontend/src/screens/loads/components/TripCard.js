@@ -33,7 +33,13 @@ export function TripCard({ load }) {
         <Lane
           gap="md"
           origin={<Stop city={load.origin} detail={pickupDetail} />}
-          destination={<Stop city={load.destination} detail={deliveryDetail} highways={highways} />}
+          destination={
+            <Stop
+              city={load.destination}
+              detail={deliveryDetail}
+              highways={highways && t('fuel.plan.via', { name: highways })}
+            />
+          }
         />
       </Row>
       <Divider />
