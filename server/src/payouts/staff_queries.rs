@@ -38,10 +38,19 @@ pub struct PayoutTotals {
     pub returned_cents: i64,
 }
 
+/// A subquery finds each payout's destination by index, where a join would hash every carrier.
 pub async fn get_payout_totals(connection: &mut PgConnection, window: AchWindow) -> ApiResult<PayoutTotals> {
     Ok(sqlx::query_as!(
         PayoutTotals,
-        r#"SELECT count(*) FILTER (WHERE state = 'due') AS "due_count!",
+        r#"WITH open_payouts (amount_cents, payment_date, state) AS MATERIALIZED (
+               SELECT amount_cents, payment_date,
+                      (SELECT CASE WHEN hold_reason IS NULL THEN 'due' ELSE 'held' END
+                       FROM payout_destinations WHERE carrier_id = payouts.carrier_id)
+               FROM payouts WHERE status = 'pending'
+               UNION ALL
+               SELECT amount_cents, payment_date, 'returned' FROM payouts WHERE is_awaiting_replacement
+           )
+           SELECT count(*) FILTER (WHERE state = 'due') AS "due_count!",
                   coalesce(sum(amount_cents) FILTER (WHERE state = 'due'), 0)::bigint AS "due_cents!",
                   count(*) FILTER (WHERE state = 'due' AND payment_date >= $1 AND payment_date < $2) AS "wire_count!",
                   count(*) FILTER (WHERE state = 'due' AND payment_date < $1) AS "overdue_count!",
@@ -49,12 +58,7 @@ pub async fn get_payout_totals(connection: &mut PgConnection, window: AchWindow)
                   coalesce(sum(amount_cents) FILTER (WHERE state = 'held'), 0)::bigint AS "held_cents!",
                   count(*) FILTER (WHERE state = 'returned') AS "returned_count!",
                   coalesce(sum(amount_cents) FILTER (WHERE state = 'returned'), 0)::bigint AS "returned_cents!"
-           FROM (
-               SELECT amount_cents, payment_date, CASE WHEN hold_reason IS NULL THEN 'due' ELSE 'held' END AS state
-               FROM payouts JOIN payout_destinations USING (carrier_id) WHERE status = 'pending'
-               UNION ALL
-               SELECT amount_cents, payment_date, 'returned' FROM payouts WHERE is_awaiting_replacement
-           ) open_payout"#,
+           FROM open_payouts"#,
         window.today.to_sqlx(),
         window.effective_date.to_sqlx(),
     )

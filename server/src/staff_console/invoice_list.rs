@@ -33,14 +33,17 @@ pub async fn list_carrier_invoices(
     page: &PageQuery,
 ) -> ApiResult<Page<InvoiceLine>> {
     let last_id: Option<Uuid> = page.decode_cursor()?;
+    // The filter on number is a CASE, which the planner takes to pass many rows. It then reads the index in order.
     let invoices = sqlx::query_as!(
         InvoiceLine,
-        r#"SELECT i.id, i.number AS "number!", i.load_ref AS "load_ref!", d.name AS party_name,
-                  i.invoice_date, i.amount_cents AS "amount_cents!", i.status
-           FROM invoices i JOIN debtors d ON d.id = i.debtor_id
-           WHERE i.carrier_id = $1 AND i.status <> 'draft' AND ($2 = '' OR i.number_key = lower($2))
-             AND (i.created_at, i.id) < (coalesce((SELECT created_at FROM invoices WHERE id = $3), 'infinity'), $3)
-           ORDER BY i.created_at DESC, i.id DESC LIMIT $4"#,
+        r#"SELECT id, number AS "number!", load_ref AS "load_ref!",
+                  (SELECT name FROM debtors WHERE id = i.debtor_id) AS "party_name!",
+                  invoice_date, amount_cents AS "amount_cents!", status
+           FROM invoices i
+           WHERE carrier_id = $1 AND status <> 'draft'
+             AND CASE WHEN $2 = '' THEN true ELSE number_key = lower($2) END
+             AND (created_at, id) < (coalesce((SELECT created_at FROM invoices WHERE id = $3), 'infinity'), $3)
+           ORDER BY created_at DESC, id DESC LIMIT $4"#,
         carrier_id,
         number.trim(),
         last_id.unwrap_or_default(),
@@ -89,9 +92,8 @@ pub async fn get_debtor_exposure(connection: &mut PgConnection, debtor_id: Uuid)
 pub async fn get_carrier_exposure(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<Exposure> {
     Ok(sqlx::query_as!(
         Exposure,
-        r#"SELECT count(*) AS "invoice_count!", coalesce(sum(r.outstanding_cents), 0)::bigint AS "outstanding_cents!"
-           FROM invoices i JOIN receivables r ON r.invoice_id = i.id
-           WHERE i.carrier_id = $1 AND i.status IN ('approved', 'funded')"#,
+        r#"SELECT count(*) AS "invoice_count!", coalesce(sum(outstanding_cents), 0)::bigint AS "outstanding_cents!"
+           FROM receivables WHERE carrier_id = $1 AND outstanding_cents > 0"#,
         carrier_id,
     )
     .fetch_one(connection)

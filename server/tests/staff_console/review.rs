@@ -45,10 +45,24 @@ async fn queue_is_ordered_by_time_left_to_the_cutoff() {
 }
 
 #[tokio::test]
+async fn zones_with_the_same_cutoff_are_ordered_together_by_submission() {
+    let app = TestApp::start().await;
+    let mut invoice_ids = Vec::new();
+    for time_zone in ["America/New_York", "America/Detroit", "America/New_York"] {
+        invoice_ids.push(submit_in_zone(&app, time_zone).await);
+    }
+
+    let page = app.sign_in_staff().await.get_page("/staff/review").await;
+
+    assert!(invoice_ids.iter().map(|id| page.rfind(&id.to_string()).unwrap()).is_sorted());
+}
+
+#[tokio::test]
 async fn next_page_link_continues_the_queue() {
     let app = TestApp::start().await;
-    let first = submit_in_zone(&app, "America/Chicago").await;
+    // Submitted earlier, with a later cut-off.
     let second = submit_in_zone(&app, "America/Denver").await;
+    let first = submit_in_zone(&app, "America/Chicago").await;
     let staff = app.sign_in_staff().await;
     let first_page = staff.get_page("/staff/review?limit=1").await;
     let cursor = first_page.split("cursor=").nth(1).unwrap().split('"').next().unwrap();

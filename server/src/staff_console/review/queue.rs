@@ -114,11 +114,12 @@ pub async fn find_next_url(
     })
 }
 
+/// Here and below, a subquery finds the time zone by index, where a join would hash every carrier.
 async fn list_zone_groups(connection: &mut PgConnection, now: Timestamp) -> ApiResult<Vec<ZoneGroup>> {
     let rows = sqlx::query!(
-        r#"SELECT c.time_zone, count(*) AS "invoice_count!", sum(i.amount_cents)::bigint AS "amount_cents!"
-           FROM invoices i JOIN carriers c ON c.id = i.carrier_id
-           WHERE i.status IN ('submitted', 'in_review') GROUP BY c.time_zone"#
+        r#"SELECT (SELECT time_zone FROM carriers WHERE id = i.carrier_id) AS "time_zone!",
+                  count(*) AS "invoice_count!", sum(amount_cents)::bigint AS "amount_cents!"
+           FROM invoices i WHERE status IN ('submitted', 'in_review') GROUP BY 1"#
     )
     .fetch_all(connection)
     .await?;
@@ -134,40 +135,57 @@ async fn list_zone_groups(connection: &mut PgConnection, now: Timestamp) -> ApiR
         .collect()
 }
 
+/// Reads one cut-off after the other, so that each query stops when the page is full.
 async fn fetch_rows(
     connection: &mut PgConnection,
     groups: &[ZoneGroup],
     after: SortKey,
     row_limit: i64,
 ) -> ApiResult<Vec<QueueRow>> {
+    let mut groups: Vec<_> = groups.iter().filter(|group| group.cutoff.closes_at >= after.0).collect();
+    groups.sort_by_key(|group| group.cutoff.closes_at);
+    let mut rows = Vec::new();
+    for cutoff_groups in groups.chunk_by(|left, right| left.cutoff.closes_at == right.cutoff.closes_at) {
+        let remaining_count = row_limit - rows.len() as i64;
+        if remaining_count == 0 {
+            break;
+        }
+        rows.extend(fetch_cutoff_rows(connection, cutoff_groups, after, remaining_count).await?);
+    }
+    Ok(rows)
+}
+
+/// `groups` is not empty, and its zones have the same cut-off.
+async fn fetch_cutoff_rows(
+    connection: &mut PgConnection,
+    groups: &[&ZoneGroup],
+    after: SortKey,
+    row_limit: i64,
+) -> ApiResult<Vec<QueueRow>> {
+    let Cutoff { closes_at, is_today, .. } = groups[0].cutoff;
+    let (_, after_time, after_id) = if after.0 == closes_at { after } else { SortKey::default() };
     let time_zones: Vec<_> = groups.iter().map(|group| group.time_zone.clone()).collect();
-    let closing_times: Vec<_> = groups.iter().map(|group| group.cutoff.closes_at.to_sqlx()).collect();
-    let today_flags: Vec<_> = groups.iter().map(|group| group.cutoff.is_today).collect();
     Ok(sqlx::query_as!(
         QueueRow,
         r#"SELECT q.id, q.number AS "number!", q.load_ref AS "load_ref!", q.status,
                   q.amount_cents AS "amount_cents!", q.submitted_at AS "submitted_at!",
-                  q.closes_at AS "closes_at!", q.is_today AS "is_today!", q.legal_name AS carrier_name,
+                  $5::timestamptz AS "closes_at!", $6::boolean AS "is_today!",
+                  (SELECT legal_name FROM carriers WHERE id = q.carrier_id) AS "carrier_name!",
                   d.name AS debtor_name, d.credit_grade
            FROM (
-               SELECT i.id, i.number, i.load_ref, i.status, i.amount_cents, i.submitted_at, i.debtor_id,
-                      c.legal_name, zone.closes_at, zone.is_today
-               FROM invoices i
-               JOIN carriers c ON c.id = i.carrier_id
-               JOIN unnest($1::text[], $2::timestamptz[], $3::boolean[]) zone (name, closes_at, is_today)
-                   ON zone.name = c.time_zone
-               WHERE i.status IN ('submitted', 'in_review') AND (zone.closes_at, i.submitted_at, i.id) > ($4, $5, $6)
-               ORDER BY zone.closes_at, i.submitted_at, i.id LIMIT $7
+               SELECT id, number, load_ref, status, amount_cents, submitted_at, carrier_id, debtor_id FROM invoices i
+               WHERE status IN ('submitted', 'in_review') AND (submitted_at, id) > ($2, $3)
+                 AND (SELECT time_zone FROM carriers WHERE id = i.carrier_id) = ANY($1)
+               ORDER BY submitted_at, id LIMIT $4
            ) q
            JOIN debtors d ON d.id = q.debtor_id
-           ORDER BY q.closes_at, q.submitted_at, q.id"#,
+           ORDER BY q.submitted_at, q.id"#,
         &time_zones,
-        closing_times as _,
-        &today_flags,
-        after.0.to_sqlx(),
-        after.1.to_sqlx(),
-        after.2,
+        after_time.to_sqlx(),
+        after_id,
         row_limit,
+        closes_at.to_sqlx(),
+        is_today,
     )
     .fetch_all(connection)
     .await?)
