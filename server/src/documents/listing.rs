@@ -12,6 +12,7 @@ use uuid::Uuid;
 use super::document::{Document, DocumentType, find_documents};
 use crate::auth::Member;
 use crate::error::ApiResult;
+use crate::invoices::find_attached_document_ids;
 use crate::pagination::{Page, PageQuery};
 use crate::typed_values::escape_like_pattern;
 
@@ -155,14 +156,13 @@ async fn find_group_rows(
     let text = search.q.as_deref().map(str::trim).filter(|text| !text.is_empty());
     let driver_id = (!member.is_owner() && scope == Scope::VisibleDocuments).then_some(member.user_id);
     let details_pattern = text.filter(|_| member.is_owner()).map(|text| format!("%{}%", escape_like_pattern(text)));
+    let attached_ids = match &details_pattern {
+        Some(pattern) => find_attached_document_ids(connection, member.carrier_id, pattern).await?,
+        None => Vec::new(),
+    };
     let rows = sqlx::query_as!(
         GroupRow,
-        r#"WITH matching_attachments AS MATERIALIZED (
-               SELECT link.document_id FROM invoices i
-               JOIN invoice_documents link ON link.invoice_id = i.id
-               LEFT JOIN debtors debtor ON debtor.id = i.debtor_id
-               WHERE $6::text IS NOT NULL AND i.carrier_id = $1 AND (i.number ILIKE $6 OR debtor.name ILIKE $6)
-           ), matching AS NOT MATERIALIZED (
+        r#"WITH matching AS NOT MATERIALIZED (
                SELECT id, load_ref, load_key, created_at FROM documents
                WHERE carrier_id = $1
                  AND ($2::uuid IS NULL OR uploaded_by = $2 OR type = 'bol')
@@ -172,7 +172,7 @@ async fn find_group_rows(
                       OR strpos(load_key, (SELECT normalize_load_ref($5))) > 0
                       OR (type = 'rate_confirmation'
                           AND concat_ws('|', suggested_debtor_name, suggested_origin, suggested_destination) ILIKE $6)
-                      OR id IN (SELECT document_id FROM matching_attachments))
+                      OR id IN (SELECT unnest($10::uuid[])))
            ), heads AS (
                SELECT * FROM matching head
                WHERE (created_at, id) < ($7, $8) AND NOT EXISTS (
@@ -211,6 +211,7 @@ async fn find_group_rows(
         before_time.to_sqlx(),
         before_id,
         page.get_row_limit(),
+        &attached_ids,
     )
     .fetch_all(connection)
     .await?;

@@ -62,13 +62,15 @@ pub async fn list_invoices(
             .await?
         }
         (Some(search_text), status) => {
+            let pattern = format!("%{}%", escape_like_pattern(&search_text));
+            let debtor_ids = find_billed_debtor_ids(connection, carrier_id, &pattern).await?;
             sqlx::query_scalar!(
-                "SELECT id FROM invoices i
+                "SELECT id FROM invoices
                  WHERE carrier_id = $1 AND ($6::invoice_status IS NULL OR status = $6)
                    AND (invoice_date, created_at, id) < ($2, $3, $4)
-                   AND (number_key LIKE lower($7)
+                   AND (number_key LIKE (SELECT lower($7))
                         OR strpos(load_key, (SELECT normalize_load_ref($8))) > 0
-                        OR (SELECT lower(name) FROM debtors WHERE id = i.debtor_id) LIKE lower($7))
+                        OR debtor_id IN (SELECT unnest($9::uuid[])))
                  ORDER BY invoice_date DESC, created_at DESC, id DESC LIMIT $5",
                 carrier_id,
                 invoice_date,
@@ -76,8 +78,9 @@ pub async fn list_invoices(
                 id,
                 row_limit,
                 status as Option<InvoiceStatus>,
-                format!("%{}%", escape_like_pattern(&search_text)),
+                pattern,
                 search_text,
+                &debtor_ids,
             )
             .fetch_all(&mut *connection)
             .await?
@@ -85,4 +88,40 @@ pub async fn list_invoices(
     };
     let records = fetch_invoice_records(connection, &invoice_ids).await?;
     Ok(page.build_page(records, |record| (record.invoice_date, record.created_at, record.id)))
+}
+
+/// Returns the documents of the carrier's invoices whose number or debtor's name matches the LIKE `pattern`.
+pub(crate) async fn find_attached_document_ids(
+    connection: &mut PgConnection,
+    carrier_id: Uuid,
+    pattern: &str,
+) -> ApiResult<Vec<Uuid>> {
+    let debtor_ids = find_billed_debtor_ids(connection, carrier_id, pattern).await?;
+    Ok(sqlx::query_scalar!(
+        r#"SELECT unnest(ARRAY(SELECT document_id FROM invoice_documents WHERE invoice_id = i.id)) AS "id!"
+           FROM invoices i
+           WHERE carrier_id = $1 AND (number_key LIKE (SELECT lower($2)) OR debtor_id IN (SELECT unnest($3::uuid[])))"#,
+        carrier_id,
+        pattern,
+        &debtor_ids,
+    )
+    .fetch_all(connection)
+    .await?)
+}
+
+/// Returns the debtors of the carrier's invoices whose name matches the LIKE `pattern`. Each name is
+/// read once, however many invoices the debtor has.
+async fn find_billed_debtor_ids(
+    connection: &mut PgConnection,
+    carrier_id: Uuid,
+    pattern: &str,
+) -> ApiResult<Vec<Uuid>> {
+    Ok(sqlx::query_scalar!(
+        "SELECT id FROM debtors
+         WHERE id = ANY(ARRAY(SELECT DISTINCT debtor_id FROM invoices WHERE carrier_id = $1)) AND name ILIKE $2",
+        carrier_id,
+        pattern,
+    )
+    .fetch_all(connection)
+    .await?)
 }

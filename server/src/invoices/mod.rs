@@ -56,3 +56,5 @@ pub use submission_queue::{SubmissionQueue, submit_invoices};
 pub use timeline::{TimelineEvent, list_timeline};
 pub use types::{BillingState, InvoiceEventKind, InvoiceStatus, RejectReason};
 pub use withdrawal::{reopen_invoice, withdraw_invoice};
+
+pub(crate) use list::find_attached_document_ids;

@@ -1,7 +1,8 @@
+use milecairn::documents::DocumentType;
 use milecairn::invoices::InvoiceStatus;
 use serde_json::json;
 
-use crate::scenario::{Scenario, list_field};
+use crate::scenario::{LOAD_REF, Scenario, list_field};
 
 async fn create_dated_drafts(scenario: &Scenario, drafts: &[(&str, &str)]) {
     for (number, date) in drafts {
@@ -42,6 +43,16 @@ async fn search_matches_number_load_and_debtor() {
     create_dated_drafts(&scenario, &[("X", "2027-01-05")]).await;
     for query in ["br-7", "ld%20482", "ALDERBROOK"] {
         assert_eq!(list_field(&scenario.get(&format!("/invoices?q={query}")).await["items"], "number"), ["BR-77"]);
+    }
+}
+
+#[tokio::test]
+async fn document_search_matches_the_number_and_debtor_of_the_attached_invoice() {
+    let scenario = Scenario::start().await;
+    scenario.create_draft(json!({ "number": "BR-77" })).await;
+    scenario.upload_as(scenario.carrier.to_owner().to_member(), DocumentType::Bol, "CW-1").await;
+    for query in ["br-7", "ALDERBROOK"] {
+        assert_eq!(list_field(&scenario.get(&format!("/documents?q={query}")).await["items"], "loadRef"), [LOAD_REF]);
     }
 }
 
