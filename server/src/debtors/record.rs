@@ -3,7 +3,6 @@
 use jiff::Timestamp;
 use serde::{Serialize, Serializer};
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -180,7 +179,7 @@ pub(super) async fn lock_debtor(connection: &mut PgConnection, debtor_id: Uuid) 
 /// Inserts or overwrites `records`. The caller holds the lock of each one that exists.
 pub(super) async fn save_debtors(connection: &mut PgConnection, records: &[DebtorRecord]) -> ApiResult<()> {
     sqlx::query!(
-        "INSERT INTO debtors SELECT * FROM jsonb_populate_recordset(NULL::debtors, $1)
+        "INSERT INTO debtors SELECT * FROM json_populate_recordset(NULL::debtors, $1::text::json)
          ON CONFLICT (id) DO UPDATE SET
              name = excluded.name, normalized_name = excluded.normalized_name,
              distinctive_name = excluded.distinctive_name, mc_number = excluded.mc_number,
@@ -192,7 +191,7 @@ pub(super) async fn save_debtors(connection: &mut PgConnection, records: &[Debto
              checked_at = excluded.checked_at, billing_email = excluded.billing_email,
              billing_address = excluded.billing_address, billing_verified_at = excluded.billing_verified_at,
              private_carrier_id = excluded.private_carrier_id, merged_into_id = excluded.merged_into_id",
-        Json(records) as _,
+        serde_json::to_string(records).map_err(ApiError::internal)?,
     )
     .execute(connection)
     .await

@@ -1,28 +1,29 @@
 -- $1 carrier id, or NULL for staff; $2 MC number; $3 USDOT number; $4 normalized name;
 -- $5 distinctive name, or NULL to skip the trigram tiers.
 -- Each trigram tier runs only when the cheaper tiers before it found too little.
+-- (SELECT $n) hides a value from PostgreSQL, which would otherwise plan the query anew for each call.
 WITH visible AS NOT MATERIALIZED (
     SELECT * FROM debtors
     WHERE merged_into_id IS NULL
       AND (private_carrier_id IS NULL OR private_carrier_id = $1 OR $1 IS NULL)
 ),
 number_matches AS (
-    SELECT id FROM visible WHERE mc_number = $2 OR dot_number = $3
+    SELECT id FROM visible WHERE mc_number = (SELECT $2::text) OR dot_number = (SELECT $3::text)
 ),
 prefix_matches AS (
     SELECT id FROM visible
-    WHERE normalized_name >= $4 AND normalized_name < $4 || '~'
+    WHERE normalized_name >= (SELECT $4::text) AND normalized_name < (SELECT $4 || '~')
     ORDER BY normalized_name, id
     LIMIT 20
 ),
 -- MATERIALIZED hides the LIMIT below from the planner, which would otherwise scan the table.
 word_matches AS MATERIALIZED (
     SELECT id, distinctive_name <-> $5 AS distance FROM visible
-    WHERE $5 <% distinctive_name AND (SELECT count(*) FROM prefix_matches) < 20
+    WHERE (SELECT $5::text) <% distinctive_name AND (SELECT count(*) FROM prefix_matches) < 20
 ),
 similar_matches AS MATERIALIZED (
     SELECT id, distinctive_name <-> $5 AS distance FROM visible
-    WHERE distinctive_name % $5
+    WHERE distinctive_name % (SELECT $5::text)
       AND NOT EXISTS (SELECT FROM prefix_matches) AND NOT EXISTS (SELECT FROM word_matches)
 ),
 best_matches AS (

@@ -40,6 +40,7 @@ pub(super) fn get_window_start(now: Timestamp) -> Timestamp {
 
 /// Lists the loads that have a rate confirmation, with or without a bill of lading, newest first.
 /// A load is billed once an invoice for it is submitted, sent by the carrier, or has both papers.
+/// `(SELECT $2)` hides the value from PostgreSQL, which would otherwise plan the query anew for each call.
 pub(super) async fn list_unbilled_loads(
     connection: &mut PgConnection,
     carrier_id: Uuid,
@@ -54,7 +55,7 @@ pub(super) async fn list_unbilled_loads(
                       (array_agg(id ORDER BY type = 'rate_confirmation' DESC, created_at DESC))[1] AS first_id,
                       array_agg(id) FILTER (WHERE type <> 'rate_confirmation') AS other_ids
                FROM documents d
-               WHERE carrier_id = $1 AND created_at >= $2 AND load_key IS NOT NULL
+               WHERE carrier_id = $1 AND created_at >= (SELECT $2::timestamptz) AND load_key IS NOT NULL
                  AND type IN ('rate_confirmation', 'bol', 'receipt')
                  AND (SELECT true FROM submission_documents WHERE document_id = d.id LIMIT 1) IS NULL
                GROUP BY load_key

@@ -40,6 +40,16 @@ async fn stores_canonical_values_and_leaves_the_billing_address_unverified() {
 }
 
 #[tokio::test]
+async fn leaves_no_name_in_the_pending_list_that_searches_scan() {
+    let app = start_with_credit_file().await;
+
+    let query = sqlx::query_scalar("SELECT gin_clean_pending_list('debtors_distinctive_name_index')");
+    let pending_page_count: i64 = query.fetch_one(&app.state.pool).await.unwrap();
+
+    assert_eq!(pending_page_count, 0);
+}
+
+#[tokio::test]
 async fn a_repeated_import_changes_nothing() {
     let app = start_with_credit_file().await;
 
