@@ -114,7 +114,8 @@ impl FuelProblem {
         }
     }
 
-    /// The least cost of reaching the pump of `option` with each fuel level.
+    /// The least cost of reaching the pump of `option` with each fuel level, up to the highest that is
+    /// worth buying: one gallon above what finishes the trip.
     fn list_arrival_costs(&self, costs_mills: &[i64], option: &StopOption, first_stop_reserve: usize) -> Vec<i64> {
         let mut arrival_costs_mills = costs_mills.to_vec();
         burn_fuel(&mut arrival_costs_mills, option.detour_tenths);
@@ -124,6 +125,8 @@ impl FuelProblem {
         {
             arrival_costs_mills[level] = 0;
         }
+        let finishing_tenths = option.detour_tenths + self.trip_tenths - option.position_tenths + self.reserve_tenths;
+        arrival_costs_mills.truncate(finishing_tenths + TENTHS_PER_GALLON);
         arrival_costs_mills
     }
 
