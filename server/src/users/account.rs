@@ -36,6 +36,16 @@ struct AccountCarrier {
     status: CarrierStatus,
     time_zone: String,
     owner_name: Option<String>,
+    mc_number: Option<String>,
+    dot_number: String,
+    /// Masked but for its last four digits, as in `**-***6203`. Null for a driver.
+    ein: Option<String>,
+    /// The id of the bank account that receives payouts. Null without one, and for a driver.
+    payout_account_ref: Option<Uuid>,
+    /// `company.advanceRateBps` in percent. Null for a driver.
+    advance_rate_pct: Option<f64>,
+    /// `company.feeRateBps` in percent. Null for a driver.
+    fee_pct: Option<f64>,
     /// Null for a driver.
     company: Option<Company>,
 }
@@ -83,8 +93,8 @@ async fn build_account_carrier(
     let company = match role {
         Role::Driver => None,
         Role::Owner => Some(Company {
-            mc_number: carrier.mc_number,
-            dot_number: carrier.dot_number,
+            mc_number: carrier.mc_number.clone(),
+            dot_number: carrier.dot_number.clone(),
             ein_last4: carrier.ein_last4,
             address_line: carrier.address_line,
             phone: carrier.phone,
@@ -99,6 +109,16 @@ async fn build_account_carrier(
         status: carrier.status,
         time_zone,
         owner_name,
+        mc_number: carrier.mc_number,
+        dot_number: carrier.dot_number,
+        ein: company.as_ref().map(|company| format!("**-***{}", company.ein_last4)),
+        payout_account_ref: company.as_ref().and_then(|company| Some(company.bank_account.as_ref()?.id)),
+        advance_rate_pct: company.as_ref().map(|company| convert_to_percent(company.terms.advance_rate_bps)),
+        fee_pct: company.as_ref().map(|company| convert_to_percent(company.terms.fee_rate_bps)),
         company,
     })
+}
+
+fn convert_to_percent(rate_bps: i32) -> f64 {
+    f64::from(rate_bps) / 100.0
 }

@@ -38,6 +38,8 @@ pub enum Language {
 #[serde(rename_all = "camelCase")]
 pub struct User {
     pub id: Uuid,
+    /// The `sub` claim of the user's session tokens.
+    pub auth_subject: String,
     pub email: String,
     pub name: Option<String>,
     pub role: Role,
@@ -53,8 +55,9 @@ pub struct User {
 pub async fn get_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<User> {
     sqlx::query_as!(
         User,
-        "SELECT id, email, name, role, carrier_id, language, muted_notifications, created_at
-         FROM users WHERE id = $1",
+        r#"SELECT id, id::text AS "auth_subject!", email, name, role, carrier_id, language, muted_notifications,
+                  created_at
+           FROM users WHERE id = $1"#,
         user_id,
     )
     .fetch_optional(connection)

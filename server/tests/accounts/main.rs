@@ -2,6 +2,7 @@
 
 mod bank_form;
 mod closure;
+mod data_model;
 mod onboarding;
 mod settings;
 mod sign_in;
