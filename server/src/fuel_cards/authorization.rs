@@ -25,6 +25,8 @@ pub enum Refusal {
     CardUnknown,
     /// The authorization's settlement or void arrived before it.
     AlreadyCompleted,
+    /// A field is missing, malformed or out of range.
+    RequestInvalid,
     InternalError,
     /// The only kind that is recorded and shown to the carrier.
     #[serde(untagged)]

@@ -78,7 +78,7 @@ async fn record_event_purchase(
     let imported = find_posted_transaction(connection, card, &purchase).await?.filter(|posted| posted.is_imported);
     let (id, posted_cents) = match imported {
         Some(imported) => (imported.id, imported.total_cents),
-        None => (choose_transaction_id(connection, card, authorization_id, &purchase).await?, 0),
+        None => (find_hold_id(connection, card, authorization_id, &purchase).await?.unwrap_or_else(Uuid::now_v7), 0),
     };
     post_purchase(connection, now, card, id, purchase, posted_cents, false).await?;
     publish_balance_change(connection, card.carrier_id).await
@@ -94,8 +94,11 @@ pub(super) async fn record_statement_purchase(
     if let Some(posted) = find_posted_transaction(connection, card, &purchase).await? {
         return Ok(Some(posted.total_cents));
     }
-    let id = choose_transaction_id(connection, card, None, &purchase).await?;
-    post_purchase(connection, now, card, id, purchase, 0, true).await?;
+    let hold_id = match find_hold_id(connection, card, None, &purchase).await? {
+        Some(hold_id) => Some(hold_id),
+        None => find_unnumbered_hold_id(connection, card, &purchase).await?,
+    };
+    post_purchase(connection, now, card, hold_id.unwrap_or_else(Uuid::now_v7), purchase, 0, true).await?;
     Ok(None)
 }
 
@@ -122,17 +125,17 @@ async fn find_posted_transaction(
     .await?)
 }
 
-/// Returns the id of the approved authorization that the purchase settles, or else a new id.
-async fn choose_transaction_id(
+/// Returns the id of the approved authorization that the purchase settles: the one named, or else the one with its invoice.
+async fn find_hold_id(
     connection: &mut PgConnection,
     card: ChargedCard,
     authorization_id: Option<&str>,
     purchase: &Purchase,
-) -> ApiResult<Uuid> {
+) -> ApiResult<Option<Uuid>> {
     if purchase.is_refund() {
-        return Ok(Uuid::now_v7());
+        return Ok(None);
     }
-    let hold_id = sqlx::query_scalar!(
+    Ok(sqlx::query_scalar!(
         "SELECT id FROM fuel_transactions
          WHERE card_id = $1 AND status IN ('pending', 'voided', 'expired')
            AND (authorization_id = $2 OR ($2 IS NULL AND invoice_date = $3 AND invoice_number = $4))
@@ -143,8 +146,36 @@ async fn choose_transaction_id(
         purchase.invoice.normalize_number(),
     )
     .fetch_optional(connection)
-    .await?;
-    Ok(hold_id.unwrap_or_else(Uuid::now_v7))
+    .await?)
+}
+
+/// Returns the pending hold without an invoice number that a statement's purchase settles: one at the same
+/// station or in the same city, within 18 hours. That spans a day from noon, which a row without a time has,
+/// in any time zone of the US. Of several it takes the smallest that covers the total, so that the rest stay held.
+async fn find_unnumbered_hold_id(
+    connection: &mut PgConnection,
+    card: ChargedCard,
+    purchase: &Purchase,
+) -> ApiResult<Option<Uuid>> {
+    if purchase.is_refund() {
+        return Ok(None);
+    }
+    Ok(sqlx::query_scalar!(
+        "SELECT id FROM fuel_transactions
+         WHERE card_id = $1 AND status = 'pending' AND invoice_number IS NULL
+           AND occurred_at BETWEEN $2::timestamptz - interval '18 hours' AND $2 + interval '18 hours'
+           AND (state = $3) IS NOT FALSE
+           AND (lower(station_name) = lower($4) OR lower(city) = lower($5))
+         ORDER BY authorized_cents < $6, abs(authorized_cents - $6), occurred_at LIMIT 1",
+        card.id,
+        purchase.occurred_at.to_sqlx(),
+        purchase.merchant.state,
+        purchase.merchant.name,
+        purchase.merchant.city,
+        purchase.total_cents,
+    )
+    .fetch_optional(connection)
+    .await?)
 }
 
 /// Writes the row `id`, and posts the difference between its total and `posted_cents`.

@@ -42,10 +42,16 @@ pub(super) async fn receive_card_event(
         .map_err(|_| ApiError::bad_request("malformed_request", "cannot read the request body"))?;
     let now = state.clock.now();
     let event_id = verify_request(&state, now, &request, &body)?;
-    let event: CardEvent =
-        serde_json::from_slice(&body).map_err(|error| ApiError::bad_request("malformed_request", error.to_string()))?;
+    let event = match parse_event(now, &body) {
+        Ok(event) => event,
+        Err(error) if is_authorization(&body) => {
+            tracing::warn!(event_id, ?error, "authorization is invalid");
+            return Ok(HttpResponse::Ok().json(AuthorizationResponse::from(Refusal::RequestInvalid)));
+        }
+        Err(error) => return Err(error),
+    };
 
-    let (processor_card_id, authorization_id, purchase) = match event.normalize(now)? {
+    let (processor_card_id, authorization_id, purchase) = match event {
         CardEvent::Authorization(authorization) => {
             return Ok(HttpResponse::Ok().json(decide_or_decline(&state, now, event_id, &authorization).await));
         }
@@ -58,6 +64,16 @@ pub(super) async fn receive_card_event(
         .await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
+}
+
+fn parse_event(now: Timestamp, body: &[u8]) -> ApiResult<CardEvent> {
+    let event: CardEvent =
+        serde_json::from_slice(body).map_err(|error| ApiError::bad_request("malformed_request", error.to_string()))?;
+    event.normalize(now)
+}
+
+fn is_authorization(body: &[u8]) -> bool {
+    serde_json::from_slice::<serde_json::Value>(body).is_ok_and(|event| event["type"] == "authorization")
 }
 
 /// Returns the event's id.

@@ -6,5 +6,6 @@ mod import;
 mod records;
 mod roles;
 mod settlement;
+mod statement_holds;
 mod support;
 mod webhook;

@@ -112,6 +112,23 @@ async fn settlement_for_an_unknown_card_returns_404_so_that_the_processor_retrie
 }
 
 #[tokio::test]
+async fn invalid_authorization_is_declined() {
+    let test = CardTest::start().await;
+    for (pointer, value) in [("/amountCents", json!(0)), ("/merchant/name", json!("")), ("/products", json!(["jet"]))] {
+        let mut event = json!(CardEvent::Authorization(test.card.build_authorization(Some(100))));
+        *event.pointer_mut(pointer).unwrap() = value;
+
+        let decision = test.app.send_card_event("evt_1", &event).await.assert_success().clone();
+
+        assert_eq!(
+            json!([decision["approved"], decision["declineReason"]]),
+            json!([false, "request_invalid"]),
+            "{pointer}"
+        );
+    }
+}
+
+#[tokio::test]
 async fn authorization_is_declined_when_the_database_fails() {
     let test = CardTest::start().await;
     sqlx::query("DROP TABLE fuel_credit_limits").execute(&test.app.state.pool).await.unwrap();
