@@ -49,7 +49,7 @@ impl MailText {
     }
 
     pub fn into_mail(self, to: &str) -> Mail {
-        Mail { to: to.to_owned(), subject: self.subject, body: format!("{}\n\nMilecairn\n", self.body.trim_end()) }
+        Mail::new(to, self.subject, format!("{}\n\nMilecairn\n", self.body.trim_end()))
     }
 }
 

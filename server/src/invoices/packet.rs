@@ -148,7 +148,7 @@ pub async fn mail_packet(state: &AppState, invoice_id: Uuid) -> anyhow::Result<(
 
     let to = content.billing_email.clone();
     let to = to.with_context(|| format!("the debtor of invoice {invoice_id} has no verified billing address"))?;
-    let mail = write_packet_mail(to, &content.page);
+    let mail = write_packet_mail(invoice_id, to, &content.page);
     state.mailer.send_mail(&mail, Some(content.render(state).await?)).await?;
 
     let mut transaction = state.pool.begin().await?;
@@ -156,10 +156,12 @@ pub async fn mail_packet(state: &AppState, invoice_id: Uuid) -> anyhow::Result<(
     Ok(transaction.commit().await?)
 }
 
-fn write_packet_mail(to: String, page: &InvoicePage) -> Mail {
+/// An invoice has one packet mail, so the invoice's id is also the mail's.
+fn write_packet_mail(invoice_id: Uuid, to: String, page: &InvoicePage) -> Mail {
     let InvoicePage { number, carrier, remit_to, .. } = page;
     let load_ref = page.load_ref.as_deref().unwrap_or_default();
     Mail {
+        id: invoice_id,
         to,
         subject: format!("Invoice {number} for load {load_ref} from {}", carrier.name),
         body: format!(

@@ -5,6 +5,7 @@ mod smtp;
 use async_trait::async_trait;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
+use uuid::Uuid;
 
 pub use smtp::SmtpMailer;
 
@@ -14,9 +15,19 @@ use crate::jobs::{Job, enqueue_job};
 /// A plain-text message.
 #[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize)]
 pub struct Mail {
+    /// The local part of the `Message-ID`, which is the same on every attempt. The default is for a job
+    /// that a server of the previous version queues during an upgrade.
+    #[serde(default = "Uuid::now_v7")]
+    pub id: Uuid,
     pub to: String,
     pub subject: String,
     pub body: String,
+}
+
+impl Mail {
+    pub fn new(to: impl Into<String>, subject: impl Into<String>, body: impl Into<String>) -> Self {
+        Self { id: Uuid::now_v7(), to: to.into(), subject: subject.into(), body: body.into() }
+    }
 }
 
 #[derive(Clone, Debug)]

@@ -30,7 +30,7 @@ impl SmtpMailer {
 
     fn build_message(&self, mail: &Mail, attachment: Option<PdfAttachment>) -> anyhow::Result<Message> {
         let builder = Message::builder()
-            .message_id(None)
+            .message_id(Some(format!("<{}@{}>", mail.id, self.sender.email.domain())))
             .from(self.sender.clone())
             .to(Mailbox::new(None, mail.to.parse().context("the recipient is not a valid address")?))
             .subject(mail.subject.replace(char::is_control, " "));

@@ -7,7 +7,7 @@ use milecairn_testing::TestApp;
 const RECIPIENT: &str = "robin@carrier.example";
 
 fn create_mail() -> Mail {
-    Mail { to: RECIPIENT.to_owned(), subject: "Subject".to_owned(), body: "Body".to_owned() }
+    Mail::new(RECIPIENT, "Subject", "Body")
 }
 
 async fn enqueue_committed_mail(app: &TestApp) {

@@ -1,6 +1,9 @@
 use milecairn::config::SmtpConfig;
 use milecairn::mail::{Mail, Mailer, PdfAttachment, SmtpMailer};
 use milecairn_testing::stand_ins::FakeSmtpServer;
+use uuid::{Uuid, uuid};
+
+const MAIL_ID: Uuid = uuid!("01a2b3c4-d5e6-7f80-9a1b-2c3d4e5f6071");
 
 async fn send_over_loopback(
     subject: &str,
@@ -11,8 +14,7 @@ async fn send_over_loopback(
     server.set_recipient_reply(recipient_reply);
     let config =
         SmtpConfig { smtp_url: server.url.clone().into(), mail_from: "Milecairn <no-reply@factor.example>".to_owned() };
-    let mail =
-        Mail { to: "robin@carrier.example".to_owned(), subject: subject.to_owned(), body: "Paid today.".to_owned() };
+    let mail = Mail { id: MAIL_ID, ..Mail::new("robin@carrier.example", subject, "Paid today.") };
     SmtpMailer::new(&config)?.send_mail(&mail, attachment).await?;
     Ok(server.list_transcripts().remove(0))
 }
@@ -26,6 +28,13 @@ async fn smtp_mailer_sends_envelope_subject_and_body() {
     {
         assert!(transcript.iter().any(|line| line == expected_line), "{expected_line} not in {transcript:?}");
     }
+}
+
+#[tokio::test]
+async fn message_id_is_the_mail_id_at_the_sender_domain() {
+    let transcript = send_over_loopback("Funded", None, "250 ok").await.unwrap();
+
+    assert!(transcript.contains(&format!("Message-ID: <{MAIL_ID}@factor.example>")), "{transcript:?}");
 }
 
 #[tokio::test]

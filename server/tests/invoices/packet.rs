@@ -94,3 +94,20 @@ async fn packet_mail_is_retried_after_a_failure() {
     scenario.app.clock.advance_time(SignedDuration::from_mins(1));
     assert_eq!(list_debtor_mail(&scenario).await.len(), 1);
 }
+
+#[tokio::test]
+async fn mail_sent_again_after_a_lost_commit_has_the_same_id() {
+    let scenario = Scenario::start().await;
+    scenario.create_invoice(InvoiceStatus::Funded).await;
+    scenario.app.run_jobs().await;
+    let undo_commits =
+        "UPDATE invoices SET packet_mailed_at = NULL; UPDATE jobs SET status = 'pending', run_after = DEFAULT";
+    sqlx::raw_sql(undo_commits).execute(&scenario.app.state.pool).await.unwrap();
+
+    let packets = list_debtor_mail(&scenario).await;
+
+    let notices = scenario.app.mailer.list_messages(&scenario.carrier.owner.email);
+    assert_eq!((packets.len(), notices.len()), (2, 2));
+    assert_eq!((packets[0].id, notices[0].id), (packets[1].id, notices[1].id));
+    assert_ne!(packets[0].id, notices[0].id);
+}

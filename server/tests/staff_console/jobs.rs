@@ -8,7 +8,7 @@ const RECIPIENT: &str = "payables@example.com";
 
 /// Leaves one message that has used all its attempts, and returns its job's id.
 async fn create_failed_mail(app: &TestApp) -> i64 {
-    let mail = Mail { to: RECIPIENT.to_owned(), subject: "Notice".to_owned(), body: String::new() };
+    let mail = Mail::new(RECIPIENT, "Notice", "");
     enqueue_mail(&mut *app.acquire().await, mail).await.unwrap();
     app.mailer.set_failing(true);
     for _ in 0..12 {

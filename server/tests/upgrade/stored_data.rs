@@ -62,13 +62,14 @@ async fn a_document_is_served_from_where_the_release_stored_it() {
 }
 
 #[tokio::test]
-async fn a_queued_mail_is_sent() {
+async fn a_queued_mail_is_sent_with_a_stored_id() {
     let app = start_upgraded_app().await;
+    let mail_id = select_id(&app, "SELECT (payload ->> 'id')::uuid FROM jobs").await;
 
     app.run_jobs().await;
 
-    let subjects: Vec<_> = app.mailer.list_messages(OWNER_EMAIL).into_iter().map(|mail| mail.subject).collect();
-    assert_eq!(subjects, ["Invoice INV-6 needs a fix"]);
+    let sent: Vec<_> = app.mailer.list_messages(OWNER_EMAIL).into_iter().map(|mail| (mail.id, mail.subject)).collect();
+    assert_eq!(sent, [(mail_id, "Invoice INV-6 needs a fix".to_owned())]);
 }
 
 #[tokio::test]

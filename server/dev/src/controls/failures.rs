@@ -33,11 +33,11 @@ async fn create_discrepancy(state: web::Data<AppState>, carrier_id: web::Path<Uu
 
 #[post("/fixtures/failed-job")]
 async fn create_failed_job(state: web::Data<AppState>) -> ApiResult<HttpResponse> {
-    let job = Job::SendMail(Mail {
-        to: "dispatch@ironleaf.example".to_owned(),
-        subject: "Your Milecairn account is verified".to_owned(),
-        body: "Factoring is open.".to_owned(),
-    });
+    let job = Job::SendMail(Mail::new(
+        "dispatch@ironleaf.example",
+        "Your Milecairn account is verified",
+        "Factoring is open.",
+    ));
     sqlx::query("INSERT INTO jobs (payload, status, attempt_count, last_error) VALUES ($1, 'failed', 12, $2)")
         .bind(json!(job))
         .bind("permanent error (550): 5.1.1 the mailbox does not exist")

@@ -3,9 +3,11 @@ use std::sync::atomic::{AtomicBool, Ordering};
 
 use async_trait::async_trait;
 use milecairn::mail::{Mail, Mailer, PdfAttachment};
+use uuid::Uuid;
 
 #[derive(Clone, Debug)]
 pub struct SentMail {
+    pub id: Uuid,
     pub to: String,
     pub subject: String,
     pub body: String,
@@ -50,11 +52,11 @@ impl InMemoryMailer {
 impl Mailer for InMemoryMailer {
     async fn send_mail(&self, mail: &Mail, attachment: Option<PdfAttachment>) -> anyhow::Result<()> {
         anyhow::ensure!(!self.is_failing.load(Ordering::Relaxed), "the mail server is unreachable");
-        let Mail { to, subject, body } = mail.clone();
+        let Mail { id, to, subject, body } = mail.clone();
         if self.is_printing {
             println!("\nMail to {to}: {subject}\n{body}");
         }
-        self.messages.lock().unwrap().push(SentMail { to, subject, body, attachment });
+        self.messages.lock().unwrap().push(SentMail { id, to, subject, body, attachment });
         Ok(())
     }
 }
