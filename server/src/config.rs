@@ -11,6 +11,7 @@ use object_store::local::LocalFileSystem;
 use secrecy::SecretString;
 
 use crate::ach::AchSettings;
+use crate::encryption::Cipher;
 use crate::typed_values::{parse_email, parse_line};
 
 const MAX_TEXT_LENGTH: usize = 500;
@@ -63,6 +64,27 @@ pub fn open_directory_store(directory: &std::path::Path) -> anyhow::Result<Arc<d
     Ok(Arc::new(LocalFileSystem::new_with_prefix(directory)?.with_fsync(true)))
 }
 
+#[derive(clap::Args, Clone)]
+pub struct EncryptionConfig {
+    /// Encrypts EINs, bank numbers, ACH files and TOTP secrets; 32 bytes in base64
+    #[arg(long = "encryption-key", env = "ENCRYPTION_KEY", hide_env_values = true)]
+    pub key: SecretString,
+    /// Other keys to decrypt with while ENCRYPTION_KEY is rotated, separated by commas
+    #[arg(
+        long = "encryption-fallback-keys",
+        env = "ENCRYPTION_FALLBACK_KEYS",
+        hide_env_values = true,
+        default_value = ""
+    )]
+    pub fallback_keys: SecretString,
+}
+
+impl EncryptionConfig {
+    pub fn create_cipher(&self) -> anyhow::Result<Cipher> {
+        Cipher::new(&self.key)?.with_fallback_keys(&self.fallback_keys)
+    }
+}
+
 /// The settings that request handlers and jobs read.
 #[derive(clap::Args, Clone)]
 pub struct Settings {
@@ -72,9 +94,8 @@ pub struct Settings {
     /// Signs session tokens and keys code hashes; at least 32 characters
     #[arg(long, env = "SESSION_SECRET", hide_env_values = true)]
     pub session_secret: SecretString,
-    /// Encrypts EINs, bank numbers and ACH files; 32 bytes in base64
-    #[arg(long, env = "ENCRYPTION_KEY", hide_env_values = true)]
-    pub encryption_key: SecretString,
+    #[command(flatten)]
+    pub encryption: EncryptionConfig,
     /// Standard Webhooks secret shared with the card processor (whsec_ and base64)
     #[arg(long, env = "CARD_WEBHOOK_SECRET", hide_env_values = true)]
     pub card_webhook_secret: SecretString,

@@ -53,7 +53,7 @@ impl AppState {
             mailer: dependencies.mailer,
             file_store: dependencies.file_store,
             credit_source: dependencies.credit_source,
-            cipher: Cipher::new(&settings.encryption_key)?,
+            cipher: settings.encryption.create_cipher()?,
             token_keys: TokenKeys::new(&settings.session_secret)?,
             card_webhook_secret: settings.card_webhook_secret.expose_secret().parse()?,
             code_hasher: CodeHasher::new(settings.session_secret.clone()),

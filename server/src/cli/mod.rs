@@ -6,7 +6,7 @@ use clap::{Parser, Subcommand};
 use tracing_subscriber::EnvFilter;
 
 use crate::config::DatabaseConfig;
-use crate::{database, http, imports, staff};
+use crate::{database, encryption, http, imports, staff};
 
 #[derive(Parser)]
 #[command(name = "milecairn", version, about)]
@@ -27,6 +27,8 @@ enum Command {
     Import(imports::ImportArguments),
     /// Check that the ledger, invoices, payouts and cards agree; exits with 1 if not
     Reconcile(DatabaseConfig),
+    /// Re-encrypt with ENCRYPTION_KEY each stored value that has one of ENCRYPTION_FALLBACK_KEYS
+    RotateEncryptionKey(encryption::RotateKeyArguments),
     /// Print the OpenAPI description of the API
     Openapi,
 }
@@ -40,6 +42,7 @@ impl Cli {
             Command::CreateStaffUser(arguments) => staff::run_create_staff_user_command(arguments).await,
             Command::Import(arguments) => imports::run_import_command(arguments).await,
             Command::Reconcile(config) => crate::reconcile::run_reconcile_command(&config).await,
+            Command::RotateEncryptionKey(arguments) => encryption::run_rotate_key_command(arguments).await,
             Command::Openapi => {
                 println!("{}", http::build_openapi().to_pretty_json()?);
                 Ok(())

@@ -1,11 +1,10 @@
-use secrecy::{ExposeSecret, SecretString};
+use secrecy::ExposeSecret;
 
 use super::accounts::{check_encryption_key, create_staff_user};
 use super::totp::build_totp;
 use crate::clock::{Clock, SystemClock};
-use crate::config::DatabaseConfig;
+use crate::config::{DatabaseConfig, EncryptionConfig};
 use crate::database;
-use crate::encryption::Cipher;
 
 #[derive(clap::Args)]
 pub struct CreateStaffUserArguments {
@@ -15,15 +14,14 @@ pub struct CreateStaffUserArguments {
     /// Full name; carriers see the first word on support replies
     #[arg(long)]
     name: String,
-    /// The server's key for encryption at rest
-    #[arg(long, env = "ENCRYPTION_KEY", hide_env_values = true)]
-    encryption_key: SecretString,
+    #[command(flatten)]
+    encryption: EncryptionConfig,
     #[command(flatten)]
     database: DatabaseConfig,
 }
 
 pub async fn run_create_staff_user_command(arguments: CreateStaffUserArguments) -> anyhow::Result<()> {
-    let cipher = Cipher::new(&arguments.encryption_key)?;
+    let cipher = arguments.encryption.create_cipher()?;
     let pool = database::connect_pool(&arguments.database).await?;
     database::check_migrations(&pool).await?;
     check_encryption_key(&pool, &cipher).await?;

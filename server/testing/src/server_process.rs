@@ -44,7 +44,7 @@ impl Installation {
             ("SMTP_URL", &self.smtp_url),
             ("MAIL_FROM", "Milecairn <no-reply@milecairn.example>"),
             ("SESSION_SECRET", settings.session_secret.expose_secret()),
-            ("ENCRYPTION_KEY", settings.encryption_key.expose_secret()),
+            ("ENCRYPTION_KEY", settings.encryption.key.expose_secret()),
             ("CARD_WEBHOOK_SECRET", settings.card_webhook_secret.expose_secret()),
             ("SIGN_IN_REQUESTS_PER_MINUTE", &settings.sign_in_requests_per_minute.to_string()),
             ("FACTOR_NAME", &settings.factor.name),

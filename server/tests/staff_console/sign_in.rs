@@ -138,7 +138,7 @@ async fn create_staff_user_command_prints_the_setup_url_and_refuses_a_repeat() {
         Command::new(env!("CARGO_BIN_EXE_milecairn"))
             .args(["create-staff-user", "--email", "Pat@Example.com", "--name", "Pat"])
             .env("DATABASE_URL", &app.database.url)
-            .env("ENCRYPTION_KEY", app.state.settings.encryption_key.expose_secret())
+            .env("ENCRYPTION_KEY", app.state.settings.encryption.key.expose_secret())
             .output()
             .unwrap()
     };

@@ -1,4 +1,5 @@
 //! A database written by version 0.1.0, migrated to the current schema.
 
+mod key_rotation;
 mod release;
 mod stored_data;

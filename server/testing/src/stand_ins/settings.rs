@@ -1,14 +1,17 @@
 use std::num::NonZeroU32;
 
 use milecairn::ach::AchSettings;
-use milecairn::config::{FactorSettings, Settings};
+use milecairn::config::{EncryptionConfig, FactorSettings, Settings};
 
 /// Settings with public, well-known secrets and an invented factoring company.
 pub fn create_settings(public_url: &str) -> Settings {
     Settings {
         public_url: public_url.to_owned(),
         session_secret: "stand-in session secret, not for production".into(),
-        encryption_key: "c3RhbmQtaW4gZW5jcnlwdGlvbiBrZXkgMzIgYnl0ZXM=".into(),
+        encryption: EncryptionConfig {
+            key: "c3RhbmQtaW4gZW5jcnlwdGlvbiBrZXkgMzIgYnl0ZXM=".into(),
+            fallback_keys: "".into(),
+        },
         card_webhook_secret: "whsec_c3RhbmQtaW4gY2FyZCB3ZWJob29rIHNlY3JldCAzMmI=".into(),
         card_authorization_timeout_ms: 60_000,
         client_ip_header: None,
