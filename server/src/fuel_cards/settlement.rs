@@ -125,7 +125,7 @@ async fn find_posted_transaction(
     .await?)
 }
 
-/// Returns the id of the approved authorization that the purchase settles: the one named, or else the one with its invoice.
+/// Returns the approved authorization that the purchase settles: the one named, or else the one with its invoice.
 async fn find_hold_id(
     connection: &mut PgConnection,
     card: ChargedCard,

@@ -45,7 +45,7 @@ pub(super) enum EntryOutcome {
     Known {
         total_cents: i64,
     },
-    /// The entry waits for staff, because this many cards have its last four digits.
+    /// The entry waits for staff, because this many cards have its last four digits. With one, that card was closed.
     Queued {
         card_count: usize,
     },
@@ -57,6 +57,15 @@ struct MatchingCard {
     carrier_id: Uuid,
     last4: String,
     time_zone: String,
+    /// The day after it was closed, which allows for any time zone.
+    last_purchase_date: Option<jiff_sqlx::Date>,
+}
+
+impl MatchingCard {
+    /// A later purchase was made with another card that has the same digits. A refund can come at any time.
+    fn accepts_entry(&self, entry: &StatementEntry) -> bool {
+        entry.total_cents < 0 || self.last_purchase_date.is_none_or(|date| entry.invoice.date <= date.to_jiff())
+    }
 }
 
 /// Records each entry on the one card that has its last four digits, or else queues it.
@@ -70,8 +79,9 @@ pub(super) async fn record_entries(
     let all_cards = list_matching_cards(connection, entries).await?;
     let cards_by_entry: Vec<Vec<&MatchingCard>> =
         entries.iter().map(|entry| all_cards.iter().filter(|card| card.last4 == entry.last4).collect()).collect();
-    let only_cards: Vec<_> =
-        cards_by_entry.iter().map(|cards| cards.first().copied().filter(|_| cards.len() == 1)).collect();
+    let only_cards: Vec<_> = std::iter::zip(entries, &cards_by_entry)
+        .map(|(entry, cards)| cards.first().copied().filter(|card| cards.len() == 1 && card.accepts_entry(entry)))
+        .collect();
 
     // Entries are locked before carriers, as in `assign_statement_entry`.
     let known_totals_cents = store_entries(connection, now, file_name, entries, &only_cards).await?;
@@ -104,7 +114,7 @@ async fn list_matching_cards(
     let digits: Vec<&str> = entries.iter().map(|entry| entry.last4.as_str()).collect();
     Ok(sqlx::query_as!(
         MatchingCard,
-        r#"SELECT id, carrier_id, last4 AS "last4!",
+        r#"SELECT id, carrier_id, last4 AS "last4!", closed_at::date + 1 AS last_purchase_date,
                   (SELECT time_zone FROM carriers WHERE id = card.carrier_id) AS "time_zone!"
            FROM fuel_cards card WHERE last4 = ANY($1)"#,
         &digits as &[&str],

@@ -50,7 +50,11 @@ fn report_outcome(run: &mut ImportRun<'_>, GroupedRows { entry, row_numbers }: &
             skip_rows(run, row_numbers, &format!("This invoice is already recorded as {recorded}, not {stated}"));
         }
         EntryOutcome::Queued { card_count } => {
-            let cards = if card_count == 0 { "No card ends".to_owned() } else { format!("{card_count} cards end") };
+            let cards = match card_count {
+                0 => "No card ends".to_owned(),
+                1 => "Only a closed card ends".to_owned(),
+                _ => format!("{card_count} cards end"),
+            };
             let cause = format!("{cards} in {}; it waits under Fuel cards, Unmatched purchases", entry.last4);
             skip_rows(run, row_numbers, &cause);
         }

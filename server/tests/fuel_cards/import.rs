@@ -1,4 +1,5 @@
-use milecairn::fuel_cards::{Authorization, Purchase, VendorInvoice};
+use milecairn::audit::Actor;
+use milecairn::fuel_cards::{Authorization, Purchase, VendorInvoice, close_card};
 use milecairn::imports::{ImportKind, ImportReport};
 use milecairn::ledger::get_carrier_balances;
 use milecairn_testing::fixtures::fuel_cards::CardFixture;
@@ -207,4 +208,17 @@ async fn long_statement_bills_each_carrier_its_own_rows_and_queues_the_rest() {
     let other_balances = get_carrier_balances(&mut *test.app.acquire().await, other_carrier.id).await.unwrap();
     assert_eq!(other_balances.fuel_cents, 6_000);
     test.assert_reconciled().await;
+}
+
+#[tokio::test]
+async fn purchase_dated_after_its_only_card_was_closed_waits_for_staff() {
+    let test = start_test().await;
+    test.app.clock.set_time_from_text("2027-01-05T20:00:00Z");
+    close_card(&mut *test.app.acquire().await, test.app.now(), Actor::System, test.card.id, "Lost").await.unwrap();
+    test.app.clock.set_time_from_text("2027-01-12T16:00:00Z");
+
+    let report = import_statement(&test, STATEMENT).await;
+
+    assert_eq!(get_counts(&report), (3, 0, 1));
+    assert!(report.skipped_rows[0].cause.starts_with("Only a closed card ends in 0541"), "{report:?}");
 }
