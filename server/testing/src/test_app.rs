@@ -4,6 +4,7 @@ use std::net::TcpListener;
 use std::sync::Arc;
 
 use actix_web::dev::ServerHandle;
+use actix_web::http::KeepAlive;
 use actix_web::{HttpServer, web};
 use jiff::Timestamp;
 use milecairn::auth::{Member, Owner, create_session};
@@ -119,6 +120,8 @@ impl TestApp {
         let server_state = state.clone();
         let server = HttpServer::new(move || http::create_app(server_state.clone()))
             .workers(1)
+            // Closing an idle connection can race with the client's next request on it.
+            .keep_alive(KeepAlive::Os)
             .disable_signals()
             .listen(listener)
             .unwrap()
