@@ -72,7 +72,7 @@ async fn match_payout(
 ) -> ApiResult<(NoticeOutcome, Option<Uuid>)> {
     // The trace sequence wraps after ten million entries, so the latest use is the one meant.
     let payout = sqlx::query!(
-        "SELECT id, status, amount_cents, is_voided FROM ach_entries JOIN payouts ON payouts.id = payout_id
+        "SELECT id, status, return_code, amount_cents, is_voided FROM ach_entries JOIN payouts ON payouts.id = payout_id
          WHERE trace_number = $1 ORDER BY file_id DESC LIMIT 1",
         addenda.original_trace_number,
     )
@@ -84,6 +84,8 @@ async fn match_payout(
         Some(payout) if payout.is_voided => NoticeOutcome::VoidedFile,
         Some(payout) if payout.amount_cents != entry.amount_cents => NoticeOutcome::AmountMismatch,
         Some(payout) if payout.status == PayoutStatus::Failed => NoticeOutcome::AlreadyReturned,
+        // Staff recorded this return by hand, and have since closed it as a duplicate.
+        Some(payout) if payout.return_code.as_ref() == Some(&addenda.code) => NoticeOutcome::AlreadyReturned,
         Some(_) => NoticeOutcome::Returned,
     };
     Ok((outcome, payout.map(|payout| payout.id)))

@@ -9,6 +9,7 @@ use super::Payment;
 use super::allocation_targets::{apply_to_invoice, credit_carrier, refund_debtor};
 use super::payment::lock_payment;
 use super::receivable::lock_receivables;
+use super::recovery::recover_shortfall;
 use crate::audit::{Actor, record_audit};
 use crate::error::{ApiError, ApiResult};
 use crate::money::format_cents;
@@ -19,6 +20,7 @@ pub enum AllocationKind {
     Invoice,
     Refund,
     Credit,
+    Recovery,
 }
 
 #[derive(Clone, Copy, Debug)]
@@ -29,19 +31,24 @@ pub enum Allocation<'a> {
     Refund { reference: &'a str, amount_cents: i64 },
     /// Pays the money to the carrier of a closed invoice.
     Credit { invoice_id: Uuid, amount_cents: i64 },
+    /// Pays all or part of the shortfall of a closed invoice.
+    Recovery { invoice_id: Uuid, amount_cents: i64 },
 }
 
 impl Allocation<'_> {
     pub(super) fn get_amount_cents(&self) -> i64 {
         let (Self::Invoice { amount_cents, .. }
         | Self::Refund { amount_cents, .. }
-        | Self::Credit { amount_cents, .. }) = self;
+        | Self::Credit { amount_cents, .. }
+        | Self::Recovery { amount_cents, .. }) = self;
         *amount_cents
     }
 
     pub(super) fn get_invoice_id(&self) -> Option<Uuid> {
         match self {
-            Self::Invoice { invoice_id, .. } | Self::Credit { invoice_id, .. } => Some(*invoice_id),
+            Self::Invoice { invoice_id, .. } | Self::Credit { invoice_id, .. } | Self::Recovery { invoice_id, .. } => {
+                Some(*invoice_id)
+            }
             Self::Refund { .. } => None,
         }
     }
@@ -72,6 +79,9 @@ pub async fn allocate_payment(
             }
             Allocation::Credit { invoice_id, amount_cents } => {
                 credit_carrier(connection, now, actor, &payment, invoice_id, amount_cents).await?;
+            }
+            Allocation::Recovery { invoice_id, amount_cents } => {
+                recover_shortfall(connection, now, actor, &payment, invoice_id, amount_cents).await?;
             }
         }
     }

@@ -1,6 +1,7 @@
 //! Closes a receivable: earns the fee, releases the reserve and settles any shortfall.
 
 use jiff::Timestamp;
+use jiff::civil::Date;
 use jiff_sqlx::ToSqlx;
 use serde_json::json;
 use sqlx::PgConnection;
@@ -94,17 +95,27 @@ pub(super) async fn close_paid_receivable(
     ];
     receivable.post_entries(connection, now, TransactionKind::InvoiceClosure, invoice_id, &entries).await?;
 
+    let paid_on = get_paid_date(connection, now, &receivable).await?;
+    invoices::mark_paid_by_debtor(connection, now, actor, invoice_id, paid_on, receivable.get_unrecovered_cents())
+        .await?;
+    payouts::create_release(connection, now, actor, receivable.get_owner(), release_cents, withheld_cents).await?;
+    payouts::publish_payout_change(connection, receivable.carrier_id).await
+}
+
+/// The date of the invoice's last payment, or today if it has none.
+pub(super) async fn get_paid_date(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    receivable: &Receivable,
+) -> ApiResult<Date> {
     let last_payment_date = sqlx::query_scalar!(
         r#"SELECT coalesce(max(received_on), $2) AS "received_on!"
            FROM payment_allocations JOIN debtor_payments ON debtor_payments.id = payment_id
-           WHERE invoice_id = $1 AND kind = 'invoice' AND reversed_at IS NULL"#,
-        invoice_id,
+           WHERE invoice_id = $1 AND kind IN ('invoice', 'recovery') AND reversed_at IS NULL"#,
+        receivable.invoice_id,
         get_eastern_date(now).to_sqlx(),
     )
-    .fetch_one(&mut *connection)
+    .fetch_one(connection)
     .await?;
-    let paid_on = last_payment_date.to_jiff().max(receivable.invoice_date);
-    invoices::mark_paid_by_debtor(connection, now, actor, invoice_id, paid_on, receivable.shortfall_cents).await?;
-    payouts::create_release(connection, now, actor, receivable.get_owner(), release_cents, withheld_cents).await?;
-    payouts::publish_payout_change(connection, receivable.carrier_id).await
+    Ok(last_payment_date.to_jiff().max(receivable.invoice_date))
 }

@@ -31,6 +31,8 @@ pub struct AllocationRecord {
     pub carrier_name: Option<String>,
     pub refund_reference: Option<String>,
     pub amount_cents: i64,
+    /// The part of a recovery that reversed a write-off.
+    pub write_off_cents: i64,
     pub created_at: Timestamp,
 }
 
@@ -94,7 +96,7 @@ pub async fn get_unapplied_cents(connection: &mut PgConnection) -> ApiResult<i64
 pub async fn list_allocations(connection: &mut PgConnection, payment_id: Uuid) -> ApiResult<Vec<AllocationRecord>> {
     Ok(sqlx::query_as!(
         AllocationRecord,
-        "SELECT kind, invoice_id, refund_reference, amount_cents, created_at,
+        "SELECT kind, invoice_id, refund_reference, amount_cents, write_off_cents, created_at,
                 (SELECT number FROM invoices WHERE id = invoice_id) AS invoice_number,
                 (SELECT legal_name FROM invoices JOIN carriers ON carriers.id = carrier_id
                  WHERE invoices.id = invoice_id) AS carrier_name

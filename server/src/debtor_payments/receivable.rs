@@ -24,6 +24,8 @@ pub struct Receivable {
     pub amount_cents: i64,
     pub paid_cents: i64,
     pub shortfall_cents: i64,
+    /// The part of `shortfall_cents` that the debtor has since paid.
+    pub recovered_cents: i64,
     pub outstanding_cents: i64,
     /// The fee, limited to the reserve.
     pub fee_cents: i64,
@@ -45,6 +47,22 @@ impl Receivable {
     /// The rest, which staff write off or charge to the carrier.
     pub fn get_uncovered_cents(&self) -> i64 {
         self.outstanding_cents - self.get_covered_cents()
+    }
+
+    pub fn get_unrecovered_cents(&self) -> i64 {
+        self.shortfall_cents - self.recovered_cents
+    }
+
+    pub fn is_recoverable(&self) -> bool {
+        self.outstanding_cents == 0 && self.get_unrecovered_cents() > 0
+    }
+
+    pub(super) fn check_closed(&self) -> ApiResult<()> {
+        if self.outstanding_cents > 0 {
+            let message = format!("invoice {} is still open; apply the money to it first", self.invoice_number);
+            return Err(ApiError::conflict("invoice_open", message));
+        }
+        Ok(())
     }
 
     pub(super) fn check_open(&self) -> ApiResult<()> {
@@ -96,7 +114,7 @@ pub(crate) async fn load_receivables(
         r#"SELECT receivable.invoice_id, invoice.number AS "invoice_number!", invoice.load_ref AS "load_ref!",
                   receivable.invoice_date, receivable.carrier_id, carrier.legal_name AS carrier_name,
                   receivable.debtor_id, receivable.amount_cents, receivable.paid_cents, receivable.shortfall_cents,
-                  receivable.outstanding_cents, receivable.withheld_cents,
+                  receivable.recovered_cents, receivable.outstanding_cents, receivable.withheld_cents,
                   least(invoice.fee_cents, invoice.reserve_cents) AS "fee_cents!",
                   greatest(invoice.reserve_cents - invoice.fee_cents, 0) - receivable.withheld_cents AS "release_cents!"
            FROM receivables receivable
@@ -144,6 +162,23 @@ pub async fn list_open_receivables(
     .await?;
     let receivables = load_receivables(connection, &invoice_ids).await?;
     Ok(page.build_page(receivables, |receivable| (receivable.invoice_date, receivable.invoice_id)))
+}
+
+/// The debtor's latest invoices that are closed short. `search_receivables` finds an older one.
+pub async fn list_recoverable_receivables(
+    connection: &mut PgConnection,
+    debtor_id: Uuid,
+) -> ApiResult<Vec<Receivable>> {
+    let invoice_ids = sqlx::query_scalar!(
+        "SELECT invoice_id FROM receivables
+         WHERE debtor_id = $1 AND shortfall_cents > recovered_cents AND outstanding_cents = 0
+         ORDER BY invoice_date DESC, invoice_id DESC LIMIT $2",
+        debtor_id,
+        MAX_SEARCH_RESULT_COUNT,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    load_receivables(connection, &invoice_ids).await
 }
 
 /// Finds the debtor's open and closed invoices whose number or load reference equals `query`, as a

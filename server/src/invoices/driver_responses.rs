@@ -138,7 +138,7 @@ fn get_driver_event_kind(kind: InvoiceEventKind) -> Option<InvoiceEventKind> {
             Some(kind)
         }
         ClosedShort | ClosedUnpaid => Some(PaidByDebtor),
-        RemitToConfirmed | AdvanceReturned | PacketMailed | PaymentReversed | PacketShared | MarkedSent
-        | MarkedPaid | MarkedUnpaid => None,
+        RemitToConfirmed | AdvanceReturned | PacketMailed | ShortfallRecovered | PaymentReversed | PacketShared
+        | MarkedSent | MarkedPaid | MarkedUnpaid => None,
     }
 }

@@ -49,7 +49,9 @@ pub use review::{Rejection, approve_invoice, confirm_remit_to, list_approval_blo
 pub use review_flags::{ReviewFlag, ReviewFlagKind, list_review_flags};
 pub use routes::configure_routes;
 pub use self_billing::apply_billing_action;
-pub use settlement::{mark_funded, mark_paid_by_debtor, reverse_debtor_payment, revert_funding};
+pub use settlement::{
+    mark_funded, mark_paid_by_debtor, record_shortfall_change, restore_funding, reverse_debtor_payment, revert_funding,
+};
 pub use submission::{PendingSubmission, submit_invoice};
 pub use submission_history::{Submission, list_submissions};
 pub use submission_queue::{SubmissionQueue, submit_invoices};

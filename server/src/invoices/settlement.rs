@@ -21,6 +21,32 @@ pub async fn mark_funded(
     actor: Actor,
     invoice_id: Uuid,
 ) -> ApiResult<()> {
+    if record_funding(connection, now, actor, invoice_id, now).await? {
+        notify_funded(connection, invoice_id).await?;
+    }
+    Ok(())
+}
+
+/// Call it when a returned advance turns out to have reached the carrier at `funded_at`. It announces no payment.
+pub async fn restore_funding(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    invoice_id: Uuid,
+    funded_at: Timestamp,
+) -> ApiResult<()> {
+    record_funding(connection, now, actor, invoice_id, funded_at).await?;
+    Ok(())
+}
+
+/// Returns false if the invoice is already funded.
+async fn record_funding(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    invoice_id: Uuid,
+    funded_at: Timestamp,
+) -> ApiResult<bool> {
     let funded = sqlx::query!(
         r#"UPDATE invoices
            SET status = CASE WHEN status = 'approved' THEN 'funded' ELSE status END, funded_at = $2
@@ -29,18 +55,18 @@ pub async fn mark_funded(
                SELECT FROM invoice_events WHERE invoice_id = $1 AND kind = 'funded'
            ) AS "needs_packet!""#,
         invoice_id,
-        now.to_sqlx(),
+        funded_at.to_sqlx(),
     )
     .fetch_optional(&mut *connection)
     .await?;
     let Some(funded) = funded else {
-        return Ok(());
+        return Ok(false);
     };
     if funded.needs_packet {
         enqueue_job(connection, Job::MailInvoicePacket { invoice_id }).await?;
     }
     record_change(connection, now, actor, invoice_id, InvoiceEventKind::Funded).await?;
-    notify_funded(connection, invoice_id).await
+    Ok(true)
 }
 
 /// Call it when the bank returns the advance. An invoice that the debtor has paid keeps its status.
@@ -87,6 +113,27 @@ pub async fn mark_paid_by_debtor(
         _ if Some(shortfall_cents) == amount_cents => InvoiceEventKind::ClosedUnpaid,
         _ => InvoiceEventKind::ClosedShort,
     };
+    record_change(connection, now, actor, invoice_id, kind).await
+}
+
+/// Updates a closed invoice after a late payment, or the bounce of one. `kind` says which.
+pub async fn record_shortfall_change(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    actor: Actor,
+    invoice_id: Uuid,
+    paid_on: Date,
+    shortfall_cents: i64,
+    kind: InvoiceEventKind,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE invoices SET debtor_paid_on = $2, shortfall_cents = $3 WHERE id = $1 AND status = 'paid_by_debtor'",
+        invoice_id,
+        paid_on.to_sqlx(),
+        shortfall_cents,
+    )
+    .execute(&mut *connection)
+    .await?;
     record_change(connection, now, actor, invoice_id, kind).await
 }
 

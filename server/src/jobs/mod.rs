@@ -21,6 +21,7 @@ pub enum Job {
     DeleteExpiredRows,
     Reconcile,
     ExpireCardHolds,
+    SendTransferReminders,
     CompactOutstandingChanges,
     DeleteDocumentFiles { storage_key: String },
 }
@@ -30,6 +31,7 @@ pub enum Job {
 const PERIODIC_JOBS: &[(Job, i64)] = &[
     (Job::DeleteExpiredRows, 60),
     (Job::ExpireCardHolds, 15),
+    (Job::SendTransferReminders, 15),
     (Job::CompactOutstandingChanges, 60),
     (Job::Reconcile, 24 * 60),
 ];
@@ -40,6 +42,7 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
         Job::MailInvoicePacket { invoice_id } => crate::invoices::mail_packet(state, invoice_id).await,
         Job::ExpireCardHolds => Ok(crate::fuel_cards::expire_holds(&state.pool, state.clock.now()).await?),
         Job::CompactOutstandingChanges => Ok(crate::debtor_payments::compact_outstanding_changes(&state.pool).await?),
+        Job::SendTransferReminders => Ok(crate::payouts::send_transfer_reminders(state).await?),
         Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
         Job::Reconcile => {
             crate::reconcile::run_reconciliation(&state.pool, state.clock.now()).await?;

@@ -18,6 +18,7 @@ pub enum TransactionKind {
     PaymentCredit,
     PaymentReversal,
     Shortfall,
+    ShortfallRecovery,
     InvoiceClosure,
     ChargeRepayment,
     FuelPurchase,

@@ -52,6 +52,7 @@ pub async fn create_advance(
         deductions,
         shortfall_cents: 0,
         credited_payment_id: None,
+        is_recovery: false,
     };
     let payout_id = insert_payout(connection, now, actor, payout).await?;
 

@@ -17,6 +17,7 @@ pub(super) struct NewPayout {
     pub deductions: Deductions,
     pub shortfall_cents: i64,
     pub credited_payment_id: Option<Uuid>,
+    pub is_recovery: bool,
 }
 
 /// Inserts a pending payout and collects the charges deducted from it. A payout of zero is paid at
@@ -32,8 +33,8 @@ pub(super) async fn insert_payout(
     let time_zone = get_carrier(connection, owner.carrier_id).await?.time_zone;
     sqlx::query!(
         "INSERT INTO payouts (id, carrier_id, invoice_id, kind, amount_cents, charges_cents, fuel_cents,
-                              shortfall_cents, credited_payment_id, payment_date, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)",
+                              shortfall_cents, credited_payment_id, is_recovery, payment_date, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)",
         payout_id,
         owner.carrier_id,
         owner.invoice_id,
@@ -43,6 +44,7 @@ pub(super) async fn insert_payout(
         deductions.fuel_cents,
         payout.shortfall_cents,
         payout.credited_payment_id,
+        payout.is_recovery,
         get_payment_date(now, &time_zone).to_sqlx(),
         now.to_sqlx(),
     )

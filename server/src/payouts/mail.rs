@@ -68,6 +68,51 @@ pub(super) async fn notify_return(connection: &mut PgConnection, payout: &Payout
     .await
 }
 
+pub(super) async fn notify_duplicate_closed(connection: &mut PgConnection, payout: &Payout) -> ApiResult<()> {
+    let invoice_number = &payout.invoice_number;
+    let amount = format_cents(payout.amount_cents);
+    notify_owner(connection, payout.carrier_id, NotificationKind::Account, |language| match language {
+        Language::En => MailText::new(
+            format!("Your payout of {amount} did arrive"),
+            format!(
+                "The payout for invoice {invoice_number} went out twice, and your bank sent back only the extra copy. \
+                 You kept {amount}, so we won't send it again. If you don't see it, message us in the app."
+            ),
+        ),
+        Language::Es => MailText::new(
+            format!("Tu pago de {amount} sí llegó"),
+            format!(
+                "El pago de la factura {invoice_number} salió dos veces y tu banco devolvió solo la copia de más. \
+                 Te quedaste con {amount}, así que no lo enviaremos de nuevo. Si no lo ves, escríbenos en la app."
+            ),
+        ),
+    })
+    .await
+}
+
+/// For a recovery that settled charges. The part that is paid out has its own mail once it is sent.
+pub(super) async fn notify_charges_recovered(connection: &mut PgConnection, payout: &Payout) -> ApiResult<()> {
+    let Payout { invoice_number, debtor_name, .. } = payout;
+    let amount = format_cents(payout.charges_cents);
+    notify_owner(connection, payout.carrier_id, NotificationKind::Account, |language| match language {
+        Language::En => MailText::new(
+            format!("We took {amount} off your charges"),
+            format!(
+                "{debtor_name} made a late payment on invoice {invoice_number}, so {amount} will no longer come \
+                 off your next advance. The statement is in the app, under Payouts."
+            ),
+        ),
+        Language::Es => MailText::new(
+            format!("Quitamos {amount} de tus cargos"),
+            format!(
+                "{debtor_name} hizo un pago atrasado de la factura {invoice_number}, así que ya no descontaremos \
+                 {amount} de tu próximo anticipo. El desglose está en la app, en Pagos."
+            ),
+        ),
+    })
+    .await
+}
+
 pub(super) async fn notify_charge(
     connection: &mut PgConnection,
     charge: &NewCharge,

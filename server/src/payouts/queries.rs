@@ -16,7 +16,7 @@ pub(crate) async fn load_payouts(connection: &mut PgConnection, payout_ids: &[Uu
     Ok(sqlx::query!(
         r#"SELECT payout.id, payout.carrier_id, carrier.legal_name, payout.invoice_id,
                   invoice.number AS "invoice_number!", debtor.name AS debtor_name, payout.kind,
-                  payout.credited_payment_id, payout.status, payout.amount_cents, payout.charges_cents,
+                  payout.credited_payment_id, payout.is_recovery, payout.status, payout.amount_cents, payout.charges_cents,
                   payout.fuel_cents, payout.payment_date, payout.method, payout.provider_ref,
                   payout.created_at, payout.paid_at, payout.failed_at, payout.return_code,
                   payout.is_awaiting_replacement, payout.replaces_payout_id,
@@ -45,6 +45,7 @@ pub(crate) async fn load_payouts(connection: &mut PgConnection, payout_ids: &[Uu
         debtor_name: row.debtor_name,
         kind: row.kind,
         is_credit: row.credited_payment_id.is_some(),
+        is_recovery: row.is_recovery,
         status: row.status,
         amount_cents: row.amount_cents,
         charges_cents: row.charges_cents,

@@ -6,7 +6,11 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::creation::{NewPayout, insert_payout};
-use super::{ChargeReason, Deductions, NewCharge, PayoutKind, PayoutStatus, calculate_deductions, insert_charge};
+use super::mail::notify_charges_recovered;
+use super::types::DUPLICATE_RETURN_CODE;
+use super::{
+    ChargeReason, Deductions, NewCharge, PayoutKind, PayoutStatus, calculate_deductions, get_payout, insert_charge,
+};
 use crate::audit::Actor;
 use crate::error::ApiResult;
 use crate::ledger::{self, Account, Entry};
@@ -33,32 +37,51 @@ pub(crate) async fn create_release(
             deductions: Deductions { charges_cents: 0, fuel_cents: 0, payout_cents: release_cents },
             shortfall_cents,
             credited_payment_id: None,
+            is_recovery: false,
         };
         insert_payout(connection, now, actor, payout).await?;
     }
     Ok(())
 }
 
-/// Passes a debtor's overpayment to the carrier, less the carrier's open charges.
+/// Money of a debtor's payment that belongs to the carrier.
+pub(crate) struct Credit {
+    pub owner: InvoiceOwner,
+    pub payment_id: Uuid,
+    pub amount_cents: i64,
+    /// True for the carrier's share of a shortfall paid late, and false for an overpayment.
+    pub is_recovery: bool,
+}
+
+/// Passes `credit` to the carrier, less the carrier's open charges. Returns the ledger credits.
+/// A zero credit creates no payout.
 pub(crate) async fn create_credit(
     connection: &mut PgConnection,
     now: Timestamp,
     actor: Actor,
-    owner: InvoiceOwner,
-    payment_id: Uuid,
-    credit_cents: i64,
-) -> ApiResult<Deductions> {
-    let balances = ledger::get_carrier_balances(connection, owner.carrier_id).await?;
-    let deductions = calculate_deductions(credit_cents, balances, false);
-    let payout = NewPayout {
-        owner,
-        kind: PayoutKind::ReserveRelease,
-        deductions,
-        shortfall_cents: 0,
-        credited_payment_id: Some(payment_id),
-    };
-    insert_payout(connection, now, actor, payout).await?;
-    Ok(deductions)
+    credit: Credit,
+) -> ApiResult<[Entry; 2]> {
+    let balances = ledger::get_carrier_balances(connection, credit.owner.carrier_id).await?;
+    let deductions = calculate_deductions(credit.amount_cents, balances, false);
+    if credit.amount_cents > 0 {
+        let payout = NewPayout {
+            owner: credit.owner,
+            kind: PayoutKind::ReserveRelease,
+            deductions,
+            shortfall_cents: 0,
+            credited_payment_id: Some(credit.payment_id),
+            is_recovery: credit.is_recovery,
+        };
+        let payout_id = insert_payout(connection, now, actor, payout).await?;
+        if credit.is_recovery && deductions.charges_cents > 0 {
+            let inserted = get_payout(connection, payout_id).await?;
+            notify_charges_recovered(connection, &inserted).await?;
+        }
+    }
+    Ok([
+        Entry::credit(Account::CarrierCharges, deductions.charges_cents),
+        Entry::credit(Account::PayoutsPayable, deductions.payout_cents),
+    ])
 }
 
 /// Takes back the invoice's reserve release or, given `credited_payment_id`, that payment's credits.
@@ -73,7 +96,7 @@ pub(crate) async fn recall_releases(
         "UPDATE payouts SET is_reversed = true
          WHERE invoice_id = $1 AND kind = 'reserve_release' AND credited_payment_id IS NOT DISTINCT FROM $2
              AND NOT is_reversed AND (status <> 'failed' OR is_awaiting_replacement)
-         RETURNING id, status, amount_cents, charges_cents",
+         RETURNING id, status, return_code, amount_cents, charges_cents",
         owner.invoice_id,
         credited_payment_id,
     )
@@ -83,7 +106,9 @@ pub(crate) async fn recall_releases(
     let (mut cancelled_cents, mut charged_cents) = (0, 0);
     for release in releases {
         charged_cents += release.charges_cents;
-        if matches!(release.status, PayoutStatus::InTransit | PayoutStatus::Paid) {
+        let may_have_arrived = matches!(release.status, PayoutStatus::InTransit | PayoutStatus::Paid)
+            || release.return_code.as_deref() == Some(DUPLICATE_RETURN_CODE);
+        if may_have_arrived {
             charged_cents += release.amount_cents;
             continue;
         }

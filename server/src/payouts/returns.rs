@@ -148,9 +148,9 @@ async fn replace_payout(
          )
          INSERT INTO payouts (id, payment_date, created_at, replaces_payout_id, original_payout_id, carrier_id,
                               invoice_id, kind, amount_cents, charges_cents, fuel_cents, shortfall_cents,
-                              credited_payment_id, is_reversed)
+                              credited_payment_id, is_recovery, is_reversed)
          SELECT $2, $3, $4, id, coalesce(original_payout_id, id), carrier_id, invoice_id, kind, amount_cents,
-                charges_cents, fuel_cents, shortfall_cents, credited_payment_id, is_reversed
+                charges_cents, fuel_cents, shortfall_cents, credited_payment_id, is_recovery, is_reversed
          FROM returned
          RETURNING id",
         payout_id,

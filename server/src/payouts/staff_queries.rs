@@ -79,16 +79,6 @@ pub async fn list_staff_payouts(
     }
 }
 
-/// The payouts reserved for a wire or instant payment. Staff start each by hand, so the list is not paginated.
-pub async fn list_started_transfers(connection: &mut PgConnection) -> ApiResult<Vec<Payout>> {
-    let payout_ids = sqlx::query_scalar!(
-        "SELECT id FROM payouts WHERE status = 'in_transit' AND method <> 'ach' ORDER BY payment_date, id"
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    load_payouts(connection, &payout_ids).await
-}
-
 async fn list_pending_payouts(
     connection: &mut PgConnection,
     is_held: bool,

@@ -13,6 +13,7 @@ pub enum StatementLineKind {
     ReserveHeld,
     ReserveReleased,
     Overpayment,
+    LatePayment,
     Fee,
     Shortfall,
     Charge,
@@ -68,7 +69,8 @@ pub async fn get_statement(connection: &mut PgConnection, payout: Payout) -> Api
             build_line(StatementLineKind::ReserveHeld, -source.reserve_cents),
         ],
         PayoutKind::ReserveRelease if payout.is_credit => {
-            vec![build_line(StatementLineKind::Overpayment, payout.amount_cents + payout.charges_cents)]
+            let kind = if payout.is_recovery { StatementLineKind::LatePayment } else { StatementLineKind::Overpayment };
+            vec![build_line(kind, payout.amount_cents + payout.charges_cents)]
         }
         PayoutKind::ReserveRelease => vec![
             build_line(StatementLineKind::ReserveReleased, source.reserve_cents),

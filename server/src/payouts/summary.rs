@@ -5,6 +5,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::types::DUPLICATE_RETURN_CODE;
 use super::{HoldReason, Payout, load_payouts};
 use crate::error::ApiResult;
 
@@ -20,6 +21,8 @@ pub struct PayoutSummary {
     pub returned_cents: i64,
     /// The latest of those.
     pub returned_payout_id: Option<Uuid>,
+    /// The part of `returnedCents` that came back as a duplicate entry, which the carrier may already have.
+    pub duplicate_cents: i64,
     pub last_payout: Option<Payout>,
 }
 
@@ -41,12 +44,14 @@ pub async fn get_payout_summary(
                       AS "pending_due_cents!",
                   coalesce(sum(amount_cents) FILTER (WHERE status = 'pending'), 0)::bigint AS "pending_cents!",
                   coalesce(sum(amount_cents) FILTER (WHERE is_awaiting_replacement), 0)::bigint AS "returned_cents!",
+                  coalesce(sum(amount_cents) FILTER (WHERE return_code = $3), 0)::bigint AS "duplicate_cents!",
                   (array_agg(id ORDER BY failed_at DESC) FILTER (WHERE is_awaiting_replacement))[1]
                       AS returned_payout_id
            FROM payouts
            WHERE carrier_id = $1 AND (status IN ('pending', 'in_transit') OR is_awaiting_replacement)"#,
         carrier_id,
         today.to_sqlx(),
+        DUPLICATE_RETURN_CODE,
     )
     .fetch_one(&mut *connection)
     .await?;
@@ -61,6 +66,7 @@ pub async fn get_payout_summary(
         hold_reason: row.hold_reason,
         returned_cents: row.returned_cents,
         returned_payout_id: row.returned_payout_id,
+        duplicate_cents: row.duplicate_cents,
         last_payout: load_payouts(connection, row.last_payout_id.as_slice()).await?.pop(),
     })
 }

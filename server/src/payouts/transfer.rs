@@ -171,7 +171,8 @@ pub(super) fn check_not_held(payout: &Payout) -> ApiResult<()> {
     }
 }
 
-/// Marks a pending or in-transit payout as paid. The caller holds the carrier's lock.
+/// Marks a pending or in-transit payout as paid: today or, if that is earlier, on its ACH file's effective date.
+/// The caller holds the carrier's lock.
 pub(crate) async fn complete_payout(
     connection: &mut PgConnection,
     now: Timestamp,
@@ -180,7 +181,10 @@ pub(crate) async fn complete_payout(
 ) -> ApiResult<()> {
     let time_zone = get_carrier(connection, payout.carrier_id).await?.time_zone;
     sqlx::query!(
-        "UPDATE payouts SET status = 'paid', paid_at = $2, paid_on = $3
+        "UPDATE payouts SET status = 'paid', paid_at = $2, paid_on = least($3, (
+             SELECT effective_date FROM ach_entries JOIN ach_files ON ach_files.id = file_id
+             WHERE payout_id = $1 AND NOT is_voided
+         ))
          WHERE id = $1 AND status IN ('pending', 'in_transit') RETURNING id",
         payout.id,
         now.to_sqlx(),

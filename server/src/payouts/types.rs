@@ -4,6 +4,8 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+pub(super) const DUPLICATE_RETURN_CODE: &str = "R24";
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "payout_kind", rename_all = "snake_case")]
@@ -54,8 +56,10 @@ pub struct Payout {
     pub invoice_number: String,
     pub debtor_name: String,
     pub kind: PayoutKind,
-    /// True for a `reserve_release` that passes on a debtor's overpayment.
+    /// True for a `reserve_release` that passes on a debtor's overpayment or late payment.
     pub is_credit: bool,
+    /// True for a credit that gives back the carrier's share of a shortfall which the debtor paid late.
+    pub is_recovery: bool,
     pub status: PayoutStatus,
     /// After deductions.
     pub amount_cents: i64,
@@ -78,6 +82,7 @@ pub struct Payout {
     #[schema(value_type = Option<String>, format = DateTime)]
     pub failed_at: Option<Timestamp>,
     /// A NACHA return code. A failed payout without one was cancelled by a bounced debtor payment.
+    /// A paid one with R24 left twice, and the carrier kept one copy.
     pub return_code: Option<String>,
     pub is_awaiting_replacement: bool,
     pub replaces_payout_id: Option<Uuid>,
@@ -92,6 +97,6 @@ impl Payout {
 
     /// True if the bank returned the payout as a duplicate entry (R24), so the carrier may have the money.
     pub fn is_returned_as_duplicate(&self) -> bool {
-        self.return_code.as_deref() == Some("R24")
+        self.return_code.as_deref() == Some(DUPLICATE_RETURN_CODE)
     }
 }

@@ -69,7 +69,9 @@ pub(super) async fn count_open_work(connection: &mut PgConnection) -> ApiResult<
         r#"SELECT
             (SELECT count(*) FROM (SELECT FROM fuel_cards WHERE status = 'requested'
                 UNION ALL SELECT FROM card_statement_entries WHERE resolved_at IS NULL LIMIT $1) f) AS "cards!",
-            (SELECT count(*) FROM (SELECT FROM payouts WHERE status = 'pending' LIMIT $1) p) AS "payouts!",
+            (SELECT count(*) FROM (SELECT FROM payouts WHERE status = 'pending'
+                UNION ALL SELECT FROM payouts WHERE is_awaiting_replacement
+                UNION ALL SELECT FROM started_transfers LIMIT $1) p) AS "payouts!",
             (SELECT count(*) FROM (SELECT FROM ach_files WHERE status = 'exported' LIMIT $1) f) AS "ach_files!",
             (SELECT count(*) FROM (SELECT FROM ach_notices WHERE NOT is_resolved LIMIT $1) n) AS "returns!",
             (SELECT count(*) FROM (SELECT FROM debtor_payments WHERE unapplied_cents > 0 LIMIT $1) p) AS "payments!",

@@ -10,6 +10,7 @@ use super::flash::{Flash, FormState};
 use super::navigation::{MAX_COUNT, NAVIGATION, NavigationEntry, Section, count_open_work};
 use super::session::Staff;
 use crate::error::ApiResult;
+use crate::payouts::count_stale_transfers;
 use crate::staff::set_session_flash;
 
 const CURSOR_PREFIX: &str = "cursor=";
@@ -21,6 +22,7 @@ pub struct Shell {
     pub now: Timestamp,
     pub flash: Flash,
     pub navigation: &'static [NavigationEntry],
+    pub stale_transfer_count: i64,
     counts: Vec<(Section, i64)>,
 }
 
@@ -38,6 +40,7 @@ impl Shell {
             now: staff.requested_at,
             flash: staff.flash.clone().unwrap_or_default(),
             navigation: NAVIGATION,
+            stale_transfer_count: count_stale_transfers(connection, staff.requested_at).await?,
             counts: count_open_work(connection).await?,
         })
     }

@@ -1,4 +1,4 @@
-{# The frame of pages shown without a session: sign-in and errors. #}
+{# The frame of the sign-in pages. #}
 {% extends "staff/base.html" %}
 
 {% block body %}

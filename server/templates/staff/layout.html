@@ -42,6 +42,12 @@
         <strong>The last reconciliation failed.</strong> <a href="/staff/reconciliation">See what does not add up</a>
       {% endcall %}
     {% endif %}
+    {% if shell.stale_transfer_count > 0 %}
+      {% call ui::banner("error") %}
+        <strong>{% if shell.stale_transfer_count == 1 %}A wire or instant payment has{% else %}{{ shell.stale_transfer_count }} wires or instant payments have{% endif %} had no reference for over an hour.</strong>
+        The carrier may be unpaid. <a href="/staff/payouts#started">See started payments</a>
+      {% endcall %}
+    {% endif %}
     {% if let Some(notice) = shell.flash.notice %}
       <div role="status">{% call ui::banner("success") %}{{ notice }}{% endcall %}</div>
     {% endif %}

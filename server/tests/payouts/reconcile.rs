@@ -24,10 +24,11 @@ fn run_command(scenario: &Scenario) -> std::process::Output {
 #[tokio::test]
 async fn each_kind_of_corruption_fails_its_check() {
     let scenario = Scenario::start().await;
-    scenario.create_charge(15_000).await;
+    let short_paid_id = scenario.create_charge(15_000).await;
     scenario.create_settled_advance().await;
     scenario.create_invoice(InvoiceStatus::Approved, 100_000).await;
     scenario.record_payment("40117", 5_000).await.unwrap();
+    scenario.recover_shortfall(short_paid_id, 5_000).await.unwrap();
     scenario.assert_reconciled().await;
     let cases = [
         (CORRUPT_PAYOUT, "invoice_advance"),
@@ -42,6 +43,10 @@ async fn each_kind_of_corruption_fails_its_check() {
         ("UPDATE receivables SET paid_cents = 1", "invoice_payments"),
         ("UPDATE receivables SET paid_cents = 1", "invoice_ledger_receivable"),
         ("DELETE FROM outstanding_changes", "aging_total"),
+        ("UPDATE invoices SET shortfall_cents = 1", "invoice_shortfall"),
+        ("UPDATE receivables SET recovered_cents = 0", "invoice_recoveries"),
+        ("UPDATE payouts SET is_recovery = false", "invoice_recovery_credits"),
+        ("UPDATE payment_allocations SET write_off_cents = 1", "invoice_ledger_write_off"),
         ("UPDATE carrier_balances SET fuel_cents = 1", "carrier_fuel_balance"),
         ("UPDATE carrier_balances SET charges_cents = 1", "carrier_charges_balance"),
         ("UPDATE charges SET outstanding_cents = 1", "carrier_ledger_charges"),

@@ -101,3 +101,15 @@ async fn an_export_tells_the_owners_app_to_refetch_payouts() {
     socket.wait_for_topic("payouts").await;
     assert_eq!(scenario.get_as_owner("/payouts").await["items"][0]["status"], "in_transit");
 }
+
+#[tokio::test]
+async fn a_file_marked_settled_the_next_day_is_not_available_again() {
+    let scenario = Scenario::start().await;
+    scenario.create_advance(200_000).await;
+    let file_id = scenario.export_file().await.unwrap();
+    scenario.app.clock.set_time_from_text("2027-01-13T15:00:00Z");
+
+    scenario.settle_file(file_id).await.unwrap();
+
+    assert_eq!(get_available_cents(&scenario).await, 0);
+}

@@ -212,6 +212,24 @@
   font-size: 1rem;
 }
 
+.error-page {
+  display: grid;
+  grid-template-columns: min(480px, 100%);
+  place-content: center;
+  gap: 24px;
+  min-height: 100vh;
+  padding: 20px 20px 12vh;
+}
+.error-page .brand {
+  justify-self: center;
+}
+.error-page .empty-state {
+  padding: 48px 32px 40px;
+}
+.error-page .button {
+  margin-top: 18px;
+}
+
 @media (width < 1180px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);

@@ -11,7 +11,7 @@ use serde_json::json;
 use uuid::Uuid;
 
 pub fn configure_routes(config: &mut web::ServiceConfig) {
-    config.service(create_discrepancy).service(create_failed_job);
+    config.service(create_discrepancy).service(create_failed_job).service(corrupt_ein);
 }
 
 /// Posts a fuel purchase that no card made, and reconciles. The ledger entry cannot be removed.
@@ -43,5 +43,12 @@ async fn create_failed_job(state: web::Data<AppState>) -> ApiResult<HttpResponse
         .bind("permanent error (550): 5.1.1 the mailbox does not exist")
         .execute(&state.pool)
         .await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Makes the carrier's EIN undecryptable, so that revealing it answers 500.
+#[post("/carriers/{id}/corrupt-ein")]
+async fn corrupt_ein(state: web::Data<AppState>, carrier_id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
+    sqlx::query("UPDATE carriers SET ein_encrypted = '' WHERE id = $1").bind(*carrier_id).execute(&state.pool).await?;
     Ok(HttpResponse::NoContent().finish())
 }

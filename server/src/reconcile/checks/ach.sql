@@ -9,7 +9,9 @@ FROM (
     UNION ALL
     SELECT 'payout_matches_ach_file', payout.id, 1,
            (CASE file.status
+               -- A duplicate return that staff have closed is paid.
                WHEN 'exported' THEN payout.status IN ('in_transit', 'failed')
+                   OR (payout.status = 'paid' AND payout.return_code IS NOT DISTINCT FROM 'R24')
                WHEN 'settled' THEN payout.status IN ('paid', 'failed')
                -- Outside a file, only a started wire or instant payment is in transit.
                ELSE payout.method IS DISTINCT FROM 'ach' AND (payout.status <> 'in_transit' OR (

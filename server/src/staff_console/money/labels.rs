@@ -1,7 +1,7 @@
 //! The staff's words for the money types. A badge is a tone and a label.
 
 use crate::ach::{AchFile, AchFileStatus, AchWindow, DeliveryAdvice, Notice, NoticeOutcome};
-use crate::debtor_payments::{Payment, PaymentMethod};
+use crate::debtor_payments::{AllocationKind, Payment, PaymentMethod};
 use crate::ledger::Account;
 use crate::payouts::{
     ChargeReason, HoldReason, Payout, PayoutKind, PayoutMethod, PayoutStatus, RETURN_REASONS, StatementLine,
@@ -59,6 +59,7 @@ impl Payout {
     pub(crate) fn get_kind_label(&self) -> &'static str {
         match self.kind {
             PayoutKind::Advance => "Advance",
+            PayoutKind::ReserveRelease if self.is_recovery => "Late payment",
             PayoutKind::ReserveRelease if self.is_credit => "Credit",
             PayoutKind::ReserveRelease => "Reserve release",
         }
@@ -66,7 +67,7 @@ impl Payout {
 
     pub(super) fn describe_status(&self) -> String {
         match (&self.return_code, self.hold_reason, self.method) {
-            (Some(code), _, _) => describe_ach_code(code),
+            (Some(code), _, _) if self.status == PayoutStatus::Failed => describe_ach_code(code),
             (_, Some(reason), _) => reason.get_label().to_owned(),
             (_, _, Some(method)) => method.get_label().to_owned(),
             _ => String::new(),
@@ -124,6 +125,7 @@ impl StatementLine {
             StatementLineKind::ReserveHeld => "Reserve held",
             StatementLineKind::ReserveReleased => "Reserve",
             StatementLineKind::Overpayment => "Debtor's overpayment",
+            StatementLineKind::LatePayment => "Debtor's late payment",
             StatementLineKind::Fee => "Factoring fee",
             StatementLineKind::Shortfall => "Debtor's shortfall",
             StatementLineKind::Charge => "Charge",
@@ -161,6 +163,18 @@ impl Notice {
             NoticeOutcome::Returned | NoticeOutcome::AlreadyReturned => {
                 "Ask the bank whether the money came back once or twice."
             }
+        }
+    }
+}
+
+impl AllocationKind {
+    /// An invoice number or a refund's reference follows it.
+    pub(super) fn get_label(self) -> &'static str {
+        match self {
+            Self::Invoice => "Applied to",
+            Self::Refund => "Refund",
+            Self::Credit => "Credit for",
+            Self::Recovery => "Recovery of",
         }
     }
 }

@@ -17,6 +17,7 @@ pub fn configure_routes(config: &mut web::ServiceConfig) {
         .service(apply_payment)
         .service(refund_payment)
         .service(credit_payment)
+        .service(recover_shortfall)
         .service(reverse_payment);
 }
 
@@ -81,6 +82,19 @@ async fn credit_payment(
         Allocation::Credit { invoice_id: form.require("invoiceId")?, amount_cents: form.require_cents("amount")? };
     commit_allocations(&state, &staff, *id, &form, &[credit]).await?;
     Ok(redirect_to_payment(*id, "The carrier is credited."))
+}
+
+#[post("/payments/{id}/recover/{invoice_id}")]
+async fn recover_shortfall(
+    state: web::Data<AppState>,
+    staff: Staff,
+    ids: web::Path<(Uuid, Uuid)>,
+    form: Form,
+) -> ApiResult<HttpResponse> {
+    let (payment_id, invoice_id) = *ids;
+    let recovery = Allocation::Recovery { invoice_id, amount_cents: form.require_cents("amount")? };
+    commit_allocations(&state, &staff, payment_id, &form, &[recovery]).await?;
+    Ok(redirect_to_payment(payment_id, "The recovery is recorded."))
 }
 
 #[post("/payments/{id}/reverse")]

@@ -56,8 +56,16 @@ struct PaymentPage {
     allocations: Vec<AllocationRecord>,
     query: String,
     receivables: Page<Receivable>,
+    /// The invoices that are closed short: the latest, or those that the search names.
+    recoverable: Vec<Receivable>,
     /// The closed invoices whose carrier can be credited: those that this payment or the search names.
     credit_options: Vec<(Uuid, String)>,
+}
+
+impl PaymentPage {
+    fn suggest_recovery_cents(&self, receivable: &Receivable) -> i64 {
+        receivable.get_unrecovered_cents().min(self.payment.unapplied_cents)
+    }
 }
 
 #[get("/payments")]
@@ -108,12 +116,14 @@ async fn show_payment(
     let mut connection = state.pool.acquire().await?;
     let payment = debtor_payments::get_payment(&mut connection, *id).await?;
     let allocations = debtor_payments::list_allocations(&mut connection, *id).await?;
-    let receivables = if query.q.is_empty() {
+    let (receivables, recoverable) = if query.q.is_empty() {
         let page = PageQuery { limit: Some(RECEIVABLE_PAGE_SIZE), ..page.into_inner() };
-        debtor_payments::list_open_receivables(&mut connection, payment.debtor_id, &page).await?
+        let open = debtor_payments::list_open_receivables(&mut connection, payment.debtor_id, &page).await?;
+        (open, debtor_payments::list_recoverable_receivables(&mut connection, payment.debtor_id).await?)
     } else {
-        let items = debtor_payments::search_receivables(&mut connection, payment.debtor_id, &query.q).await?;
-        Page { items, next_cursor: None }
+        let matches = debtor_payments::search_receivables(&mut connection, payment.debtor_id, &query.q).await?;
+        let (recoverable, items) = matches.into_iter().partition(Receivable::is_recoverable);
+        (Page { items, next_cursor: None }, recoverable)
     };
 
     let allocated_ids = allocations.iter().filter_map(|allocation| allocation.invoice_id);
@@ -121,7 +131,7 @@ async fn show_payment(
     let credit_options = debtor_payments::load_receivables(&mut connection, &invoice_ids)
         .await?
         .into_iter()
-        .filter(|receivable| receivable.outstanding_cents == 0)
+        .filter(|receivable| receivable.outstanding_cents == 0 && !receivable.is_recoverable())
         .map(|closed| (closed.invoice_id, format!("{} · {}", closed.carrier_name, closed.invoice_number)))
         .collect();
 
@@ -132,6 +142,7 @@ async fn show_payment(
         allocations,
         query: query.into_inner().q,
         receivables,
+        recoverable,
         credit_options,
     })
 }

@@ -12,7 +12,8 @@ use crate::bank_accounts::{BankNumbers, reveal_bank_numbers};
 use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
 use crate::payouts::{
-    self, Payout, PayoutFilter, PayoutStatement, PayoutTotals, RETURN_REASONS, TransferDestination, TransferMethod,
+    self, Payout, PayoutFilter, PayoutStatement, PayoutTotals, RETURN_REASONS, StartedTransfer, TransferDestination,
+    TransferMethod,
 };
 use crate::staff_console::{Form, Section, Shell, Staff, filters, redirect_with_notice, render_page};
 use crate::state::AppState;
@@ -27,7 +28,8 @@ pub fn configure_routes(config: &mut web::ServiceConfig) {
         .service(release_transfer)
         .service(record_transfer)
         .service(record_return)
-        .service(resend_payout);
+        .service(resend_payout)
+        .service(close_duplicate_return);
 }
 
 #[derive(Deserialize)]
@@ -44,7 +46,7 @@ struct PayoutsPage {
     window: AchWindow,
     same_day_deadline: Time,
     totals: PayoutTotals,
-    started_transfers: Vec<Payout>,
+    started_transfers: Vec<StartedTransfer>,
     payouts: Page<Payout>,
 }
 
@@ -55,6 +57,7 @@ struct PayoutPage {
     window: AchWindow,
     statement: PayoutStatement,
     ach_file_id: Option<Uuid>,
+    started_transfer: Option<StartedTransfer>,
     transfer_destination: Option<TransferDestination>,
     revealed_bank_numbers: Option<BankNumbers>,
     return_options: Vec<(&'static str, String)>,
@@ -75,7 +78,7 @@ async fn show_payouts(
         window,
         same_day_deadline,
         totals: payouts::get_payout_totals(&mut connection, window).await?,
-        started_transfers: payouts::list_started_transfers(&mut connection).await?,
+        started_transfers: payouts::list_started_transfers(&mut connection, state.clock.now()).await?,
         payouts: payouts::list_staff_payouts(&mut connection, query.filter, &page).await?,
         shell: Shell::load(&mut connection, &staff, Section::Payouts).await?,
     })
@@ -110,10 +113,12 @@ async fn load_payout_page(
 ) -> ApiResult<PayoutPage> {
     let payout = payouts::get_payout(connection, payout_id).await?;
     let title = format!("{} for {}", payout.get_kind_label(), payout.invoice_number);
+    let started_transfers = payouts::list_started_transfers(connection, state.clock.now()).await?;
     Ok(PayoutPage {
         window: get_ach_window(state.clock.now(), state.settings.ach.same_day_deadline),
         statement: payouts::get_statement(connection, payout).await?,
         ach_file_id: ach::find_payout_file_id(connection, payout_id).await?,
+        started_transfer: started_transfers.into_iter().find(|transfer| transfer.payout.id == payout_id),
         transfer_destination: payouts::find_transfer_destination(connection, payout_id).await?,
         revealed_bank_numbers: None,
         return_options: RETURN_REASONS.iter().map(|(code, _)| (*code, describe_ach_code(code))).collect(),
@@ -212,4 +217,18 @@ async fn resend_payout(state: web::Data<AppState>, staff: Staff, id: web::Path<U
     let replacement_id = payouts::resend_payout(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
     Ok(redirect_with_notice(format!("/staff/payouts/{replacement_id}"), "This replacement is ready to send."))
+}
+
+#[post("/payouts/{id}/close-duplicate")]
+async fn close_duplicate_return(
+    state: web::Data<AppState>,
+    staff: Staff,
+    id: web::Path<Uuid>,
+    form: Form,
+) -> ApiResult<HttpResponse> {
+    let (now, actor) = (state.clock.now(), staff.to_actor());
+    let mut transaction = state.pool.begin().await?;
+    payouts::close_duplicate_return(&mut transaction, now, actor, *id, form.get("evidence")).await?;
+    transaction.commit().await?;
+    Ok(redirect_with_notice(format!("/staff/payouts/{id}"), "The return is closed, and the payout counts as paid."))
 }

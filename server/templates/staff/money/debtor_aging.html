@@ -20,10 +20,7 @@
       {% for receivable in receivables.items %}
       {% let age_days = self.get_age_days(receivable) %}
       <tr>
-        <td>
-          <a class="mono" href="/staff/invoices/{{ receivable.invoice_id }}">{{ receivable.invoice_number }}</a>
-          <small>Load {{ receivable.load_ref }}</small>
-        </td>
+        {{ parts::invoice_cell(receivable) }}
         <td>{{ receivable.carrier_name }}</td>
         <td class="nowrap">{{ age_days }} day{{ age_days|pluralize }}<small>{{ receivable.invoice_date|date }}</small></td>
         {{ parts::amount_cell(receivable.paid_cents) }}

@@ -3,6 +3,15 @@
 
 {% macro status_badge(badge) %}{{ ui::badge(badge.0, badge.1) }}{% endmacro %}
 
+{# The Carrier and Invoice cells of a payout's row. #}
+{% macro payout_cells(payout) %}
+<td>
+  <a class="row-link" href="/staff/payouts/{{ payout.id }}">{{ payout.carrier_name }}</a>
+  {% if let Some(last4) = payout.account_last4 %}<small>Account ••{{ last4 }}</small>{% endif %}
+</td>
+<td><span class="mono">{{ payout.invoice_number }}</span><small>{{ payout.get_kind_label() }}</small></td>
+{% endmacro %}
+
 {% macro payout_table(label, payouts, window) %}
 {% call ui::table(label) %}
   <thead>
@@ -11,11 +20,7 @@
   <tbody>
     {% for payout in payouts %}
     <tr>
-      <td>
-        <a class="row-link" href="/staff/payouts/{{ payout.id }}">{{ payout.carrier_name }}</a>
-        {% if let Some(last4) = payout.account_last4 %}<small>Account ••{{ last4 }}</small>{% endif %}
-      </td>
-      <td><span class="mono">{{ payout.invoice_number }}</span><small>{{ payout.get_kind_label() }}</small></td>
+      {{ payout_cells(payout) }}
       <td class="nowrap">{{ payout.payment_date|date }}</td>
       <td>
         {% let (tone, status) = payout.get_advice_badge(window) %}
@@ -27,6 +32,13 @@
     {% endfor %}
   </tbody>
 {% endcall %}
+{% endmacro %}
+
+{% macro invoice_cell(receivable) %}
+<td>
+  <a class="mono" href="/staff/invoices/{{ receivable.invoice_id }}">{{ receivable.invoice_number }}</a>
+  <small>Load {{ receivable.load_ref }}</small>
+</td>
 {% endmacro %}
 
 {% macro aging_stats(totals) %}

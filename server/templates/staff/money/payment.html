@@ -9,7 +9,7 @@
 {% block actions %}
 {% if payment.reversal_reason.is_none() %}
   {% call(form) ui::dialog("/staff/payments/{}/reverse"|format(payment.id), "Reverse", "Reverse this payment?", "Reverse payment", "danger") %}
-    <p>Use this when it bounced or was entered wrongly. Its invoices reopen. A release or credit that has not left is cancelled, one that has becomes a charge to the carrier, and a refund is written off.</p>
+    <p>Use this when it bounced or was entered wrongly. Its invoices reopen and its recoveries are undone. A release or credit that has not left is cancelled, one that has becomes a charge to the carrier, and a refund is written off.</p>
     {{ ui::field(form, "reason", "Reason") }}
   {% endcall %}
 {% endif %}
@@ -22,7 +22,7 @@
   {% endcall %}
   {% if !credit_options.is_empty() %}
     {% call(form) ui::dialog("/staff/payments/{}/credit"|format(payment.id), "Credit carrier", "Credit a carrier", "Credit") %}
-      <p>The money settles the carrier's open charges first, and the rest becomes a payout. Do not credit money that covers a write-off: the carrier was already paid for it.</p>
+      <p>The money settles the carrier's open charges first, and the rest becomes a payout.</p>
       <input type="hidden" name="unappliedCents" value="{{ payment.unapplied_cents }}">
       {{ ui::select(form, "invoiceId", "Carrier and closed invoice", credit_options) }}
       {{ ui::field(form, "amount", "Amount", payment.unapplied_cents|dollars) }}
@@ -40,7 +40,10 @@
   {{ ui::stat("Unapplied", payment.unapplied_cents|dollars) }}
 </div>
 
-{% if payment.unapplied_cents > 0 %}{% include "staff/money/payment_apply.html" %}{% endif %}
+{% if payment.unapplied_cents > 0 %}
+  {% include "staff/money/payment_apply.html" %}
+  {% if !recoverable.is_empty() %}{% include "staff/money/payment_recover.html" %}{% endif %}
+{% endif %}
 
 {% if !allocations.is_empty() %}
   {% call ui::card("Where it went") %}
@@ -50,11 +53,14 @@
         {% for allocation in allocations %}
         <tr>
           <td>
+            {{ allocation.kind.get_label() }}
             {% if let Some(invoice_id) = allocation.invoice_id %}
-              {% if allocation.kind == AllocationKind::Credit %}Credit for{% else %}Applied to{% endif %}
               <a class="mono" href="/staff/invoices/{{ invoice_id }}">{{ allocation.invoice_number.as_deref().unwrap_or_default() }}</a>
             {% else %}
-              Refund <span class="mono">{{ allocation.refund_reference.as_deref().unwrap_or_default() }}</span>
+              <span class="mono">{{ allocation.refund_reference.as_deref().unwrap_or_default() }}</span>
+            {% endif %}
+            {% if allocation.kind == AllocationKind::Recovery %}
+              <small>{{ allocation.write_off_cents|dollars }} to the write-off, {{ (allocation.amount_cents - allocation.write_off_cents)|dollars }} to the carrier</small>
             {% endif %}
           </td>
           <td>{{ allocation.carrier_name.as_deref().unwrap_or("–") }}</td>

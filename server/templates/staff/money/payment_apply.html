@@ -4,7 +4,9 @@
     <h2>Apply to invoices</h2>
     {{ ui::search("Invoice or load number", query) }}
   </div>
-  {% if receivables.items.is_empty() && query.is_empty() %}
+  {% if receivables.items.is_empty() && !recoverable.is_empty() %}
+    <p class="muted">{% if query.is_empty() %}This debtor has no open invoice.{% else %}No open invoice matches.{% endif %} If the money is for one that was closed short, recover it below.</p>
+  {% else if receivables.items.is_empty() && query.is_empty() %}
     {{ ui::empty_state("receipt", "This debtor has no open invoice", "Refund the money, or search for the closed invoice it names and credit that carrier.") }}
   {% else if receivables.items.is_empty() %}
     {{ ui::empty_state("search", "No invoice found", "Enter the whole invoice or load number. Clear the search to see every open invoice.") }}
@@ -20,10 +22,7 @@
           {% let full_name = "full.{}"|format(receivable.invoice_id) %}
           {% let part_name = "part.{}"|format(receivable.invoice_id) %}
           <tr>
-            <td>
-              <a class="mono" href="/staff/invoices/{{ receivable.invoice_id }}">{{ receivable.invoice_number }}</a>
-              <small>Load {{ receivable.load_ref }}</small>
-            </td>
+            {{ parts::invoice_cell(receivable) }}
             <td>{{ receivable.carrier_name }}</td>
             <td class="nowrap">{{ receivable.invoice_date|date }}</td>
             <td class="number">

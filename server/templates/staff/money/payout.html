@@ -27,7 +27,14 @@
     <p>Use this when the bank reports a return outside a return file. The payout fails and the owner is told. R02, R03 and R04 also disable the account.</p>
     {{ ui::select(form, "code", "Reason", return_options) }}
   {% endcall %}
-{% else if payout.is_awaiting_replacement && payout.hold_reason.is_none() %}
+{% endif %}
+{% if payout.is_awaiting_replacement && payout.is_returned_as_duplicate() %}
+  {% call(form) ui::dialog("/staff/payouts/{}/close-duplicate"|format(payout.id), "Carrier kept a copy", "Close this return?", "Close without replacement") %}
+    <p>Continue only if the bank has confirmed that <strong>{{ payout.amount_cents|dollars }}</strong> left twice and came back once. The payout then counts as paid, nothing more is sent, and the owner is told.</p>
+    {{ ui::field(form, "evidence", "Who confirmed it, or the kept copy's trace number") }}
+  {% endcall %}
+{% endif %}
+{% if payout.is_awaiting_replacement && payout.hold_reason.is_none() %}
   {% call(_form) ui::dialog("/staff/payouts/{}/resend"|format(payout.id), "Send again", "Send this payout again?", "Create replacement", "primary") %}
     {% if payout.is_returned_as_duplicate() %}
       {% call ui::banner("warning") %}The bank returned this as a duplicate. If the carrier kept another copy of the payment, a replacement pays it twice.{% endcall %}
@@ -41,6 +48,11 @@
 
 {% block content %}
 {% let payout = &statement.payout %}
+{% if payout.is_returned_as_duplicate() && payout.is_awaiting_replacement %}
+  {% call ui::banner("warning") %}<strong>The bank returned this as a duplicate.</strong> Ask the bank whether the carrier kept another copy, then close the return or send the payout again.{% endcall %}
+{% else if payout.is_returned_as_duplicate() && payout.failed_at.is_none() %}
+  {% call ui::banner("info") %}This payout left twice. The bank returned one copy, and the carrier kept the other.{% endcall %}
+{% endif %}
 {% if let Some(reason) = payout.hold_reason %}
   {% call ui::banner("warning") %}
     <strong>{{ reason.get_label() }}.</strong>
@@ -63,26 +75,32 @@
       If the money has not left, release the payout. If it has, record the reference.
     {% endcall %}
   {% endif %}
-  {% call ui::card("Send to") %}
-    <p>Only the person who started this payment sends it. The audit log says who did, and records each reveal.</p>
-    <dl class="facts">
-      {{ ui::fact("Holder", destination.holder_name) }}
-      {% if let Some(numbers) = revealed_bank_numbers %}
-        <div><dt>Routing number</dt><dd class="mono">{{ numbers.routing_number.expose_secret() }}</dd></div>
-        <div><dt>Account number</dt><dd class="mono">{{ numbers.account_number.expose_secret() }}</dd></div>
-      {% endif %}
-    </dl>
-    {% if revealed_bank_numbers.is_none() %}
-      <form method="post" action="/staff/payouts/{{ payout.id }}">
-        <button class="button">{{ ui::icon("eye") }} Reveal numbers</button>
-      </form>
-    {% endif %}
-  {% endcall %}
 {% endif %}
 
 <div class="columns">
   <div class="stack">
     {{ ui::stat("Payout", payout.amount_cents|dollars, "Promised for {}"|format(payout.payment_date|date), "hero") }}
+    {% if let Some(destination) = transfer_destination %}
+      {% call ui::card("Send to") %}
+        <p class="muted">Only the person who started this payment sends it. The audit log records each reveal.</p>
+        <dl class="facts">
+          {% if let Some(transfer) = started_transfer %}
+            {{ ui::fact("Started", transfer.started_at|time) }}
+            {% if let Some(name) = transfer.staff_name %}{{ ui::fact("Started by", name) }}{% endif %}
+          {% endif %}
+          {{ ui::fact("Holder", destination.holder_name) }}
+          {% if let Some(numbers) = revealed_bank_numbers %}
+            <div><dt>Routing number</dt><dd class="mono">{{ numbers.routing_number.expose_secret() }}</dd></div>
+            <div><dt>Account number</dt><dd class="mono">{{ numbers.account_number.expose_secret() }}</dd></div>
+          {% endif %}
+        </dl>
+        {% if revealed_bank_numbers.is_none() %}
+          <form method="post" action="/staff/payouts/{{ payout.id }}">
+            <button class="button">{{ ui::icon("eye") }} Reveal numbers</button>
+          </form>
+        {% endif %}
+      {% endcall %}
+    {% endif %}
     {% call ui::card("Statement") %}
       <dl class="facts">
         {% for line in statement.lines %}{{ ui::fact(line.format_label(), line.amount_cents|dollars) }}{% endfor %}

@@ -39,9 +39,28 @@
 </div>
 
 {% if !started_transfers.is_empty() %}
-  {% call ui::card("Started wires and instant payments") %}
-    {{ parts::payout_table("Started wires and instant payments", started_transfers, window) }}
-  {% endcall %}
+  <section class="card" id="started">
+    <h2>Started wires and instant payments</h2>
+    {% call ui::table("Started wires and instant payments") %}
+      <thead><tr><th>Carrier</th><th>Invoice</th><th>Started</th><th>Status</th><th class="number">Amount</th></tr></thead>
+      <tbody>
+        {% for transfer in started_transfers %}
+        <tr>
+          {{ parts::payout_cells(transfer.payout) }}
+          <td class="nowrap">
+            {{ shell.get_time_since(transfer.started_at)|duration }} ago
+            {% if let Some(name) = transfer.staff_name %}<small>by {{ name }}</small>{% endif %}
+          </td>
+          <td>
+            {% if transfer.is_stale %}{{ ui::badge("error", "Reference overdue") }}{% else %}{{ parts::status_badge(transfer.payout.get_badge()) }}{% endif %}
+            <small>{{ transfer.payout.describe_status() }}</small>
+          </td>
+          <td class="number"><strong>{{ transfer.payout.amount_cents|dollars }}</strong></td>
+        </tr>
+        {% endfor %}
+      </tbody>
+    {% endcall %}
+  </section>
 {% endif %}
 
 <nav class="tabs" aria-label="Filter">
@@ -57,7 +76,7 @@
     {% when PayoutFilter::Held %}
       {{ ui::empty_state("shield-checkmark", "Nothing is held", "A payout is held while its carrier is suspended or its bank account is not verified.") }}
     {% when PayoutFilter::Returned %}
-      {{ ui::empty_state("checkmark-circle", "No returned payouts", "A payout that the bank sends back stays here until it is replaced.") }}
+      {{ ui::empty_state("checkmark-circle", "No returned payouts", "A payout that the bank sends back stays here until it is replaced or closed.") }}
     {% when _ %}
       {{ ui::empty_state("wallet", "No payouts to send", "Approving an invoice creates its advance, and a debtor's payment releases the reserve.") }}
   {% endmatch %}

@@ -33,16 +33,19 @@ pub enum Action {
     Settle,
     Void,
     Return,
+    CloseDuplicate,
     ChangeAccount,
     ToggleSuspension,
     Pay,
     CloseShort,
     Bounce,
+    Recover,
+    BounceRecovery,
     BuyFuel,
 }
 
 /// Each action with its weight.
-pub const ACTIONS: [(Action, u32); 17] = [
+pub const ACTIONS: [(Action, u32); 20] = [
     (Action::Submit, 8),
     (Action::Approve, 16),
     (Action::Reject, 1),
@@ -54,11 +57,14 @@ pub const ACTIONS: [(Action, u32); 17] = [
     (Action::Settle, 8),
     (Action::Void, 4),
     (Action::Return, 8),
+    (Action::CloseDuplicate, 8),
     (Action::ChangeAccount, 6),
     (Action::ToggleSuspension, 3),
     (Action::Pay, 18),
     (Action::CloseShort, 4),
     (Action::Bounce, 7),
+    (Action::Recover, 10),
+    (Action::BounceRecovery, 3),
     (Action::BuyFuel, 3),
 ];
 
@@ -75,6 +81,7 @@ pub struct Simulation {
     invoice_ids: Vec<Uuid>,
     file_ids: Vec<Uuid>,
     payment_ids: Vec<Uuid>,
+    recovery_payment_ids: Vec<Uuid>,
 }
 
 impl Simulation {
@@ -90,6 +97,7 @@ impl Simulation {
             invoice_ids: Vec::new(),
             file_ids: Vec::new(),
             payment_ids: Vec::new(),
+            recovery_payment_ids: Vec::new(),
         }
     }
 
@@ -105,7 +113,7 @@ impl Simulation {
             Action::ChangeAccount => self.change_account(carrier_index).await,
             Action::BuyFuel => self.buy_fuel(carrier_index).await,
             Action::ToggleSuspension => self.toggle_suspension().await,
-            Action::Approve | Action::Reject | Action::Pay | Action::CloseShort => {
+            Action::Approve | Action::Reject | Action::Pay | Action::CloseShort | Action::Recover => {
                 let index = self.choose_index(self.invoice_ids.len())?;
                 self.act_on_invoice(action, index).await
             }
@@ -116,6 +124,16 @@ impl Simulation {
             Action::Return => {
                 let index = self.choose_index(self.model.payouts.len())?;
                 self.return_payout(index).await
+            }
+            Action::CloseDuplicate => {
+                let index = self.choose_index(self.model.payouts.len())?;
+                let payout_id = self.get_payout(index).await.id;
+                (self.model.close_duplicate(index), self.scenario.close_duplicate(payout_id).await)
+            }
+            Action::BounceRecovery => {
+                let index = self.choose_index(self.recovery_payment_ids.len())?;
+                let payment_id = self.recovery_payment_ids[index];
+                (self.model.reverse_recovery(index), self.scenario.reverse_payment(payment_id).await)
             }
             Action::Export => {
                 (self.model.export_file(), self.scenario.export_file().await.map(|id| self.file_ids.push(id)))
@@ -179,6 +197,8 @@ impl Simulation {
                 fees: calculate_fees(amount_cents, TERMS[carrier_index]),
                 pays_fuel_balance,
                 outstanding_cents: amount_cents,
+                shortfall_cents: 0,
+                write_off_cents: 0,
             });
         }
         let (app, fixture) = (&self.scenario.app, self.scenario.create_fixture(InvoiceStatus::InReview, amount_cents));
@@ -201,6 +221,13 @@ impl Simulation {
                 let amount_cents = (outstanding_cents + difference_cents).max(1);
                 let result = scenario.pay_invoice(id, amount_cents).await;
                 (self.model.pay_invoice(index, amount_cents), result.map(|id| self.payment_ids.push(id)))
+            }
+            Action::Recover => {
+                let shortfall_cents = self.model.invoices[index].shortfall_cents;
+                let amounts_cents = [shortfall_cents, shortfall_cents / 2, shortfall_cents + 1];
+                let amount_cents = (*amounts_cents.choose(&mut self.random).unwrap()).max(1);
+                let result = scenario.recover_shortfall(id, amount_cents).await;
+                (self.model.recover_shortfall(index, amount_cents), result.map(|id| self.recovery_payment_ids.push(id)))
             }
             _ => {
                 let charges_carrier = self.random.random();

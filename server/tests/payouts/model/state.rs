@@ -14,6 +14,16 @@ pub struct Model {
     pub files: Vec<Option<Vec<usize>>>,
     /// The invoice and applied amount of each payment, until it bounces.
     pub payments: Vec<Option<(usize, i64)>>,
+    /// Each late payment, until it bounces.
+    pub recoveries: Vec<Option<Recovery>>,
+}
+
+pub struct Recovery {
+    invoice_index: usize,
+    amount_cents: i64,
+    write_off_cents: i64,
+    /// What it took off the carrier's open charges.
+    charges_cents: i64,
 }
 
 #[derive(Default)]
@@ -38,6 +48,9 @@ pub struct Invoice {
     pub fees: Fees,
     pub pays_fuel_balance: bool,
     pub outstanding_cents: i64,
+    /// Less what has been recovered, as is `write_off_cents`.
+    pub shortfall_cents: i64,
+    pub write_off_cents: i64,
 }
 
 #[derive(Clone, Copy)]
@@ -52,6 +65,7 @@ pub struct Payout {
     pub needs_replacement: bool,
     pub is_duplicate: bool,
     pub is_recalled: bool,
+    pub recovery_index: Option<usize>,
 }
 
 impl Model {
@@ -174,6 +188,15 @@ impl Model {
         true
     }
 
+    pub fn close_duplicate(&mut self, payout_index: usize) -> bool {
+        let payout = &mut self.payouts[payout_index];
+        let is_allowed = payout.needs_replacement && payout.is_duplicate;
+        if is_allowed {
+            (payout.status, payout.needs_replacement) = (PayoutStatus::Paid, false);
+        }
+        is_allowed
+    }
+
     pub fn change_account(&mut self, carrier_index: usize, is_verified: bool) {
         let carrier = &mut self.carriers[carrier_index];
         (carrier.account_version, carrier.is_account_unusable) = (carrier.account_version + 1, !is_verified);
@@ -204,7 +227,10 @@ impl Model {
         invoice.fees.release_cents -= withheld_cents;
         if charges_carrier {
             self.carriers[invoice.carrier_index].charges_cents += shortfall_cents - withheld_cents;
+        } else {
+            invoice.write_off_cents += shortfall_cents - withheld_cents;
         }
+        invoice.shortfall_cents += shortfall_cents;
         self.reduce_outstanding(invoice_index, shortfall_cents);
         true
     }
@@ -213,21 +239,57 @@ impl Model {
         let Some((invoice_index, applied_cents)) = self.payments[payment_index].take() else {
             return false;
         };
+        self.invoices[invoice_index].outstanding_cents += applied_cents;
+        self.recall_releases(invoice_index, None);
+        true
+    }
+
+    pub fn recover_shortfall(&mut self, invoice_index: usize, amount_cents: i64) -> bool {
         let invoice = &mut self.invoices[invoice_index];
-        invoice.outstanding_cents += applied_cents;
+        if invoice.outstanding_cents > 0 || amount_cents > invoice.shortfall_cents {
+            return false;
+        }
+        let carrier = &mut self.carriers[invoice.carrier_index];
+        let write_off_cents = amount_cents.min(invoice.write_off_cents);
+        let charges_cents = (amount_cents - write_off_cents).min(carrier.charges_cents);
+        invoice.shortfall_cents -= amount_cents;
+        invoice.write_off_cents -= write_off_cents;
+        carrier.charges_cents -= charges_cents;
+        if amount_cents > write_off_cents {
+            self.add_payout(invoice_index, false, amount_cents - write_off_cents - charges_cents);
+            self.payouts.last_mut().unwrap().recovery_index = Some(self.recoveries.len());
+        }
+        self.recoveries.push(Some(Recovery { invoice_index, amount_cents, write_off_cents, charges_cents }));
+        true
+    }
+
+    pub fn reverse_recovery(&mut self, recovery_index: usize) -> bool {
+        let Some(recovery) = self.recoveries[recovery_index].take() else {
+            return false;
+        };
+        let invoice = &mut self.invoices[recovery.invoice_index];
+        invoice.shortfall_cents += recovery.amount_cents;
+        invoice.write_off_cents += recovery.write_off_cents;
+        self.carriers[invoice.carrier_index].charges_cents += recovery.charges_cents;
+        self.recall_releases(recovery.invoice_index, Some(recovery_index));
+        true
+    }
+
+    fn recall_releases(&mut self, invoice_index: usize, recovery_index: Option<usize>) {
+        let carrier = &mut self.carriers[self.invoices[invoice_index].carrier_index];
         for release in &mut self.payouts {
+            let is_affected = (release.invoice_index, release.recovery_index) == (invoice_index, recovery_index);
             let is_replaced = release.status == PayoutStatus::Failed && !release.needs_replacement;
-            if release.invoice_index != invoice_index || release.is_advance || release.is_recalled || is_replaced {
+            if !is_affected || release.is_advance || release.is_recalled || is_replaced {
                 continue;
             }
             release.is_recalled = true;
-            if matches!(release.status, PayoutStatus::InTransit | PayoutStatus::Paid) {
-                self.carriers[invoice.carrier_index].charges_cents += release.amount_cents;
+            if matches!(release.status, PayoutStatus::InTransit | PayoutStatus::Paid) || release.is_duplicate {
+                carrier.charges_cents += release.amount_cents;
             } else {
                 (release.status, release.needs_replacement) = (PayoutStatus::Failed, false);
             }
         }
-        true
     }
 
     fn is_open(&self, invoice_index: usize) -> bool {
@@ -279,6 +341,7 @@ impl Model {
             needs_replacement: false,
             is_duplicate: false,
             is_recalled: false,
+            recovery_index: None,
         });
     }
 }

@@ -169,6 +169,13 @@ impl Scenario {
         self.commit(async |connection, now| payouts::return_payout(connection, now, ACTOR, payout_id, code).await).await
     }
 
+    pub async fn close_duplicate(&self, payout_id: Uuid) -> ApiResult<()> {
+        self.commit(async |connection, now| {
+            payouts::close_duplicate_return(connection, now, ACTOR, payout_id, "Bank case 5531").await
+        })
+        .await
+    }
+
     pub async fn import_returns(&self, entries: &[ReturnEntry<'_>]) -> ImportReport {
         self.app.import_file(ImportKind::AchReturns, write_return_file(entries)).await
     }
@@ -239,6 +246,13 @@ impl Scenario {
             debtor_payments::close_invoice_short(connection, now, ACTOR, invoice_id, shortfall_cents, disposition).await
         })
         .await
+    }
+
+    /// Records a payment and puts all of it toward the invoice's shortfall.
+    pub async fn recover_shortfall(&self, invoice_id: Uuid, amount_cents: i64) -> ApiResult<Uuid> {
+        let payment_id = self.record_payment(&rand::random::<u64>().to_string(), amount_cents).await?;
+        self.allocate_payment(payment_id, &[Allocation::Recovery { invoice_id, amount_cents }]).await?;
+        Ok(payment_id)
     }
 
     pub async fn reverse_payment(&self, payment_id: Uuid) -> ApiResult<()> {
