@@ -1,4 +1,5 @@
 import { addDays, countDays } from './dates';
+import { isUnconfirmedTransfer } from './payouts';
 import { normalizeLoadRef } from './typedValues';
 
 /** The steps still ahead of an invoice, by status. */
@@ -95,7 +96,9 @@ export function buildTimelineSteps(invoice, today) {
  */
 export function summarizePayouts(payouts, today) {
   const advances = payouts.filter(({ kind }) => kind === 'advance');
-  const advance = advances.find(({ status }) => status !== 'failed') ?? advances[0];
+  const advance =
+    advances.find(({ status }) => status !== 'failed') ??
+    advances.find(({ replacementPayoutId }) => !replacementPayoutId);
   if (advance.status === 'paid') {
     const paidPayouts = payouts.filter(({ status }) => status === 'paid');
     const state = advance.amountCents > 0 ? 'funded' : 'fundedByDeductions';
@@ -104,9 +107,11 @@ export function summarizePayouts(payouts, today) {
   return { state: getUnpaidState(advance, today), amountCents: advance.amountCents, advance };
 }
 
-function getUnpaidState({ status, holdReason, paymentDate }, today) {
+function getUnpaidState(advance, today) {
+  const { status, holdReason, paymentDate } = advance;
   if (status === 'failed') return 'returned';
   if (holdReason) return 'held';
   if (paymentDate === today) return 'dueToday';
-  return paymentDate > today ? 'dueLater' : 'overdue';
+  if (paymentDate > today) return 'dueLater';
+  return isUnconfirmedTransfer(advance) ? 'overdueUnconfirmed' : 'overdue';
 }

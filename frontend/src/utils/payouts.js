@@ -1,3 +1,13 @@
+/** True if the bank sent the payout back as a duplicate entry, so the carrier may have another copy of it. */
+export function isReturnedAsDuplicate({ returnCode }) {
+  return returnCode === 'R24';
+}
+
+/** True for a wire or instant payment that staff have started, but not confirmed as sent. */
+export function isUnconfirmedTransfer({ status, method }) {
+  return status === 'in_transit' && method !== 'ach';
+}
+
 /** Refines a payout's status into a key of `PAYOUT_STATES`. */
 export function getPayoutState(payout) {
   switch (payout.status) {
@@ -8,12 +18,13 @@ export function getPayoutState(payout) {
     case 'paid':
       return payout.amountCents === 0 ? 'offset' : 'paid';
     default:
-      if (payout.isAwaitingReplacement) return 'returned';
+      if (payout.isAwaitingReplacement) return isReturnedAsDuplicate(payout) ? 'duplicate' : 'returned';
       return payout.replacementPayoutId ? 'replaced' : 'cancelled';
   }
 }
 
-export function getPayoutKind({ kind, isCredit }) {
+export function getPayoutKind({ kind, isCredit, isRecovery }) {
+  if (isRecovery) return 'recovery';
   return isCredit ? 'credit' : kind;
 }
 
@@ -22,8 +33,10 @@ export function getPayoutDate({ failedAt, paidAt, paymentDate }) {
   return failedAt ?? paidAt ?? paymentDate;
 }
 
-/** The hold reason, `bank_refused` for a return from an account that is still verified, or null. */
-export function getPayoutBlocker({ holdReason, isAwaitingReplacement }) {
+/** `duplicate`, the hold reason, `bank_refused` for a return from an account that is still verified, or null. */
+export function getPayoutBlocker(payout) {
+  const { holdReason, isAwaitingReplacement } = payout;
+  if (isAwaitingReplacement && isReturnedAsDuplicate(payout)) return 'duplicate';
   return holdReason ?? (isAwaitingReplacement ? 'bank_refused' : null);
 }
 

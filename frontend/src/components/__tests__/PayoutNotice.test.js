@@ -35,3 +35,16 @@ it('offers no action while staff verify a new account', () => {
   expect(screen.getByText(/\$970\.00 is on hold\. We’re verifying your new bank account/)).toBeOnTheScreen();
   expect(screen.queryByRole('button')).toBeNull();
 });
+
+it('promises no resend of a payout returned as a duplicate', () => {
+  renderNotice({ returnedCents: 194_000, duplicateCents: 194_000, holdReason: 'account_unverified' });
+
+  expect(screen.getByText(/Your bank returned \$1,940\.00 as a duplicate\./)).toBeOnTheScreen();
+  expect(screen.queryByText(/send the full amount/)).toBeNull();
+});
+
+it('leaves a duplicate out of the amount that it promises to send again', () => {
+  renderNotice({ returnedCents: 291_000, duplicateCents: 194_000, holdReason: 'account_disabled' });
+
+  expect(screen.getByText(/Your bank returned \$970\.00\. Add a working account/)).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import { ROUTES } from '../../constants/routes';
 import { useDates } from '../../hooks/useDates';
 import { summarizePayouts } from '../../utils/invoices';
 import { formatCents } from '../../utils/money';
+import { getPayoutState } from '../../utils/payouts';
 
 /** What an approved invoice has paid, or pays and when. */
 export function PayoutHero({ invoice }) {
@@ -37,6 +38,7 @@ export function PayoutHero({ invoice }) {
         summary={{
           heldCents: state === 'held' ? amountCents : 0,
           returnedCents: state === 'returned' ? amountCents : 0,
+          duplicateCents: getPayoutState(advance) === 'duplicate' ? amountCents : 0,
           holdReason: advance.holdReason,
         }}
       />

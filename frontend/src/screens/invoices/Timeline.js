@@ -15,7 +15,7 @@ const SETBACK_TONES = {
   closed_short: 'warning',
   withdrawn: 'neutral',
 };
-const PAYMENT_EVENTS = ['funded', 'paid_by_debtor', 'marked_paid'];
+const PAYMENT_EVENTS = ['funded', 'paid_by_debtor', 'shortfall_recovered', 'marked_paid'];
 
 function getTone({ kind, isCurrent }) {
   return SETBACK_TONES[kind] ?? (isCurrent && PAYMENT_EVENTS.includes(kind) ? 'success' : 'info');

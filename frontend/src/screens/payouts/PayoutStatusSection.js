@@ -7,11 +7,12 @@ import { PAYOUT_STATES } from '../../constants/payouts';
 import { ROUTES } from '../../constants/routes';
 import { useDates } from '../../hooks/useDates';
 import { formatCents } from '../../utils/money';
-import { getPayoutBlocker, getPayoutState } from '../../utils/payouts';
+import { getPayoutBlocker, getPayoutState, isReturnedAsDuplicate, isUnconfirmedTransfer } from '../../utils/payouts';
 
-function getDueKey(paymentDate, today) {
-  if (paymentDate === today) return 'dueToday';
-  return paymentDate < today ? 'late' : 'dueLater';
+function getDueKey(payout, today) {
+  if (payout.paymentDate === today) return 'dueToday';
+  if (payout.paymentDate > today) return 'dueLater';
+  return isUnconfirmedTransfer(payout) ? 'lateUnconfirmed' : 'late';
 }
 
 function PayoutAmount({ payout, state }) {
@@ -22,7 +23,7 @@ function PayoutAmount({ payout, state }) {
   const label = t(payout.status === 'paid' ? 'payouts.statement.paidToYou' : 'payouts.statement.amount');
   const value = formatCents(payout.amountCents);
   const badge = <PayoutStatusBadge payout={payout} />;
-  const caption = t(`payouts.caption.${isDue ? getDueKey(payout.paymentDate, dates.today) : state}`, {
+  const caption = t(`payouts.caption.${isDue ? getDueKey(payout, dates.today) : state}`, {
     last4: payout.accountLast4,
     date: dates.formatWeekday(payout.paymentDate),
     time: changedAt && dates.formatDateTime(changedAt),
@@ -63,6 +64,9 @@ export function PayoutStatusSection({ payout }) {
         >
           {t('payouts.statement.replaced')}
         </Banner>
+      ) : null}
+      {state === 'paid' && isReturnedAsDuplicate(payout) ? (
+        <Banner>{t('payouts.statement.duplicateKept')}</Banner>
       ) : null}
       {state === 'cancelled' ? <Banner tone="neutral">{t('payouts.statement.cancelled')}</Banner> : null}
       {payout.replacesPayoutId && payout.status !== 'failed' ? (

@@ -8,6 +8,7 @@ it.each([
   [{ status: 'paid', amountCents: 1 }, 'paid'],
   [{ status: 'paid', amountCents: 0 }, 'offset'],
   [{ status: 'failed', isAwaitingReplacement: true }, 'returned'],
+  [{ status: 'failed', isAwaitingReplacement: true, returnCode: 'R24' }, 'duplicate'],
   [{ status: 'failed', replacementPayoutId: 'payout-2' }, 'replaced'],
   [{ status: 'failed' }, 'cancelled'],
 ])('gives %j the state %s', (payout, expected) => {

@@ -62,3 +62,30 @@ it('opens the replacement of a returned payout', async () => {
 
   expect(getCurrentRoute()).toMatchObject({ name: 'PayoutDetail', params: { payoutId: 'payout-2' } });
 });
+
+it('promises no resend of a payout returned as a duplicate', async () => {
+  renderStatement({ ...FAILED_FIELDS, returnCode: 'R24', isAwaitingReplacement: true });
+
+  expect(await screen.findByText(/checking whether another copy reached you/)).toBeOnTheScreen();
+  expect(screen.queryByText(/still yours|send the full amount/)).toBeNull();
+});
+
+it('explains the return code of a duplicate that the carrier kept', async () => {
+  renderStatement({ status: 'paid', paidAt: '2027-01-27T16:00:00Z', returnCode: 'R24' });
+
+  expect(await screen.findByText(/you kept this one/)).toBeOnTheScreen();
+});
+
+it('does not say that a late wire is on its way before staff confirm it', async () => {
+  renderStatement({ status: 'in_transit', method: 'wire', paymentDate: '2027-01-27' });
+
+  expect(await screen.findByText('Was due Wed, Jan 27. We’re confirming that it left our bank.')).toBeOnTheScreen();
+});
+
+it('names a recovered shortfall as a late payment', async () => {
+  const lines = [{ kind: 'late_payment', amountCents: 130_500 }];
+  renderStatement({ kind: 'reserve_release', isCredit: true, isRecovery: true, lines });
+
+  expect(await screen.findByText('Paid late by the broker')).toBeOnTheScreen();
+  expect(screen.getByText('Broker’s late payment')).toBeOnTheScreen();
+});
