@@ -92,6 +92,17 @@ test('carrier', async ({ api, staff }) => {
   await staff.capture('carrier-terms');
 });
 
+test('server error', async ({ api, staff }) => {
+  const { carrierId } = await api.createCarrier();
+  await api.post(`/dev/carriers/${carrierId}/corrupt-ein`);
+  await staff.signIn();
+  await staff.page.goto(`/staff/carriers/${carrierId}`);
+
+  await staff.pressButton('Reveal EIN');
+  await staff.page.getByText('Error 500').waitFor();
+  await staff.capture('error-server');
+});
+
 test('debtor', async ({ api, staff }) => {
   const owner = await api.signIn((await api.createCarrier()).email);
   const duplicate = await owner.post('/debtors', {

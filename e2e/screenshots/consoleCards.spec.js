@@ -28,6 +28,14 @@ test('requests and accounts', async ({ api, staff }) => {
   await staff.capture('cards-account', { fullPage: true });
 });
 
+test('account with no data', async ({ api, staff }) => {
+  const { carrierId } = await api.createCarrier();
+  await staff.signIn();
+
+  await staff.page.goto(`/staff/cards/carriers/${carrierId}`);
+  await staff.capture('cards-account-empty');
+});
+
 test('unmatched purchases', async ({ api, staff }) => {
   await createCarrierWithCard(api);
   await staff.signIn();

@@ -84,6 +84,36 @@ test('payouts, ACH files and returns', async ({ api, staff }) => {
   await staff.page.getByText('Routing number').waitFor();
   await staff.capture('payout-started');
   await capturePage(staff, 'payouts', 'payouts-started');
+  await api.put('/dev/clock', { now: '2027-01-13T17:20:00Z' });
+  await capturePage(staff, 'payouts', 'payouts-stale');
+});
+
+test('duplicate return', async ({ api, staff }) => {
+  const payout = await (await createPayoutScenario(api)).createPayout('funded');
+  await api.post(`/dev/payouts/${payout.id}/return`, { code: 'R24' });
+  await staff.signIn();
+  await capturePage(staff, `payouts/${payout.id}`, 'payout-duplicate');
+
+  await staff.pressButton('Carrier kept a copy');
+  await staff.page.getByLabel('Who confirmed it').fill('Platte Ledge Bank, case 5531');
+  await staff.capture('payout-duplicate-dialog');
+  await staff.pressButton('Close without replacement');
+  await staff.page.getByText('The return is closed').waitFor();
+  await staff.capture('payout-duplicate-closed');
+});
+
+test('recovery', async ({ api, staff }) => {
+  const carrier = await createPayoutScenario(api, { terms: TERMS });
+  const invoice = await carrier.createShortPay(40_000);
+  await staff.signIn();
+  await recordDebtorPayment(staff, { debtorName: invoice.debtorName, amount: '400', reference: '40562' });
+  await staff.capture('payment-recoverable');
+
+  await staff.pressButton('Recover');
+  await staff.capture('payment-recover-dialog');
+  await staff.pressButton('Record recovery');
+  await staff.page.getByText('The recovery is recorded').waitFor();
+  await staff.capture('payment-recovered');
 });
 
 test('debtor payments, aging and reconciliation', async ({ api, staff }) => {

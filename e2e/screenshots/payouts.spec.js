@@ -1,6 +1,6 @@
 import { expect, getDemoEmail, test } from '../support/fixtures';
 import { createLargestFields } from '../support/invoices';
-import { createPayoutScenario, payInvoiceInFull, reverseDebtorPayment } from '../support/payouts';
+import { createPayoutScenario, payInvoiceInFull, recordDebtorPayment, reverseDebtorPayment } from '../support/payouts';
 
 async function captureStatement(app, capture, payout, state) {
   await app.openScreen('Payouts');
@@ -89,4 +89,23 @@ test('replaced and cancelled payouts', async ({ api, app, capture, staff }) => {
   await captureStatement(app, capture, cancelled, 'cancelled');
   await captureStatement(app, capture, replaced, 'replaced');
   await captureStatement(app, capture, await scenario.getLastPayout(), 'replacement');
+});
+
+test('duplicate return and late payment', async ({ api, app, capture, staff }) => {
+  const scenario = await createPayoutScenario(api, { terms: { advanceRateBps: 9000, feeRateBps: 250 } });
+  const debtor = await api.post('/dev/fixtures/debtor', { name: `Quillon ${crypto.randomUUID().slice(0, 8)}` });
+  const duplicate = await scenario.createPayout('funded');
+  await api.post(`/dev/payouts/${duplicate.id}/return`, { code: 'R24' });
+  await scenario.createShortPay(40_000, { debtorId: debtor.id });
+  await staff.signIn();
+  await recordDebtorPayment(staff, { debtorName: debtor.name, amount: '400', reference: '40562' });
+  await staff.pressButton('Recover');
+  await staff.pressButton('Record recovery');
+  await staff.page.getByText('The recovery is recorded').waitFor();
+  await app.signIn(scenario.email);
+  await expect(app.getText('as a duplicate')).toBeVisible();
+  await capture('funding-payout-duplicate');
+
+  await captureStatement(app, capture, duplicate, 'duplicate');
+  await captureStatement(app, capture, await scenario.getLastPayout(), 'late-payment');
 });
