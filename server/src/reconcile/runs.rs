@@ -19,6 +19,16 @@ pub struct Run {
     pub account_balances: Json<Vec<AccountBalance>>,
 }
 
+impl Run {
+    pub fn sum_debit_cents(&self) -> i64 {
+        self.account_balances.iter().map(|balance| balance.balance_cents.max(0)).sum()
+    }
+
+    pub fn sum_credit_cents(&self) -> i64 {
+        self.account_balances.iter().map(|balance| -balance.balance_cents.min(0)).sum()
+    }
+}
+
 /// Checks one snapshot of the database, stores the result and returns the discrepancies.
 pub async fn run_reconciliation(pool: &PgPool, now: Timestamp) -> ApiResult<Vec<Discrepancy>> {
     let mut transaction = pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ").await?;

@@ -38,7 +38,7 @@ impl ImportsPage {
             ImportKind::Stations => {
                 ("water", "An OPIS-style or chain price list, with each station's id, city, state and retail price.")
             }
-            ImportKind::Debtors => ("business", "Name, MC, USDOT, grade, days to pay, approved and billing e-mail."),
+            ImportKind::Debtors => ("business", "Name, MC, USDOT, grade, days to pay, approval and billing contact."),
             ImportKind::Loads => {
                 ("cube", "Origin, destination, pickup date, equipment, rate and broker MC. Miles are optional.")
             }

@@ -15,12 +15,12 @@
       <td>{{ user.created_at|time }}</td>
       <td>{% if let Some(signed_in_at) = user.last_signed_in_at %}{{ signed_in_at|time }}{% else %}Never{% endif %}</td>
       <td class="number">
-        <a class="button quiet small" href="/staff/audit?actor={{ user.id }}">Activity</a>
         {% if user.is_active && user.id != shell.staff.id %}
           {% call(_form) ui::dialog("/staff/users/{}/deactivate"|format(user.id), "Deactivate", "Deactivate {}?"|format(user.name), "Deactivate account", "danger small") %}
             <p>They are signed out at once and cannot sign in again. Their entries stay in the audit log.</p>
           {% endcall %}
         {% endif %}
+        <a class="button small" href="/staff/audit?actor={{ user.id }}">Activity</a>
       </td>
     </tr>
     {% endfor %}

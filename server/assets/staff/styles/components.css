@@ -19,6 +19,7 @@
   letter-spacing: -0.02em;
 }
 .stat.hero {
+  padding: 21px;
   border: 0;
   background: var(--gradient);
   color: var(--on-gradient);
@@ -80,6 +81,12 @@ td small {
   font-size: 0.8125rem;
   font-weight: 400;
 }
+td .badge + small {
+  margin-top: 3px;
+}
+td > .button:not(:first-child) {
+  margin-left: 4px;
+}
 .wide {
   width: 100%;
 }
@@ -117,6 +124,10 @@ tr:has(.row-link):hover {
   letter-spacing: 0;
   vertical-align: middle;
   white-space: nowrap;
+}
+/* On the page's background, a tone's container color alone does not show. */
+.page-header .badge {
+  box-shadow: inset 0 0 0 1px color-mix(in srgb, var(--tone) 25%, transparent);
 }
 .badge::before {
   width: 6px;
@@ -164,6 +175,7 @@ tr:has(.row-link):hover {
 .banner > div {
   flex: 1;
   min-width: 0;
+  text-wrap: pretty;
 }
 .banner a {
   color: inherit;
@@ -191,6 +203,7 @@ tr:has(.row-link):hover {
 }
 .empty-state p {
   max-width: 28rem;
+  text-wrap: balance;
   color: var(--text-secondary);
 }
 
@@ -216,14 +229,49 @@ tr:has(.row-link):hover {
   font-weight: 500;
   text-align: right;
 }
+/* In a wide card, a line leads the eye from the label to its value. */
+.facts.ruled > div + div,
 .facts .total {
-  padding-top: 10px;
+  padding-top: 8px;
   border-top: 1px solid var(--divider);
+}
+.facts .total {
   font-size: 1rem;
 }
 .facts .total > * {
   color: var(--text);
   font-weight: 600;
+}
+
+.aging {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 16px;
+}
+.aging .stat {
+  flex: 1 1 240px;
+  justify-content: center;
+}
+.aging dl {
+  display: grid;
+  flex: 3 1 360px;
+  grid-template-columns: auto minmax(0, 1fr) auto;
+  align-items: center;
+  gap: 10px 20px;
+}
+.aging dt {
+  color: var(--text-secondary);
+}
+.aging svg {
+  display: block;
+  width: 100%;
+  height: 10px;
+  border-radius: 5px;
+  background: var(--surface-variant);
+  fill: var(--accent);
+}
+.aging svg.late {
+  fill: var(--error);
 }
 
 .tabs {

@@ -145,6 +145,7 @@ input:is([type='checkbox'], [type='radio']) {
   min-height: 0;
   margin: 1px 0;
   accent-color: var(--primary);
+  vertical-align: middle;
 }
 input[type='file'] {
   padding: 16px;

@@ -1,8 +1,9 @@
 //! The staff's words for the money types. A badge is a tone and a label.
 
 use crate::ach::{AchFile, AchFileStatus, AchWindow, DeliveryAdvice, Notice, NoticeOutcome};
-use crate::debtor_payments::{AllocationKind, Payment, PaymentMethod};
+use crate::debtor_payments::{AgingBuckets, AllocationKind, Payment, PaymentMethod};
 use crate::ledger::Account;
+use crate::money::multiply_and_round;
 use crate::payouts::{
     ChargeReason, HoldReason, Payout, PayoutKind, PayoutMethod, PayoutStatus, RETURN_REASONS, StatementLine,
     StatementLineKind,
@@ -164,6 +165,15 @@ impl Notice {
                 "Ask the bank whether the money came back once or twice."
             }
         }
+    }
+}
+
+impl AgingBuckets {
+    /// Each bucket's label, amount and percentage of the total.
+    pub(super) fn list_shares(&self) -> impl Iterator<Item = (&'static str, i64, i64)> {
+        let total_cents = self.get_total_cents().max(1);
+        std::iter::zip(AGING_BUCKET_LABELS, self.0)
+            .map(move |(label, amount_cents)| (label, amount_cents, multiply_and_round(amount_cents, 100, total_cents)))
     }
 }
 

@@ -46,7 +46,7 @@
     <tr>
       <td>
         <strong>{{ labels::describe_holder(card.assigned_user_name, card.truck_unit) }}</strong>
-        {% if let Some(last4) = card.last4 %}<small class="mono">•••• {{ last4 }}</small>{% endif %}
+        {% if let Some(last4) = card.last4 %}<small class="mono">••{{ last4 }}</small>{% endif %}
       </td>
       <td>{{ ui::badge(tone, label) }}{% if card.is_lost %}<small>Reported lost</small>{% endif %}</td>
       <td>{{ labels::describe_products(card.allowed_products) }}</td>
@@ -84,7 +84,7 @@
       <td><strong>{{ transaction.station_name }}</strong><small>{{ labels::describe_location(transaction.city, transaction.state) }}</small></td>
       <td>{{ transaction.at|time }}</td>
       <td class="mono">{{ transaction.card_last4 }}</td>
-      <td class="mono">{% if let Some(number) = transaction.invoice_number %}{{ number }}{% endif %}</td>
+      <td class="mono">{% if let Some(number) = transaction.invoice_number %}{{ number }}{% else %}<span class="muted">–</span>{% endif %}</td>
       <td>{{ ui::badge(tone, label) }}</td>
       <td class="number">{% if let Some(cents) = labels::get_shown_cents(transaction) %}{{ cents|dollars }}{% else %}Open amount{% endif %}</td>
     </tr>

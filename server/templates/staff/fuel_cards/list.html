@@ -29,7 +29,7 @@
       </td>
       <td>
         {{ labels::describe_holder(card.user_name, card.truck_unit) }}
-        {% if let Some(last4) = card.last4 %}<small class="mono">•••• {{ last4 }}</small>{% endif %}
+        {% if let Some(last4) = card.last4 %}<small class="mono">••{{ last4 }}</small>{% endif %}
       </td>
       <td>{{ ui::badge(tone, label) }}</td>
       <td>{{ card.requested_at|time }}</td>

@@ -42,11 +42,15 @@
 {% endmacro %}
 
 {% macro aging_stats(totals) %}
-{{ ui::stat("Outstanding", totals.get_total_cents()|dollars, "", "hero") }}
-<div class="grid">
-  {% for (label, amount_cents) in self::AGING_BUCKET_LABELS.iter().zip(totals.0.iter()) %}
-    {{ ui::stat(label, amount_cents|dollars) }}
-  {% endfor %}
+<div class="aging">
+  {{ ui::stat("Outstanding", totals.get_total_cents()|dollars, "", "hero") }}
+  <dl class="card">
+    {% for (label, amount_cents, percent) in totals.list_shares() %}
+      <dt>{{ label }}</dt>
+      <dd><svg {% if loop.last %}class="late"{% endif %} role="img" aria-label="{{ percent }}% of the total"><rect width="{{ percent }}%" height="10" rx="5"/></svg></dd>
+      <dd class="number"><strong>{{ amount_cents|dollars }}</strong></dd>
+    {% endfor %}
+  </dl>
 </div>
 {% endmacro %}
 

@@ -36,7 +36,8 @@
   {% call ui::banner("error") %}<strong>Reversed: {{ reason }}</strong><br>None of the amounts below stands.{% endcall %}
 {% endif %}
 <div class="grid">
-  {{ ui::stat("Payment", payment.amount_cents|dollars, "", "hero") }}
+  {% if payment.reversal_reason.is_some() %}{{ ui::stat("Reversed payment", payment.amount_cents|dollars) }}
+  {% else %}{{ ui::stat("Payment", payment.amount_cents|dollars, "", "hero") }}{% endif %}
   {{ ui::stat("Unapplied", payment.unapplied_cents|dollars) }}
 </div>
 

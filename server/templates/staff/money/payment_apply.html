@@ -15,7 +15,7 @@
       <input type="hidden" name="unappliedCents" value="{{ payment.unapplied_cents }}">
       {% call ui::table("Invoices") %}
         <thead>
-          <tr><th>Invoice</th><th>Carrier</th><th>Date</th><th class="number">Outstanding</th><th>In full</th><th>Or a part</th></tr>
+          <tr><th>Invoice</th><th>Carrier</th><th>Date</th><th class="number">Outstanding</th><th class="number">In full</th><th class="number">Or a part</th></tr>
         </thead>
         <tbody>
           {% for receivable in receivables.items %}
@@ -30,13 +30,13 @@
               <strong>{{ receivable.outstanding_cents|dollars }}</strong>
             </td>
             {% if receivable.outstanding_cents == 0 %}
-              <td colspan="2" class="muted">Closed. You can credit its carrier.</td>
+              <td colspan="2" class="number muted">Closed. You can credit its carrier.</td>
             {% else %}
-              <td>
+              <td class="number">
                 <input type="checkbox" name="{{ full_name }}" value="{{ receivable.outstanding_cents|dollars }}"
                   aria-label="Pay {{ receivable.invoice_number }} in full" {% if form.has(full_name) %}checked{% endif %}>
               </td>
-              <td>
+              <td class="number">
                 <input class="amount" name="{{ part_name }}" value="{{ form.get_or(part_name, "") }}" inputmode="decimal"
                   autocomplete="off" aria-label="Part paid on {{ receivable.invoice_number }}">
               </td>

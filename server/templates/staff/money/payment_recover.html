@@ -2,7 +2,7 @@
 {% call ui::card("Closed short") %}
   {% call ui::table("Invoices closed short") %}
     <thead>
-      <tr><th>Invoice</th><th>Carrier</th><th>Date</th><th class="number">Never paid</th><th class="number">Action</th></tr>
+      <tr><th>Invoice</th><th>Carrier</th><th>Date</th><th class="number">Unpaid</th><th class="number">Action</th></tr>
     </thead>
     <tbody>
       {% for receivable in recoverable %}

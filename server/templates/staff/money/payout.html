@@ -35,14 +35,16 @@
   {% endcall %}
 {% endif %}
 {% if payout.is_awaiting_replacement && payout.hold_reason.is_none() %}
-  {% call(_form) ui::dialog("/staff/payouts/{}/resend"|format(payout.id), "Send again", "Send this payout again?", "Create replacement", "primary") %}
-    {% if payout.is_returned_as_duplicate() %}
+  {% if payout.is_returned_as_duplicate() %}
+    {% call(_form) ui::dialog("/staff/payouts/{}/resend"|format(payout.id), "Send again", "Send this payout again?", "Create replacement") %}
       {% call ui::banner("warning") %}The bank returned this as a duplicate. If the carrier kept another copy of the payment, a replacement pays it twice.{% endcall %}
       <p>Continue only if the bank has confirmed that the carrier did not get <strong>{{ payout.amount_cents|dollars }}</strong>. The replacement goes to the carrier's current account.</p>
-    {% else %}
+    {% endcall %}
+  {% else %}
+    {% call(_form) ui::dialog("/staff/payouts/{}/resend"|format(payout.id), "Send again", "Send this payout again?", "Create replacement", "primary") %}
       <p>Continue only if you have verified with the owner that the account ending in {{ payout.account_last4.as_deref().unwrap_or_default() }} can take <strong>{{ payout.amount_cents|dollars }}</strong> now.</p>
-    {% endif %}
-  {% endcall %}
+    {% endcall %}
+  {% endif %}
 {% endif %}
 {% endblock %}
 
@@ -79,11 +81,12 @@
 
 <div class="columns">
   <div class="stack">
-    {{ ui::stat("Payout", payout.amount_cents|dollars, "Promised for {}"|format(payout.payment_date|date), "hero") }}
+    {% if payout.failed_at.is_some() %}{{ ui::stat("Payout", payout.amount_cents|dollars, "Was promised for {}"|format(payout.payment_date|date)) }}
+    {% else %}{{ ui::stat("Payout", payout.amount_cents|dollars, "Promised for {}"|format(payout.payment_date|date), "hero") }}{% endif %}
     {% if let Some(destination) = transfer_destination %}
       {% call ui::card("Send to") %}
         <p class="muted">Only the person who started this payment sends it. The audit log records each reveal.</p>
-        <dl class="facts">
+        <dl class="facts ruled">
           {% if let Some(transfer) = started_transfer %}
             {{ ui::fact("Started", transfer.started_at|time) }}
             {% if let Some(name) = transfer.staff_name %}{{ ui::fact("Started by", name) }}{% endif %}
@@ -102,7 +105,7 @@
       {% endcall %}
     {% endif %}
     {% call ui::card("Statement") %}
-      <dl class="facts">
+      <dl class="facts ruled">
         {% for line in statement.lines %}{{ ui::fact(line.format_label(), line.amount_cents|dollars) }}{% endfor %}
         {{ ui::fact("To the carrier", payout.amount_cents|dollars, "total") }}
       </dl>

@@ -47,6 +47,9 @@
             </tr>
             {% endfor %}
           </tbody>
+          <tfoot>
+            <tr><td>Total</td><td class="number">{{ latest.sum_debit_cents()|dollars }}</td><td class="number">{{ latest.sum_credit_cents()|dollars }}</td></tr>
+          </tfoot>
         {% endcall %}
       {% endif %}
     {% endcall %}

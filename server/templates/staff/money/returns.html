@@ -1,6 +1,7 @@
 {% extends "staff/layout.html" %}
 {% import "staff/ui.html" as ui %}
 {% import "staff/imports/parts.html" as parts %}
+{% import "staff/money/parts.html" as money %}
 
 {% block subtitle %}A return that matches a payout fails it at once. The rest, and notifications of change, wait here.{% endblock %}
 
@@ -38,7 +39,7 @@
           {% if let Some(data) = notice.masked_corrected_data %}<small>Correct to <span class="mono">{{ data }}</span></small>{% endif %}
           {% if let Some(resolution) = notice.resolution %}<small>Resolved: {{ resolution }}</small>{% endif %}
         </td>
-        <td class="number">{{ notice.amount_cents|dollars }}</td>
+        {{ money::amount_cell(notice.amount_cents) }}
         {% if !is_resolved %}
         <td class="number">
           {% call(form) ui::dialog("/staff/returns/{}/resolve"|format(notice.id), "Resolve", "Resolve this notice", "Save", "small") %}
