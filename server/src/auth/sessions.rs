@@ -47,7 +47,7 @@ impl TokenKeys {
         })
     }
 
-    pub(super) fn decode_session_id(&self, token: &str) -> ApiResult<Uuid> {
+    fn decode_session_id(&self, token: &str) -> ApiResult<Uuid> {
         jsonwebtoken::decode::<Claims>(token, &self.decoding_key, &self.validation)
             .map(|data| data.claims.sid)
             .map_err(|_| ApiError::unauthorized())
@@ -78,11 +78,7 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Sign
     get_session_user(&mut *state.pool.acquire().await?, state.clock.now(), session_id).await
 }
 
-pub(super) async fn get_session_user(
-    connection: &mut PgConnection,
-    now: Timestamp,
-    session_id: Uuid,
-) -> ApiResult<SignedIn> {
+async fn get_session_user(connection: &mut PgConnection, now: Timestamp, session_id: Uuid) -> ApiResult<SignedIn> {
     sqlx::query_as!(
         SignedIn,
         "SELECT sessions.id AS session_id, users.id AS user_id, users.role, users.carrier_id

@@ -93,7 +93,7 @@ fn parse_cell<T>(
     parse: fn(&str) -> ParseResult<T>,
     problem: &str,
 ) -> Result<Option<T>, CellError> {
-    row.get_identifier(column).map(parse).transpose().map_err(|_| row.reject(column, problem))
+    row.get_identifier(column)?.as_deref().map(parse).transpose().map_err(|_| row.reject(column, problem))
 }
 
 fn parse_grade(text: &str) -> ParseResult<CreditGrade> {

@@ -29,9 +29,13 @@ pub const COLUMNS: [Column; 14] =
 /// cells, so that a faulty row can still be traced to its purchase.
 pub fn read_purchase_key(row: &Row<'_>) -> Result<(String, String), CellError> {
     // The error leaves the cell out, since it may hold a whole card number.
-    let last4 = parse_last4(row.require_identifier(&CARD)?)
+    let last4 = row
+        .get_identifier(&CARD)
+        .ok()
+        .flatten()
+        .and_then(|text| parse_last4(&text))
         .ok_or_else(|| CellError::new(CARD.name, None, "does not end in the card's last four digits"))?;
-    let number = parse_line(row.require_identifier(&INVOICE)?, MAX_TEXT_LENGTH)
+    let number = parse_line(&row.require_identifier(&INVOICE)?, MAX_TEXT_LENGTH)
         .map_err(|_| row.reject(&INVOICE, "is not an invoice number"))?;
     Ok((last4, VendorInvoice::normalize_text(&number)))
 }
@@ -53,7 +57,7 @@ pub fn read_entry(row: &Row<'_>, latest_date: Date) -> Result<StatementEntry, Ce
         local_time,
         invoice: VendorInvoice { number, date: local_time.date() },
         merchant,
-        truck_unit: row.get_identifier(&UNIT).and_then(|text| parse_line(text, MAX_TEXT_LENGTH).ok()),
+        truck_unit: row.get_identifier(&UNIT).ok().flatten().and_then(|text| parse_line(&text, MAX_TEXT_LENGTH).ok()),
         driver_name: read_text(row, &DRIVER)?,
         total_cents: line.amount_cents + read_decimal(row, &FEES, 2, MAX_AMOUNT_CENTS)?.unwrap_or(0),
         lines: vec![line],

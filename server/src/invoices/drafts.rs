@@ -7,7 +7,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::locking::{find_locked_invoice, is_deleted, lock_invoice, require_draft};
-use super::record::invoice_not_found;
+use super::record::create_not_found_error;
 use super::responses::fetch_invoice_detail;
 use super::timeline::record_change;
 use super::validation::{DraftContent, parse_draft_fields};
@@ -91,7 +91,7 @@ pub async fn delete_draft(
         return Ok(());
     }
     let draft = find_locked_invoice(connection, owner.carrier_id, invoice_id).await?;
-    let draft = draft.ok_or_else(|| invoice_not_found(invoice_id))?;
+    let draft = draft.ok_or_else(|| create_not_found_error(invoice_id))?;
     require_draft(&draft)?;
     sqlx::query!(
         "WITH deleted AS (DELETE FROM invoices WHERE id = $1 AND status = 'draft' RETURNING carrier_id, id, load_key)

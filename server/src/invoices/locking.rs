@@ -4,7 +4,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::record::{fetch_carrier_invoice, invoice_not_found};
+use super::record::{create_not_found_error, fetch_carrier_invoice};
 use super::{InvoiceRecord, InvoiceStatus};
 use crate::carriers::lock_carrier;
 use crate::error::{ApiError, ApiResult};
@@ -16,7 +16,7 @@ pub(super) async fn lock_invoice(
     invoice_id: Uuid,
 ) -> ApiResult<InvoiceRecord> {
     lock_carrier(connection, carrier_id).await?;
-    find_locked_invoice(connection, carrier_id, invoice_id).await?.ok_or_else(|| invoice_not_found(invoice_id))
+    find_locked_invoice(connection, carrier_id, invoice_id).await?.ok_or_else(|| create_not_found_error(invoice_id))
 }
 
 /// As [`lock_invoice`], for a caller that holds the lock and accepts an unknown id.

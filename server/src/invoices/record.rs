@@ -124,14 +124,14 @@ impl InvoiceRecord {
     }
 }
 
-pub(super) fn invoice_not_found(invoice_id: Uuid) -> ApiError {
+pub(super) fn create_not_found_error(invoice_id: Uuid) -> ApiError {
     ApiError::not_found("invoice_not_found", format!("invoice {invoice_id} does not exist"))
 }
 
 /// Reads an invoice of any carrier.
 pub async fn fetch_invoice_record(connection: &mut PgConnection, invoice_id: Uuid) -> ApiResult<InvoiceRecord> {
     let mut records = fetch_invoice_records(connection, &[invoice_id]).await?;
-    records.pop().ok_or_else(|| invoice_not_found(invoice_id))
+    records.pop().ok_or_else(|| create_not_found_error(invoice_id))
 }
 
 /// Reads an invoice of `carrier_id`. Another carrier's invoice is reported as not found.
@@ -142,7 +142,7 @@ pub async fn fetch_carrier_invoice(
 ) -> ApiResult<InvoiceRecord> {
     let record = fetch_invoice_record(connection, invoice_id).await?;
     if record.carrier.id != carrier_id {
-        return Err(invoice_not_found(invoice_id));
+        return Err(create_not_found_error(invoice_id));
     }
     Ok(record)
 }

@@ -95,7 +95,7 @@ fn parse_row(row: &Row, earliest_date: Date) -> Result<Posting, CellError> {
     }
     let equipment = parse_equipment(row.require_text(&EQUIPMENT)?)
         .ok_or_else(|| row.reject(&EQUIPMENT, "is not a van, reefer or flatbed"))?;
-    let broker_mc_number = parse_mc_number(row.require_identifier(&BROKER_MC)?)
+    let broker_mc_number = parse_mc_number(&row.require_identifier(&BROKER_MC)?)
         .map_err(|_| row.reject(&BROKER_MC, "is not an MC number"))?;
     let origin = parse_city(row, &ORIGIN_CITY, &ORIGIN_STATE)?;
     let destination = parse_city(row, &DESTINATION_CITY, &DESTINATION_STATE)?;
@@ -161,6 +161,6 @@ fn parse_quantity(row: &Row, column: &Column, max_value: i32) -> Result<Option<i
 }
 
 fn parse_text(row: &Row, column: &Column) -> Result<Option<String>, CellError> {
-    parse_optional(row.get_identifier(column), |text| parse_line(text, MAX_TEXT_LENGTH))
+    parse_optional(row.get_identifier(column)?.as_deref(), |text| parse_line(text, MAX_TEXT_LENGTH))
         .map_err(|_| row.reject(column, &format!("is not plain text of at most {MAX_TEXT_LENGTH} characters")))
 }

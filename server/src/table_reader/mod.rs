@@ -5,6 +5,7 @@ mod dates;
 mod decimals;
 mod error;
 mod header;
+mod identifiers;
 mod row;
 mod sources;
 mod table;

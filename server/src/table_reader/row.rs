@@ -1,9 +1,12 @@
+use std::borrow::Cow;
+
 use jiff::civil::{Date, DateTime};
 
 use super::column::{Column, normalize_label};
 use super::dates::parse_date_time;
 use super::decimals::parse_decimal;
 use super::error::CellError;
+use super::identifiers::parse_identifier;
 use super::table::Table;
 
 /// What people and spreadsheets write in a cell that has no value.
@@ -33,13 +36,9 @@ impl<'table> Row<'table> {
             .filter(|text| !NULL_MARKERS.iter().any(|marker| text.eq_ignore_ascii_case(marker)))
     }
 
-    /// Returns the text without the `.0` that spreadsheets append to a numeric id.
-    pub fn get_identifier(&self, column: &Column) -> Option<&'table str> {
-        let text = self.get_text(column)?;
-        Some(match text.split_once(['.', ',']) {
-            Some((digits, "0" | "00")) if digits.bytes().all(|byte| byte.is_ascii_digit()) => digits,
-            _ => text,
-        })
+    /// Returns the text without the number format that a spreadsheet applies to a numeric id.
+    pub fn get_identifier(&self, column: &Column) -> Result<Option<Cow<'table, str>>, CellError> {
+        self.parse_cell(column, parse_identifier)
     }
 
     /// Returns the value times 10^`scale`, rounded half away from zero: cents for a `scale` of 2.
@@ -71,8 +70,8 @@ impl<'table> Row<'table> {
         self.require(column, self.get_text(column))
     }
 
-    pub fn require_identifier(&self, column: &Column) -> Result<&'table str, CellError> {
-        self.require(column, self.get_identifier(column))
+    pub fn require_identifier(&self, column: &Column) -> Result<Cow<'table, str>, CellError> {
+        self.require(column, self.get_identifier(column)?)
     }
 
     pub fn require_decimal(&self, column: &Column, scale: u32) -> Result<i64, CellError> {
@@ -95,7 +94,7 @@ impl<'table> Row<'table> {
     fn parse_cell<T>(
         &self,
         column: &Column,
-        parse: impl FnOnce(&str) -> Result<T, &'static str>,
+        parse: impl FnOnce(&'table str) -> Result<T, &'static str>,
     ) -> Result<Option<T>, CellError> {
         self.get_text(column).map(parse).transpose().map_err(|problem| self.reject(column, problem))
     }

@@ -92,7 +92,7 @@ pub struct ServerProcess {
 }
 
 impl ServerProcess {
-    pub async fn wait_until_ready(&mut self) -> anyhow::Result<()> {
+    async fn wait_until_ready(&mut self) -> anyhow::Result<()> {
         let client = reqwest::Client::builder().no_proxy().build()?;
         for _ in 0..MAX_READY_POLL_COUNT {
             let response = client.get(format!("{}/health/ready", self.base_url)).send().await;

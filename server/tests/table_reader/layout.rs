@@ -61,11 +61,27 @@ fn padding_and_control_characters_are_removed() {
 }
 
 #[test]
-fn identifier_loses_the_spreadsheet_decimal() {
-    let table = read_text("City,Value\nOmaha,412.0\nTulsa,A.0\n");
+fn identifier_loses_a_spreadsheets_number_format() {
+    for (cell, expected) in [
+        ("412.0", "412"),
+        ("9,041,872", "9041872"),
+        ("48,213.00", "48213"),
+        ("A.0", "A.0"),
+        ("12,34", "12,34"),
+        ("12E4", "12E4"),
+    ] {
+        let table = read_text(&format!("City,Value\nOmaha,\"{cell}\"\n"));
 
-    let identifiers: Vec<_> = table.rows().filter_map(|row| row.get_identifier(&VALUE)).collect();
-    assert_eq!(identifiers, ["412", "A.0"]);
+        assert_eq!(table.rows().next().unwrap().require_identifier(&VALUE).unwrap(), expected);
+    }
+}
+
+#[test]
+fn identifier_in_scientific_notation_is_rejected() {
+    let table = read_text("City,Value\nOmaha,4.82E+11\n");
+
+    let error = table.rows().next().unwrap().get_identifier(&VALUE).unwrap_err();
+    assert!(error.to_string().contains("\"4.82E+11\" has lost digits"), "{error}");
 }
 
 #[test]
