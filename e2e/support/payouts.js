@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 /** A fresh carrier, and the dev controls that move its money. */
 export async function createPayoutScenario(api, { terms, ...carrierFixture } = {}) {
   const { email, carrierId } = await api.createCarrier(carrierFixture);
@@ -45,7 +47,15 @@ export async function createAchFile(staff) {
   await staff.page.waitForURL('/staff/ach-files/*');
 }
 
+/** Returns the text of the ACH file whose page is open. */
+export async function downloadAchFile(staff) {
+  const download = staff.page.waitForEvent('download');
+  await staff.pressButton('Download');
+  return readFile(await (await download).path(), 'ascii');
+}
+
 export async function settleAchFile(staff) {
+  await downloadAchFile(staff);
   await staff.pressButton('Mark settled');
   await staff.pressButton('Yes, it settled');
   await staff.page.getByText('The file is settled').waitFor();

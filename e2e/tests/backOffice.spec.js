@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect } from '../support/fixtures';
 import { isolatedTest as test } from '../support/isolatedServer';
 import { submitBankForm, waitForBankForm } from '../support/onboarding';
 import {
   createAchFile,
   createPayoutScenario,
+  downloadAchFile,
   importReturnFile,
   payInvoiceInFull,
   settleAchFile,
@@ -36,9 +35,7 @@ test('staff take an invoice from submitted to paid by the debtor, and the app sh
   await test.step('send the advance in an ACH file', async () => {
     await createAchFile(staff);
     await expectInApp('On its way');
-    const download = staff.page.waitForEvent('download');
-    await staff.pressButton('Download');
-    expect(await readFile(await (await download).path(), 'ascii')).toMatch(/^622.{26}0000180000/m);
+    expect(await downloadAchFile(staff)).toMatch(/^622.{26}0000180000/m);
     await settleAchFile(staff);
     await expectInApp('Paid to you');
   });

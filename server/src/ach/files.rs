@@ -16,6 +16,8 @@ use crate::typed_values::parse_line;
 
 const MAX_REASON_LENGTH: usize = 300;
 
+const DOWNLOAD_ACTION: &str = "ach_file.downloaded";
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
 #[sqlx(type_name = "ach_file_status", rename_all = "snake_case")]
 pub enum AchFileStatus {
@@ -117,7 +119,7 @@ pub async fn download_file(
             .fetch_optional(&mut *connection)
             .await?
             .ok_or_else(|| ApiError::conflict("ach_file_voided", "a voided file cannot be downloaded"))?;
-    record_audit(connection, now, actor, "ach_file.downloaded", file.id, json!({})).await?;
+    record_audit(connection, now, actor, DOWNLOAD_ACTION, file.id, json!({})).await?;
     Ok(cipher.decrypt(file.id, &encrypted_content)?)
 }
 
@@ -185,4 +187,13 @@ async fn close_file(
     })?;
     payouts::lock_carriers(connection, &carrier_ids).await?;
     list_file_payouts(connection, file_id).await
+}
+
+pub async fn is_file_downloaded(connection: &mut PgConnection, file_id: Uuid) -> ApiResult<bool> {
+    let query = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM audit_log WHERE subject_id = $1 AND action = $2) AS "is_downloaded!""#,
+        file_id,
+        DOWNLOAD_ACTION,
+    );
+    Ok(query.fetch_one(connection).await?)
 }

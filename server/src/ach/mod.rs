@@ -9,8 +9,8 @@ mod settings;
 
 pub use export::{ExportScope, export_file};
 pub use files::{
-    AchFile, AchFileStatus, count_outdated_entries, download_file, find_payout_file_id, get_file, list_file_payouts,
-    list_files, settle_file, void_file,
+    AchFile, AchFileStatus, count_outdated_entries, download_file, find_payout_file_id, get_file, is_file_downloaded,
+    list_file_payouts, list_files, settle_file, void_file,
 };
 pub use notices::{Notice, NoticeOutcome, list_notices, resolve_notice};
 pub use returns_import::import_returns;

@@ -29,6 +29,7 @@ const BROKER_MC: Column = Column::required("Broker MC", &["Broker MC Number", "M
 const MILES: Column = Column::optional("Miles", &["Trip Miles", "Loaded Miles", "Distance"]);
 const REFERENCE: Column = Column::optional("Load Number", &["Load ID", "Load", "Reference", "Reference ID", "Ref"]);
 const BROKER_NAME: Column = Column::optional("Broker", &["Broker Name", "Company"]);
+const BROKER_PHONE: Column = Column::optional("Phone", &["Broker Phone", "Contact Phone", "Phone Number"]);
 const WEIGHT: Column = Column::optional("Weight", &["Weight lbs", "Pounds"]);
 const COLUMNS: &[Column] = &[
     ORIGIN_CITY,
@@ -42,6 +43,7 @@ const COLUMNS: &[Column] = &[
     MILES,
     REFERENCE,
     BROKER_NAME,
+    BROKER_PHONE,
     WEIGHT,
 ];
 
@@ -121,6 +123,8 @@ fn parse_row(row: &Row, earliest_date: Date) -> Result<Posting, CellError> {
         weight_pounds: parse_quantity(row, &WEIGHT, MAX_WEIGHT_POUNDS)?.filter(|pounds| *pounds > 0),
         broker_mc_number,
         broker_name: parse_text(row, &BROKER_NAME)?,
+        // A load is worth listing even if its contact cell is unusable.
+        broker_phone: parse_text(row, &BROKER_PHONE).unwrap_or_default(),
     };
     posting.id = derive_id(&posting);
     Ok(posting)

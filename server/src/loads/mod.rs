@@ -13,6 +13,6 @@ mod search;
 
 pub use import::import_loads;
 pub use index::LoadCache;
-pub use posting::{Equipment, Posting, save_postings};
+pub use posting::{Equipment, Posting, find_broker_phones, save_postings};
 pub use profit::{CostModel, ProfitEstimate};
 pub use routes::configure_routes;

@@ -1,5 +1,7 @@
 //! A load as a broker posts it, and its rows in the database.
 
+use std::collections::HashMap;
+
 use jiff::civil::Date;
 use jiff::tz::TimeZone;
 use jiff::{SignedDuration, Timestamp};
@@ -44,6 +46,7 @@ pub struct Posting {
     pub weight_pounds: Option<i32>,
     pub broker_mc_number: String,
     pub broker_name: Option<String>,
+    pub broker_phone: Option<String>,
 }
 
 #[derive(Default)]
@@ -60,11 +63,12 @@ pub async fn save_postings(connection: &mut PgConnection, postings: &[Posting]) 
             r#"INSERT INTO loads SELECT * FROM jsonb_populate_recordset(NULL::loads, $1)
                ON CONFLICT (id) DO UPDATE SET
                    (reference, origin, origin_lat, origin_lng, destination, destination_lat, destination_lng,
-                    miles, rate_cents, equipment, pickup_date, weight_pounds, broker_mc_number, broker_name)
+                    miles, rate_cents, equipment, pickup_date, weight_pounds, broker_mc_number, broker_name,
+                    broker_phone)
                  = (excluded.reference, excluded.origin, excluded.origin_lat, excluded.origin_lng,
                     excluded.destination, excluded.destination_lat, excluded.destination_lng, excluded.miles,
                     excluded.rate_cents, excluded.equipment, excluded.pickup_date, excluded.weight_pounds,
-                    excluded.broker_mc_number, excluded.broker_name)
+                    excluded.broker_mc_number, excluded.broker_name, excluded.broker_phone)
                WHERE loads IS DISTINCT FROM excluded
                RETURNING xmax = 0 AS "is_added!""#,
             Json(batch) as _,
@@ -79,6 +83,15 @@ pub async fn save_postings(connection: &mut PgConnection, postings: &[Posting]) 
         publish_event(connection, Audience::Everyone, Topic::Loads).await?;
     }
     Ok(counts)
+}
+
+/// Maps each of `load_ids` that has a broker's phone number to that number.
+pub async fn find_broker_phones(
+    connection: &mut PgConnection,
+    load_ids: &[String],
+) -> ApiResult<HashMap<String, String>> {
+    let query = sqlx::query!("SELECT id, broker_phone FROM loads WHERE id = ANY($1)", load_ids);
+    Ok(query.fetch_all(connection).await?.into_iter().filter_map(|row| Some((row.id, row.broker_phone?))).collect())
 }
 
 /// Deletes the loads that no carrier can see any more.

@@ -23,7 +23,7 @@ mod types;
 pub use advance::{Deductions, calculate_deductions, create_advance, get_active_advance_id};
 pub use charges::{ChargeReason, OpenCharge, list_open_charges, record_charge_repayment};
 pub use duplicates::close_duplicate_return;
-pub use queries::{get_payout, list_carrier_payouts, list_invoice_payouts};
+pub use queries::{find_hold_reason, get_payout, list_carrier_payouts, list_invoice_payouts};
 pub use returns::{RETURN_REASONS, replace_returned_payouts, resend_payout, return_payout};
 pub use routes::configure_routes;
 pub use staff_queries::{PayoutFilter, PayoutTotals, get_payout_totals, list_staff_payouts};

@@ -3,7 +3,7 @@ use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::Payout;
+use super::{HoldReason, Payout};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
 
@@ -65,6 +65,12 @@ pub(crate) async fn load_payouts(connection: &mut PgConnection, payout_ids: &[Uu
     })
     .fetch_all(connection)
     .await?)
+}
+
+/// Why a payout to this carrier would be held now.
+pub async fn find_hold_reason(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<Option<HoldReason>> {
+    let query = sqlx::query_scalar!("SELECT hold_reason FROM payout_destinations WHERE carrier_id = $1", carrier_id);
+    Ok(query.fetch_one(connection).await?)
 }
 
 pub async fn get_payout(connection: &mut PgConnection, payout_id: Uuid) -> ApiResult<Payout> {

@@ -32,6 +32,8 @@ pub struct PayoutTotals {
     pub wire_count: i64,
     /// Due payouts promised for a date before today. The next ACH file takes them.
     pub overdue_count: i64,
+    /// Payouts promised for a date after the next ACH file's effective date. They are not due.
+    pub scheduled_count: i64,
     pub held_count: i64,
     pub held_cents: i64,
     pub returned_count: i64,
@@ -44,7 +46,9 @@ pub async fn get_payout_totals(connection: &mut PgConnection, window: AchWindow)
         PayoutTotals,
         r#"WITH open_payouts (amount_cents, payment_date, state) AS MATERIALIZED (
                SELECT amount_cents, payment_date,
-                      (SELECT CASE WHEN hold_reason IS NULL THEN 'due' ELSE 'held' END
+                      (SELECT CASE WHEN hold_reason IS NOT NULL THEN 'held'
+                                   WHEN payment_date > $2 THEN 'scheduled'
+                                   ELSE 'due' END
                        FROM payout_destinations WHERE carrier_id = payouts.carrier_id)
                FROM payouts WHERE status = 'pending'
                UNION ALL
@@ -54,6 +58,7 @@ pub async fn get_payout_totals(connection: &mut PgConnection, window: AchWindow)
                   coalesce(sum(amount_cents) FILTER (WHERE state = 'due'), 0)::bigint AS "due_cents!",
                   count(*) FILTER (WHERE state = 'due' AND payment_date >= $1 AND payment_date < $2) AS "wire_count!",
                   count(*) FILTER (WHERE state = 'due' AND payment_date < $1) AS "overdue_count!",
+                  count(*) FILTER (WHERE state = 'scheduled') AS "scheduled_count!",
                   count(*) FILTER (WHERE state = 'held') AS "held_count!",
                   coalesce(sum(amount_cents) FILTER (WHERE state = 'held'), 0)::bigint AS "held_cents!",
                   count(*) FILTER (WHERE state = 'returned') AS "returned_count!",

@@ -11,7 +11,9 @@ mod thread;
 pub use closure_requests::resolve_closure_requests;
 pub use messages::{SupportMessage, list_thread_messages};
 pub use replies::{Reply, mark_thread_answered, resolve_request, send_reply};
-pub use requests::{request_account_closure, request_broker_call, request_debtor_review};
+pub use requests::{
+    OpenDebtorReview, list_open_debtor_reviews, request_account_closure, request_broker_call, request_debtor_review,
+};
 pub use routes::configure_routes;
 pub use sending::{NewSupportMessage, send_message};
 pub use thread::{Requester, SupportMessageKind};

@@ -83,3 +83,28 @@ async fn file_request(
     append_message(connection, now, &thread, MessageRow { reference: Some(&reference), ..request }).await?;
     Ok(reference)
 }
+
+pub struct OpenDebtorReview {
+    pub thread_id: Uuid,
+    pub reference: String,
+    pub carrier_name: String,
+}
+
+/// The unanswered requests to grade `debtor_id`, oldest first.
+pub async fn list_open_debtor_reviews(
+    connection: &mut PgConnection,
+    debtor_id: Uuid,
+) -> ApiResult<Vec<OpenDebtorReview>> {
+    Ok(sqlx::query_as!(
+        OpenDebtorReview,
+        r#"SELECT request.thread_id, request.reference AS "reference!", carrier.legal_name AS carrier_name
+           FROM support_messages request
+           JOIN support_threads thread ON thread.id = request.thread_id
+           JOIN carriers carrier ON carrier.id = thread.carrier_id
+           WHERE request.kind = 'debtor_review' AND request.resolved_at IS NULL AND request.subject_id = $1
+           ORDER BY request.created_at"#,
+        debtor_id.to_string(),
+    )
+    .fetch_all(connection)
+    .await?)
+}

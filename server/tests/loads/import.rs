@@ -102,3 +102,20 @@ async fn import_skips_each_bad_row_and_names_its_column() {
         assert!(skipped_row.cause.starts_with(expected), "{}", skipped_row.cause);
     }
 }
+
+#[tokio::test]
+async fn imported_phone_shows_on_a_relay_request_to_staff_only() {
+    let phone = "402-555-0177 x12";
+    let (app, carrier) = start_with_postings(&[]).await;
+    app.import_file(ImportKind::Loads, format!("{HEADER},Phone\n{ROW},{phone}\n")).await;
+    let loads = app.get(&carrier.owner, "/loads").await;
+    let call_path = format!("/loads/{}/call", loads.json["items"][0]["id"].as_str().unwrap());
+    app.post(&carrier.owner, &call_path, json!({})).await.assert_success();
+
+    let thread_query = sqlx::query_scalar::<_, String>("SELECT id::text FROM support_threads");
+    let thread_id = thread_query.fetch_one(&app.state.pool).await.unwrap();
+    let staff_page = app.sign_in_staff().await.get_page(&format!("/staff/support/{thread_id}")).await;
+    let messages = app.get(&carrier.owner, "/support/messages").await.get_text();
+
+    assert_eq!([staff_page, loads.get_text(), messages].map(|text| text.contains(phone)), [true, false, false]);
+}

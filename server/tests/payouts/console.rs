@@ -54,6 +54,32 @@ async fn a_download_is_audited_with_the_staff_user() {
 }
 
 #[tokio::test]
+async fn payout_promised_after_the_next_file_is_not_ready_to_send() {
+    let scenario = Scenario::start().await;
+    scenario.app.clock.set_time_from_text("2027-01-12T14:30:00-06:00");
+    scenario.create_advance(200_000).await;
+
+    let page = scenario.app.sign_in_staff().await.get_page("/staff/payouts").await;
+
+    assert!(page.contains("0 payouts · 1 scheduled later"), "{page}");
+    assert!(!page.contains("Create ACH file"));
+}
+
+#[tokio::test]
+async fn file_cannot_be_settled_before_it_is_downloaded() {
+    let scenario = Scenario::start().await;
+    scenario.create_advance(200_000).await;
+    let staff = scenario.app.sign_in_staff().await;
+    let file_path = staff.post_form("/staff/ach-files", &[]).await.location;
+
+    let before_download = staff.post_form(&format!("{file_path}/settle"), &[]).await;
+    staff.post_form(&format!("{file_path}/download"), &[]).await;
+    let after_download = staff.post_form(&format!("{file_path}/settle"), &[]).await;
+
+    assert_eq!([before_download.status, after_download.status], [409, 303]);
+}
+
+#[tokio::test]
 async fn staff_import_a_return_file_and_resolve_its_unmatched_return() {
     let scenario = Scenario::start().await;
     let advance = scenario.create_settled_advance().await;

@@ -96,3 +96,15 @@ async fn page_of_a_merged_debtor_leads_to_the_kept_one() {
 
     assert_eq!(response.location, format!("/staff/debtors/{}", target.id));
 }
+
+#[tokio::test]
+async fn debtor_page_links_to_its_open_credit_review() {
+    let app = TestApp::start().await;
+    let owner = app.create_carrier().await.owner;
+    let debtor_id = app.post(&owner, "/debtors", json!({ "name": "Osprey Lane Produce" })).await.get_id();
+    app.post(&owner, &format!("/debtors/{debtor_id}/check"), json!({})).await.assert_success();
+
+    let page = app.sign_in_staff().await.get_page(&format!("/staff/debtors/{debtor_id}")).await;
+
+    assert_contains(&page, "Answer credit review R-1001");
+}

@@ -199,3 +199,14 @@ async fn refused_rejection_keeps_the_typed_note() {
     assert_contains(&page, "Page two is blank</textarea>");
     assert_contains(&page, "Fill this in.");
 }
+
+#[tokio::test]
+async fn invoice_page_warns_that_the_advance_to_an_unverified_account_will_be_held() {
+    let app = TestApp::start().await;
+    let invoice_id = submit_in_zone(&app, "America/Chicago").await;
+    sqlx::query("UPDATE bank_accounts SET status = 'unverified'").execute(&app.state.pool).await.unwrap();
+
+    let page = app.sign_in_staff().await.get_page(&format!("/staff/invoices/{invoice_id}")).await;
+
+    assert_contains(&page, "The bank account is not verified, so the advance will be held.");
+}

@@ -7,6 +7,7 @@ use super::version::get_carrier_version;
 use crate::carriers::Registration;
 use crate::error::{ApiError, ApiResult};
 use crate::money::Terms;
+use crate::payouts::find_hold_reason;
 use crate::staff_console::{Form, Staff, redirect_with_notice};
 use crate::state::AppState;
 use crate::typed_values::{ParseResult, parse_amount_cents};
@@ -28,8 +29,14 @@ pub async fn verify_carrier(
         ));
     }
     carriers::verify_carrier(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
+    let notice = match find_hold_reason(&mut transaction, *id).await? {
+        None => "The carrier is verified and can submit invoices.",
+        Some(_) => {
+            "The carrier is verified and can submit invoices. Payouts are held until its bank account is verified."
+        }
+    };
     transaction.commit().await?;
-    Ok(redirect_to_carrier(*id, "The carrier is verified and can submit invoices."))
+    Ok(redirect_to_carrier(*id, notice))
 }
 
 #[post("/carriers/{id}/suspend")]

@@ -12,6 +12,7 @@ use crate::staff_console::invoice_list::{Exposure, InvoiceLine, get_debtor_expos
 use crate::staff_console::list_query::ListQuery;
 use crate::staff_console::{Section, Shell, Staff, filters, redirect_to, render_page};
 use crate::state::AppState;
+use crate::support::{OpenDebtorReview, list_open_debtor_reviews};
 
 #[derive(Template)]
 #[template(path = "staff/debtors/list.html")]
@@ -28,6 +29,7 @@ struct DebtorPage {
     debtor: DebtorRecord,
     /// The carrier that created the debtor, until staff review it.
     creator: Option<Carrier>,
+    open_reviews: Vec<OpenDebtorReview>,
     exposure: Exposure,
     invoices: Page<InvoiceLine>,
 }
@@ -89,6 +91,7 @@ pub async fn show_debtor(
     };
     render_page(&DebtorPage {
         shell: Shell::load(connection, &staff, Section::Debtors).await?.with_title(&debtor.name),
+        open_reviews: list_open_debtor_reviews(connection, *id).await?,
         exposure: get_debtor_exposure(connection, *id).await?,
         invoices: list_open_debtor_invoices(connection, *id, &page).await?,
         debtor,

@@ -3,7 +3,7 @@ use askama::Template;
 use uuid::Uuid;
 
 use crate::ach::{self, AchFile, AchFileStatus, AchWindow, ExportScope, get_ach_window};
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
 use crate::payouts::Payout;
 use crate::staff_console::{Form, Section, Shell, Staff, download_file, filters, redirect_with_notice, render_page};
@@ -36,6 +36,7 @@ struct FilePage {
     /// Payouts promised for a date before the file's effective date.
     late_count: usize,
     outdated_count: i64,
+    is_downloaded: bool,
 }
 
 #[get("/ach-files")]
@@ -72,6 +73,7 @@ async fn show_file(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>
         window: get_ach_window(state.clock.now(), state.settings.ach.same_day_deadline),
         late_count: payouts.iter().filter(|payout| payout.payment_date < file.effective_date).count(),
         outdated_count: ach::count_outdated_entries(&mut connection, *id).await?,
+        is_downloaded: ach::is_file_downloaded(&mut connection, *id).await?,
         file,
         payouts,
     })
@@ -91,6 +93,13 @@ async fn download_ach_file(state: web::Data<AppState>, staff: Staff, id: web::Pa
 #[post("/ach-files/{id}/settle")]
 async fn settle_file(state: web::Data<AppState>, staff: Staff, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
+    let file = ach::get_file(&mut transaction, *id).await?;
+    if file.status == AchFileStatus::Exported && !ach::is_file_downloaded(&mut transaction, file.id).await? {
+        return Err(ApiError::conflict(
+            "ach_file_not_downloaded",
+            "No one has downloaded this file, so the bank cannot have settled it. Download it and upload it to the bank first.",
+        ));
+    }
     ach::settle_file(&mut transaction, state.clock.now(), staff.to_actor(), *id).await?;
     transaction.commit().await?;
     Ok(redirect_with_notice(format!("/staff/ach-files/{id}"), "The file is settled and its payouts are paid."))

@@ -85,7 +85,7 @@ impl Payout {
 }
 
 impl HoldReason {
-    pub(super) fn get_label(self) -> &'static str {
+    pub(in crate::staff_console) fn get_label(self) -> &'static str {
         match self {
             Self::CarrierSuspended => "The carrier is suspended",
             Self::CarrierUnverified => "The carrier is not verified",

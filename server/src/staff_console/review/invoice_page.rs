@@ -11,7 +11,7 @@ use crate::documents::{Document, DocumentType, find_documents};
 use crate::error::{ApiError, ApiResult};
 use crate::invoices::{self, FeeBreakdown, InvoiceDebtor, InvoiceRecord, InvoiceStatus, RejectReason};
 use crate::invoices::{ReviewFlag, Submission, TimelineEvent};
-use crate::payouts::{Payout, list_invoice_payouts};
+use crate::payouts::{HoldReason, Payout, find_hold_reason, list_invoice_payouts};
 use crate::staff_console::invoice_list::{Exposure, get_carrier_exposure, get_debtor_exposure};
 use crate::staff_console::{Section, Shell, Staff, filters, render_page};
 use crate::state::AppState;
@@ -38,6 +38,7 @@ struct InvoicePage {
 struct Review {
     cutoff: Cutoff,
     blocker_codes: Vec<&'static str>,
+    hold_reason: Option<HoldReason>,
     /// The total that the server read from the rate confirmation, if it could.
     confirmed_amount_cents: Option<i64>,
 }
@@ -119,6 +120,7 @@ async fn load_review(
     Ok(Some(Review {
         cutoff: get_cutoff(shell.now, &invoice.carrier.time_zone),
         blocker_codes: invoices::list_approval_blockers(invoice),
+        hold_reason: find_hold_reason(connection, invoice.carrier.id).await?,
         confirmed_amount_cents: confirmed_amount_cents.flatten(),
     }))
 }

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use actix_web::{HttpResponse, get, post, web};
 use askama::Template;
 use uuid::Uuid;
@@ -5,6 +7,7 @@ use uuid::Uuid;
 use super::describe_request;
 use crate::carriers::{Carrier, get_carrier};
 use crate::error::{ApiError, ApiResult};
+use crate::loads::find_broker_phones;
 use crate::pagination::{Page, PageQuery};
 use crate::staff_console::invoice_list::{InvoiceLine, list_carrier_invoices};
 use crate::staff_console::{Form, Section, Shell, Staff, filters, redirect_with_notice, render_page};
@@ -34,9 +37,15 @@ struct ConversationPage {
     carrier: Carrier,
     messages: Page<SupportMessage>,
     invoices: Vec<InvoiceLine>,
+    /// By load id, for the call relay requests among `messages`.
+    broker_phones: HashMap<String, String>,
 }
 
 impl ConversationPage {
+    fn find_broker_phone(&self, message: &SupportMessage) -> Option<&String> {
+        self.broker_phones.get(message.subject_id.as_ref()?)
+    }
+
     fn get_seen_sequence(&self) -> i64 {
         self.messages.items.first().map_or(0, |message| message.sequence)
     }
@@ -69,10 +78,14 @@ pub async fn show_conversation(
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| ApiError::not_found("thread_not_found", "No conversation has this address."))?;
+    let messages = support::list_thread_messages(connection, thread.id, &page).await?;
+    let relay_requests = messages.items.iter().filter(|message| message.kind == SupportMessageKind::BrokerCall);
+    let load_ids: Vec<_> = relay_requests.filter_map(|request| request.subject_id.clone()).collect();
     render_page(&ConversationPage {
         shell: Shell::load(connection, &staff, Section::Support).await?.with_title(&thread.user_name),
         carrier: get_carrier(connection, thread.carrier_id).await?,
-        messages: support::list_thread_messages(connection, thread.id, &page).await?,
+        broker_phones: find_broker_phones(connection, &load_ids).await?,
+        messages,
         invoices: list_carrier_invoices(connection, thread.carrier_id, "", &PageQuery::default()).await?.items,
         thread,
     })

@@ -42,6 +42,12 @@
     Merge it if it is a duplicate. Otherwise check its details and mark it reviewed.
   {% endcall %}
 {% endif %}
+{% for review in open_reviews %}
+  {% call ui::banner("info") %}
+    {{ review.carrier_name }} is waiting for this debtor's grade.
+    <a href="/staff/support/{{ review.thread_id }}">Answer credit review {{ review.reference }}</a>
+  {% endcall %}
+{% endfor %}
 
 <div class="columns">
   <div class="stack">

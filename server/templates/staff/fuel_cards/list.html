@@ -14,6 +14,8 @@
 {% call ui::card() %}
 {% if page.items.is_empty() && is_request_queue %}
   {{ ui::empty_state("card", "No cards to issue", "Owners request cards in the app. A card reported lost adds its replacement here.") }}
+{% else if page.items.is_empty() && query.is_empty() %}
+  {{ ui::empty_state("card", "No cards issued yet", "Cards appear here once you issue them from a request.") }}
 {% else if page.items.is_empty() %}
   {{ ui::empty_state("search", "No cards found", "Search by exactly four digits, or open the carrier under Carriers.") }}
 {% else %}

@@ -15,11 +15,13 @@
 {% endif %}
 {% if file.status != AchFileStatus::Voided %}
   <form method="post" action="/staff/ach-files/{{ file.id }}/download" data-download>
-    <button class="button">{{ ui::icon("download") }} Download</button>
+    <button class="button{% if !is_downloaded %} primary{% endif %}">{{ ui::icon("download") }} Download</button>
   </form>
 {% endif %}
 {% if file.status == AchFileStatus::Exported %}
-  {% call(_form) ui::dialog("/staff/ach-files/{}/settle"|format(file.id), "Mark settled", "Has the bank settled this file?", "Yes, it settled", "primary") %}
+  {% decl settle_tone %}
+  {% if is_downloaded %}{% let settle_tone = "primary" %}{% else %}{% let settle_tone = "" %}{% endif %}
+  {% call(_form) ui::dialog("/staff/ach-files/{}/settle"|format(file.id), "Mark settled", "Has the bank settled this file?", "Yes, it settled", settle_tone) %}
     <p>Its payouts are marked paid, their invoices become funded, and each debtor gets its packet. This cannot be undone.</p>
     {% if file.effective_date > window.today %}
       {% call ui::banner("warning") %}The file is not effective until {{ file.effective_date|date }}.{% endcall %}

@@ -33,7 +33,7 @@
 {% endif %}
 
 <div class="grid">
-  {{ ui::stat("Ready to send", totals.due_cents|dollars, "{} payout{}"|format(totals.due_count, totals.due_count|pluralize), "hero") }}
+  {{ ui::stat("Ready to send", totals.due_cents|dollars, "{} payout{} · {} scheduled later"|format(totals.due_count, totals.due_count|pluralize, totals.scheduled_count), "hero") }}
   {{ ui::stat("Held", totals.held_cents|dollars, "{} waiting for verification"|format(totals.held_count)) }}
   {{ ui::stat("Returned", totals.returned_cents|dollars, "{} waiting for a replacement"|format(totals.returned_count)) }}
 </div>

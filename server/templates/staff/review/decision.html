@@ -7,8 +7,17 @@
 {% endif %}
 
 {% for code in review.blocker_codes %}
-  {% call ui::banner("error") %}{{ self::describe_blocker(code) }}{% endcall %}
+  {% call ui::banner("error") %}
+    {{ self::describe_blocker(code) }}
+    {% if code.starts_with("carrier_") %}<a href="/staff/carriers/{{ carrier.id }}">Open the carrier</a>
+    {% else if !code.starts_with("remit_to_") %}<a href="/staff/debtors/{{ debtor.id }}">Open the debtor</a>{% endif %}
+  {% endcall %}
 {% endfor %}
+{% if let Some(reason) = review.hold_reason %}
+  {% call ui::banner("warning") %}
+    {{ reason.get_label() }}, so the advance will be held. <a href="/staff/carriers/{{ carrier.id }}">Open the carrier</a>
+  {% endcall %}
+{% endif %}
 {% if invoice.needs_remit_to_confirmation() %}
   {% call(form) ui::dialog(self.build_url("confirm-remit-to"), "Record the debtor's confirmation", "Has the debtor confirmed?", "Record confirmation") %}
     <input type="hidden" name="version" value="{{ invoice.version }}">
@@ -30,7 +39,7 @@
   </form>
 </div>
 <p class="muted">
-  Approved within <strong>{{ shell.get_time_until(review.cutoff.closes_at)|duration }}</strong>, the advance is paid
+  Approved within <strong>{{ shell.get_time_until(review.cutoff.closes_at)|duration }}</strong>, the advance is {% if review.hold_reason.is_some() %}due{% else %}paid{% endif %}
   {% if review.cutoff.is_today %}today{% else %}on {{ review.cutoff.payment_date|date }}{% endif %}, less any charges
   {%- if invoice.pays_fuel_balance %} and the fuel balance{% endif %}.
 </p>

@@ -26,6 +26,7 @@
         {% when SupportMessageKind::DebtorReview %}<a href="/staff/debtors/{{ message.subject_id.as_deref().unwrap_or_default() }}">{{ subject }}</a>
         {% when SupportMessageKind::AccountClosure %}<a href="/staff/carriers/{{ carrier.id }}">{{ carrier.legal_name }}</a>
         {% else %}{{ subject }}
+          {% if let Some(phone) = self.find_broker_phone(message) %}<br>Broker's phone: <strong>{{ phone }}</strong>{% endif %}
         {% endmatch %}
       </div>
       {% if message.is_resolved %}{{ ui::badge("success", "Done") }}
