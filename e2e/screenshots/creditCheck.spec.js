@@ -24,7 +24,7 @@ test('credit check results', async ({ app, capture }) => {
   await expect(app.getText('68 days', { exact: true })).toBeVisible();
   await capture('credit-check-not-approved');
 
-  await runCheck(app, 'Pellridge', 'Pellridge');
+  await runCheck(app, 'MC 9061550', 'Pellridge');
   await expect(app.getText('36 days', { exact: true })).toBeVisible();
   await capture('credit-check-long-name');
 

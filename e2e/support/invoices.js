@@ -20,6 +20,6 @@ export async function signInAsNewOwner({ app, api }, carrierOptions) {
 
 /** The extremes that every screen has to fit: a 60-character broker name and $100,000.00, as invoice fixture fields. */
 export async function createLargestFields(api) {
-  const name = 'Pellridge Intermountain Refrigerated Distribution Service Co';
+  const name = 'Hallowell Intermountain Refrigerated Distribution Service Co';
   return { debtorId: (await api.post('/dev/fixtures/debtor', { name })).id, amountCents: 10_000_000 };
 }

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   entry: { gap: spacing.xs },
   row: { paddingVertical: spacing.xs },
   label: { flex: 1 },
-  value: { maxWidth: '68%', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '65%', fontVariant: ['tabular-nums'] },
   totalLabel: { flexShrink: 1 },
   totalValue: { marginLeft: 'auto' },
   total: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -19,7 +19,7 @@ export function CreditSearchResults({ searchText, onCheck }) {
         onAdd={() => setIsAdding(true)}
         getRowProps={(debtor) => ({
           leading: <Monogram name={debtor.name} />,
-          mark: <Badge label={t('debtors.check.run')} tone="solid" showDot={false} />,
+          trailing: <Badge label={t('debtors.check.run')} tone="solid" showDot={false} />,
           showChevron: false,
           onPress: () => onCheck(debtor.id),
         })}
