@@ -3,15 +3,16 @@ import { MAX_PAGE_BYTE_COUNT } from '../constants/documents';
 
 /**
  * Tried in order. Quality falls before resolution does, because small print survives JPEG artifacts
- * better than downscaling. The first two are a letter page at 200 dpi; the last fits random noise.
+ * better than downscaling. The first three are a letter page at 270 dpi; the last fits random noise.
  */
 const ENCODING_STEPS = [
-  { maxPixelCount: 3_740_000, quality: 0.7 },
-  { maxPixelCount: 3_740_000, quality: 0.45 },
-  { maxPixelCount: 2_700_000, quality: 0.4 },
-  { maxPixelCount: 2_100_000, quality: 0.3 },
-  { maxPixelCount: 1_400_000, quality: 0.3 },
-  { maxPixelCount: 700_000, quality: 0.25 },
+  { maxPixelCount: 6_700_000, quality: 0.6 },
+  { maxPixelCount: 6_700_000, quality: 0.35 },
+  { maxPixelCount: 6_700_000, quality: 0.2 },
+  { maxPixelCount: 5_000_000, quality: 0.2 },
+  { maxPixelCount: 3_700_000, quality: 0.2 },
+  { maxPixelCount: 2_100_000, quality: 0.2 },
+  { maxPixelCount: 700_000, quality: 0.2 },
 ];
 
 /** Resolves with the URI of a temporary JPEG of at most MAX_PAGE_BYTE_COUNT. */

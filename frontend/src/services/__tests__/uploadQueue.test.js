@@ -30,8 +30,8 @@ it('lowers quality before resolution until a page fits in 400 KB', async () => {
   await enqueueUpload(await createScan(['1.jpg']));
 
   expect(adapters.imageEncoder.encodeJpeg.mock.calls.map(([, options]) => options)).toMatchObject([
-    { maxPixelCount: 3_740_000, quality: 0.7 },
-    { maxPixelCount: 3_740_000, quality: 0.45 },
+    { maxPixelCount: 6_700_000, quality: 0.6 },
+    { maxPixelCount: 6_700_000, quality: 0.35 },
   ]);
 });
 
