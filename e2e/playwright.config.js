@@ -61,6 +61,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'tests' },
     { name: 'screenshots', testDir: 'screenshots', timeout: 300_000 },
+    { name: 'bench', testDir: 'bench', timeout: 30 * 60_000, retries: 0, use: { actionTimeout: 120_000 } },
   ],
   // E2E_SERVER_URL and E2E_PREVIEW_URL name ones that are already running.
   webServer: [!process.env.E2E_SERVER_URL && server, !process.env.E2E_PREVIEW_URL && preview].filter(Boolean),
