@@ -11,6 +11,7 @@ use object_store::local::LocalFileSystem;
 use secrecy::SecretString;
 
 use crate::ach::AchSettings;
+use crate::decoder::DecoderSettings;
 use crate::encryption::Cipher;
 use crate::typed_values::{parse_email, parse_line};
 
@@ -112,6 +113,8 @@ pub struct Settings {
     pub factor: FactorSettings,
     #[command(flatten)]
     pub ach: AchSettings,
+    #[command(flatten)]
+    pub decoder: DecoderSettings,
 }
 
 /// The factoring company that operates this server.

@@ -42,6 +42,7 @@ pub mod cli;
 pub mod clock;
 pub mod config;
 pub mod database;
+pub mod decoder;
 pub mod encryption;
 pub mod error;
 pub mod events;

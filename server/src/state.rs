@@ -1,5 +1,6 @@
 //! What handlers and jobs share.
 
+use std::path::PathBuf;
 use std::sync::Arc;
 
 use object_store::ObjectStore;
@@ -10,6 +11,7 @@ use crate::auth::{ClientRateLimiter, CodeHasher, TokenKeys};
 use crate::clock::Clock;
 use crate::config::Settings;
 use crate::debtors::CreditSource;
+use crate::decoder::Decoder;
 use crate::encryption::Cipher;
 use crate::events::EventHub;
 use crate::fuel_cards::WebhookSecret;
@@ -24,6 +26,8 @@ pub struct Dependencies {
     pub mailer: Arc<dyn Mailer>,
     pub file_store: Arc<dyn ObjectStore>,
     pub credit_source: Arc<dyn CreditSource>,
+    /// See [`Decoder::new`].
+    pub decoder_program: PathBuf,
 }
 
 pub struct AppState {
@@ -32,6 +36,7 @@ pub struct AppState {
     pub mailer: Arc<dyn Mailer>,
     pub file_store: Arc<dyn ObjectStore>,
     pub credit_source: Arc<dyn CreditSource>,
+    pub decoder: Decoder,
     pub cipher: Cipher,
     pub token_keys: TokenKeys,
     pub card_webhook_secret: WebhookSecret,
@@ -54,6 +59,7 @@ impl AppState {
             file_store: dependencies.file_store,
             credit_source: dependencies.credit_source,
             cipher: settings.encryption.create_cipher()?,
+            decoder: Decoder::new(dependencies.decoder_program, &settings.decoder),
             token_keys: TokenKeys::new(&settings.session_secret)?,
             card_webhook_secret: settings.card_webhook_secret.expose_secret().parse()?,
             code_hasher: CodeHasher::new(settings.session_secret.clone()),

@@ -14,6 +14,7 @@ use actix_web::{HttpServer, web};
 use anyhow::Context;
 use clap::Parser;
 use milecairn::config::open_directory_store;
+use milecairn::decoder::{DecoderCommand, get_current_program};
 use milecairn::state::{AppState, Dependencies};
 use milecairn::{cli, http};
 use milecairn_testing::stand_ins::{FakeClock, FakeCreditSource, InMemoryMailer, create_settings};
@@ -37,6 +38,8 @@ struct Arguments {
     /// Leave a new database empty
     #[arg(long)]
     no_demo_data: bool,
+    #[command(subcommand)]
+    decoder_command: Option<DecoderCommand>,
 }
 
 /// The stand-ins that the controls operate.
@@ -49,6 +52,9 @@ pub struct StandIns {
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
     let arguments = Arguments::parse();
+    if let Some(command) = arguments.decoder_command {
+        return command.run();
+    }
     cli::init_logging("warn,milecairn_dev=info");
 
     let pool = dev_database::prepare_database(arguments.reset).await?;
@@ -62,6 +68,7 @@ async fn main() -> anyhow::Result<()> {
         mailer: stand_ins.mailer.clone(),
         file_store: open_directory_store(&arguments.data_directory)?,
         credit_source: stand_ins.credit_source.clone(),
+        decoder_program: get_current_program()?,
     };
     let public_url = arguments.public_url.unwrap_or_else(|| format!("http://localhost:{}", arguments.port));
     let state = web::Data::new(AppState::new(pool, create_settings(&public_url), dependencies)?);

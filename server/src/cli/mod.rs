@@ -6,6 +6,7 @@ use clap::{Parser, Subcommand};
 use tracing_subscriber::EnvFilter;
 
 use crate::config::DatabaseConfig;
+use crate::decoder::DecoderCommand;
 use crate::{database, encryption, http, imports, staff};
 
 #[derive(Parser)]
@@ -31,6 +32,8 @@ enum Command {
     RotateEncryptionKey(encryption::RotateKeyArguments),
     /// Print the OpenAPI description of the API
     Openapi,
+    #[command(flatten)]
+    Decoder(DecoderCommand),
 }
 
 impl Cli {
@@ -43,6 +46,7 @@ impl Cli {
             Command::Import(arguments) => imports::run_import_command(arguments).await,
             Command::Reconcile(config) => crate::reconcile::run_reconcile_command(&config).await,
             Command::RotateEncryptionKey(arguments) => encryption::run_rotate_key_command(arguments).await,
+            Command::Decoder(command) => command.run(),
             Command::Openapi => {
                 println!("{}", http::build_openapi().to_pretty_json()?);
                 Ok(())

@@ -11,7 +11,7 @@ use crate::config::{DatabaseConfig, FileStoreConfig, Settings, SmtpConfig};
 use crate::debtors::DatabaseCreditSource;
 use crate::mail::SmtpMailer;
 use crate::state::{AppState, Dependencies};
-use crate::{database, http, staff};
+use crate::{database, decoder, http, staff};
 
 #[derive(clap::Args)]
 pub struct ServeArguments {
@@ -39,6 +39,7 @@ pub async fn run_server(arguments: ServeArguments) -> anyhow::Result<()> {
         mailer: Arc::new(SmtpMailer::new(&arguments.smtp)?),
         file_store: arguments.file_store.open_store()?,
         credit_source: Arc::new(DatabaseCreditSource::new(pool.clone())),
+        decoder_program: decoder::get_current_program()?,
     };
     let state = web::Data::new(AppState::new(pool, arguments.settings, dependencies)?);
     staff::check_encryption_key(&state.pool, &state.cipher).await?;

@@ -8,11 +8,11 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::document::{Document, DocumentType, get_document, get_visible_document};
+use super::files::discard_files;
 use crate::audit::record_audit;
 use crate::auth::Member;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{Audience, Topic, publish_event};
-use crate::jobs::{Job, enqueue_job};
 use crate::typed_values::{parse_line, parse_optional};
 
 const MAX_LOAD_REF_LENGTH: usize = 64;
@@ -75,7 +75,7 @@ pub async fn delete_document(
             _ => error.into(),
         },
     )?;
-    enqueue_job(connection, Job::DeleteDocumentFiles { storage_key: document.storage_key.clone() }).await?;
+    discard_files(connection, &document.storage_key).await?;
     let details = json!({ "type": document.document_type, "loadRef": document.load_ref });
     record_audit(connection, now, member.to_actor(), "document.deleted", document_id, details).await?;
     publish_change(connection, member.carrier_id).await?;

@@ -1,22 +1,20 @@
-//! A document in the file store. Under its `storage_key` are the uploaded files (`file-1`, ...)
-//! and the page images rendered so far (`preview-1.jpg`, `thumbnail-1.jpg`, ...).
+//! A document in the file store. Under its `storage_key` are the uploaded files (`file-1`, ...),
+//! the page images rendered so far (`preview-1.jpg`, `thumbnail-1.jpg`, ...) and the `committed` marker.
 
 use futures_util::{StreamExt, TryStreamExt};
 use object_store::path::Path;
-use object_store::{ObjectStore, ObjectStoreExt};
+use object_store::{ObjectStore, ObjectStoreExt, PutPayload};
 use serde::Deserialize;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 
 use super::document::{Document, create_not_found_error};
-use super::file_type::FileType;
-use super::images::{UploadedImage, encode_jpeg};
-use super::processing::ProcessingPermit;
-use super::refusal::Refusal;
+use super::refusal::convert_decode_error;
+use super::rendering::RenderPage;
 use crate::error::{ApiError, ApiResult};
-use crate::pdf::{InvoicePage, PdfReader, PdfWriter, write_invoice_pages};
-
-/// A larger JPEG is encoded again, which keeps a packet small enough to e-mail.
-const MAX_UNCHANGED_JPEG_BYTES: usize = 500 * 1024;
+use crate::jobs::{Job, enqueue_job};
+use crate::pdf::{InvoicePage, PdfWriter, write_invoice_pages};
+use crate::state::AppState;
 
 #[derive(Clone, Copy, Debug, Default, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -52,6 +50,20 @@ pub(super) async fn put_files(store: &dyn ObjectStore, storage_key: &str, files:
     Ok(())
 }
 
+pub(super) async fn put_commit_marker(store: &dyn ObjectStore, storage_key: &str) -> ApiResult<()> {
+    store.put(&build_marker_path(storage_key), PutPayload::new()).await.map_err(convert_store_error)?;
+    Ok(())
+}
+
+pub(super) async fn has_commit_marker(store: &dyn ObjectStore, storage_key: &str) -> ApiResult<bool> {
+    has_object(store, &build_marker_path(storage_key)).await
+}
+
+/// Queues the deletion of the files, which happens only if the surrounding transaction commits.
+pub(super) async fn discard_files(connection: &mut PgConnection, storage_key: &str) -> ApiResult<()> {
+    enqueue_job(connection, Job::DeleteDocumentFiles { storage_key: storage_key.to_owned() }).await
+}
+
 /// Deletes the uploaded files and the page images. Does nothing when they are already gone.
 pub async fn delete_files(store: &dyn ObjectStore, storage_key: &str) -> object_store::Result<()> {
     let paths = store.list(Some(&Path::from(storage_key))).map_ok(|object| object.location).boxed();
@@ -66,21 +78,21 @@ pub async fn delete_files(store: &dyn ObjectStore, storage_key: &str) -> object_
 }
 
 /// Returns a single upload as it came, and several images as one PDF.
-pub async fn get_document_file(store: &dyn ObjectStore, document: &Document) -> ApiResult<Vec<u8>> {
+pub async fn get_document_file(state: &AppState, document: &Document) -> ApiResult<Vec<u8>> {
     if document.file_count == 1 {
-        return read_uploaded_file(store, document, 1).await;
+        return read_uploaded_file(&state.file_store, document, 1).await;
     }
-    write_pdf(store, document.document_type.get_label().to_owned(), None, std::slice::from_ref(document)).await
+    write_pdf(state, document.document_type.get_label().to_owned(), None, std::slice::from_ref(document)).await
 }
 
 /// Returns one PDF: the invoice, then every page of `documents` in order.
-pub async fn build_packet(store: &dyn ObjectStore, invoice: InvoicePage, documents: &[Document]) -> ApiResult<Vec<u8>> {
-    write_pdf(store, format!("Invoice {}", invoice.number), Some(invoice), documents).await
+pub async fn build_packet(state: &AppState, invoice: InvoicePage, documents: &[Document]) -> ApiResult<Vec<u8>> {
+    write_pdf(state, format!("Invoice {}", invoice.number), Some(invoice), documents).await
 }
 
 /// Returns an upright JPEG of a page, counted from 1. It is rendered once and then kept.
 pub async fn get_page_image(
-    store: &dyn ObjectStore,
+    state: &AppState,
     document: &Document,
     page_number: i32,
     size: PageSize,
@@ -90,33 +102,28 @@ pub async fn get_page_image(
         return Err(ApiError::not_found("page_not_found", message));
     }
     let path = size.build_path(&document.storage_key, page_number);
-    if let Some(jpeg) = read_object(store, &path).await? {
+    if let Some(jpeg) = read_object(&state.file_store, &path).await? {
         return Ok(jpeg);
     }
-    let permit = ProcessingPermit::acquire().await?;
-    let file = read_uploaded_file(store, document, page_number.min(document.file_count)).await?;
-    let jpeg = permit.run_blocking(move || render_page(file, page_number as usize - 1, size.get_long_edge())).await?;
-    store.put(&path, jpeg.clone().into()).await.map_err(convert_store_error)?;
+    let jpeg = render_page(state, document, page_number, size).await?;
+    state.file_store.put(&path, jpeg.clone().into()).await.map_err(convert_store_error)?;
+    // The document can have been deleted while the page was rendered.
+    if !has_object(&state.file_store, &build_file_path(&document.storage_key, 1)).await? {
+        state.file_store.delete(&path).await.map_err(convert_store_error)?;
+    }
     Ok(jpeg)
 }
 
-fn render_page(file: Vec<u8>, page_index: usize, long_edge: u16) -> ApiResult<Vec<u8>> {
-    let image = match FileType::detect(&file)? {
-        FileType::Pdf => PdfReader::open(file).map_err(Refusal::from)?.render_page(page_index, long_edge)?,
-        FileType::Image(format) => {
-            let uploaded = UploadedImage::open(&file, format)?;
-            if uploaded.is_plain_jpeg_within(long_edge) && file.len() <= MAX_UNCHANGED_JPEG_BYTES {
-                return Ok(file);
-            }
-            uploaded.render(long_edge)?
-        }
-    };
-    encode_jpeg(image).map_err(ApiError::internal)
+async fn render_page(state: &AppState, document: &Document, page_number: i32, size: PageSize) -> ApiResult<Vec<u8>> {
+    let slot = state.decoder.acquire_slot(Some(document.carrier_id)).await?;
+    let file = read_uploaded_file(&state.file_store, document, page_number.min(document.file_count)).await?;
+    let task = RenderPage { page_index: page_number as usize - 1, long_edge: size.get_long_edge() };
+    Ok(slot.run_task(&task, &[file]).await.map_err(convert_decode_error)??.into_vec())
 }
 
 /// PDF pages are embedded as images, because copying them would drop signatures and form values.
 async fn write_pdf(
-    store: &dyn ObjectStore,
+    state: &AppState,
     title: String,
     invoice: Option<InvoicePage>,
     documents: &[Document],
@@ -124,7 +131,7 @@ async fn write_pdf(
     let mut page_images = Vec::new();
     for document in documents {
         for page_number in 1..=document.pages {
-            page_images.push(get_page_image(store, document, page_number, PageSize::Preview).await?);
+            page_images.push(get_page_image(state, document, page_number, PageSize::Preview).await?);
         }
     }
     let write = move || {
@@ -137,7 +144,8 @@ async fn write_pdf(
         }
         Ok(writer.finish()?)
     };
-    ProcessingPermit::acquire().await?.run_blocking(write).await
+    let carrier_id = documents.first().map(|document| document.carrier_id);
+    state.decoder.acquire_slot(carrier_id).await?.run_blocking(write).await
 }
 
 async fn read_uploaded_file(store: &dyn ObjectStore, document: &Document, file_number: i32) -> ApiResult<Vec<u8>> {
@@ -152,6 +160,18 @@ async fn read_object(store: &dyn ObjectStore, path: &Path) -> ApiResult<Option<V
         Err(object_store::Error::NotFound { .. }) => Ok(None),
         Err(error) => Err(convert_store_error(error)),
     }
+}
+
+async fn has_object(store: &dyn ObjectStore, path: &Path) -> ApiResult<bool> {
+    match store.head(path).await {
+        Ok(_) => Ok(true),
+        Err(object_store::Error::NotFound { .. }) => Ok(false),
+        Err(error) => Err(convert_store_error(error)),
+    }
+}
+
+fn build_marker_path(storage_key: &str) -> Path {
+    Path::from(format!("{storage_key}/committed"))
 }
 
 fn build_file_path(storage_key: &str, file_number: i32) -> Path {

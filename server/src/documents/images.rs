@@ -1,7 +1,6 @@
 //! Decoding uploaded images, and encoding page images.
 
 use std::io::Cursor;
-use std::sync::{Mutex, PoisonError};
 
 use image::codecs::jpeg::JpegEncoder;
 use image::metadata::Orientation;
@@ -11,14 +10,10 @@ use super::refusal::{MAX_PIXEL_COUNT, MAX_PROGRESSIVE_PIXEL_COUNT, Refusal};
 
 /// Fits `MAX_PIXEL_COUNT` at 8 bits per RGBA channel.
 const MAX_DECODED_BYTES: u64 = MAX_PIXEL_COUNT * 4;
-const LARGE_DECODED_BYTES: u64 = 20 * 1024 * 1024;
 const JPEG_QUALITY: u8 = 70;
 const JPEG_PROGRESSIVE_FRAME: u8 = 0xC2;
 const JPEG_START_OF_SCAN: u8 = 0xDA;
 const JPEG_END_OF_IMAGE: [u8; 2] = [0xFF, 0xD9];
-
-/// Large images are decoded one at a time, since two would not fit the memory budget.
-static LARGE_DECODE: Mutex<()> = Mutex::new(());
 
 /// An image whose header has been read and is within the limits.
 pub struct UploadedImage<'a> {
@@ -27,7 +22,6 @@ pub struct UploadedImage<'a> {
     long_edge: u32,
     orientation: Orientation,
     has_exif: bool,
-    is_large: bool,
 }
 
 impl<'a> UploadedImage<'a> {
@@ -46,7 +40,6 @@ impl<'a> UploadedImage<'a> {
             bytes,
             format,
             long_edge: width.max(height),
-            is_large: decoder.total_bytes() > LARGE_DECODED_BYTES,
             orientation: decoder.orientation().unwrap_or(Orientation::NoTransforms),
             has_exif: decoder.exif_metadata().is_ok_and(|exif| exif.is_some()),
         })
@@ -59,24 +52,17 @@ impl<'a> UploadedImage<'a> {
     }
 
     /// Fails when the pixel data is damaged.
-    pub fn verify(&self) -> Result<(), Refusal> {
-        self.decode_with(drop)
-    }
-
-    fn decode_with<T>(&self, reduce: impl FnOnce(DynamicImage) -> T) -> Result<T, Refusal> {
-        let _guard = self.is_large.then(|| LARGE_DECODE.lock().unwrap_or_else(PoisonError::into_inner));
-        image::load_from_memory_with_format(self.bytes, self.format).map(reduce).map_err(|_| Refusal::Corrupt)
+    pub fn decode(&self) -> Result<DynamicImage, Refusal> {
+        image::load_from_memory_with_format(self.bytes, self.format).map_err(|_| Refusal::Corrupt)
     }
 
     /// Decodes the image upright, reduced to at most `long_edge` pixels a side.
     pub fn render(&self, long_edge: u16) -> Result<DynamicImage, Refusal> {
         let long_edge = u32::from(long_edge);
-        let mut image =
-            self.decode_with(
-                |image| {
-                    if self.long_edge > long_edge { image.thumbnail(long_edge, long_edge) } else { image }
-                },
-            )?;
+        let mut image = self.decode()?;
+        if self.long_edge > long_edge {
+            image = image.thumbnail(long_edge, long_edge);
+        }
         image.apply_orientation(self.orientation);
         Ok(if image.has_alpha() { flatten_on_white(image) } else { image })
     }

@@ -1,3 +1,6 @@
+use serde::{Deserialize, Serialize};
+
+use crate::decoder::DecodeError;
 use crate::error::ApiError;
 use crate::pdf::OpenError;
 
@@ -8,7 +11,7 @@ pub const MAX_PIXEL_COUNT: u64 = 50_000_000;
 pub const MAX_PROGRESSIVE_PIXEL_COUNT: u64 = 25_000_000;
 
 /// Why an upload is refused. A retry of the same files gets the same answer.
-#[derive(Debug, PartialEq, thiserror::Error)]
+#[derive(Debug, PartialEq, Serialize, Deserialize, thiserror::Error)]
 pub enum Refusal {
     #[error("a document is limited to {MAX_DOCUMENT_BYTES} bytes")]
     TooLarge,
@@ -18,6 +21,8 @@ pub enum Refusal {
         "an image is limited to {MAX_PIXEL_COUNT} pixels ({MAX_PROGRESSIVE_PIXEL_COUNT} if progressive), and the decoded size of a file is limited too"
     )]
     ImageTooLarge,
+    #[error("decoding the file exceeds the limit on time or memory")]
+    TooComplex,
     #[error("the upload has no file part, or a file part of zero bytes")]
     Empty,
     #[error("the file is truncated or malformed")]
@@ -30,6 +35,10 @@ pub enum Refusal {
     UnsupportedType,
     #[error("a PDF must be the only file part of its document")]
     MixedFiles,
+}
+
+pub fn convert_decode_error(error: DecodeError) -> ApiError {
+    error.into_api_error(Refusal::TooComplex, Refusal::Corrupt)
 }
 
 impl From<OpenError> for Refusal {
@@ -50,6 +59,7 @@ impl From<Refusal> for ApiError {
             Refusal::UnsupportedType => Self::unsupported_media_type("file_type_unsupported", message),
             Refusal::TooManyPages => Self::unprocessable("too_many_pages", message),
             Refusal::ImageTooLarge => Self::unprocessable("image_too_large", message),
+            Refusal::TooComplex => Self::unprocessable("file_too_complex", message),
             Refusal::Empty => Self::unprocessable("file_empty", message),
             Refusal::Corrupt => Self::unprocessable("file_corrupt", message),
             Refusal::PasswordProtected => Self::unprocessable("pdf_password_protected", message),

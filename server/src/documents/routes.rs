@@ -1,7 +1,6 @@
 use actix_multipart::Multipart;
 use actix_web::http::header::{self, ContentDisposition, ContentEncoding};
 use actix_web::{HttpRequest, HttpResponse, HttpResponseBuilder, delete, get, patch, post, web};
-use object_store::ObjectStore;
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -131,7 +130,7 @@ async fn remove_document(state: web::Data<AppState>, member: Member, id: web::Pa
 #[get("/documents/{id}/file")]
 async fn download_document(state: web::Data<AppState>, member: Member, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let document = get_visible_document(&mut *state.pool.acquire().await?, &member, *id).await?;
-    build_file_response(&state.file_store, &document).await
+    build_file_response(&state, &document).await
 }
 
 /// An upright image of one page, counted from 1.
@@ -145,7 +144,7 @@ async fn show_document_page(
 ) -> ApiResult<HttpResponse> {
     let (id, page_number) = *path;
     let document = get_visible_document(&mut *state.pool.acquire().await?, &member, id).await?;
-    build_page_response(&state.file_store, &document, page_number, query.size).await
+    build_page_response(&state, &document, page_number, query.size).await
 }
 
 /// What a rate confirmation PDF says.
@@ -160,32 +159,30 @@ async fn show_document_suggestions(
 }
 
 /// The caller has checked access to `document`.
-pub async fn build_file_response(store: &dyn ObjectStore, document: &Document) -> ApiResult<HttpResponse> {
+pub async fn build_file_response(state: &AppState, document: &Document) -> ApiResult<HttpResponse> {
     let extension = document.media_type.rsplit('/').next().unwrap_or_default();
     let file_name = format!("{}.{extension}", document.document_type.get_label());
-    let file = get_document_file(store, document).await?;
-    Ok(start_private_response(&document.media_type).insert_header(ContentDisposition::attachment(file_name)).body(file))
+    let file = get_document_file(state, document).await?;
+    Ok(start_file_response(&document.media_type).insert_header(ContentDisposition::attachment(file_name)).body(file))
 }
 
 /// The caller has checked access to `document`.
 pub async fn build_page_response(
-    store: &dyn ObjectStore,
+    state: &AppState,
     document: &Document,
     page_number: i32,
     size: PageSize,
 ) -> ApiResult<HttpResponse> {
-    let jpeg = get_page_image(store, document, page_number, size).await?;
-    Ok(start_private_response("image/jpeg").body(jpeg))
-}
-
-/// A document's content never changes, so the client may keep it for the same credentials.
-fn start_private_response(media_type: &str) -> HttpResponseBuilder {
-    let mut response = HttpResponse::Ok();
-    response
-        .content_type(media_type)
-        .insert_header(ContentEncoding::Identity)
+    let jpeg = get_page_image(state, document, page_number, size).await?;
+    // A page never changes, so the client may keep it for the same credentials.
+    Ok(start_file_response("image/jpeg")
         .insert_header((header::CACHE_CONTROL, "private, max-age=86400"))
         .insert_header((header::VARY, "Authorization, Cookie"))
-        .insert_header((header::X_CONTENT_TYPE_OPTIONS, "nosniff"));
+        .body(jpeg))
+}
+
+fn start_file_response(media_type: &str) -> HttpResponseBuilder {
+    let mut response = HttpResponse::Ok();
+    response.content_type(media_type).insert_header(ContentEncoding::Identity);
     response
 }

@@ -8,10 +8,11 @@ use uuid::Uuid;
 
 use super::changes::{DocumentTags, publish_change};
 use super::document::{Document, DocumentType, get_document};
-use super::files::{delete_files, put_files};
-use super::inspection::{Inspection, inspect_files};
-use super::processing::ProcessingPermit;
+use super::files::{discard_files, put_commit_marker, put_files};
+use super::inspection::{InspectFiles, Inspection};
+use super::pending_uploads::{begin_pending_upload, end_pending_upload};
 use super::rate_confirmation::{CarrierIdentity, RateConfirmation, read_rate_confirmation};
+use super::refusal::convert_decode_error;
 use super::suggestions::build_suggestions;
 use crate::auth::Member;
 use crate::carriers::get_carrier;
@@ -44,12 +45,20 @@ pub async fn save_document(
     let upload = store_upload(state, new_document.uploader.carrier_id, files).await?;
 
     let mut transaction = state.pool.begin().await?;
+    if !end_pending_upload(&mut transaction, &upload.storage_key).await? {
+        discard_files(&mut transaction, &upload.storage_key).await?;
+        transaction.commit().await?;
+        return Err(ApiError::service_unavailable("service_unavailable", "storing the files timed out"));
+    }
     let is_inserted = insert_document(&mut transaction, now, &new_document, &upload).await?;
+    if !is_inserted {
+        discard_files(&mut transaction, &upload.storage_key).await?;
+    }
     let document = get_uploaded_document(&mut transaction, &new_document, &upload).await;
     transaction.commit().await?;
 
-    if !is_inserted && let Err(error) = delete_files(&state.file_store, &upload.storage_key).await {
-        tracing::warn!(%error, upload.storage_key, "cannot delete the files of a repeated upload");
+    if is_inserted && let Err(error) = put_commit_marker(&state.file_store, &upload.storage_key).await {
+        tracing::warn!(%error, upload.storage_key, "cannot write the commit marker");
     }
     document
 }
@@ -62,19 +71,16 @@ async fn store_upload(
     let carrier = get_carrier(&mut *state.pool.acquire().await?, carrier_id).await?;
     let identity = CarrierIdentity { legal_name: carrier.legal_name, mc_number: carrier.mc_number };
 
-    let permit = ProcessingPermit::acquire().await?;
-    let (files, inspection, reading) = permit
-        .run_blocking(move || {
-            let files: Vec<_> = sources.into_iter().map(read_source).collect::<ApiResult<_>>()?;
-            let inspection = inspect_files(&files)?;
-            let reading = read_rate_confirmation(&inspection.lines, &identity);
-            Ok((files, inspection, reading))
-        })
-        .await?;
+    let slot = state.decoder.acquire_slot(Some(carrier_id)).await?;
+    let files: Vec<_> = slot.run_blocking(|| sources.into_iter().map(read_source).collect()).await?;
+    let mut inspection = slot.run_task(&InspectFiles, &files).await.map_err(convert_decode_error)??;
+    let lines = std::mem::take(&mut inspection.lines);
+    let reading = slot.run_blocking(move || Ok(read_rate_confirmation(&lines, &identity))).await?;
 
     // Not derived from the client's id, so that an upload can never overwrite another's files.
     let storage_key = format!("documents/{carrier_id}/{}", Uuid::now_v7());
     let file_count = files.len();
+    begin_pending_upload(&mut *state.pool.acquire().await?, state.clock.now(), &storage_key).await?;
     put_files(&state.file_store, &storage_key, files).await?;
     Ok(StoredUpload { storage_key, file_count, inspection, reading })
 }

@@ -9,6 +9,7 @@ use crate::audit::Actor;
 use crate::clock::{Clock, SystemClock};
 use crate::config::DatabaseConfig;
 use crate::database;
+use crate::decoder::{Decoder, DecoderSettings, get_current_program};
 
 #[derive(clap::Args)]
 pub struct ImportArguments {
@@ -18,6 +19,8 @@ pub struct ImportArguments {
     file: PathBuf,
     #[command(flatten)]
     database: DatabaseConfig,
+    #[command(flatten)]
+    decoder: DecoderSettings,
 }
 
 /// Runs `milecairn import <kind> <file>`: progress goes to stderr and the report to stdout.
@@ -33,9 +36,10 @@ pub async fn run_import_command(arguments: ImportArguments) -> anyhow::Result<()
     let pool = database::connect_pool(&arguments.database).await?;
     database::check_migrations(&pool).await?;
 
+    let decoder = Decoder::new(get_current_program()?, &arguments.decoder);
     let style = ProgressStyle::with_template("{wide_bar} {human_pos}/{human_len} rows, {elapsed}")?;
     let progress = ProgressBar::no_length().with_style(style);
-    let result = run_import(&pool, SystemClock.now(), Actor::System, arguments.kind, &file, &progress).await;
+    let result = run_import(&pool, &decoder, SystemClock.now(), Actor::System, arguments.kind, &file, &progress).await;
     progress.finish_and_clear();
 
     let (_, report) = result?;

@@ -9,6 +9,7 @@ use super::kind::ImportKind;
 use super::report::ImportReport;
 use super::run::ImportRun;
 use crate::audit::Actor;
+use crate::decoder::Decoder;
 use crate::error::{ApiError, ApiResult};
 
 const MAX_IMPORT_BYTES: u64 = 100 * 1024 * 1024;
@@ -31,6 +32,7 @@ pub fn check_import_size(byte_count: u64) -> ApiResult<()> {
 /// Imports `file` and stores its report. Returns the id of the stored import with the report.
 pub async fn run_import(
     pool: &PgPool,
+    decoder: &Decoder,
     now: Timestamp,
     actor: Actor,
     kind: ImportKind,
@@ -38,7 +40,7 @@ pub async fn run_import(
     progress: &ProgressBar,
 ) -> ApiResult<(Uuid, ImportReport)> {
     check_import_size(file.bytes.len() as u64)?;
-    let run = ImportRun::new(now, actor, file, progress);
+    let run = ImportRun::new(decoder, now, actor, file, progress);
 
     // This importer commits in batches, so that it never blocks card authorizations for long.
     if kind == ImportKind::CardTransactions {

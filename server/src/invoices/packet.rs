@@ -37,7 +37,7 @@ impl PacketContent {
         let safe_number = self.page.number.replace(|character: char| !character.is_ascii_alphanumeric(), "-");
         Ok(PdfAttachment {
             file_name: format!("invoice-{safe_number}.pdf"),
-            content: build_packet(state.file_store.as_ref(), self.page, &self.documents).await?,
+            content: build_packet(state, self.page, &self.documents).await?,
         })
     }
 }

@@ -24,12 +24,14 @@ pub enum Job {
     SendTransferReminders,
     CompactOutstandingChanges,
     DeleteDocumentFiles { storage_key: String },
+    DeleteAbandonedUploads,
 }
 
 /// Each job with its period in minutes. Periods are counted from 08:00 UTC, so a daily job runs
 /// during the US night.
 const PERIODIC_JOBS: &[(Job, i64)] = &[
     (Job::DeleteExpiredRows, 60),
+    (Job::DeleteAbandonedUploads, 60),
     (Job::ExpireCardHolds, 15),
     (Job::SendTransferReminders, 15),
     (Job::CompactOutstandingChanges, 60),
@@ -44,6 +46,7 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
         Job::CompactOutstandingChanges => Ok(crate::debtor_payments::compact_outstanding_changes(&state.pool).await?),
         Job::SendTransferReminders => Ok(crate::payouts::send_transfer_reminders(state).await?),
         Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
+        Job::DeleteAbandonedUploads => Ok(crate::documents::delete_abandoned_uploads(state).await?),
         Job::Reconcile => {
             crate::reconcile::run_reconciliation(&state.pool, state.clock.now()).await?;
             Ok(())

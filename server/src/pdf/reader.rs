@@ -1,12 +1,9 @@
-use std::io::{self, Read};
-
 use anyhow::{Context, anyhow};
-use flate2::read::ZlibDecoder;
 use hayro::hayro_interpret::{InterpreterSettings, TransformExt};
 use hayro::hayro_syntax::object::dict::keys::{HEIGHT, WIDTH};
 use hayro::hayro_syntax::object::{Object, Stream};
 use hayro::hayro_syntax::page::Page;
-use hayro::hayro_syntax::{DecryptionError, Filter, LoadPdfError, Pdf};
+use hayro::hayro_syntax::{DecryptionError, LoadPdfError, Pdf};
 use hayro::kurbo::Affine;
 use hayro::vello_cpu::color::palette::css::WHITE;
 use hayro::vello_cpu::{Pixmap, RasterizerSettings, RenderContext, Resources, TargetInit};
@@ -16,9 +13,6 @@ use image::{DynamicImage, RgbaImage};
 use super::annotations::build_overlay;
 use super::text::{TextCollector, TextLine};
 
-/// hayro inflates a stream in one allocation, so these bound its memory.
-const MAX_INFLATED_IMAGE_BYTES: u64 = 160 * 1024 * 1024;
-const MAX_INFLATED_CONTENT_BYTES: u64 = 32 * 1024 * 1024;
 const TRAILER_SEARCH_BYTES: usize = 4096;
 
 #[derive(Debug, PartialEq, thiserror::Error)]
@@ -29,6 +23,7 @@ pub enum OpenError {
     Corrupt,
 }
 
+/// Has no limit on time, stack or memory: open an uploaded file only in a [`crate::decoder::DecodeTask`].
 pub struct PdfReader {
     pdf: Pdf,
 }
@@ -52,10 +47,9 @@ impl PdfReader {
         self.pdf.pages().len()
     }
 
-    /// Whether an image exceeds `max_pixel_count`, or a stream inflates beyond what can be rendered.
-    pub fn has_oversized_stream(&self, max_pixel_count: u64) -> bool {
+    pub fn has_image_larger_than(&self, max_pixel_count: u64) -> bool {
         self.pdf.objects().into_iter().any(|object| match object {
-            Object::Stream(stream) => is_oversized(&stream, max_pixel_count),
+            Object::Stream(stream) => count_pixels(&stream) > max_pixel_count,
             _ => false,
         })
     }
@@ -119,17 +113,7 @@ fn has_end_marker(bytes: &[u8]) -> bool {
     bytes[end.saturating_sub(TRAILER_SEARCH_BYTES)..end].windows(5).any(|window| window == b"%%EOF")
 }
 
-fn is_oversized(stream: &Stream, max_pixel_count: u64) -> bool {
+fn count_pixels(stream: &Stream) -> u64 {
     let get_dimension = |key| stream.dict().get::<u32>(key).map_or(0, u64::from);
-    let pixel_count = get_dimension(WIDTH) * get_dimension(HEIGHT);
-    if pixel_count > max_pixel_count {
-        return true;
-    }
-    if !matches!(stream.filters().first(), Some(Filter::FlateDecode)) {
-        return false;
-    }
-    let max_bytes = if pixel_count > 0 { MAX_INFLATED_IMAGE_BYTES } else { MAX_INFLATED_CONTENT_BYTES };
-    let deflated = stream.raw_data();
-    let mut inflated = ZlibDecoder::new(deflated.as_ref()).take(max_bytes + 1);
-    io::copy(&mut inflated, &mut io::sink()).is_ok_and(|byte_count| byte_count > max_bytes)
+    get_dimension(WIDTH) * get_dimension(HEIGHT)
 }

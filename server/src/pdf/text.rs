@@ -8,6 +8,7 @@ use hayro::hayro_interpret::{
 };
 use hayro::hayro_syntax::page::Page;
 use hayro::kurbo::{Affine, BezPath, Rect};
+use serde::{Deserialize, Serialize};
 
 const GLYPH_UNITS_PER_EM: f64 = 1000.0;
 const MAX_GLYPHS_PER_PAGE: usize = 30_000;
@@ -20,7 +21,7 @@ const MIN_CELL_GAP: f64 = 0.9;
 const MIN_UNSPACED_CELL_GAP: f64 = 0.5;
 
 /// Text with no gap wider than about one em. Coordinates are points from the left edge.
-#[derive(Clone, Debug)]
+#[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct TextCell {
     pub text: String,
     pub left: f64,
@@ -29,7 +30,7 @@ pub struct TextCell {
 }
 
 /// The cells on one baseline, from left to right.
-#[derive(Clone, Debug)]
+#[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct TextLine {
     pub cells: Vec<TextCell>,
 }

@@ -21,7 +21,7 @@ struct PageImageQuery {
 #[get("/documents/{id}/file")]
 async fn download_document(state: web::Data<AppState>, id: web::Path<Uuid>) -> ApiResult<HttpResponse> {
     let document = get_document(&mut *state.pool.acquire().await?, *id).await?;
-    build_file_response(&state.file_store, &document).await
+    build_file_response(&state, &document).await
 }
 
 #[get("/documents/{id}/pages/{page_number}")]
@@ -32,5 +32,5 @@ async fn show_page_image(
 ) -> ApiResult<HttpResponse> {
     let (id, page_number) = *path;
     let document = get_document(&mut *state.pool.acquire().await?, id).await?;
-    build_page_response(&state.file_store, &document, page_number, query.size).await
+    build_page_response(&state, &document, page_number, query.size).await
 }

@@ -83,9 +83,16 @@ async fn upload_file(
         ImportKind::find_by_name(&kind).ok_or_else(|| ApiError::not_found("not_found", "No import has this name."))?;
     check_import_size(content_length.into_inner().saturating_sub(MULTIPART_OVERHEAD_BYTES) as u64)?;
     let file = read_file(parts).await?;
-    let (import_id, _) =
-        imports::run_import(&state.pool, state.clock.now(), staff.to_actor(), kind, &file, &ProgressBar::hidden())
-            .await?;
+    let (import_id, _) = imports::run_import(
+        &state.pool,
+        &state.decoder,
+        state.clock.now(),
+        staff.to_actor(),
+        kind,
+        &file,
+        &ProgressBar::hidden(),
+    )
+    .await?;
     Ok(redirect_to(format!("/staff/imports/{import_id}")))
 }
 

@@ -7,6 +7,12 @@ pub enum TableError {
     NotText,
     #[error("The workbook cannot be opened ({0}). Remove its password, if any, and save it again.")]
     UnreadableWorkbook(String),
+    #[error("The workbook is damaged, or holds too many cells to open. Save its sheet as \"CSV UTF-8\".")]
+    UndecodableWorkbook,
+    #[error("Row {0} is longer than 64 KB, or opens a quotation mark that it does not close.")]
+    RowTooLong(usize),
+    #[error("An import is limited to 2,000,000 rows. Split the file and import each part.")]
+    TooManyRows,
     #[error("The CSV file cannot be read ({0}).")]
     UnreadableCsv(String),
     #[error("No header row has these required columns: {}.", .0.join(", "))]

@@ -9,9 +9,11 @@ mod identifiers;
 mod row;
 mod sources;
 mod table;
+mod workbook;
 
 pub use column::Column;
 pub use error::{CellError, TableError};
 pub use row::Row;
-pub use sources::read_table;
+pub use sources::{read_csv_table, read_workbook_table};
 pub use table::Table;
+pub use workbook::{ReadSheets, Sheet, is_workbook};

@@ -1,31 +1,20 @@
-//! Turns the bytes of a CSV file or a workbook into rows of text.
+//! Finds the table in a CSV file or in a workbook's sheets.
 
-use std::io::Cursor;
-
-use calamine::{Data, Range, Reader, SheetVisible};
+use std::io::Read;
 
 use super::column::Column;
 use super::decimals::{DecimalMark, infer_decimal_mark};
 use super::error::TableError;
 use super::header::{HEADER_SEARCH_ROW_COUNT, Header};
 use super::table::Table;
+use super::workbook::Sheet;
 
-const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
-const COMPOUND_FILE_SIGNATURE: &[u8] = b"\xD0\xCF\x11\xE0";
 const DELIMITERS: [u8; 4] = [b'|', b'\t', b';', b','];
+/// A cell or row takes many times its size in the file, so the file's size alone does not bound memory.
+const MAX_ROW_BYTES: u64 = 64 * 1024;
+const MAX_ROW_COUNT: usize = 2_000_000;
 
-/// Reads `columns` from a CSV file or a workbook. The format is decided by content.
-pub fn read_table(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
-    let mut table = if bytes.starts_with(ZIP_SIGNATURE) || bytes.starts_with(COMPOUND_FILE_SIGNATURE) {
-        read_workbook(bytes, columns)?
-    } else {
-        read_csv(bytes, columns)?
-    };
-    table.infer_date_orders();
-    Ok(table)
-}
-
-fn read_csv(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
+pub fn read_csv_table(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
     let (text, _, has_invalid_bytes) = encoding_rs::UTF_8.decode(bytes);
     if has_invalid_bytes {
         return Err(TableError::NotText);
@@ -33,15 +22,11 @@ fn read_csv(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
     let (delimiter, header, top_rows) = DELIMITERS
         .into_iter()
         .filter_map(|delimiter| {
-            let top_rows: Vec<_> = read_records(&text, delimiter)
-                .take(HEADER_SEARCH_ROW_COUNT)
-                .map_while(Result::ok)
-                .map(|(_, cells)| cells)
-                .collect();
+            let top_rows = read_top_rows(&text, delimiter);
             Header::find(&top_rows, columns).map(|header| (delimiter, header, top_rows))
         })
         .max_by_key(|(_, header, _)| header.count_matches())
-        .ok_or(TableError::Empty)?;
+        .ok_or_else(|| read_records(&text, b',').find_map(Result::err).unwrap_or(TableError::Empty))?;
     header.check_required_columns(columns)?;
 
     let mut table = Table::new(columns, &header, &top_rows);
@@ -59,24 +44,39 @@ fn read_csv(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
     // Spreadsheets use semicolons in the locales that write decimal commas.
     let default_mark = if delimiter == b';' { DecimalMark::Unknown } else { DecimalMark::Point };
     table.decimal_mark = infer_decimal_mark(table.cells()).unwrap_or(default_mark);
+    table.infer_date_orders();
     Ok(table)
+}
+
+fn read_top_rows(text: &str, delimiter: u8) -> Vec<Vec<String>> {
+    read_records(text, delimiter).take(HEADER_SEARCH_ROW_COUNT).map_while(Result::ok).map(|(_, cells)| cells).collect()
 }
 
 /// Yields each record with the row number that a spreadsheet shows for it.
 fn read_records(text: &str, delimiter: u8) -> impl Iterator<Item = Result<(usize, Vec<String>), TableError>> {
     let mut row_number = 0;
-    csv::ReaderBuilder::new()
+    let input = text.as_bytes().take(MAX_ROW_BYTES);
+    let mut records = csv::ReaderBuilder::new()
         .delimiter(delimiter)
         .has_headers(false)
         .flexible(true)
-        .from_reader(text.as_bytes())
-        .into_records()
-        .map(move |record| {
-            let record = record.map_err(|error| TableError::UnreadableCsv(error.to_string()))?;
-            let offset = record.position().map_or(0, |position| position.byte() as usize);
-            row_number += 1 + count_empty_lines(text.as_bytes(), offset);
-            Ok((row_number, record.iter().map(str::to_owned).collect()))
+        .from_reader(input)
+        .into_records();
+    std::iter::from_fn(move || {
+        let offset = records.reader().position().byte() as usize;
+        row_number += 1 + count_empty_lines(text.as_bytes(), offset);
+        // The parser takes the end of this allowance for the end of the file.
+        records.reader_mut().get_mut().set_limit(MAX_ROW_BYTES);
+        let record = records.next();
+        if records.reader().get_ref().limit() == 0 {
+            return Some(Err(TableError::RowTooLong(row_number)));
+        }
+        Some(match record? {
+            Ok(_) if row_number > MAX_ROW_COUNT => Err(TableError::TooManyRows),
+            Ok(record) => Ok((row_number, record.iter().map(str::to_owned).collect())),
+            Err(error) => Err(TableError::UnreadableCsv(error.to_string())),
         })
+    })
 }
 
 /// Counts the empty lines that the CSV parser skips from `offset`, where the last record ended.
@@ -96,25 +96,17 @@ fn contains_whole_row(cell: &str, delimiter: u8, column_count: usize) -> bool {
             .any(|line| line.bytes().filter(|&byte| byte == delimiter).count() + 1 >= column_count)
 }
 
-fn read_workbook(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
-    let to_table_error = |error: calamine::Error| TableError::UnreadableWorkbook(error.to_string());
-    let mut workbook = calamine::open_workbook_auto_from_rs(Cursor::new(bytes)).map_err(to_table_error)?;
-    let sheet_names: Vec<String> = workbook
-        .sheets_metadata()
-        .iter()
-        .filter(|sheet| sheet.visible == SheetVisible::Visible)
-        .map(|sheet| sheet.name.clone())
-        .collect();
-
-    let mut found: Option<(String, Table)> = None;
+/// Reads the one sheet that has the required columns.
+pub fn read_workbook_table(sheets: &[Sheet], columns: &[Column]) -> Result<Table, TableError> {
+    let mut found: Option<(&str, Table)> = None;
     let mut first_error = TableError::Empty;
-    for sheet_name in sheet_names {
-        let range = workbook.worksheet_range(&sheet_name).map_err(to_table_error)?;
-        match (read_sheet(&range, columns), &found) {
+    for sheet in sheets {
+        match (read_sheet_table(sheet, columns), &found) {
             (Ok(_), Some((first_name, _))) => {
-                return Err(TableError::SeveralSheets(first_name.clone(), sheet_name));
+                return Err(TableError::SeveralSheets(first_name.to_string(), sheet.name.clone()));
             }
-            (Ok(table), None) => found = Some((sheet_name, table)),
+            (Ok(table), None) => found = Some((&sheet.name, table)),
+            (Err(error @ (TableError::RowTooLong(_) | TableError::TooManyRows)), _) => return Err(error),
             (Err(error), _) if first_error == TableError::Empty => first_error = error,
             (Err(_), _) => {}
         }
@@ -122,28 +114,16 @@ fn read_workbook(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> 
     found.map(|(_, table)| table).ok_or(first_error)
 }
 
-fn read_sheet(range: &Range<Data>, columns: &[Column]) -> Result<Table, TableError> {
-    let format_row = |cells: &[Data]| cells.iter().map(format_cell).collect::<Vec<_>>();
-    let top_rows: Vec<_> = range.rows().take(HEADER_SEARCH_ROW_COUNT).map(format_row).collect();
+fn read_sheet_table(sheet: &Sheet, columns: &[Column]) -> Result<Table, TableError> {
+    let top_rows = read_top_rows(&sheet.csv_text, b',');
     let header = Header::find(&top_rows, columns).ok_or(TableError::Empty)?;
     header.check_required_columns(columns)?;
 
-    let first_row_number = range.start().map_or(0, |(row_index, _)| row_index as usize) + 1;
     let mut table = Table::new(columns, &header, &top_rows);
-    for (row_index, cells) in range.rows().enumerate().skip(header.row_index + 1) {
-        table.push_row(first_row_number + row_index, &format_row(cells), &header);
+    for record in read_records(&sheet.csv_text, b',').skip(header.row_index + 1) {
+        let (row_number, cells) = record?;
+        table.push_row(sheet.row_offset + row_number, &cells, &header);
     }
+    table.infer_date_orders();
     Ok(table)
-}
-
-fn format_cell(cell: &Data) -> String {
-    match cell {
-        Data::DateTime(value) if value.is_datetime() => {
-            let (year, month, day, hour, minute, second, _) = value.to_ymd_hms_milli();
-            format!("{year:04}-{month:02}-{day:02} {hour:02}:{minute:02}:{second:02}")
-        }
-        // Excel shows 15 significant digits; the rest is the binary error of a formula.
-        Data::Float(value) => format!("{value:.14e}").parse().unwrap_or(*value).to_string(),
-        other => other.to_string(),
-    }
 }

@@ -113,6 +113,7 @@ impl TestApp {
             clock: clock.clone(),
             mailer: mailer.clone(),
             file_store: Arc::new(LocalFileSystem::new_with_prefix(file_directory.path()).unwrap()),
+            decoder_program: std::env::var_os("CARGO_BIN_EXE_milecairn").expect("cargo test sets this variable").into(),
         };
         let state = web::Data::new(AppState::new(pool, settings, dependencies).unwrap());
 

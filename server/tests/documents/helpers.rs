@@ -36,9 +36,12 @@ pub async fn upload_tagged(app: &TestApp, user: &TestUser, document_type: &str, 
     upload(app, user, &[("type", document_type), ("loadRef", load_ref)], vec![create_jpeg(16, 16)]).await.get_id()
 }
 
+/// Commit markers are not counted.
 pub fn count_stored_files(app: &TestApp) -> usize {
     fn count_files(path: &Path) -> usize {
-        path.read_dir().map_or(1, |entries| entries.map(|entry| count_files(&entry.unwrap().path())).sum())
+        path.read_dir().map_or(usize::from(!path.ends_with("committed")), |entries| {
+            entries.map(|entry| count_files(&entry.unwrap().path())).sum()
+        })
     }
     count_files(app.file_directory.path())
 }

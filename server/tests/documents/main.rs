@@ -1,7 +1,9 @@
+mod abandoned_uploads;
 mod access;
 mod changes;
 mod held_out;
 mod helpers;
+mod limits;
 mod listing;
 mod packet;
 mod rate_confirmation;

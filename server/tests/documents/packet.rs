@@ -41,7 +41,7 @@ async fn packet_has_the_invoice_and_then_every_page_upright() {
     }
     let documents = find_documents(&mut *app.acquire().await, &ids).await.unwrap();
 
-    let packet = build_packet(&app.state.file_store, create_invoice(), &documents).await.unwrap();
+    let packet = build_packet(&app.state, create_invoice(), &documents).await.unwrap();
 
     let pdf = PdfReader::open(packet).unwrap();
     let is_portrait = |index| pdf.render_page(index, 100).unwrap().height() == 100;

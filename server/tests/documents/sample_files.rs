@@ -1,7 +1,9 @@
 //! Files built for one property each.
 
-use std::io::Cursor;
+use std::io::{Cursor, Write};
 
+use flate2::Compression;
+use flate2::write::ZlibEncoder;
 use image::{DynamicImage, ImageFormat, Rgb, RgbImage, RgbaImage};
 use milecairn::documents::encode_jpeg;
 
@@ -9,6 +11,11 @@ use milecairn::documents::encode_jpeg;
 pub fn create_jpeg(width: u32, height: u32) -> Vec<u8> {
     let image = RgbImage::from_fn(width, height, |x, _| Rgb([if x < width / 2 { 0 } else { 255 }; 3]));
     encode_jpeg(image.into()).unwrap()
+}
+
+/// Stretches a small JPEG, which is far quicker than encoding a large one. Decoders pad it with gray.
+pub fn create_blank_jpeg(width: u16, height: u16) -> Vec<u8> {
+    set_jpeg_dimensions(create_jpeg(16, 16), width, height)
 }
 
 pub fn create_transparent_png() -> Vec<u8> {
@@ -55,4 +62,20 @@ pub fn create_pdf(page_count: usize, page_entries: &str, extra_objects: &[&[u8]]
 
 pub fn create_stream(entries: &str, data: &[u8]) -> Vec<u8> {
     [format!("<< {entries} /Length {} >>\nstream\n", data.len()).as_bytes(), data, b"\nendstream"].concat()
+}
+
+pub fn compress(data: &[u8]) -> Vec<u8> {
+    let mut encoder = ZlibEncoder::new(Vec::new(), Compression::best());
+    encoder.write_all(data).unwrap();
+    encoder.finish().unwrap()
+}
+
+/// Returns a zlib stream, without its end, of `data` `repeat_count` times. Only two copies are compressed.
+pub fn repeat_compressed(data: &[u8], repeat_count: usize) -> Vec<u8> {
+    let mut encoder = ZlibEncoder::new(Vec::new(), Compression::best());
+    let mut compress_copy = || {
+        encoder.write_all(data).and_then(|()| encoder.flush()).unwrap();
+        std::mem::take(encoder.get_mut())
+    };
+    [compress_copy(), compress_copy().repeat(repeat_count - 1)].concat()
 }

@@ -1,6 +1,7 @@
 mod audit;
 mod carriers;
 mod debtors;
+mod import_limits;
 mod imports;
 mod jobs;
 mod review;

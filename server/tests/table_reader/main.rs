@@ -4,14 +4,14 @@ mod decimals;
 mod layout;
 mod workbooks;
 
-use milecairn::table_reader::{Column, Table, TableError, read_table};
+use milecairn::table_reader::{Column, Table, TableError, read_csv_table};
 
 const CITY: Column = Column::required("City", &["Town"]);
 const VALUE: Column = Column::required("Value", &["Retail Price", "Price"]);
 const NOTE: Column = Column::optional("Note", &[]);
 
 fn read_bytes(bytes: &[u8]) -> Result<Table, TableError> {
-    read_table(bytes, &[CITY, VALUE, NOTE])
+    read_csv_table(bytes, &[CITY, VALUE, NOTE])
 }
 
 fn read_text(text: &str) -> Table {

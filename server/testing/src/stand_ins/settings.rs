@@ -2,6 +2,7 @@ use std::num::NonZeroU32;
 
 use milecairn::ach::AchSettings;
 use milecairn::config::{EncryptionConfig, FactorSettings, Settings};
+use milecairn::decoder::DecoderSettings;
 
 /// Settings with public, well-known secrets and an invented factoring company.
 pub fn create_settings(public_url: &str) -> Settings {
@@ -16,6 +17,7 @@ pub fn create_settings(public_url: &str) -> Settings {
         card_authorization_timeout_ms: 60_000,
         client_ip_header: None,
         sign_in_requests_per_minute: NonZeroU32::new(10_000).unwrap(),
+        decoder: DecoderSettings { decode_timeout_ms: 120_000 },
         ach: AchSettings {
             bank_routing_number: "123456780".to_owned(),
             bank_name: "Platte Ledge Bank".to_owned(),
