@@ -10,9 +10,8 @@ use super::purchase::MAX_TEXT_LENGTH;
 use super::signature::create_refusal;
 use super::{Authorization, CardEvent, Completion, WebhookMessage, apply_completion};
 use crate::error::{ApiError, ApiResult};
+use crate::http::read_json_bytes;
 use crate::state::AppState;
-
-const MAX_BODY_BYTES: usize = 256 * 1024;
 
 /// Receives a card event, signed as Standard Webhooks specifies.
 #[utoipa::path(
@@ -35,11 +34,7 @@ pub(super) async fn receive_card_event(
     request: HttpRequest,
     payload: web::Payload,
 ) -> ApiResult<HttpResponse> {
-    let body = payload
-        .to_bytes_limited(MAX_BODY_BYTES)
-        .await
-        .map_err(|_| ApiError::payload_too_large("request_too_large", "a JSON body is limited to 256 KB"))?
-        .map_err(|_| ApiError::bad_request("malformed_request", "cannot read the request body"))?;
+    let body = read_json_bytes(payload).await?;
     let now = state.clock.now();
     let event_id = verify_request(&state, now, &request, &body)?;
     let event = match parse_event(now, &body) {

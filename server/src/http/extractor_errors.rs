@@ -24,6 +24,15 @@ pub fn configure_extractors(config: &mut web::ServiceConfig) {
         );
 }
 
+/// Reads a JSON body without parsing it, with the limit and the errors of `web::Json`.
+pub async fn read_json_bytes(payload: web::Payload) -> ApiResult<web::Bytes> {
+    payload
+        .to_bytes_limited(MAX_JSON_BYTES)
+        .await
+        .map_err(|_| convert_json_error(&JsonPayloadError::Overflow { limit: MAX_JSON_BYTES }))?
+        .map_err(|_| ApiError::bad_request("malformed_request", "cannot read the request body"))
+}
+
 fn convert_json_error(error: &JsonPayloadError) -> ApiError {
     match error {
         JsonPayloadError::Overflow { .. } | JsonPayloadError::OverflowKnownLength { .. } => {

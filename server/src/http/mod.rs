@@ -15,6 +15,7 @@ use actix_web::{App, HttpServer, web};
 use utoipa_actix_web::AppExt;
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use extractor_errors::read_json_bytes;
 pub use openapi::build_openapi;
 
 use crate::jobs::JobRunner;

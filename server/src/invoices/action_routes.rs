@@ -14,6 +14,7 @@ use super::submission_queue::submit_in_group;
 use super::{Invoice, PendingSubmission, SubmitRequest, self_billing, submission, withdrawal};
 use crate::auth::Owner;
 use crate::error::{ApiError, ApiResult};
+use crate::http::read_json_bytes;
 use crate::state::AppState;
 
 const MAX_BATCH_SIZE: usize = 50;
@@ -61,8 +62,9 @@ async fn submit_invoice(
     state: web::Data<AppState>,
     owner: Owner,
     id: web::Path<Uuid>,
-    body: web::Bytes,
+    payload: web::Payload,
 ) -> ApiResult<web::Json<Invoice>> {
+    let body = read_json_bytes(payload).await?;
     // `Option<web::Json<_>>` would treat a malformed body as an absent one, and skip its checks.
     let request = if body.is_empty() {
         SubmitRequest::default()

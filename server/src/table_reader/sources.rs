@@ -2,6 +2,8 @@
 
 use std::io::Read;
 
+use encoding_rs::{Encoding, UTF_8};
+
 use super::column::Column;
 use super::decimals::{DecimalMark, infer_decimal_mark};
 use super::error::TableError;
@@ -15,10 +17,10 @@ const MAX_ROW_BYTES: u64 = 64 * 1024;
 const MAX_ROW_COUNT: usize = 2_000_000;
 
 pub fn read_csv_table(bytes: &[u8], columns: &[Column]) -> Result<Table, TableError> {
-    let (text, _, has_invalid_bytes) = encoding_rs::UTF_8.decode(bytes);
-    if has_invalid_bytes {
-        return Err(TableError::NotText);
-    }
+    let (encoding, bom_length) = Encoding::for_bom(bytes).unwrap_or((UTF_8, 0));
+    let text = encoding
+        .decode_without_bom_handling_and_without_replacement(&bytes[bom_length..])
+        .ok_or(TableError::NotText)?;
     let (delimiter, header, top_rows) = DELIMITERS
         .into_iter()
         .filter_map(|delimiter| {

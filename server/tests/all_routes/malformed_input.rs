@@ -1,59 +1,11 @@
 //! Replaces one value of each sample request at a time. The server may refuse, but never with a 5xx.
 
-use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
 use reqwest::Url;
-use serde_json::{Value, json};
+use serde_json::Value;
 
 use crate::route_table::{OPENAPI, Route, list_routes};
 use crate::scenario::Scenario;
-
-fn list_unusual_values() -> Vec<Value> {
-    let texts = [
-        "",
-        " ",
-        "\0",
-        "a\r\nb",
-        "%_\\'\"<>",
-        "İß𝒳\u{202e}é",
-        "NaN",
-        "inf",
-        "1e400",
-        "9999-12-31",
-        "0000-01-01",
-        "-009999-01-01",
-        "00000000-0000-0000-0000-000000000000",
-    ];
-    let numbers =
-        [-1, 0, 9999, -9999, i16::MAX.into(), u16::MAX.into(), i32::MAX.into(), i32::MIN.into(), i64::MAX, i64::MIN];
-    let others = [
-        json!("9".repeat(6000)),
-        json!(1e300),
-        json!(0.5),
-        json!(null),
-        json!(true),
-        json!([]),
-        json!([null]),
-        json!({}),
-    ];
-    texts.map(Value::from).into_iter().chain(numbers.map(Value::from)).chain(others).collect()
-}
-
-/// Cursors that decode, in the shapes of the lists' sort keys, with extreme values.
-fn list_unusual_cursors() -> Vec<Value> {
-    let (id, time) = ("ffffffff-ffff-ffff-ffff-ffffffffffff", "-009000-01-01T00:00:00Z");
-    let keys = [
-        json!(i64::MIN),
-        json!([time, id]),
-        json!(["-009000-01-01", time, id]),
-        json!([i64::MAX, "\0"]),
-        json!([time, "\0"]),
-    ];
-    keys.iter().map(|key| BASE64_URL_SAFE_NO_PAD.encode(key.to_string()).into()).collect()
-}
-
-fn format_value(value: &Value) -> String {
-    value.as_str().map_or_else(|| value.to_string(), str::to_owned)
-}
+use crate::unusual_values::{format_value, list_unusual_cursors, list_unusual_values};
 
 fn parse_url(path: &str) -> Url {
     Url::parse(&format!("http://localhost{path}")).unwrap()
@@ -166,4 +118,20 @@ async fn unusual_path_and_query_values_cause_no_server_error() {
 #[tokio::test]
 async fn unusual_body_values_cause_no_server_error() {
     assert_no_server_error(vary_body).await;
+}
+
+#[tokio::test]
+async fn body_over_256_kb_is_refused_in_the_error_format() {
+    let scenario = Scenario::create().await;
+
+    for route in list_routes().into_iter().filter(|route| route.body.is_some()) {
+        let route = Route { body: Some(" ".repeat(256 * 1024 + 1)), ..route };
+        let response = scenario.send_as(Some(&scenario.carrier.owner), &route).await;
+        assert_eq!(
+            (response.status, response.json["code"].as_str()),
+            (413, Some("request_too_large")),
+            "{}",
+            route.path
+        );
+    }
 }
