@@ -64,7 +64,8 @@ pub fn parse_email(text: &str) -> ParseResult<String> {
 pub fn parse_phone(text: &str) -> ParseResult<String> {
     let digits = remove_characters(text, " ()-.+");
     let digits = digits.strip_prefix('1').unwrap_or(&digits);
-    if digits.len() != 10 || !digits.bytes().all(|byte| byte.is_ascii_digit()) {
+    // No area code starts with 0 or 1.
+    if digits.len() != 10 || digits.starts_with(['0', '1']) || !digits.bytes().all(|byte| byte.is_ascii_digit()) {
         return Err("phone_invalid");
     }
     Ok(format!("({}) {}-{}", &digits[..3], &digits[3..6], &digits[6..]))

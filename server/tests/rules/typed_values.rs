@@ -59,6 +59,12 @@ fn parse_phone_accepts_a_country_code_and_punctuation() {
     assert_eq!(parse_phone("+1 402.555-0142").as_deref(), Ok("(402) 555-0142"));
 }
 
+#[test]
+fn parse_phone_rejects_an_area_code_that_starts_with_0_or_1() {
+    assert_eq!(parse_phone("1 134 555 0142"), Err("phone_invalid"));
+    assert_eq!(parse_phone("034 555 0142"), Err("phone_invalid"));
+}
+
 proptest! {
     #![proptest_config(create_proptest_config(1000))]
 
