@@ -98,7 +98,7 @@ const useStyles = createStyles((colors) => ({
   road: { position: 'absolute', top: 14, right: 0, pointerEvents: 'none' },
   compactRoad: { right: -24 },
   // A chip that does not fit goes above the label, which stays next to its value.
-  heading: { flexWrap: 'wrap-reverse' },
+  heading: { flexWrap: 'wrap-reverse', rowGap: spacing.sm },
   chip: {
     backgroundColor: colors.gradientChip,
     borderRadius: radius.card,

@@ -8,6 +8,7 @@ import { Banner, Button, Row } from '../../components/ui';
 import { UnsyncedDraftsCard } from '../../components/UnsyncedDraftsCard';
 import { ROUTES } from '../../constants/routes';
 import { useAccount } from '../../hooks/useAccount';
+import { spacing } from '../../theme';
 import { FirstInvoiceGuide } from './FirstInvoiceGuide';
 import { FundingHero } from './FundingHero';
 import { OwnerTasks } from './OwnerTasks';
@@ -51,7 +52,7 @@ export function OwnerFunding({ funding }) {
       <FundingHero funding={funding} />
       {status === 'verified' ? <PayoutNotice summary={funding} /> : <CarrierNotice status={status} />}
       {hasInvoices ? (
-        <Row align="stretch" wrap>
+        <Row align="stretch" wrap style={styles.shortcuts}>
           <Button {...newInvoiceAction} style={styles.newInvoice} />
           <FuelSavingsTile />
         </Row>
@@ -68,5 +69,6 @@ export function OwnerFunding({ funding }) {
 }
 
 const styles = StyleSheet.create({
+  shortcuts: { rowGap: spacing.md },
   newInvoice: { flexGrow: 1, minWidth: 160 },
 });

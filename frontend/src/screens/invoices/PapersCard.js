@@ -41,7 +41,7 @@ export function PapersCard({ invoice: { documents, loadRef } }) {
   return (
     <Card title={t('invoices.detail.papers')} trailing={load}>
       {documents.length > 0 ? (
-        <Row gap="sm" align="flex-start" wrap>
+        <Row gap="sm" align="flex-start" wrap style={styles.tiles}>
           {documents.map((document) => (
             <PaperTile key={document.id} document={document} />
           ))}
@@ -55,6 +55,7 @@ export function PapersCard({ invoice: { documents, loadRef } }) {
 
 const useStyles = createStyles((colors) => ({
   load: { flexShrink: 1 },
+  tiles: { rowGap: spacing.md },
   tile: { flexBasis: '30%', flexGrow: 1, maxWidth: '50%', gap: spacing.xs },
   mat: {
     alignItems: 'center',
