@@ -9,8 +9,9 @@ const ENCODING_STEPS = [
   { maxPixelCount: 6_700_000, quality: 0.6 },
   { maxPixelCount: 6_700_000, quality: 0.35 },
   { maxPixelCount: 6_700_000, quality: 0.2 },
-  { maxPixelCount: 5_000_000, quality: 0.2 },
-  { maxPixelCount: 3_700_000, quality: 0.2 },
+  { maxPixelCount: 5_800_000, quality: 0.2 },
+  { maxPixelCount: 4_700_000, quality: 0.2 },
+  { maxPixelCount: 3_500_000, quality: 0.2 },
   { maxPixelCount: 2_100_000, quality: 0.2 },
   { maxPixelCount: 700_000, quality: 0.2 },
 ];
