@@ -22,7 +22,7 @@ export function CreditCheckRow({ check, onPress }) {
     <ListRow
       leading={<GradeBadge grade={check.grade} />}
       title={check.debtorName}
-      subtitle={isKnown ? joinParts(formatDay(check.createdAt), daysToPay) : t('debtors.notEnoughData')}
+      subtitle={joinParts(formatDay(check.createdAt), isKnown ? daysToPay : t('debtors.noGrade'))}
       trailing={isKnown ? badge : null}
       showChevron={false}
       onPress={onPress}

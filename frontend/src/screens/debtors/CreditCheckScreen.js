@@ -12,7 +12,9 @@ import {
   ScreenHeader,
   SearchField,
   SectionHeader,
+  Text,
 } from '../../components/ui';
+import { useDates } from '../../hooks/useDates';
 import { useCreditCheck, useCreditCheckHistory } from '../../hooks/useDebtors';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
@@ -46,6 +48,7 @@ function CheckOutcome({ mutation }) {
 
 export function CreditCheckScreen({ route }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useDates();
   const listRef = useRef(null);
   const [searchText, setSearchText] = useState('');
   const [pastCheck, setPastCheck] = useState(null);
@@ -94,6 +97,7 @@ export function CreditCheckScreen({ route }) {
 
   const pastResult = pastCheck && (
     <CreditResultCard check={pastCheck}>
+      <Text variant="secondary">{t('debtors.check.asOf', { time: formatDateTime(pastCheck.createdAt) })}</Text>
       <Button
         label={t('debtors.check.again')}
         icon="refresh"

@@ -56,3 +56,12 @@ it('shows a past result with its age, without running a new check', async () => 
   expect(screen.getByText('3 days ago')).toBeOnTheScreen();
   expect(checkCredit).not.toHaveBeenCalled();
 });
+
+it('dates a past result whose grade is unknown', async () => {
+  listCreditChecks.mockResolvedValue({ items: [{ ...CHECK, grade: 'unknown', approved: false }], nextCursor: null });
+  renderWithProviders(CreditCheckScreen);
+
+  fireEvent.press(await screen.findByText('Larkhollow Logistics'));
+
+  expect(screen.getByText(/^This was the answer on Jan 25/)).toBeOnTheScreen();
+});
