@@ -49,7 +49,9 @@ export function LoadsScreen({ navigation }) {
         query={query}
         header={header}
         skeleton={<LoadListSkeleton />}
-        empty={<NoLoads onRefresh={() => query.refetch()} isRefreshing={query.isFetching} />}
+        empty={
+          <NoLoads hasLocation={location.isKnown} onRefresh={() => query.refetch()} isRefreshing={query.isFetching} />
+        }
         renderItem={({ item: load }) => (
           <LoadCard
             load={load}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
 
 import { listLoads, requestBrokerCall, setLoadSaved } from '../../../services/loadService';
@@ -94,4 +94,16 @@ it('does not dial when the relay request fails', async () => {
 
   await waitFor(() => expect(toast.error).toHaveBeenCalledWith('That load is no longer on offer.', expect.anything()));
   expect(adapters.linking.dialNumber).not.toHaveBeenCalled();
+});
+
+it('offers to remove the default radius when it is the only filter and no load matches', async () => {
+  const { queryClient } = await renderLoads();
+  listLoads.mockResolvedValueOnce({ items: [], nextCursor: null });
+  await act(() => queryClient.invalidateQueries({ queryKey: ['loads'] }));
+  await screen.findByText('No loads within 250 mi');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Search any distance' }));
+
+  await screen.findByRole('button', { name: 'Change your costs' });
+  expect(useLoadSearchStore.getState().filters.radiusMiles).toBeNull();
 });

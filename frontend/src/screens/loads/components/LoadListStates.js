@@ -34,9 +34,9 @@ export function LoadListSkeleton() {
   );
 }
 
-export function NoLoads({ onRefresh, isRefreshing }) {
+export function NoLoads({ hasLocation, onRefresh, isRefreshing }) {
   const { t } = useTranslation();
-  const filters = useLoadSearchStore((state) => state.filters);
+  const { radiusMiles, ...filters } = useLoadSearchStore((state) => state.filters);
 
   if (filters.savedOnly) {
     return (
@@ -55,6 +55,17 @@ export function NoLoads({ onRefresh, isRefreshing }) {
         title={t('loads.empty.filteredTitle')}
         message={t('loads.empty.filteredMessage')}
         action={{ label: t('loads.empty.clearFilters'), onPress: clearLoadFilters }}
+      />
+    );
+  }
+  // The radius is on by default, and applies only to a known location.
+  if (radiusMiles && hasLocation) {
+    return (
+      <EmptyState
+        icon="location-outline"
+        title={t('loads.empty.nearbyTitle', { miles: radiusMiles })}
+        message={t('loads.empty.message')}
+        action={{ label: t('loads.empty.anyDistance'), onPress: () => setLoadFilter('radiusMiles', null) }}
       />
     );
   }
