@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, ListRow, RadioRow, SearchField, Sheet } from '../../components/ui';
+import { ListCard, ListRow, RadioRow, SearchField, Sheet, Text } from '../../components/ui';
 import { MAX_LOAD_REF_LENGTH } from '../../constants/documents';
 import { useLoadChoices } from '../../hooks/useDocuments';
 import { cleanLoadRef, isSameLoad } from '../../utils/loadChoices';
@@ -23,6 +23,7 @@ function LoadSearch({ loadRef, onSelect }) {
         value={searchText}
         onChangeText={setSearchText}
       />
+      {typedRef ? null : <Text variant="secondary">{t('documents.load.addHint')}</Text>}
       {isNewLoad ? (
         <ListCard>
           <ListRow
