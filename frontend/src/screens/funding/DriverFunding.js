@@ -46,12 +46,24 @@ export function DriverFunding({ funding: { missingPaperwork, recentInvoices } })
   const count = paperwork.filter(({ isScanned }) => !isScanned).length;
   const name = carrier.ownerName?.split(' ')[0] ?? carrier.legalName;
 
+  function getSummary() {
+    if (count > 0) {
+      return { value: t('funding.driver.toScan', { count }), caption: t('funding.driver.reason', { count, name }) };
+    }
+    if (uploads.length > 0) {
+      return {
+        value: t('funding.driver.toSend', { count: uploads.length }),
+        caption: t('funding.driver.toSendCaption'),
+      };
+    }
+    return { value: t('funding.driver.allIn'), caption: t('funding.driver.allInCaption') };
+  }
+
   return (
     <>
       <HeroCard
         label={t('funding.driver.paperwork')}
-        value={count > 0 ? t('funding.driver.toScan', { count }) : t('funding.driver.allIn')}
-        caption={count > 0 ? t('funding.driver.reason', { count, name }) : t('funding.driver.allInCaption')}
+        {...getSummary()}
         trailing={carrier.status === 'verified' ? <CutoffChip countdownOnly /> : null}
       />
       {paperwork.length > 0 ? (

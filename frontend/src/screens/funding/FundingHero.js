@@ -26,9 +26,12 @@ function LastPayoutStat({ payout }) {
   const dates = useDates();
   if (!payout) return <Stat onGradient label={t('funding.lastPayoutLabel')} value={t('funding.noPayout')} />;
 
+  const isUpcoming = ['pending', 'in_transit'].includes(payout.status);
   return (
     <PressableStat
-      label={t('funding.lastPayout', { date: dates.formatDate(payout.paidAt ?? payout.paymentDate) })}
+      label={t(isUpcoming ? 'funding.nextPayout' : 'funding.lastPayout', {
+        date: dates.formatDate(payout.paidAt ?? payout.paymentDate),
+      })}
       value={formatCents(payout.amountCents)}
       trailing={<PayoutStatusBadge payout={payout} />}
       onPress={() => navigation.navigate(ROUTES.Payouts)}
