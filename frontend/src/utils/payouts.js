@@ -66,3 +66,8 @@ export function buildPayoutListItems(payouts, toDate) {
       })),
     ]);
 }
+
+/** Whether an owner's `carrier` may submit invoices, while its payouts wait for a verified bank account. */
+export function isBankVerificationPending(carrier) {
+  return carrier.status === 'verified' && carrier.company.bankAccount?.status !== 'verified';
+}

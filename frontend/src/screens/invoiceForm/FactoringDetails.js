@@ -1,17 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { FeeTable } from '../../components/FeeTable';
 import { Banner, RichText } from '../../components/ui';
-import { useAccount } from '../../hooks/useAccount';
 import { formatCents } from '../../utils/money';
 import { DeductionsSection } from './DeductionsSection';
 
 /** The fee calculation, what comes off the advance, and in words what is paid now and what later. */
 export function FactoringDetails({ fees, deductions, payday, debtorName }) {
-  const { t } = useTranslation();
-  const { carrier } = useAccount();
-  const isPayoutHeld = carrier.status === 'verified' && carrier.company.bankAccount?.status !== 'verified';
-
   return (
     <>
       <FeeTable fees={fees} />
@@ -28,7 +21,6 @@ export function FactoringDetails({ fees, deductions, payday, debtorName }) {
           }}
         />
       </Banner>
-      {isPayoutHeld ? <Banner tone="warning">{t('invoiceForm.choice.payoutHeld')}</Banner> : null}
     </>
   );
 }

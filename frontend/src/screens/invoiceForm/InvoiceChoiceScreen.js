@@ -29,6 +29,7 @@ import { joinParts } from '../../utils/text';
 import { ChoiceOptions } from './ChoiceOptions';
 import { DraftGate } from './DraftGate';
 import { FactoringDetails } from './FactoringDetails';
+import { FactoringWarnings } from './FactoringWarnings';
 import { showInvoiceDetail } from './leaveInvoiceFlow';
 import { SubmissionNotices } from './SubmissionNotices';
 import { useAttachDocument } from './useAttachDocument';
@@ -99,7 +100,10 @@ function InvoiceChoice({ draft, submission }) {
   }
 
   function startSelfBilling() {
-    saveNow.mutate(id, { onSuccess: () => showInvoiceDetail(navigation, id), onError: showErrorToast });
+    saveNow.mutate(id, {
+      onSuccess: () => showInvoiceDetail(navigation, id, { isSelfBilling: true }),
+      onError: showErrorToast,
+    });
   }
 
   return (
@@ -129,7 +133,13 @@ function InvoiceChoice({ draft, submission }) {
       <DraftSummary debtor={debtor} values={values} />
       <SubmissionNotices submission={submission} />
       {isFactoring ? (
-        <BlockerList invoiceId={id} blockers={blockers} isRefused={isRefused} onAddDocument={attachDocument} />
+        <>
+          <BlockerList invoiceId={id} blockers={blockers} isRefused={isRefused} onAddDocument={attachDocument} />
+          <FactoringWarnings
+            rejectedDocument={documents.find((document) => document.id === invoice?.rejectDocumentId)}
+            onReplaceDocument={attachDocument}
+          />
+        </>
       ) : null}
       <ChoiceOptions
         choice={choice}

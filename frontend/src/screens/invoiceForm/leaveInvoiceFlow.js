@@ -24,9 +24,9 @@ export function leaveInvoiceFlow(navigation, deletedInvoiceId) {
 }
 
 /** Replaces the form and the choice step with the invoice's detail, so that Back does not return to them. */
-export function showInvoiceDetail(navigation, invoiceId) {
+export function showInvoiceDetail(navigation, invoiceId, params) {
   resetStack(navigation, (routes) => [
     ...removeFlowRoutes(routes, invoiceId),
-    { name: ROUTES.InvoiceDetail, params: { invoiceId } },
+    { name: ROUTES.InvoiceDetail, params: { invoiceId, ...params } },
   ]);
 }

@@ -5,14 +5,16 @@ import { getAdapters } from '../../adapters/registry';
 import { Button, confirmAction, Row, showToast, Text } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useReopenInvoice, useWithdrawInvoice } from '../../hooks/useInvoices';
+import { useIsSelfBilling } from './useIsSelfBilling';
 
 function DraftActions({ invoice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSelfBilling = useIsSelfBilling(invoice);
   const openScreen = (name) => navigation.navigate(name, { invoiceId: invoice.id });
 
   if (!invoice.isReadyToSubmit) {
-    const label = t(invoice.billingState ? 'common.edit' : 'invoices.draft.finish');
+    const label = t(isSelfBilling ? 'common.edit' : 'invoices.draft.finish');
     return <Button label={label} onPress={() => openScreen(ROUTES.InvoiceForm)} />;
   }
   return (

@@ -18,7 +18,9 @@ import { PendingHero } from './PendingHero';
 import { RejectionCard } from './RejectionCard';
 import { ResubmitOffer } from './ResubmitOffer';
 import { SelfBillingCard } from './SelfBillingCard';
+import { ShortfallNotice } from './ShortfallNotice';
 import { Timeline } from './Timeline';
+import { useIsSelfBilling } from './useIsSelfBilling';
 
 function ChargesTable({ invoice: { charges } }) {
   const { t } = useTranslation();
@@ -34,14 +36,16 @@ function ChargesTable({ invoice: { charges } }) {
 function DraftInvoice({ invoice }) {
   const navigation = useNavigation();
   const deletion = useDeleteDraft();
+  const isSelfBilling = useIsSelfBilling(invoice);
 
   return (
     <>
       <UnsyncedDraftsCard invoiceId={invoice.id} />
       <AmountCard invoice={invoice} />
       <RejectionCard invoice={invoice} />
-      <DraftNotices invoice={invoice} />
+      {isSelfBilling ? null : <DraftNotices invoice={invoice} />}
       <SelfBillingCard invoice={invoice} />
+      {isSelfBilling ? <DraftNotices invoice={invoice} /> : null}
       <ChargesTable invoice={invoice} />
       <PapersCard invoice={invoice} />
       <Timeline invoice={invoice} />
@@ -72,13 +76,11 @@ function FactoredInvoice({ invoice }) {
   return (
     <>
       {isApproved ? <PayoutHero invoice={invoice} /> : <PendingHero invoice={invoice} />}
+      {shortfallCents > 0 ? <ShortfallNotice invoice={invoice} /> : null}
       <Timeline invoice={invoice} />
       <FeeTable fees={fees} advanceLabel={fundedAt ? t('invoices.detail.advancePaid') : undefined} />
       {paysFuelBalance && !isApproved ? (
         <Banner icon="card-outline">{t('invoices.detail.fuelDeduction')}</Banner>
-      ) : null}
-      {shortfallCents > 0 ? (
-        <Banner tone="warning">{t('invoices.detail.shortfall', { amount: formatCents(shortfallCents) })}</Banner>
       ) : null}
       <PapersCard invoice={invoice} />
       {isApproved ? (

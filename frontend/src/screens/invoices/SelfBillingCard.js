@@ -1,13 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Button, Card, confirmAction, ListCard, ListRow, Text } from '../../components/ui';
 import { BILLED_STATES } from '../../constants/invoices';
+import { ROUTES } from '../../constants/routes';
+import { useAccount } from '../../hooks/useAccount';
 import { useRecordBilling, useSharePacket } from '../../hooks/useInvoices';
 
 /** The steps of billing a draft without factoring it: share its PDF, mark it sent, mark it paid. */
 export function SelfBillingCard({ invoice }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { company } = useAccount().carrier;
   const sharePacket = useSharePacket();
   const recordBilling = useRecordBilling(invoice.id);
   const isBusy = sharePacket.isPending || recordBilling.isPending;
@@ -52,6 +57,15 @@ export function SelfBillingCard({ invoice }) {
   }
   return (
     <ListCard {...heading}>
+      {company.addressLine || isPaid ? null : (
+        <ListRow
+          icon="location-outline"
+          tone="warning"
+          title={t('invoices.billing.addAddress')}
+          subtitle={t('invoices.billing.addAddressHint')}
+          onPress={() => navigation.navigate(ROUTES.Company)}
+        />
+      )}
       <ListRow
         icon="share-outline"
         title={t('invoices.billing.share')}

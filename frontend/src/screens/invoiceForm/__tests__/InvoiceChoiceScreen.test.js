@@ -4,6 +4,7 @@ import { getDebtor } from '../../../services/debtorService';
 import { getDocument } from '../../../services/documentService';
 import { getInvoice, submitInvoice } from '../../../services/invoiceService';
 import { getOpenBalances } from '../../../services/payoutService';
+import { createAccount } from '../../../testing/createAccount';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { InvoiceChoiceScreen } from '../InvoiceChoiceScreen';
 
@@ -30,13 +31,13 @@ const draft = {
   blockers: [],
 };
 
-async function renderChoice(balances) {
-  getInvoice.mockResolvedValue(draft);
+async function renderChoice(balances, { invoice = draft, account } = {}) {
+  getInvoice.mockResolvedValue(invoice);
   getDebtor.mockResolvedValue(debtor);
   getDocument.mockImplementation(async (id) => documents.find((document) => document.id === id));
   getOpenBalances.mockResolvedValue({ chargesCents: 0, fuelCents: 0, ...balances });
   submitInvoice.mockResolvedValue({ ...draft, status: 'submitted' });
-  const view = renderWithProviders(InvoiceChoiceScreen, { params: { invoiceId: draft.id } });
+  const view = renderWithProviders(InvoiceChoiceScreen, { account, params: { invoiceId: draft.id } });
   await screen.findByText('Get paid today');
   return view;
 }
@@ -74,4 +75,16 @@ it('pays the fuel card from the advance once that is turned on', async () => {
 
   expect(screen.getByText(/\$1,055\.00 goes to your bank today/)).toBeOnTheScreen();
   expect(await submit(view)).toMatchObject({ paysFuelBalance: true });
+});
+
+it('warns that the rejected document is still attached', async () => {
+  await renderChoice({}, { invoice: { ...draft, rejectDocumentId: 'bol' } });
+
+  expect(screen.getByText(/still on this invoice: Bill of lading/)).toBeOnTheScreen();
+});
+
+it('warns that payouts are held while the bank account is unverified', async () => {
+  await renderChoice({}, { account: createAccount({ company: { bankAccount: { status: 'unverified' } } }) });
+
+  expect(screen.getByText(/We hold payouts/)).toBeOnTheScreen();
 });

@@ -1,15 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getInvoice, reopenInvoice, withdrawInvoice } from '../../../services/invoiceService';
+import { getOpenBalances } from '../../../services/payoutService';
+import { createAccount } from '../../../testing/createAccount';
 import { createInvoice } from '../../../testing/createInvoice';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { InvoiceDetailScreen } from '../InvoiceDetailScreen';
 
 jest.mock('../../../services/invoiceService');
+jest.mock('../../../services/payoutService');
 
-async function renderInvoice(overrides) {
+async function renderInvoice(overrides, { account, params } = {}) {
   getInvoice.mockResolvedValue(createInvoice(overrides));
-  const view = renderWithProviders(InvoiceDetailScreen, { params: { invoiceId: 'invoice-1' } });
+  const view = renderWithProviders(InvoiceDetailScreen, { account, params: { invoiceId: 'invoice-1', ...params } });
   await screen.findByText('Invoice 1048');
   return view;
 }
@@ -79,4 +82,41 @@ it('offers no factoring for a draft that is marked paid', async () => {
   await renderInvoice({ status: 'draft', billingState: 'paid', hasPacket: true, blockers: [{ code: 'marked_paid' }] });
 
   expect(screen.queryByRole('button', { name: /Get paid|Edit|Finish/ })).toBeNull();
+});
+
+it('promises no payment date while the bank account is unverified', async () => {
+  await renderInvoice({}, { account: createAccount({ company: { bankAccount: { status: 'unverified' } } }) });
+
+  expect(screen.getByText('Pays once it’s approved and your bank account is verified')).toBeOnTheScreen();
+});
+
+it.each([
+  ['factoring blockers', {}, {}, 'Before you can submit'],
+  ['self-billing steps when isSelfBilling is set', {}, { isSelfBilling: true }, 'Bill it yourself'],
+  ['self-billing steps once it is sent', { billingState: 'sent' }, {}, 'Bill it yourself'],
+])('starts a draft with the %s', async (_, overrides, params, expectedHeading) => {
+  const blockers = [{ code: 'debtor_not_approved' }];
+  await renderInvoice({ status: 'draft', hasPacket: true, blockers, ...overrides }, { params });
+
+  expect(screen.getAllByText(/Before you can submit|Bill it yourself/)[0]).toHaveTextContent(expectedHeading);
+});
+
+it('links a self-billed draft to the company screen when addressLine is null', async () => {
+  const account = createAccount({ company: { addressLine: null } });
+  const { getCurrentRoute } = await renderInvoice({ status: 'draft', hasPacket: true }, { account });
+
+  await pressButton(/^Add your address/);
+
+  expect(getCurrentRoute().name).toBe('Company');
+});
+
+it.each([
+  ['invoice-1', /left \$150\.00 unpaid\. \$90\.00 comes off your next advance/],
+  ['invoice-2', /left \$150\.00 unpaid\. You owe nothing more/],
+])('states the outcome of a shortfall when the open charge is for %s', async (invoiceId, expectedText) => {
+  getOpenBalances.mockResolvedValue({ charges: [{ invoiceId, outstandingCents: 9_000 }] });
+
+  await renderInvoice({ status: 'paid_by_debtor', shortfallCents: 15_000 });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
