@@ -81,8 +81,9 @@ async fn upload_file(
 ) -> ApiResult<HttpResponse> {
     let kind =
         ImportKind::find_by_name(&kind).ok_or_else(|| ApiError::not_found("not_found", "No import has this name."))?;
-    check_import_size(content_length.into_inner().saturating_sub(MULTIPART_OVERHEAD_BYTES) as u64)?;
-    let file = read_file(parts).await?;
+    let body_byte_count = content_length.into_inner().into_inner();
+    check_import_size(body_byte_count.saturating_sub(MULTIPART_OVERHEAD_BYTES) as u64)?;
+    let file = read_file(parts, body_byte_count).await?;
     let (import_id, _) = imports::run_import(
         &state.pool,
         &state.decoder,
@@ -115,7 +116,7 @@ async fn download_skipped_rows(state: web::Data<AppState>, id: web::Path<Uuid>) 
     Ok(create_csv_response("skipped-rows.csv", writer.into_bytes()))
 }
 
-async fn read_file(mut parts: Multipart) -> ApiResult<ImportFile> {
+async fn read_file(mut parts: Multipart, body_byte_count: usize) -> ApiResult<ImportFile> {
     let to_api_error =
         |error| ApiError::bad_request("malformed_request", format!("the upload did not arrive whole: {error}"));
     let missing_error = || ApiError::unprocessable("file_required", "Choose a file to import.");
@@ -128,7 +129,8 @@ async fn read_file(mut parts: Multipart) -> ApiResult<ImportFile> {
         .take(MAX_FILE_NAME_LENGTH)
         .collect();
 
-    let mut bytes = web::BytesMut::new();
+    // A buffer that doubles would take more than twice the file's size.
+    let mut bytes = web::BytesMut::with_capacity(body_byte_count);
     while let Some(chunk) = part.try_next().await.map_err(to_api_error)? {
         bytes.extend_from_slice(&chunk);
     }
