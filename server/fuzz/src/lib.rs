@@ -56,8 +56,9 @@ pub fn check_table(bytes: &[u8]) {
     assert!(table.rows().is_sorted_by(|first, second| first.number() < second.number()));
     for row in table.rows() {
         for column in &columns {
-            assert!(!row.get_identifier(column).is_some_and(|text| text.contains(char::is_control)));
-            let _ = (row.get_decimal(column, 2), row.get_date_time(column), row.get_boolean(column));
+            assert!(!row.get_text(column).is_some_and(|text| text.contains(char::is_control)));
+            let _ = (row.get_identifier(column), row.get_boolean(column));
+            let _ = (row.get_decimal(column, 2), row.get_date_time(column));
         }
     }
 }
