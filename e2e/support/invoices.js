@@ -1,3 +1,5 @@
+import { LARGEST_CENTS, LONGEST_NAME } from './responses';
+
 /** Signs in as the owner of a new carrier. `createInvoice` takes the fields of the server's invoice fixture. */
 export async function signInAsNewOwner({ app, api }, carrierOptions) {
   const carrier = await api.createCarrier(carrierOptions);
@@ -20,6 +22,6 @@ export async function signInAsNewOwner({ app, api }, carrierOptions) {
 
 /** The extremes that every screen has to fit: a 60-character broker name and $100,000.00, as invoice fixture fields. */
 export async function createLargestFields(api) {
-  const name = 'Hallowell Intermountain Refrigerated Distribution Service Co';
-  return { debtorId: (await api.post('/dev/fixtures/debtor', { name })).id, amountCents: 10_000_000 };
+  const debtor = await api.post('/dev/fixtures/debtor', { name: LONGEST_NAME });
+  return { debtorId: debtor.id, amountCents: LARGEST_CENTS };
 }

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { serverUrl } from './settings';
 
 /** The extremes that every screen has to fit. */
-export const LONGEST_NAME = 'Intermountain Refrigerated Transportation Brokerage Partners';
+export const LONGEST_NAME = 'Hallowell Intermountain Refrigerated Distribution Service Co';
 export const LARGEST_CENTS = 10_000_000;
 
 /** In the server's answers to an API path, gives every field that is a key of `values` that value, at any depth. */

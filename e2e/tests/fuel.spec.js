@@ -115,3 +115,18 @@ test('tapping a cluster zooms in on its stations', async ({ fuel, email }) => {
 
   await expect(destinationMarker).not.toBeInViewport();
 });
+
+test('dragging the header lowers the expanded list', async ({ app, page, fuel, email }) => {
+  await fuel.open(email);
+  await app.pressButton('Expand or shrink the list');
+  const heading = page.getByRole('heading', { name: 'Cheapest first' });
+  const getHeadingTop = async () => (await heading.boundingBox()).y;
+  await expect.poll(getHeadingTop).toBeLessThan(150);
+
+  await heading.hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 450, { steps: 10 });
+  await page.mouse.up();
+
+  await expect.poll(getHeadingTop).toBeGreaterThan(350);
+});
