@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Column, Divider, RichText, Row, Text, useIsCompact } from '../../../components/ui';
+import { Card, Column, Divider, RichText, Row, Text } from '../../../components/ui';
 import { useDirections } from '../../../hooks/useDirections';
 import { useFuelTripStore } from '../../../stores/fuelTripStore';
 import { createStyles, radius, spacing } from '../../../theme';
@@ -32,12 +32,10 @@ function PlanStop({ stop, number, isCheapest }) {
   const styles = useStyles();
   const openDirections = useDirections();
   const { station } = stop;
-  const isCompact = useIsCompact();
   const locationText = joinParts(
     formatCity({ name: station.city, state: station.state }),
     t('fuel.plan.mile', { miles: formatMiles(station.distanceMiles) }),
   );
-  const location = <Text variant="secondary">{locationText}</Text>;
 
   return (
     <Row align="flex-start">
@@ -54,7 +52,7 @@ function PlanStop({ stop, number, isCheapest }) {
         <Row align="flex-start" gap="sm">
           <Column fill>
             <Text variant="bodyStrong">{station.name}</Text>
-            {isCompact ? null : location}
+            <Text variant="secondary">{locationText}</Text>
           </Column>
           <Column align="flex-end">
             <Text variant="total">{t('fuel.gallons', { gallons: stop.gallons })}</Text>
@@ -63,7 +61,6 @@ function PlanStop({ stop, number, isCheapest }) {
             </Text>
           </Column>
         </Row>
-        {isCompact ? location : null}
         <Divider />
         <Row gap="xs" justify="space-between" wrap>
           <Text variant="secondary" color="text">

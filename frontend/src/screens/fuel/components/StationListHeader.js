@@ -55,7 +55,7 @@ export function StationListHeader({ search, stationCount, showsFilters }) {
   }
 
   return (
-    <Column gap="xs" style={styles.header}>
+    <Column gap="xs" style={[styles.header, !showsFilters && styles.withoutFilters]}>
       <Row gap="sm">
         <Column fill>
           <Text variant="title" role="heading">
@@ -82,4 +82,5 @@ export function StationListHeader({ search, stationCount, showsFilters }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg },
+  withoutFilters: { paddingBottom: spacing.sm },
 });
