@@ -8,7 +8,8 @@ export function getDemoEmail(key) {
 /** A client of the server, for a test's set-up. Each call returns the parsed body and throws unless it is a 2xx. */
 export function createApi(request, serverUrl, token) {
   async function send(method, path, options) {
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    // A reused connection can be reset, if the server's keep-alive timeout ends as the request is sent.
+    const headers = { Connection: 'close', ...(token && { Authorization: `Bearer ${token}` }) };
     const response = await request.fetch(`${serverUrl}${path}`, { method, headers, ...options });
     const text = await response.text();
     if (!response.ok()) throw new Error(`${method} ${path} returned ${response.status()}: ${text}`);

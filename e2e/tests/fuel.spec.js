@@ -130,3 +130,17 @@ test('dragging the header lowers the expanded list', async ({ app, page, fuel, e
 
   await expect.poll(getHeadingTop).toBeGreaterThan(350);
 });
+
+test('the next user does not see the trip', async ({ app, api, page, fuel, email }) => {
+  await fuel.open(email);
+  await fuel.chooseDestination('denver', 'Denver, CO');
+  await app.openScreen('More');
+  await app.pressButton('Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await app.getField('Email').waitFor();
+
+  await fuel.open((await api.createCarrier()).email);
+
+  await app.pressButton('Where to?');
+  await expect(app.getText('Enter a destination')).toBeVisible();
+});
