@@ -47,7 +47,10 @@ module.exports = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  extra: { hasIosGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_KEY) },
+  extra: {
+    hasIosGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_KEY),
+    privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
+  },
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-font',

@@ -13,8 +13,13 @@ const CREDITS = [
   { name: 'icons', icon: 'shapes-outline', url: 'https://ionic.io/ionicons' },
 ];
 
+function openPage(url) {
+  getAdapters().webBrowser.openPage(url).catch(showErrorToast);
+}
+
 export function AboutScreen() {
   const { t } = useTranslation();
+  const privacyPolicyUrl = Constants.expoConfig?.extra?.privacyPolicyUrl;
 
   return (
     <Screen header={<ScreenHeader title={t('settings.about.title')} />}>
@@ -23,6 +28,16 @@ export function AboutScreen() {
         <Text variant="headline">{t('common.appName')}</Text>
         <Text variant="secondary">{t('settings.about.version', { version: Constants.expoConfig?.version })}</Text>
       </Card>
+      {privacyPolicyUrl ? (
+        <ListCard>
+          <ListRow
+            role="link"
+            icon="lock-closed-outline"
+            title={t('settings.about.privacyPolicy')}
+            onPress={() => openPage(privacyPolicyUrl)}
+          />
+        </ListCard>
+      ) : null}
       <ListCard title={t('settings.about.credits')}>
         {CREDITS.map(({ name, icon, url }) => (
           <ListRow
@@ -32,7 +47,7 @@ export function AboutScreen() {
             tone="neutral"
             title={t(`settings.about.${name}.title`)}
             subtitle={t(`settings.about.${name}.subtitle`)}
-            onPress={() => getAdapters().webBrowser.openPage(url).catch(showErrorToast)}
+            onPress={() => openPage(url)}
           />
         ))}
       </ListCard>
