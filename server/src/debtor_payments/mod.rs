@@ -16,7 +16,9 @@ pub use aging::{AgingBuckets, DebtorAging, compact_outstanding_changes, get_agin
 pub use allocation::{Allocation, AllocationKind, allocate_payment};
 pub use closure::{ShortfallDisposition, close_invoice_short};
 pub use payment::{NewPayment, PaymentMethod, reassign_debtor, record_payment};
-pub use queries::{AllocationRecord, Payment, get_payment, get_unapplied_cents, list_allocations, list_payments};
+pub use queries::{
+    AllocationRecord, Payment, get_payment, get_unapplied_cents, list_allocations, list_payments, sum_credited_cents,
+};
 pub use receivable::{
     Receivable, get_receivable, list_open_receivables, list_recoverable_receivables, search_receivables,
 };

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use jiff::Timestamp;
 use jiff::civil::Date;
 use jiff_sqlx::ToSqlx;
@@ -105,4 +107,16 @@ pub async fn list_allocations(connection: &mut PgConnection, payment_id: Uuid) -
     )
     .fetch_all(connection)
     .await?)
+}
+
+/// Maps each of `invoice_ids` to the plain credits that its carrier got for it, if any, from payments that did not bounce.
+pub async fn sum_credited_cents(connection: &mut PgConnection, invoice_ids: &[Uuid]) -> ApiResult<HashMap<Uuid, i64>> {
+    let query = sqlx::query!(
+        r#"SELECT allocation.invoice_id AS "invoice_id!", sum(allocation.amount_cents)::bigint AS "cents!"
+           FROM payment_allocations allocation JOIN debtor_payments payment ON payment.id = allocation.payment_id
+           WHERE allocation.invoice_id = ANY($1) AND allocation.kind = 'credit' AND payment.reversed_at IS NULL
+           GROUP BY 1"#,
+        invoice_ids,
+    );
+    Ok(query.fetch_all(connection).await?.into_iter().map(|row| (row.invoice_id, row.cents)).collect())
 }

@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 
 use crate::geo::parse_state;
 use crate::money::multiply_and_round;
+use crate::table_reader::parse_identifier;
 
 pub(super) const MAX_AMOUNT_CENTS: i64 = 10_000_000;
 pub(super) const MAX_MILLIGALLONS: i64 = 10_000_000;
@@ -61,9 +62,10 @@ impl VendorInvoice {
         Self::normalize_text(&self.number)
     }
 
-    /// Returns `number` without case, outer spaces and the leading zeros that spreadsheets drop.
+    /// Returns `number` without case, outer spaces, a number format and the leading zeros that spreadsheets drop.
     pub(super) fn normalize_text(number: &str) -> String {
-        match number.trim().trim_start_matches('0') {
+        let number = number.trim();
+        match parse_identifier(number).as_deref().unwrap_or(number).trim_start_matches('0') {
             "" => "0".to_owned(),
             significant => significant.to_uppercase(),
         }

@@ -8,11 +8,9 @@ use uuid::Uuid;
 
 use super::locks::lock_payout;
 use super::mail::notify_duplicate_closed;
-use super::transfer::post_cash_movement;
+use super::transfer::{get_paid_time, post_cash_movement};
 use super::{PayoutKind, publish_payout_change};
 use crate::audit::{Actor, record_audit};
-use crate::banking_calendar::get_local_date;
-use crate::carriers::get_carrier;
 use crate::error::{ApiError, ApiResult};
 use crate::invoices;
 use crate::ledger::TransactionKind;
@@ -36,15 +34,15 @@ pub async fn close_duplicate_return(
         return Err(ApiError::conflict("payout_not_duplicate", "the payout has no open return for a duplicate entry"));
     }
 
-    let time_zone = get_carrier(connection, payout.carrier_id).await?.time_zone;
-    let paid_at = payout.paid_at.unwrap_or(now);
+    let (paid_at, paid_on) = get_paid_time(connection, now, &payout).await?;
+    let paid_at = payout.paid_at.unwrap_or(paid_at);
     sqlx::query!(
         "UPDATE payouts SET status = 'paid', failed_at = NULL, is_awaiting_replacement = false,
                             paid_at = $2, paid_on = coalesce(paid_on, $3)
          WHERE id = $1",
         payout_id,
         paid_at.to_sqlx(),
-        get_local_date(paid_at, &time_zone).to_sqlx(),
+        paid_on.to_sqlx(),
     )
     .execute(&mut *connection)
     .await?;

@@ -1,6 +1,7 @@
 //! The step at which a payout reaches the carrier.
 
 use jiff::Timestamp;
+use jiff::civil::{Date, Time, time};
 use jiff_sqlx::ToSqlx;
 use serde_json::json;
 use sqlx::PgConnection;
@@ -17,6 +18,8 @@ use crate::events::{Audience, Topic, publish_event};
 use crate::invoices;
 use crate::ledger::{self, Account, Entry, Posting, TransactionKind};
 use crate::typed_values::{parse_bank_reference, parse_line};
+
+const ACH_AVAILABILITY_TIME: Time = time(17, 0, 0, 0);
 
 const MAX_REASON_LENGTH: usize = 300;
 
@@ -171,24 +174,44 @@ pub(super) fn check_not_held(payout: &Payout) -> ApiResult<()> {
     }
 }
 
-/// Marks a pending or in-transit payout as paid: today or, if that is earlier, on its ACH file's effective date.
-/// The caller holds the carrier's lock.
+/// When a payout that is confirmed at `now` was paid, with the carrier's date. If its ACH file was effective
+/// on an earlier day, that is the time by which the carrier's bank had to make the money available.
+pub(super) async fn get_paid_time(
+    connection: &mut PgConnection,
+    now: Timestamp,
+    payout: &Payout,
+) -> ApiResult<(Timestamp, Date)> {
+    let time_zone = get_carrier(connection, payout.carrier_id).await?.time_zone;
+    let today = get_local_date(now, &time_zone);
+    let effective_date = sqlx::query_scalar!(
+        "SELECT effective_date FROM ach_entries JOIN ach_files ON ach_files.id = file_id
+         WHERE payout_id = $1 AND NOT is_voided AND effective_date < $2",
+        payout.id,
+        today.to_sqlx(),
+    )
+    .fetch_optional(connection)
+    .await?;
+    let Some(effective_date) = effective_date.map(Date::from) else {
+        return Ok((now, today));
+    };
+    let available_at = time_zone.to_timestamp(effective_date.to_datetime(ACH_AVAILABILITY_TIME));
+    Ok((available_at.map_err(ApiError::internal)?, effective_date))
+}
+
+/// Marks a pending or in-transit payout as paid. The caller holds the carrier's lock.
 pub(crate) async fn complete_payout(
     connection: &mut PgConnection,
     now: Timestamp,
     actor: Actor,
     payout: &Payout,
 ) -> ApiResult<()> {
-    let time_zone = get_carrier(connection, payout.carrier_id).await?.time_zone;
+    let (paid_at, paid_on) = get_paid_time(connection, now, payout).await?;
     sqlx::query!(
-        "UPDATE payouts SET status = 'paid', paid_at = $2, paid_on = least($3, (
-             SELECT effective_date FROM ach_entries JOIN ach_files ON ach_files.id = file_id
-             WHERE payout_id = $1 AND NOT is_voided
-         ))
+        "UPDATE payouts SET status = 'paid', paid_at = $2, paid_on = $3
          WHERE id = $1 AND status IN ('pending', 'in_transit') RETURNING id",
         payout.id,
-        now.to_sqlx(),
-        get_local_date(now, &time_zone).to_sqlx(),
+        paid_at.to_sqlx(),
+        paid_on.to_sqlx(),
     )
     .fetch_one(&mut *connection)
     .await?;

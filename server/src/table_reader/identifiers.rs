@@ -3,7 +3,7 @@ use std::borrow::Cow;
 const ZERO_FRACTIONS: [&str; 4] = [".0", ".00", ",0", ",00"];
 
 /// Reads `48213.0` and `48,213` as `48213`. Text that is not a number is returned unchanged.
-pub(super) fn parse_identifier(text: &str) -> Result<Cow<'_, str>, &'static str> {
+pub fn parse_identifier(text: &str) -> Result<Cow<'_, str>, &'static str> {
     if is_scientific_notation(text) {
         return Err("has lost digits to scientific notation. Format the column as text and save the file again");
     }

@@ -13,6 +13,7 @@ mod workbook;
 
 pub use column::Column;
 pub use error::{CellError, TableError};
+pub use identifiers::parse_identifier;
 pub use row::Row;
 pub use sources::{read_csv_table, read_workbook_table};
 pub use table::Table;

@@ -152,3 +152,17 @@ async fn the_console_closes_a_held_duplicate_only_with_evidence() {
     assert!(page.contains("the carrier kept the other") && !page.contains(&action));
     assert!(staff.get_page("/staff/audit").await.contains("Bank case 5531"));
 }
+
+#[tokio::test]
+async fn a_duplicate_closed_days_later_is_paid_on_its_effective_date() {
+    let scenario = Scenario::start().await;
+    let advance = scenario.create_advance(200_000).await;
+    scenario.export_file().await.unwrap();
+    scenario.return_payout(advance.id, "R24").await.unwrap();
+    scenario.app.clock.set_time_from_text("2027-01-15T09:00:00-06:00");
+
+    scenario.close_duplicate(advance.id).await.unwrap();
+
+    let paid_at = scenario.get_last_payout(advance.invoice_id).await.paid_at;
+    assert_eq!(paid_at, "2027-01-12T17:00:00-06:00".parse().ok());
+}

@@ -158,3 +158,14 @@ async fn the_payment_page_offers_the_recovery_and_then_shows_its_split() {
 
     assert!(page.contains("$250.00 to the write-off, $150.00 to the carrier"));
 }
+
+#[tokio::test]
+async fn the_payment_page_warns_of_a_shortfall_that_was_already_credited() {
+    let (scenario, invoice_id) = start_closed_short(ChargeCarrier).await;
+    let payment_id = scenario.record_payment("40117", 80_000).await.unwrap();
+    scenario.allocate_payment(payment_id, &[Allocation::Credit { invoice_id, amount_cents: 40_000 }]).await.unwrap();
+
+    let page = scenario.app.sign_in_staff().await.get_page(&format!("/staff/payments/{payment_id}")).await;
+
+    assert!(page.contains("$400.00 already credited") && !page.contains("Same amount"), "{page}");
+}

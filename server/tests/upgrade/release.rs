@@ -18,10 +18,16 @@ const DUMP_TIME: &str = "2027-01-12T16:07:00Z";
 const LAST_RELEASED_MIGRATION: i64 = 13;
 
 pub async fn create_upgraded_database() -> Arc<TestDatabase> {
+    create_upgraded_database_after("").await
+}
+
+/// Runs `sql` on the release's rows before migrating them.
+pub async fn create_upgraded_database_after(sql: &'static str) -> Arc<TestDatabase> {
     let database = TestDatabase::create_empty().await;
     let mut connection = PgConnection::connect(&database.url).await.unwrap();
     MIGRATOR.run_direct(Some(LAST_RELEASED_MIGRATION), &mut connection, false).await.unwrap();
     sqlx::raw_sql(include_str!("release_0_1/data.sql")).execute(&mut connection).await.unwrap();
+    sqlx::raw_sql(sql).execute(&mut connection).await.unwrap();
     MIGRATOR.run_direct(None, &mut connection, false).await.unwrap();
     Arc::new(database)
 }

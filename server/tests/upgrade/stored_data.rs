@@ -1,10 +1,14 @@
+use milecairn::imports::ImportKind;
 use milecairn::invoices::InvoiceStatus;
-use milecairn_testing::TestCarrier;
 use milecairn_testing::fixtures::invoices::create_invoice_in_status;
+use milecairn_testing::{TestApp, TestCarrier};
 use serde_json::{Map, Value};
 use uuid::Uuid;
 
-use crate::release::{OWNER_EMAIL, assert_reconciled, assert_secrets_readable, select_id, start_upgraded_app};
+use crate::release::{
+    OWNER_EMAIL, assert_reconciled, assert_secrets_readable, create_upgraded_database_after, select_id,
+    start_upgraded_app,
+};
 
 /// Objects in `actual` may have more fields than in `expected`.
 fn assert_contains(actual: &Value, expected: &Value, location: &str) {
@@ -81,4 +85,19 @@ async fn a_new_invoice_goes_from_submission_to_payment_and_reconciles() {
     create_invoice_in_status(&app, &carrier, InvoiceStatus::PaidByDebtor).await;
 
     assert_reconciled(&app).await;
+}
+
+#[tokio::test]
+async fn a_purchase_stored_with_a_formatted_invoice_number_is_not_billed_again() {
+    let database = create_upgraded_database_after(
+        "UPDATE fuel_transactions SET invoice_number = '77,120' WHERE invoice_number = '77120';
+         UPDATE card_statement_entries SET invoice_number = '77,120' WHERE invoice_number = '77120'",
+    );
+    let app = TestApp::start_on_database(database.await, |_| {}).await;
+    let statement = "Card #,Tran Date,Invoice,Location Name,City,State/ Prov,Fees,Item,Unit Price,Qty,Amt\n\
+                     *0541,2027-01-07,\"77,120\",Wagonmark Plaza,Salina,KS,1.50,ULSD,3.519,60,211.14\n";
+
+    let report = app.import_file(ImportKind::CardTransactions, statement.to_owned()).await;
+
+    assert_eq!((report.added_count, report.unchanged_count), (0, 1));
 }

@@ -1,5 +1,7 @@
 //! The pages of debtor payments. Their forms post to `payment_actions`.
 
+use std::collections::HashMap;
+
 use actix_web::{HttpResponse, get, web};
 use askama::Template;
 use jiff::civil::Date;
@@ -58,6 +60,8 @@ struct PaymentPage {
     receivables: Page<Receivable>,
     /// The invoices that are closed short: the latest, or those that the search names.
     recoverable: Vec<Receivable>,
+    /// By invoice id: what the carriers of `recoverable` were credited outside a recovery.
+    credited_cents: HashMap<Uuid, i64>,
     /// The closed invoices whose carrier can be credited: those that this payment or the search names.
     credit_options: Vec<(Uuid, String)>,
 }
@@ -135,6 +139,7 @@ async fn show_payment(
         .map(|closed| (closed.invoice_id, format!("{} · {}", closed.carrier_name, closed.invoice_number)))
         .collect();
 
+    let recoverable_ids: Vec<Uuid> = recoverable.iter().map(|receivable| receivable.invoice_id).collect();
     let title = format!("{} {}", payment.method.get_label(), payment.reference);
     render_page(&PaymentPage {
         shell: Shell::load(&mut connection, &staff, Section::Payments).await?.with_title(title),
@@ -143,6 +148,7 @@ async fn show_payment(
         query: query.into_inner().q,
         receivables,
         recoverable,
+        credited_cents: debtor_payments::sum_credited_cents(&mut connection, &recoverable_ids).await?,
         credit_options,
     })
 }

@@ -11,7 +11,8 @@
         <td>{{ receivable.carrier_name }}</td>
         <td class="nowrap">{{ receivable.invoice_date|date }}</td>
         <td class="number">
-          {% if receivable.get_unrecovered_cents() == payment.unapplied_cents %}{{ ui::badge("success", "Same amount") }}{% endif %}
+          {% if let Some(cents) = credited_cents.get(&receivable.invoice_id) %}{{ ui::badge("warning", "{} already credited"|format(cents|dollars)) }}
+          {% else if receivable.get_unrecovered_cents() == payment.unapplied_cents %}{{ ui::badge("success", "Same amount") }}{% endif %}
           <strong>{{ receivable.get_unrecovered_cents()|dollars }}</strong>
         </td>
         <td class="number">
