@@ -73,9 +73,9 @@ impl From<Member> for CardScope {
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
+        .service(webhook::receive_card_event)
         .configure(card_routes::configure_routes)
-        .configure(transaction_routes::configure_routes)
-        .service(webhook::receive_card_event);
+        .configure(transaction_routes::configure_routes);
 }
 
 async fn publish_change(connection: &mut PgConnection, carrier_id: Uuid) -> ApiResult<()> {

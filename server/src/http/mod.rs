@@ -24,7 +24,10 @@ use crate::state::AppState;
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
 
 fn configure_api_routes(config: &mut ServiceConfig) {
+    // Routes are matched one after another, so the busiest come first.
     config
+        .configure(crate::fuel_cards::configure_routes)
+        .configure(crate::invoices::configure_routes)
         .configure(health::configure_routes)
         .configure(crate::auth::configure_routes)
         .configure(crate::bank_accounts::configure_routes)
@@ -32,11 +35,9 @@ fn configure_api_routes(config: &mut ServiceConfig) {
         .configure(crate::debtors::configure_routes)
         .configure(crate::documents::configure_routes)
         .configure(crate::events::configure_routes)
-        .configure(crate::fuel_cards::configure_routes)
         .configure(crate::fuel_stations::configure_routes)
         .configure(crate::funding::configure_routes)
         .configure(crate::geo::configure_routes)
-        .configure(crate::invoices::configure_routes)
         .configure(crate::loads::configure_routes)
         .configure(crate::payouts::configure_routes)
         .configure(crate::reports::configure_routes)

@@ -17,7 +17,8 @@ use crate::carriers::lock_unlocked_carriers;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
-const MAX_TRANSACTION_COUNT: usize = 4;
+/// One group is written while another waits for its commit. More would make the groups smaller, and be slower.
+const MAX_TRANSACTION_COUNT: usize = 2;
 
 struct QueueEntry {
     submission: PendingSubmission,
