@@ -1,6 +1,6 @@
 use std::io::Read;
 
-use jiff::Timestamp;
+use jiff::{SignedDuration, Timestamp};
 use jiff_sqlx::ToSqlx;
 use serde_json::json;
 use sqlx::PgConnection;
@@ -18,6 +18,9 @@ use crate::auth::Member;
 use crate::carriers::get_carrier;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
+
+/// Anyone can sign up, so this keeps one account from filling the file store. It is about 5,000 scanned pages.
+const MAX_DAILY_BYTES: i64 = 2 * 1024 * 1024 * 1024;
 
 pub struct NewDocument {
     /// Chosen by the client, so that a repeated upload has one effect.
@@ -42,6 +45,7 @@ pub async fn save_document(
     files: Vec<impl Read + Send + 'static>,
 ) -> ApiResult<Document> {
     let new_document = NewDocument { tags: new_document.tags.validate()?, ..new_document };
+    check_daily_limit(&mut *state.pool.acquire().await?, now, &new_document).await?;
     let upload = store_upload(state, new_document.uploader.carrier_id, files).await?;
 
     let mut transaction = state.pool.begin().await?;
@@ -61,6 +65,23 @@ pub async fn save_document(
         tracing::warn!(%error, upload.storage_key, "cannot write the commit marker");
     }
     document
+}
+
+/// A repeat of a stored document does not count itself, so that it gets the answer of its first upload.
+async fn check_daily_limit(connection: &mut PgConnection, now: Timestamp, new_document: &NewDocument) -> ApiResult<()> {
+    let byte_count = sqlx::query_scalar!(
+        r#"SELECT coalesce(sum(byte_count), 0)::bigint AS "byte_count!" FROM documents
+           WHERE carrier_id = $1 AND created_at > $2 AND id <> $3"#,
+        new_document.uploader.carrier_id,
+        (now - SignedDuration::from_hours(24)).to_sqlx(),
+        new_document.id,
+    )
+    .fetch_one(connection)
+    .await?;
+    if byte_count >= MAX_DAILY_BYTES {
+        return Err(ApiError::unprocessable("daily_upload_limit", "a carrier can upload 2 GB in 24 hours"));
+    }
+    Ok(())
 }
 
 async fn store_upload(

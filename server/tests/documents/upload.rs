@@ -237,3 +237,16 @@ async fn upload_refuses_a_pdf_with_an_image_over_50_megapixels() {
     let image = create_stream("/Subtype /Image /Width 10000 /Height 5001", b"0");
     assert_refused(vec![create_pdf(1, "", &[&image])], 422, "image_too_large").await;
 }
+
+#[tokio::test]
+async fn upload_is_refused_for_a_day_once_the_carrier_has_stored_2_gb() {
+    let (app, carrier) = start_with_carrier().await;
+    let upload_pdf = || upload_files(&app, &carrier.owner, vec![create_pdf(1, "", &[])]);
+    upload_pdf().await.assert_success();
+    sqlx::query("UPDATE documents SET byte_count = 2147483647").execute(&app.state.pool).await.unwrap();
+
+    upload_pdf().await.assert_success();
+    upload_pdf().await.assert_error(422, "daily_upload_limit");
+    app.clock.set_time_from_text("2027-01-14T00:00:00Z");
+    upload_pdf().await.assert_success();
+}
