@@ -109,6 +109,7 @@ test('debtor', async ({ api, staff }) => {
     name: 'Larkhollow Logistic',
     billingEmail: 'ap@larkhollow.example',
   });
+  await owner.post(`/debtors/${duplicate.id}/check`);
   await staff.signIn();
   await capturePages(staff, {
     'debtors-to-review': 'debtors',
