@@ -58,9 +58,11 @@ pub async fn apply_completion(
         record_event_purchase(connection, now, card, authorization_id, purchase).await?;
     }
     sqlx::query!(
-        "UPDATE fuel_transactions SET status = 'voided' WHERE authorization_id = $1 AND card_id = $2 AND status = 'pending'",
+        "UPDATE fuel_transactions SET status = 'voided'
+         WHERE authorization_id = $1 AND card_id = $2 AND carrier_id = $3 AND status = 'pending'",
         authorization_id,
         card.id,
+        card.carrier_id,
     )
     .execute(&mut *connection)
     .await?;
@@ -152,6 +154,7 @@ async fn find_hold_id(
 /// Returns the pending hold without an invoice number that a statement's purchase settles: one at the same
 /// station or in the same city, within 18 hours. That spans a day from noon, which a row without a time has,
 /// in any time zone of the US. Of several it takes the smallest that covers the total, so that the rest stay held.
+/// `carrier_id` is the key of the index of pending holds, which would otherwise be read whole.
 async fn find_unnumbered_hold_id(
     connection: &mut PgConnection,
     card: ChargedCard,
@@ -162,7 +165,7 @@ async fn find_unnumbered_hold_id(
     }
     Ok(sqlx::query_scalar!(
         "SELECT id FROM fuel_transactions
-         WHERE card_id = $1 AND status = 'pending' AND invoice_number IS NULL
+         WHERE carrier_id = $7 AND card_id = $1 AND status = 'pending' AND invoice_number IS NULL
            AND occurred_at BETWEEN $2::timestamptz - interval '18 hours' AND $2 + interval '18 hours'
            AND (state = $3) IS NOT FALSE
            AND (lower(station_name) = lower($4) OR lower(city) = lower($5))
@@ -173,6 +176,7 @@ async fn find_unnumbered_hold_id(
         purchase.merchant.name,
         purchase.merchant.city,
         purchase.total_cents,
+        card.carrier_id,
     )
     .fetch_optional(connection)
     .await?)
