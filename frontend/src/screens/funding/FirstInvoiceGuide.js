@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Column, EmptyState, Icon, Monogram, Row, Text, useIsCompact } from '../../components/ui';
+import { Button, Column, EmptyState, Icon, Monogram, Row, Text, useIsCompact } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { createStyles, spacing } from '../../theme';
 import { formatRate } from '../../utils/money';
@@ -31,22 +31,23 @@ function GuideStep({ name, position, isLast }) {
 export function FirstInvoiceGuide({ action }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  // In a compact layout, the steps would push the button off the screen.
+  // In a compact layout, a button under the steps would be off the screen.
   const isCompact = useIsCompact();
-  const steps = (
-    <View>
-      {STEP_NAMES.map((name, index) => (
-        <GuideStep key={name} name={name} position={index + 1} isLast={name === STEP_NAMES.at(-1)} />
-      ))}
-    </View>
-  );
 
   return (
     <>
-      <EmptyState title={t('invoices.list.emptyTitle')} message={t('invoices.list.emptyMessage')} action={action}>
-        {isCompact ? null : steps}
+      {isCompact && action ? <Button {...action} /> : null}
+      <EmptyState
+        title={t('invoices.list.emptyTitle')}
+        message={t('invoices.list.emptyMessage')}
+        action={isCompact ? undefined : action}
+      >
+        <View>
+          {STEP_NAMES.map((name, index) => (
+            <GuideStep key={name} name={name} position={index + 1} isLast={name === STEP_NAMES.at(-1)} />
+          ))}
+        </View>
       </EmptyState>
-      {isCompact ? <Card>{steps}</Card> : null}
       <Row gap="sm" justify="center">
         <Icon name="shield-checkmark-outline" size={16} />
         <Text variant="caption" style={styles.footnote}>

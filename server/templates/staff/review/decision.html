@@ -13,7 +13,7 @@
     {% else if !code.starts_with("remit_to_") %}<a href="/staff/debtors/{{ debtor.id }}">Open the debtor</a>{% endif %}
   {% endcall %}
 {% endfor %}
-{% if let Some(reason) = review.hold_reason %}
+{% if let Some(reason) = review.hold_reason && review.blocker_codes.is_empty() %}
   {% call ui::banner("warning") %}
     {{ reason.get_label() }}, so the advance will be held. <a href="/staff/carriers/{{ carrier.id }}">Open the carrier</a>
   {% endcall %}
